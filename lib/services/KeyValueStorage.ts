@@ -1,0 +1,7 @@
+export interface KeyValueStorage {
+  /** Resolves to null for a missing key and rejects when the value cannot be read. */
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}

@@ -1,0 +1,28 @@
+import { spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+
+const COMMAND_ENVIRONMENT: NodeJS.ProcessEnv = {
+  ...process.env,
+  EXPO_NO_TELEMETRY: '1',
+  DJANGO_SETTINGS_MODULE: 'dev.settings',
+};
+
+/** Runs a shell command in the repository root, and exits this process if the command fails. */
+export function runCommand(command: string, environment: Record<string, string> = {}): void {
+  const { status } = spawnSync(command, {
+    cwd: ROOT_DIRECTORY,
+    env: { ...COMMAND_ENVIRONMENT, ...environment },
+    shell: true,
+    stdio: 'inherit',
+  });
+  if (status === 0) return;
+  console.error(`Command failed with status ${status}: ${command}`);
+  process.exit(status ?? 1);
+}
+
+/** Returns a command line that runs in `server/`, in the server's virtual environment. */
+export function getServerCommand(command: string): string {
+  return `poetry -C server run ${command}`;
+}
