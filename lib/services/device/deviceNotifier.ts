@@ -1,0 +1,138 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import type { LocalNotification, NotificationChannel, Notifier } from '../Notifier';
+import type { PermissionStatus } from '../PermissionStatus';
+
+const DOSE_CATEGORY_ID = 'dose';
+const SNOOZE_ACTION_ID = 'snooze';
+const ANDROID_12_API_LEVEL = 31;
+
+// Android fixes a channel's importance when it is created, so a change needs a new channel id.
+const CHANNELS: Record<NotificationChannel, Notifications.NotificationChannelInput> = {
+  doses: { name: 'Daily reminders', importance: Notifications.AndroidImportance.HIGH },
+  recheck: { name: 'Recheck timer', importance: Notifications.AndroidImportance.MAX },
+  tips: { name: 'Daily tip', importance: Notifications.AndroidImportance.LOW },
+  messages: { name: 'Messages', importance: Notifications.AndroidImportance.DEFAULT },
+};
+
+async function registerChannelsAndActions(): Promise<void> {
+  if (Platform.OS === 'android') {
+    for (const [channelId, channel] of Object.entries(CHANNELS)) {
+      await Notifications.setNotificationChannelAsync(channelId, channel);
+    }
+  }
+  // An action reaches a terminated app only if it opens the app.
+  await Notifications.setNotificationCategoryAsync(DOSE_CATEGORY_ID, [
+    {
+      identifier: SNOOZE_ACTION_ID,
+      buttonTitle: 'Snooze',
+      options: { opensAppToForeground: true },
+    },
+  ]);
+}
+
+/** The request's `data` holds the whole notification, because iOS returns no absolute trigger date. */
+function readNotification({ content }: Notifications.NotificationRequest): LocalNotification[] {
+  const serializedNotification = content.data?.notification;
+  return typeof serializedNotification === 'string' ? [JSON.parse(serializedNotification)] : [];
+}
+
+function createTrigger({
+  deliverAt,
+  channel,
+}: LocalNotification): Notifications.NotificationTriggerInput {
+  if (deliverAt === null) return { channelId: channel };
+  return {
+    type: Notifications.SchedulableTriggerInputTypes.DATE,
+    date: new Date(deliverAt),
+    channelId: channel,
+  };
+}
+
+export function createDeviceNotifier(): Notifier {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  const registration = registerChannelsAndActions();
+
+  return {
+    hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
+
+    async getPermission(): Promise<PermissionStatus> {
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted) return 'granted';
+      return canAskAgain ? 'undetermined' : 'denied';
+    },
+
+    async requestPermission(): Promise<PermissionStatus> {
+      // Android 13 shows its prompt only after a channel exists.
+      await registration;
+      return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+    },
+
+    async scheduleNotification(notification) {
+      await registration;
+      await Notifications.scheduleNotificationAsync({
+        identifier: notification.id,
+        content: {
+          title: notification.title,
+          body: notification.body,
+          sound: notification.channel !== 'tips',
+          interruptionLevel: ['doses', 'recheck'].includes(notification.channel)
+            ? 'timeSensitive'
+            : 'active',
+          ...(notification.doseKeys && { categoryIdentifier: DOSE_CATEGORY_ID }),
+          data: { notification: JSON.stringify(notification) },
+        },
+        trigger: createTrigger(notification),
+      });
+    },
+
+    cancelNotification: Notifications.cancelScheduledNotificationAsync,
+    dismissNotification: Notifications.dismissNotificationAsync,
+
+    async cancelAllNotifications() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
+
+    async listScheduledNotifications() {
+      return (await Notifications.getAllScheduledNotificationsAsync()).flatMap(readNotification);
+    },
+
+    async listDeliveredNotifications() {
+      const presentedNotifications = await Notifications.getPresentedNotificationsAsync();
+      return presentedNotifications.flatMap(({ request }) => readNotification(request));
+    },
+
+    subscribeToResponses(listener) {
+      function handleResponse(response: Notifications.NotificationResponse): void {
+        Notifications.clearLastNotificationResponse();
+        const action = response.actionIdentifier === SNOOZE_ACTION_ID ? 'snooze' : 'open';
+        for (const notification of readNotification(response.notification.request)) {
+          listener({ action, notification });
+        }
+      }
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+
+    openNotificationSettings: () => Linking.openSettings(),
+
+    async openExactAlarmSettings() {
+      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+        data: `package:${Constants.expoConfig?.android?.package}`,
+      });
+    },
+  };
+}
