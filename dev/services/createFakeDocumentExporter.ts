@@ -1,13 +1,13 @@
 import type {
   DocumentExporter,
   ExportedFile,
-  PageLayout,
+  PaperSize,
 } from '../../lib/services/DocumentExporter';
 
 export interface FakeFile extends ExportedFile {
   /** The HTML of a PDF, or the text of a CSV file. */
   content: string;
-  layout?: PageLayout;
+  paperSize?: PaperSize;
 }
 
 type FailingStep = 'create' | 'share' | null;
@@ -33,8 +33,8 @@ export function createFakeDocumentExporter(
   }
 
   return {
-    createPdf: (fileName, content, layout) =>
-      storeFile({ fileName, content, layout, mimeType: 'application/pdf' }),
+    createPdf: (fileName, content, paperSize) =>
+      storeFile({ fileName, content, paperSize, mimeType: 'application/pdf' }),
     createCsv: (fileName, content) => storeFile({ fileName, content, mimeType: 'text/csv' }),
     async shareFile({ uri }) {
       if (failingStep === 'share') throw new Error(`Simulated failure to share ${uri}`);

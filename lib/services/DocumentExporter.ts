@@ -1,8 +1,7 @@
 /** In points (1/72 inch). */
-export interface PageLayout {
+export interface PaperSize {
   width: number;
   height: number;
-  margin: number;
 }
 
 export interface ExportedFile {
@@ -13,7 +12,8 @@ export interface ExportedFile {
 
 /** Makes files on the phone and hands them to the share sheet. */
 export interface DocumentExporter {
-  createPdf(fileName: string, html: string, layout: PageLayout): Promise<ExportedFile>;
+  /** The page has no margins: `html` supplies its own padding. */
+  createPdf(fileName: string, html: string, paperSize: PaperSize): Promise<ExportedFile>;
   createCsv(fileName: string, text: string): Promise<ExportedFile>;
   /** Resolves when the share sheet closes, whether or not the member chose a recipient. */
   shareFile(file: ExportedFile): Promise<void>;

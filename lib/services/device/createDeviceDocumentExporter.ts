@@ -22,13 +22,11 @@ function getOutputFile(fileName: string): File {
 
 export function createDeviceDocumentExporter(): DocumentExporter {
   return {
-    async createPdf(fileName, html, { width, height, margin }) {
+    async createPdf(fileName, html, { width, height }) {
       const { uri } = await printToFileAsync({
         html,
         width,
         height,
-        // iOS only. Android takes its margins from the document's `@page` rule.
-        margins: { top: margin, right: margin, bottom: margin, left: margin },
         // Android's WebView otherwise applies the system font scale, which would overflow the pages.
         textZoom: 100,
       });
