@@ -1,6 +1,10 @@
-import type { Clock } from '@/lib/services/Clock';
-import type { LocalNotification, NotificationResponse, Notifier } from '@/lib/services/Notifier';
-import type { PermissionStatus } from '@/lib/services/PermissionStatus';
+import type { Clock } from '../../lib/services/Clock';
+import type {
+  LocalNotification,
+  NotificationResponse,
+  Notifier,
+} from '../../lib/services/Notifier';
+import type { PermissionStatus } from '../../lib/services/PermissionStatus';
 
 export interface FakeNotifier extends Notifier {
   permission: PermissionStatus;
@@ -12,7 +16,7 @@ export interface FakeNotifier extends Notifier {
 }
 
 /** Keeps notifications in memory. One counts as delivered once `clock` reaches its time. */
-export function createFakeNotifier(clock: Pick<Clock, 'getNow'>): FakeNotifier {
+export function createFakeNotifier({ clock }: { clock: Pick<Clock, 'getNow'> }): FakeNotifier {
   const notificationsById = new Map<string, LocalNotification>();
   const listeners = new Set<(response: NotificationResponse) => void>();
   const isPending = ({ deliverAt }: LocalNotification): boolean =>
