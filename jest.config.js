@@ -10,7 +10,6 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.spec.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform } }] },
     setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
   };
 }

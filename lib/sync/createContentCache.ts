@@ -1,0 +1,108 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ApiClient } from '../api/createApiClient';
+import type { Clock } from '../services/Clock';
+import type { AccountStorage } from '../store/accountStorage';
+import { createTaskQueue, type TaskQueue } from '../store/createTaskQueue';
+import { HOUR_MS } from '../time/localDate';
+
+const NOT_MODIFIED_STATUS = 304;
+
+interface ContentRequestOptions {
+  client: ApiClient;
+  headers: Record<string, string>;
+  validateStatus: (status: number) => boolean;
+}
+
+/** For example `{ name: 'lessons', fetchContent: listLessons }`. */
+export interface ContentSource<Content> {
+  /** The storage name. */
+  name: string;
+  /** Distinguishes requests that share one stored value, such as the region of `/foods`. */
+  variant?: string;
+  fetchContent(
+    options: ContentRequestOptions,
+  ): Promise<{ data: Content; status: number; headers: Record<string, unknown> }>;
+}
+
+export interface ContentEntry<Content> {
+  content?: Content;
+  hasError?: boolean;
+}
+
+export interface ContentCache {
+  state: StoreApi<Record<string, ContentEntry<unknown> | undefined>>;
+  /** Returns the stored content, and downloads it only if there is none. Never rejects. */
+  loadContent<Content>(source: ContentSource<Content>): Promise<Content | undefined>;
+  /** Revalidates by ETag at most once an hour, without reading the stored content. Never rejects. */
+  refreshContent<Content>(source: ContentSource<Content>): Promise<void>;
+}
+
+export function createContentCache(
+  storage: AccountStorage,
+  client: ApiClient,
+  clock: Clock,
+): ContentCache {
+  const state: ContentCache['state'] = createStore(() => ({}));
+  const lastChecks = new Map<string, { variant?: string; checkedAtMs: number }>();
+  const downloadQueues = new Map<string, TaskQueue>();
+
+  function enqueueDownload(name: string, task: () => Promise<void>): Promise<void> {
+    const enqueueTask = downloadQueues.get(name) ?? createTaskQueue();
+    downloadQueues.set(name, enqueueTask);
+    return enqueueTask(task);
+  }
+
+  function getContent<Content>({ name }: ContentSource<Content>): Content | undefined {
+    return state.getState()[name]?.content as Content | undefined;
+  }
+
+  async function readStoredContent<Content>(source: ContentSource<Content>): Promise<void> {
+    if (getContent(source) !== undefined) return;
+    const content = await storage.readValue(`content/${source.name}`).catch(() => undefined);
+    if (getContent(source) === undefined) state.setState({ [source.name]: { content } });
+  }
+
+  async function downloadContent(source: ContentSource<unknown>, etag?: string): Promise<void> {
+    const { name, variant } = source;
+    const response = await source.fetchContent({
+      client,
+      headers: etag ? { 'If-None-Match': etag } : {},
+      validateStatus: (status) => status === 200 || status === NOT_MODIFIED_STATUS,
+    });
+    if (response.status !== NOT_MODIFIED_STATUS) {
+      // Content that no screen has loaded stays out of memory.
+      if (state.getState()[name]) state.setState({ [name]: { content: response.data } });
+      await storage.removeValue(`etag/${name}`);
+      await storage.writeValue(`content/${name}`, response.data);
+      await storage.writeValue(`etag/${name}`, response.headers.etag ?? null);
+    }
+    lastChecks.set(name, { variant, checkedAtMs: clock.getNow().getTime() });
+  }
+
+  return {
+    state,
+
+    async loadContent(source) {
+      await readStoredContent(source);
+      if (getContent(source) !== undefined) return getContent(source);
+      await enqueueDownload(source.name, async () => {
+        await readStoredContent(source);
+        if (getContent(source) === undefined) await downloadContent(source);
+      }).catch(() => {
+        if (getContent(source) === undefined) state.setState({ [source.name]: { hasError: true } });
+      });
+      return getContent(source);
+    },
+
+    refreshContent: (source) =>
+      enqueueDownload(source.name, async () => {
+        const lastCheck = lastChecks.get(source.name);
+        const ageMs = lastCheck ? clock.getNow().getTime() - lastCheck.checkedAtMs : Infinity;
+        if (lastCheck?.variant === source.variant && ageMs < HOUR_MS) return;
+        const etag = await storage.readValue<string>(`etag/${source.name}`).catch(() => undefined);
+        await downloadContent(source, etag);
+        // The stored content stays in use, and the next call tries again.
+      }).catch(() => undefined),
+  };
+}
