@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '../../lib/theme/tokens';
+
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { Row } from './Row';
+
+export interface ChipGroupProps extends FieldProps {
+  /** `fill` wraps and stretches the chips; `scroll` is one line that extends to the page edges. */
+  layout?: 'wrap' | 'fill' | 'scroll';
+}
+
+export function ChipGroup({
+  layout,
+  role,
+  children,
+  ...fieldProps
+}: ChipGroupProps & { role: 'radiogroup' | 'group'; children: ReactNode }): ReactElement {
+  const chips = (
+    <Row role={role} aria-label={fieldProps.label} gap="xs" wraps={layout !== 'scroll'}>
+      {children}
+    </Row>
+  );
+  return (
+    <FieldFrame {...fieldProps}>
+      {layout === 'scroll' ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.scrollContent}
+        >
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, marginHorizontal: -spacing.md },
+  scrollContent: { paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '../../lib/theme/palettes';
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { radius, spacing } from '../../lib/theme/tokens';
+
+import { ActionButton, type ButtonAction } from './ActionButton';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { StyledText } from './StyledText';
+import { useAnnouncement } from './useAnnouncement';
+
+const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+};
+
+interface NoticeProps {
+  /** `danger` is announced to screen readers as an alert. */
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  action?: ButtonAction;
+  children?: ReactNode;
+}
+
+export function Notice({
+  tone = 'brand',
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: NoticeProps): ReactElement {
+  const { colors, isNarrow } = useTheme();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? (message ?? title) : undefined);
+  return (
+    <Row
+      stacksWhenNarrow
+      align="start"
+      style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} color={tone} />
+      <Stack flex={!isNarrow} gap="xs">
+        <Stack gap="xxs" accessible role={isAlert ? 'alert' : undefined}>
+          {title ? (
+            <StyledText isBold color={tone}>
+              {title}
+            </StyledText>
+          ) : null}
+          {message ? <StyledText color={title ? 'textPrimary' : tone}>{message}</StyledText> : null}
+        </Stack>
+        {children}
+        {action && (
+          <Row>
+            <ActionButton variant="text" isCompact {...action} />
+          </Row>
+        )}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    borderRadius: radius.input,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+});

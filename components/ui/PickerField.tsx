@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../lib/theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { StyledText } from './StyledText';
+import { Touchable } from './Touchable';
+import { useInputBoxStyle } from './useInputBoxStyle';
+
+interface PickerFieldProps {
+  label: string;
+  valueText: string;
+  /** Leading icon. Without one, the field ends with a chevron. */
+  icon?: IconName;
+  hasError: boolean;
+  onPress: () => void;
+}
+
+/** Input-shaped button that shows a value and opens its picker. */
+export function PickerField({
+  label,
+  valueText,
+  icon,
+  hasError,
+  onPress,
+}: PickerFieldProps): ReactElement {
+  const boxStyle = useInputBoxStyle({ hasError });
+  return (
+    <Touchable
+      aria-label={label}
+      aria-valuetext={valueText}
+      onPress={onPress}
+      style={[boxStyle, styles.field]}
+    >
+      {icon && <Icon name={icon} />}
+      <StyledText style={styles.value}>{valueText}</StyledText>
+      {!icon && <Icon name="chevron-down" color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.xs },
+  value: { flexGrow: 1 },
+});

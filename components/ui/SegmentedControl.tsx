@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { borderWidths, radius, sizes, spacing } from '../../lib/theme/tokens';
+
+import type { Option } from './option';
+import { StyledText } from './StyledText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** Accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  const selectedStyle = {
+    backgroundColor: colors.raised,
+    borderColor: isLargeText ? colors.outline : colors.divider,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  };
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.cardMuted }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && selectedStyle]}
+          >
+            <StyledText
+              isBold={isSelected}
+              color={isSelected ? 'textPrimary' : 'textSecondary'}
+              align="center"
+            >
+              {option.label}
+            </StyledText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: spacing.xxs,
+    borderRadius: radius.card + spacing.xxs,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: sizes.minimumTarget,
+    minWidth: sizes.minimumTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.card,
+    borderWidth: borderWidths.thin,
+    borderColor: 'transparent',
+  },
+});

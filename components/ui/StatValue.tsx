@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import type { ColorName } from '../../lib/theme/palettes';
+import type { TextVariant } from '../../lib/theme/typography';
+
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { StyledText } from './StyledText';
+
+interface StatValueProps {
+  value: string;
+  unit?: string;
+  label?: string;
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'start' | 'center' | 'end';
+}
+
+/** A number that stays on one line, with its unit beside it and its label below. */
+export function StatValue({
+  value,
+  unit,
+  label,
+  variant = 'title',
+  color,
+  align = 'center',
+}: StatValueProps): ReactElement {
+  return (
+    <Stack
+      gap="none"
+      align={align}
+      accessible
+      aria-label={[value, unit, label].filter(Boolean).join(' ')}
+    >
+      <Row wraps gap="xs" align="baseline" justify={align}>
+        <StyledText variant={variant} isBold color={color} numberOfLines={1} adjustsFontSizeToFit>
+          {value}
+        </StyledText>
+        {unit ? <StyledText color={color ?? 'textSecondary'}>{unit}</StyledText> : null}
+      </Row>
+      {label ? (
+        <StyledText variant="caption" align={align === 'center' ? 'center' : undefined}>
+          {label}
+        </StyledText>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { spacing } from '../../lib/theme/tokens';
+
+import { playSelectionHaptic } from './haptics';
+import { ListItem, type ListItemProps } from './ListItem';
+
+export interface ToggleRowProps extends Pick<
+  ListItemProps,
+  'title' | 'subtitle' | 'icon' | 'tone' | 'isDisabled'
+> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function ToggleRow({
+  value,
+  onChange,
+  isDisabled,
+  ...itemProps
+}: ToggleRowProps): ReactElement {
+  const { colors } = useTheme();
+
+  function handleChange(nextValue: boolean): void {
+    playSelectionHaptic();
+    onChange(nextValue);
+  }
+
+  return (
+    <ListItem
+      {...itemProps}
+      action={
+        <Switch
+          aria-label={itemProps.title}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={handleChange}
+          hitSlop={spacing.sm}
+          trackColor={{ true: colors.brand, false: colors.outline }}
+          thumbColor={colors.card}
+          ios_backgroundColor={colors.outline}
+        />
+      }
+    />
+  );
+}
