@@ -1,0 +1,52 @@
+import type { LocalNotification, Notifier } from '../services/Notifier';
+import { isPlannedReminder, type PlannedReminder } from './plannedReminder';
+
+export interface ReconcileOptions {
+  now: Date;
+  /** True for a dose that is taken, skipped or snoozed. */
+  isDoseAnswered: (doseKey: string) => boolean;
+  /**
+   * Schedules unchanged reminders again. Android drops alarms on a force stop, and keeps them
+   * inexact after exact alarms are allowed, while it still lists them as pending.
+   */
+  reschedulesAll?: boolean;
+}
+
+function serializeContent({ deliverAt, title, body, route, doseKeys }: LocalNotification): string {
+  return JSON.stringify([deliverAt, title, body, route, doseKeys]);
+}
+
+/** Applies the difference between `plan` and the phone's notifications. */
+export async function reconcileReminders(
+  notifier: Notifier,
+  plan: readonly PlannedReminder[],
+  { now, isDoseAnswered, reschedulesAll = false }: ReconcileOptions,
+): Promise<void> {
+  const plannedIds = new Set(plan.map(({ id }) => id));
+  const scheduledNotifications = (await notifier.listScheduledNotifications()).filter(
+    isPlannedReminder,
+  );
+  const scheduledContentById = new Map(
+    scheduledNotifications.map((notification) => [notification.id, serializeContent(notification)]),
+  );
+
+  // Cancelling comes first, so that the pending count never passes the iOS limit.
+  for (const { id } of scheduledNotifications) {
+    if (!plannedIds.has(id)) await notifier.cancelNotification(id);
+  }
+
+  for (const { id, doseKeys } of await notifier.listDeliveredNotifications()) {
+    const isObsolete = doseKeys ? doseKeys.every(isDoseAnswered) : id === 'refill';
+    if (isObsolete) await notifier.dismissNotification(id);
+  }
+
+  for (const reminder of plan) {
+    const scheduledContent = scheduledContentById.get(reminder.id);
+    const isUnchanged = scheduledContent === serializeContent(reminder);
+    if (Date.parse(reminder.deliverAt) > now.getTime()) {
+      if (reschedulesAll || !isUnchanged) await notifier.scheduleNotification(reminder);
+    } else if (scheduledContent !== undefined && !isUnchanged) {
+      await notifier.cancelNotification(reminder.id);
+    }
+  }
+}
