@@ -1,0 +1,18 @@
+from datetime import timedelta
+
+from common.limits import Range
+
+BIRTH_YEAR = Range(1900, 2200)
+DAILY_CARB_G = Range(50, 400)
+HEIGHT_CM = Range(100, 250)
+STEP_GOAL = Range(1000, 30_000)
+WEEKLY_ACTIVITY_MINUTES = Range(30, 900)
+WEIGHT_KG = Range(30, 300)
+
+MIN_AGE_YEARS = 18
+MAX_DISPLAY_NAME_LENGTH = 60
+MAX_DEVICE_NAME_LENGTH = 100
+
+LOGIN_CODE_LIFETIME = timedelta(minutes=10)
+MAX_LOGIN_ATTEMPT_COUNT = 5
+SESSION_IDLE_LIFETIME = timedelta(days=180)

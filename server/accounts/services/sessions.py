@@ -1,0 +1,73 @@
+import hashlib
+import secrets
+from collections import defaultdict
+from datetime import timedelta
+from functools import partial
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+
+from accounts.errors import AccountDeletedError, InvalidTokenError
+from accounts.limits import SESSION_IDLE_LIFETIME
+from accounts.models import DeletedAccountToken, DeviceSession, User
+from accounts.signals import sessions_revoked
+from common.clock import get_current_time
+
+# Bounds the writes that authentication makes.
+LAST_USED_RESOLUTION = timedelta(hours=1)
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode(errors="replace")).hexdigest()
+
+
+def create_session(*, user: User, device_name: str = "") -> str:
+    """Sign a device in and return its token."""
+    token = secrets.token_urlsafe(32)
+    DeviceSession.objects.create(user=user, token_digest=hash_token(token), device_name=device_name)
+    return token
+
+
+def authenticate_token(token: str) -> DeviceSession:
+    """Return token's session with its user, or raise InvalidTokenError or AccountDeletedError."""
+    token_digest = hash_token(token)
+    try:
+        session = DeviceSession.objects.select_related("user").get(token_digest=token_digest)
+    except DeviceSession.DoesNotExist:
+        if DeletedAccountToken.objects.filter(token_digest=token_digest).exists():
+            raise AccountDeletedError from None
+        raise InvalidTokenError from None
+
+    now = get_current_time()
+    idle_duration = now - session.last_used_at
+    if idle_duration >= SESSION_IDLE_LIFETIME or not session.user.is_active:
+        raise InvalidTokenError
+    if idle_duration >= LAST_USED_RESOLUTION:
+        DeviceSession.objects.filter(id=session.id).update(last_used_at=now)
+    return session
+
+
+@transaction.atomic
+def revoke_sessions(sessions: QuerySet[DeviceSession]) -> int:
+    """Delete sessions, send sessions_revoked after commit, and return the deleted count."""
+    session_ids_by_user: dict[UUID, list[UUID]] = defaultdict(list)
+    for user_id, session_id in sessions.values_list("user_id", "id"):
+        session_ids_by_user[user_id].append(session_id)
+    for user_id, session_ids in session_ids_by_user.items():
+        transaction.on_commit(
+            partial(
+                sessions_revoked.send_robust,
+                DeviceSession,
+                user_id=user_id,
+                session_ids=session_ids,
+            )
+        )
+    deleted_count, _ = sessions.delete()
+    return deleted_count
+
+
+def delete_expired_sessions() -> None:
+    now = get_current_time()
+    revoke_sessions(DeviceSession.objects.filter(last_used_at__lte=now - SESSION_IDLE_LIFETIME))
+    DeletedAccountToken.objects.filter(expires_at__lte=now).delete()

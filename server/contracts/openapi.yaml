@@ -1,0 +1,1211 @@
+openapi: 3.1.0
+info:
+  title: Steadyleaf API
+  version: '1'
+paths:
+  /auth/request-code:
+    post:
+      operationId: requestCode
+      description: Mail a sign-in code. The response is the same whether or not an
+        account exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /glucose:
+    get:
+      operationId: listGlucose
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - glucose
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGlucoseReadingList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createGlucoseReading
+      tags:
+      - glucose
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GlucoseReadingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GlucoseReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /glucose/{id}:
+    get:
+      operationId: getGlucoseReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - glucose
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GlucoseReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateGlucoseReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - glucose
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GlucoseReadingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GlucoseReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteGlucoseReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - glucose
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /health:
+    get:
+      operationId: getHealth
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me:
+    get:
+      operationId: getProfile
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: updateProfile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteAccount
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/devices:
+    get:
+      operationId: listDevices
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeviceList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/devices/{id}:
+    delete:
+      operationId: deleteDevice
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync:
+    get:
+      operationId: pullChanges
+      description: Return the records and tombstones written after the cursor, one
+        page at a time.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 64
+      tags:
+      - sync
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: pushOperations
+      description: Apply up to 500 operations in order, and return one result for
+        each.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /sync/recent:
+    get:
+      operationId: getRecentRecords
+      description: Return what a new phone needs for Today, ahead of the full history.
+      parameters:
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 120
+          minimum: 1
+          default: 35
+      tags:
+      - sync
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecentRecords'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+components:
+  schemas:
+    ApiError:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: string
+      required:
+      - code
+      - message
+    Blank:
+      enum:
+      - ''
+    ChangePage:
+      type: object
+      properties:
+        epoch:
+          type: string
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        records:
+          $ref: '#/components/schemas/RecordSet'
+        tombstones:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tombstone'
+      required:
+      - cursor
+      - epoch
+      - hasMore
+      - records
+      - tombstones
+    Collection:
+      enum:
+      - glucose
+      type: string
+    Condition:
+      enum:
+      - prediabetes
+      - type2
+      - insulin_start
+      type: string
+    Device:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        deviceName:
+          type: string
+          maxLength: 100
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+        isCurrent:
+          type: boolean
+          readOnly: true
+      required:
+      - createdAt
+      - deviceName
+      - id
+      - isCurrent
+      - lastUsedAt
+    Diet:
+      enum:
+      - none
+      - vegetarian
+      - vegan
+      - halal
+      type: string
+    Enrolment:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        currentWeek:
+          type: integer
+          readOnly: true
+      required:
+      - currentWeek
+      - startDate
+    EnrolmentRequest:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+      required:
+      - startDate
+    GlucoseContext:
+      enum:
+      - fasting
+      - before_meal
+      - after_meal
+      - bedtime
+      - random
+      type: string
+    GlucoseFeedback:
+      enum:
+      - severe_low
+      - low
+      - in_range
+      - high
+      - very_high
+      type: string
+    GlucoseReading:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        valueMgdl:
+          type: integer
+          maximum: 600
+          minimum: 20
+        context:
+          $ref: '#/components/schemas/GlucoseContext'
+        takenAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 500
+        lowCause:
+          oneOf:
+          - $ref: '#/components/schemas/LowCause'
+          - $ref: '#/components/schemas/Blank'
+        feedback:
+          allOf:
+          - $ref: '#/components/schemas/GlucoseFeedback'
+          readOnly: true
+      required:
+      - context
+      - feedback
+      - id
+      - localDate
+      - lowCause
+      - modifiedAt
+      - note
+      - partitions
+      - revision
+      - takenAt
+      - utcOffsetMinutes
+      - valueMgdl
+      - version
+    GlucoseReadingRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        valueMgdl:
+          type: integer
+          maximum: 600
+          minimum: 20
+        context:
+          $ref: '#/components/schemas/GlucoseContext'
+        takenAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 500
+        lowCause:
+          oneOf:
+          - $ref: '#/components/schemas/LowCause'
+          - $ref: '#/components/schemas/Blank'
+      required:
+      - context
+      - takenAt
+      - valueMgdl
+    GlucoseUnit:
+      enum:
+      - mgdl
+      - mmol
+      type: string
+    Hba1cUnit:
+      enum:
+      - percent
+      - mmolmol
+      type: string
+    Health:
+      type: object
+      properties:
+        database:
+          type: boolean
+        redis:
+          type: boolean
+      required:
+      - database
+      - redis
+    HeightUnit:
+      enum:
+      - cm
+      - ftin
+      type: string
+    LoginCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    LowCause:
+      enum:
+      - late_meal
+      - activity
+      - medicine
+      - alcohol
+      - illness
+      - unsure
+      type: string
+    MaternityStatus:
+      enum:
+      - none
+      - pregnant
+      - breastfeeding
+      type: string
+    'Null':
+      type: 'null'
+    OperationAction:
+      enum:
+      - upsert
+      - delete
+      type: string
+    OperationRequest:
+      type: object
+      properties:
+        collection:
+          $ref: '#/components/schemas/Collection'
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        action:
+          $ref: '#/components/schemas/OperationAction'
+        version:
+          type: string
+          minLength: 1
+          maxLength: 36
+        modifiedAt:
+          type: string
+          format: date-time
+        baseVersions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 36
+          maxItems: 1000
+        data:
+          type:
+          - object
+          - 'null'
+          additionalProperties: true
+      required:
+      - action
+      - collection
+      - id
+      - modifiedAt
+      - version
+    OperationResult:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/OperationStatus'
+        error:
+          $ref: '#/components/schemas/ApiError'
+      required:
+      - status
+    OperationStatus:
+      enum:
+      - applied
+      - superseded
+      - refused
+      type: string
+    PaginatedDeviceList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Device'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedGlucoseReadingList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GlucoseReading'
+        next:
+          type:
+          - string
+          - 'null'
+    PatchedProfileRequest:
+      type: object
+      properties:
+        condition:
+          oneOf:
+          - $ref: '#/components/schemas/Condition'
+          - $ref: '#/components/schemas/Null'
+        birthYear:
+          type:
+          - integer
+          - 'null'
+          maximum: 2200
+          minimum: 1900
+        sex:
+          oneOf:
+          - $ref: '#/components/schemas/Sex'
+          - $ref: '#/components/schemas/Null'
+        heightCm:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 250
+          minimum: 100
+        startWeightKg:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 300
+          minimum: 30
+        displayName:
+          type: string
+          maxLength: 60
+        glucoseUnit:
+          $ref: '#/components/schemas/GlucoseUnit'
+        weightUnit:
+          $ref: '#/components/schemas/WeightUnit'
+        heightUnit:
+          $ref: '#/components/schemas/HeightUnit'
+        hba1cUnit:
+          $ref: '#/components/schemas/Hba1cUnit'
+        region:
+          $ref: '#/components/schemas/Region'
+        diet:
+          $ref: '#/components/schemas/Diet'
+        hasMeter:
+          type: boolean
+        maternityStatus:
+          $ref: '#/components/schemas/MaternityStatus'
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        country:
+          oneOf:
+          - type: string
+            pattern: ^([A-Z]{2})?$
+            maxLength: 2
+          - type: string
+            maxLength: 0
+        emergencyNumber:
+          oneOf:
+          - type: string
+            pattern: ^(\+?[0-9]{2,15})?$
+            maxLength: 16
+          - type: string
+            maxLength: 0
+        privacyAccepted:
+          type: boolean
+        stepGoal:
+          type: integer
+          maximum: 30000
+          minimum: 1000
+        dailyCarbG:
+          type: integer
+          maximum: 400
+          minimum: 50
+        weeklyActivityMinutes:
+          type: integer
+          maximum: 900
+          minimum: 30
+        tipTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        tipRemindersEnabled:
+          type: boolean
+        doseRemindersEnabled:
+          type: boolean
+        replyAlertsEnabled:
+          type: boolean
+        notificationDetailsEnabled:
+          type: boolean
+        largeText:
+          type: boolean
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        tier:
+          allOf:
+          - $ref: '#/components/schemas/Tier'
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        coachGoalWeightKg:
+          type:
+          - number
+          - 'null'
+          format: double
+          readOnly: true
+        coachId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          readOnly: true
+        isOnboarded:
+          type: boolean
+          readOnly: true
+        enrolment:
+          oneOf:
+          - $ref: '#/components/schemas/Enrolment'
+          - type: 'null'
+          readOnly: true
+        goalWeightKg:
+          type:
+          - number
+          - 'null'
+          format: double
+          readOnly: true
+        condition:
+          oneOf:
+          - $ref: '#/components/schemas/Condition'
+          - $ref: '#/components/schemas/Null'
+        birthYear:
+          type:
+          - integer
+          - 'null'
+          maximum: 2200
+          minimum: 1900
+        sex:
+          oneOf:
+          - $ref: '#/components/schemas/Sex'
+          - $ref: '#/components/schemas/Null'
+        heightCm:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 250
+          minimum: 100
+        startWeightKg:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 300
+          minimum: 30
+        displayName:
+          type: string
+          maxLength: 60
+        glucoseUnit:
+          $ref: '#/components/schemas/GlucoseUnit'
+        weightUnit:
+          $ref: '#/components/schemas/WeightUnit'
+        heightUnit:
+          $ref: '#/components/schemas/HeightUnit'
+        hba1cUnit:
+          $ref: '#/components/schemas/Hba1cUnit'
+        region:
+          $ref: '#/components/schemas/Region'
+        diet:
+          $ref: '#/components/schemas/Diet'
+        hasMeter:
+          type: boolean
+        maternityStatus:
+          $ref: '#/components/schemas/MaternityStatus'
+        timeZone:
+          type: string
+          maxLength: 64
+        country:
+          oneOf:
+          - type: string
+            pattern: ^([A-Z]{2})?$
+            maxLength: 2
+          - type: string
+            maxLength: 0
+        emergencyNumber:
+          oneOf:
+          - type: string
+            pattern: ^(\+?[0-9]{2,15})?$
+            maxLength: 16
+          - type: string
+            maxLength: 0
+        privacyAccepted:
+          type: boolean
+        stepGoal:
+          type: integer
+          maximum: 30000
+          minimum: 1000
+        dailyCarbG:
+          type: integer
+          maximum: 400
+          minimum: 50
+        weeklyActivityMinutes:
+          type: integer
+          maximum: 900
+          minimum: 30
+        tipTime:
+          type: string
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        tipRemindersEnabled:
+          type: boolean
+        doseRemindersEnabled:
+          type: boolean
+        replyAlertsEnabled:
+          type: boolean
+        notificationDetailsEnabled:
+          type: boolean
+        largeText:
+          type: boolean
+      required:
+      - birthYear
+      - coachGoalWeightKg
+      - coachId
+      - condition
+      - country
+      - createdAt
+      - dailyCarbG
+      - diet
+      - displayName
+      - doseRemindersEnabled
+      - email
+      - emergencyNumber
+      - enrolment
+      - glucoseUnit
+      - goalWeightKg
+      - hasMeter
+      - hba1cUnit
+      - heightCm
+      - heightUnit
+      - id
+      - isOnboarded
+      - largeText
+      - maternityStatus
+      - notificationDetailsEnabled
+      - privacyAccepted
+      - region
+      - replyAlertsEnabled
+      - role
+      - sex
+      - startWeightKg
+      - stepGoal
+      - tier
+      - timeZone
+      - tipRemindersEnabled
+      - tipTime
+      - weeklyActivityMinutes
+      - weightUnit
+    PushRequest:
+      type: object
+      properties:
+        epoch:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+          maxLength: 64
+        isRestore:
+          type: boolean
+        operations:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperationRequest'
+      required:
+      - operations
+    PushResult:
+      type: object
+      properties:
+        epoch:
+          type: string
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OperationResult'
+        records:
+          $ref: '#/components/schemas/RecordSet'
+        tombstones:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tombstone'
+      required:
+      - epoch
+      - records
+      - results
+      - tombstones
+    RecentRecords:
+      type: object
+      properties:
+        records:
+          $ref: '#/components/schemas/RecordSet'
+      required:
+      - records
+    RecordSet:
+      type: object
+      properties:
+        glucose:
+          type: array
+          items:
+            $ref: '#/components/schemas/GlucoseReading'
+    Region:
+      enum:
+      - us
+      - intl
+      - south_asia
+      - singapore
+      type: string
+    Role:
+      enum:
+      - member
+      - coach
+      type: string
+    Sex:
+      enum:
+      - female
+      - male
+      - other
+      type: string
+    Tier:
+      enum:
+      - free
+      - premium
+      type: string
+    Token:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
+    Tombstone:
+      type: object
+      properties:
+        collection:
+          $ref: '#/components/schemas/Collection'
+        id:
+          type: string
+          maxLength: 128
+        version:
+          type: string
+          maxLength: 36
+        revision:
+          type: integer
+          maximum: 9223372036854775807
+          minimum: -9223372036854775808
+          format: int64
+        modifiedAt:
+          type: string
+          format: date-time
+        partitions:
+          type: array
+          items:
+            type: string
+      required:
+      - collection
+      - id
+      - modifiedAt
+      - partitions
+      - revision
+      - version
+    VerificationRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+        deviceName:
+          type: string
+          maxLength: 1000
+      required:
+      - code
+      - email
+    WeightUnit:
+      enum:
+      - kg
+      - lb
+      type: string
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
