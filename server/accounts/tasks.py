@@ -27,7 +27,7 @@ def sweep_login_codes() -> None:
     """Delete expired codes, and enqueue those whose task was lost or ran out of retries."""
     login.delete_expired_login_codes()
     for login_code_id in login.list_unsent_login_code_ids():
-        send_login_code.apply_async([login_code_id], retries=send_login_code.max_retries)
+        send_login_code.delay(login_code_id)
 
 
 @register_periodic_task(crontab(minute="15"))
