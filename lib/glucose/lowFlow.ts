@@ -1,0 +1,72 @@
+import { MINUTE_MS } from '../time/localDate';
+
+import { isLowGlucose } from './classifyGlucose';
+import { findLatestReading, type GlucoseReading } from './glucoseReading';
+import { EPISODE_GAP_MS, listLowEpisodes } from './lowEpisodes';
+
+export const RECHECK_DELAY_MS = 15 * MINUTE_MS;
+/** A reading that is still low after this many treatments is an emergency. */
+const MAX_ROUND_COUNT = 3;
+
+type FlowReading = Pick<GlucoseReading, 'id' | 'valueMgdl' | 'takenAt'>;
+
+export interface ActiveLow<Reading> {
+  reading: Reading;
+  recheckAt: Date;
+  /** 1 for the first low reading of the episode. */
+  roundNumber: number;
+  isEmergency: boolean;
+}
+
+function getRecheckDeadline(reading: FlowReading): Date {
+  return new Date(Date.parse(reading.takenAt) + RECHECK_DELAY_MS);
+}
+
+/** True when saving `reading` at `now` starts the low flow: it is low and its recheck is still ahead. */
+export function shouldStartLowFlow(reading: FlowReading, now: Date): boolean {
+  return isLowGlucose(reading.valueMgdl) && now < getRecheckDeadline(reading);
+}
+
+/**
+ * Returns the low being treated. It stays active after its recheck time, until a newer reading,
+ * its deletion or the end of the episode window. `startedLowIds` names the readings whose flow
+ * started on this phone, which excludes back-dated lows and lows received by sync.
+ */
+export function findActiveLow<Reading extends FlowReading>(
+  readings: readonly Reading[],
+  startedLowIds: readonly string[],
+  now: Date,
+): ActiveLow<Reading> | null {
+  const reading = findLatestReading(readings, now);
+  if (!reading || !isLowGlucose(reading.valueMgdl) || !startedLowIds.includes(reading.id))
+    return null;
+  if (now.getTime() - Date.parse(reading.takenAt) > EPISODE_GAP_MS) return null;
+
+  const episode = listLowEpisodes(readings).find((candidate) =>
+    candidate.readings.includes(reading),
+  );
+  if (!episode) return null;
+  const roundNumber = episode.readings.indexOf(reading) + 1;
+  return {
+    reading,
+    recheckAt: getRecheckDeadline(reading),
+    roundNumber,
+    isEmergency: episode.isSevere || roundNumber > MAX_ROUND_COUNT,
+  };
+}
+
+/** Returns the instant of the pending recheck notification, or null when none is due. */
+export function getRecheckTime(
+  readings: readonly FlowReading[],
+  startedLowIds: readonly string[],
+  now: Date,
+): Date | null {
+  const activeLow = findActiveLow(readings, startedLowIds, now);
+  return activeLow && now < activeLow.recheckAt ? activeLow.recheckAt : null;
+}
+
+/** Formats the remaining time as `m:ss`, rounded up and limited to the recheck delay. */
+export function formatCountdown(remainingMs: number): string {
+  const secondCount = Math.ceil(Math.min(Math.max(remainingMs, 0), RECHECK_DELAY_MS) / 1000);
+  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+}
