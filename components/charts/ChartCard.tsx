@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { ChartData } from '../../lib/charts/chartData';
+import type { DrawingName } from '../ui/Drawing';
+import { EmptyState } from '../ui/EmptyState';
+import type { Option } from '../ui/option';
+import { Row } from '../ui/Row';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Skeleton } from '../ui/Skeleton';
+import { StatValue } from '../ui/StatValue';
+import { SurfaceCard } from '../ui/SurfaceCard';
+
+import { TimeChart } from './TimeChart';
+
+const MINIMUM_POINT_COUNT = 2;
+
+export const DAY_RANGE_OPTIONS: readonly Option<number>[] = [7, 30, 90].map((dayCount) => ({
+  value: dayCount,
+  label: `${dayCount} days`,
+}));
+
+export interface ChartFigure {
+  value: string;
+  label: string;
+}
+
+interface ChartCardProps<Range> {
+  rangeOptions: readonly Option<Range>[];
+  range: Range;
+  onRangeChange: (range: Range) => void;
+  /** Up to three numbers above the chart. */
+  figures?: readonly ChartFigure[];
+  /** Placed between the figures and the chart. */
+  header?: ReactNode;
+  /** Memoize it: see `TimeChart`. */
+  data: ChartData;
+  /** Read by screen readers in place of the drawing. */
+  summary: string;
+  /** Shown when no series has two points. */
+  drawing: DrawingName;
+  isLoading?: boolean;
+  /** Placed below the chart. */
+  children?: ReactNode;
+}
+
+/** The frame of every chart: range control, figures, drawing and its too-few-points state. */
+export function ChartCard<Range>({
+  rangeOptions,
+  range,
+  onRangeChange,
+  figures = [],
+  header,
+  data,
+  summary,
+  drawing,
+  isLoading = false,
+  children,
+}: ChartCardProps<Range>): ReactElement {
+  const hasEnoughPoints = data.series.some(({ points }) => points.length >= MINIMUM_POINT_COUNT);
+  return (
+    <SurfaceCard>
+      <SegmentedControl
+        label="Chart range"
+        options={rangeOptions}
+        value={range}
+        onChange={onRangeChange}
+      />
+      {isLoading ? (
+        <Skeleton variant="chart" />
+      ) : (
+        <>
+          {figures.length > 0 && (
+            <Row wraps justify="around" align="start">
+              {figures.map((figure) => (
+                <StatValue key={figure.label} {...figure} />
+              ))}
+            </Row>
+          )}
+          {header}
+          {hasEnoughPoints ? (
+            <TimeChart data={data} summary={summary} />
+          ) : (
+            <EmptyState
+              drawing={drawing}
+              message="Add more readings to see a chart. It needs two in these days."
+            />
+          )}
+          {children}
+        </>
+      )}
+    </SurfaceCard>
+  );
+}

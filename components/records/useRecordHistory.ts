@@ -1,0 +1,116 @@
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useAccount } from '../../lib/accounts/useAccount';
+import { useRecords, useRecordsInRange } from '../../lib/accounts/useRecords';
+import type { RecordFields, StoredRecord, TimeSeriesName } from '../../lib/store/records';
+import { addLocalDays, type LocalDate } from '../../lib/time/localDate';
+import { useToast } from '../ui/ToastHost';
+
+const PAGE_DAY_COUNT = 90;
+/** Includes records dated after today, which travel west produces. */
+const LATEST_DATE = '9999-12-31';
+
+export type HistoryRecord<Name extends TimeSeriesName> = StoredRecord<Name> &
+  Required<RecordFields>;
+
+export interface HistoryQuery<Name extends TimeSeriesName> {
+  collection: Name;
+  /** The list starts with the records from this date on; older ones load on demand. */
+  startDate: LocalDate;
+  /** Must keep its identity between renders. */
+  getInstant: (record: StoredRecord<Name>) => string;
+  /** Selects a subset of the collection. Must keep its identity between renders. */
+  matches?: (record: StoredRecord<Name>) => boolean;
+}
+
+export interface DaySection<Name extends TimeSeriesName> {
+  key: LocalDate;
+  data: HistoryRecord<Name>[];
+}
+
+interface RecordHistory<Name extends TimeSeriesName> {
+  /** Newest first, by day and within each day. */
+  sections: DaySection<Name>[];
+  isLoading: boolean;
+  hasError: boolean;
+  retry: () => void;
+  hasOlderRecords: boolean;
+  isLoadingOlder: boolean;
+  loadOlderRecords: () => Promise<void>;
+}
+
+const matchAll = (): boolean => true;
+
+function groupByDay<Name extends TimeSeriesName>(
+  records: HistoryRecord<Name>[],
+  getInstant: HistoryQuery<Name>['getInstant'],
+): DaySection<Name>[] {
+  const recordsByDate = new Map<LocalDate, HistoryRecord<Name>[]>();
+  const newestFirst = records
+    .map((record) => ({ record, instantMs: Date.parse(getInstant(record)) }))
+    .sort((first, second) => second.instantMs - first.instantMs);
+  for (const { record } of newestFirst) {
+    const dayRecords = recordsByDate.get(record.localDate) ?? [];
+    dayRecords.push(record);
+    recordsByDate.set(record.localDate, dayRecords);
+  }
+  return Array.from(recordsByDate, ([key, data]) => ({ key, data })).sort((first, second) =>
+    first.key < second.key ? 1 : -1,
+  );
+}
+
+export function useRecordHistory<Name extends TimeSeriesName>({
+  collection,
+  startDate: initialStartDate,
+  getInstant,
+  matches = matchAll,
+}: HistoryQuery<Name>): RecordHistory<Name> {
+  const { store } = useAccount();
+  const showToast = useToast();
+  const [extendedStartDate, setExtendedStartDate] = useState(LATEST_DATE);
+  const [isLoadingOlder, setIsLoadingOlder] = useState(false);
+  const startDate = extendedStartDate < initialStartDate ? extendedStartDate : initialStartDate;
+
+  const { records, ...loadStatus } = useRecordsInRange(collection, {
+    startDate,
+    endDate: LATEST_DATE,
+  });
+  const sections = useMemo(
+    () => groupByDay(records.filter(matches) as HistoryRecord<Name>[], getInstant),
+    [getInstant, matches, records],
+  );
+
+  const loadedRecords = useRecords(collection) as HistoryRecord<Name>[];
+  const loadedSince = useStore(
+    store.state,
+    (state) => state.loadedSince[collection] ?? state.initialMonth,
+  );
+  const oldestDate = store.getOldestDate(collection) ?? LATEST_DATE;
+  const hasOlderRecords =
+    oldestDate.slice(0, 7) < loadedSince ||
+    loadedRecords.some((record) => record.localDate < startDate && matches(record));
+
+  /** Skips empty pages, so that one request always ends with a record or at the start of history. */
+  async function loadOlderRecords(): Promise<void> {
+    setIsLoadingOlder(true);
+    try {
+      let pageStartDate = startDate;
+      let hasMatch = false;
+      while (!hasMatch && pageStartDate > oldestDate) {
+        const endDate = addLocalDays(pageStartDate, -1);
+        pageStartDate = addLocalDays(pageStartDate, -PAGE_DAY_COUNT);
+        hasMatch = (
+          await store.loadRecordsInRange(collection, { startDate: pageStartDate, endDate })
+        ).some(matches);
+      }
+      setExtendedStartDate(pageStartDate);
+      if (!hasMatch) showToast({ kind: 'info', message: 'There is nothing older.' });
+    } catch {
+      showToast({ kind: 'error', message: 'We could not open older entries. Please try again.' });
+    }
+    setIsLoadingOlder(false);
+  }
+
+  return { sections, ...loadStatus, hasOlderRecords, isLoadingOlder, loadOlderRecords };
+}
