@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createScheduledLog, createTestInsulin } from '../../test/medicationFactories';
 import { listPendingReminders } from '../../test/reminderFactories';
