@@ -3,6 +3,155 @@ info:
   title: Steadyleaf API
   version: '1'
 paths:
+  /activities:
+    get:
+      operationId: listActivities
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - activities
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedActivityList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createActivity
+      tags:
+      - activities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivityRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Activity'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /activities/{id}:
+    get:
+      operationId: getActivity
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - activities
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Activity'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateActivity
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - activities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivityRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Activity'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteActivity
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - activities
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/request-code:
     post:
       operationId: requestCode
@@ -58,6 +207,187 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Token'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /dose-logs:
+    get:
+      operationId: listDoseLogs
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - dose-logs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDoseLogList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createDoseLog
+      tags:
+      - dose-logs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoseLogRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoseLog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /dose-logs/{id}:
+    get:
+      operationId: getDoseLog
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - dose-logs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoseLog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateDoseLog
+      parameters:
+      - in: header
+        name: If-Match
+        schema:
+          type: string
+        description: The version being changed. If another is stored, the response
+          is 409.
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - dose-logs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DoseLogRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DoseLog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteDoseLog
+      parameters:
+      - in: header
+        name: If-Match
+        schema:
+          type: string
+        description: The version being changed. If another is stored, the response
+          is 409.
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - dose-logs
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /drug-names:
+    get:
+      operationId: listDrugNames
+      tags:
+      - drug-names
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DrugNameList'
           description: ''
         default:
           description: Error
@@ -353,6 +683,296 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /medications:
+    get:
+      operationId: listMedications
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMedicationList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createMedication
+      tags:
+      - medications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MedicationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /medications/{id}:
+    get:
+      operationId: getMedication
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateMedication
+      parameters:
+      - in: header
+        name: If-Match
+        schema:
+          type: string
+        description: The version being changed. If another is stored, the response
+          is 409.
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - medications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MedicationRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteMedication
+      parameters:
+      - in: header
+        name: If-Match
+        schema:
+          type: string
+        description: The version being changed. If another is stored, the response
+          is 409.
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - medications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /reports:
+    get:
+      operationId: listReports
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReportList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createReport
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /reports/{id}:
+    get:
+      operationId: getReport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateReport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteReport
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /sync:
     get:
       operationId: pullChanges
@@ -438,8 +1058,256 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /vitals:
+    get:
+      operationId: listVitals
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - vitals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVitalReadingList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createVitalReading
+      tags:
+      - vitals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VitalReadingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VitalReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vitals/{id}:
+    get:
+      operationId: getVitalReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - vitals
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VitalReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateVitalReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - vitals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VitalReadingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VitalReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteVitalReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - vitals
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    Activity:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        kind:
+          $ref: '#/components/schemas/ActivityKind'
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+        performedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - kind
+      - localDate
+      - minutes
+      - modifiedAt
+      - partitions
+      - performedAt
+      - revision
+      - utcOffsetMinutes
+      - version
+    ActivityKind:
+      enum:
+      - walk
+      - cycle
+      - swim
+      - run
+      - yoga
+      - tai_chi
+      - dance
+      - strength
+      - gardening
+      - sport
+      - other
+      type: string
+    ActivityRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        kind:
+          $ref: '#/components/schemas/ActivityKind'
+        minutes:
+          type: integer
+          maximum: 600
+          minimum: 1
+        performedAt:
+          type: string
+          format: date-time
+      required:
+      - kind
+      - minutes
+      - performedAt
     ApiError:
       type: object
       properties:
@@ -481,6 +1349,11 @@ components:
     Collection:
       enum:
       - glucose
+      - medications
+      - doseLogs
+      - vitals
+      - activities
+      - reports
       type: string
     Condition:
       enum:
@@ -520,6 +1393,214 @@ components:
       - vegan
       - halal
       type: string
+    DoseLog:
+      type: object
+      description: Without medicationName, kind and doseUnit, the stored medication
+        supplies them.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        medicationId:
+          type: string
+          maxLength: 128
+        medicationName:
+          type: string
+          maxLength: 100
+        kind:
+          $ref: '#/components/schemas/MedicationKind'
+        doseUnit:
+          $ref: '#/components/schemas/DoseUnit'
+        scheduledAt:
+          type: string
+          format: date-time
+        scheduleTime:
+          type:
+          - string
+          - 'null'
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        status:
+          $ref: '#/components/schemas/DoseLogStatus'
+        takenAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        amount:
+          type:
+          - number
+          - 'null'
+          format: double
+        injectionSite:
+          oneOf:
+          - $ref: '#/components/schemas/InjectionSite'
+          - $ref: '#/components/schemas/Blank'
+      required:
+      - amount
+      - doseUnit
+      - id
+      - injectionSite
+      - kind
+      - localDate
+      - medicationId
+      - medicationName
+      - modifiedAt
+      - partitions
+      - revision
+      - scheduleTime
+      - scheduledAt
+      - status
+      - takenAt
+      - utcOffsetMinutes
+      - version
+    DoseLogRequest:
+      type: object
+      description: Without medicationName, kind and doseUnit, the stored medication
+        supplies them.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        medicationId:
+          type: string
+          minLength: 1
+          maxLength: 128
+        medicationName:
+          type: string
+          minLength: 1
+          maxLength: 100
+        kind:
+          $ref: '#/components/schemas/MedicationKind'
+        doseUnit:
+          $ref: '#/components/schemas/DoseUnit'
+        scheduledAt:
+          type: string
+          format: date-time
+        scheduleTime:
+          type:
+          - string
+          - 'null'
+          pattern: ^([01]\d|2[0-3]):[0-5]\d$
+        status:
+          $ref: '#/components/schemas/DoseLogStatus'
+        takenAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        amount:
+          type:
+          - number
+          - 'null'
+          format: double
+        injectionSite:
+          oneOf:
+          - $ref: '#/components/schemas/InjectionSite'
+          - $ref: '#/components/schemas/Blank'
+      required:
+      - medicationId
+      - scheduledAt
+      - status
+    DoseLogStatus:
+      enum:
+      - due
+      - taken
+      - skipped
+      - missed
+      type: string
+    DoseUnit:
+      enum:
+      - mg
+      - units
+      - tablet
+      type: string
+    DrugClass:
+      enum:
+      - biguanide
+      - sulfonylurea
+      - meglitinide
+      - alpha_glucosidase_inhibitor
+      - sglt2_inhibitor
+      - dpp4_inhibitor
+      - glp1_agonist
+      - thiazolidinedione
+      - insulin
+      - other_diabetes
+      - glucagon
+      - ace_inhibitor
+      - arb
+      - beta_blocker
+      - calcium_channel_blocker
+      - diuretic
+      - other_blood_pressure
+      - statin
+      - other_lipid
+      - antiplatelet
+      - corticosteroid
+      - other
+      type: string
+    DrugName:
+      type: object
+      properties:
+        name:
+          type: string
+        ingredients:
+          type: array
+          items:
+            type: string
+        drugClasses:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrugClass'
+        kind:
+          $ref: '#/components/schemas/MedicationKind'
+        isWeekly:
+          type: boolean
+      required:
+      - drugClasses
+      - ingredients
+      - isWeekly
+      - kind
+      - name
+    DrugNameList:
+      type: object
+      properties:
+        drugs:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrugName'
+      required:
+      - drugs
     Enrolment:
       type: object
       properties:
@@ -687,6 +1768,17 @@ components:
       - cm
       - ftin
       type: string
+    InjectionSite:
+      enum:
+      - abdomen_left
+      - abdomen_right
+      - thigh_left
+      - thigh_right
+      - arm_left
+      - arm_right
+      - buttock_left
+      - buttock_right
+      type: string
     LoginCodeRequest:
       type: object
       properties:
@@ -712,6 +1804,187 @@ components:
       - pregnant
       - breastfeeding
       type: string
+    Medication:
+      type: object
+      description: A request without startDate leaves the schedule history to the
+        server.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        name:
+          type: string
+          maxLength: 100
+        ndc:
+          type: string
+          maxLength: 20
+        kind:
+          $ref: '#/components/schemas/MedicationKind'
+        drugClasses:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrugClass'
+          maxItems: 22
+        doseAmount:
+          type: number
+          format: double
+        doseUnit:
+          $ref: '#/components/schemas/DoseUnit'
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 8
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+        timeZone:
+          type: string
+          maxLength: 64
+        startDate:
+          type: string
+          format: date
+        firstDayTimes:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 8
+        stoppedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        previousSchedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/Schedule'
+          maxItems: 2000
+        active:
+          type: boolean
+        isArchived:
+          type: boolean
+      required:
+      - active
+      - doseAmount
+      - doseUnit
+      - drugClasses
+      - firstDayTimes
+      - id
+      - isArchived
+      - kind
+      - modifiedAt
+      - name
+      - ndc
+      - partitions
+      - previousSchedules
+      - revision
+      - startDate
+      - stoppedAt
+      - timeZone
+      - times
+      - version
+      - weekdays
+    MedicationKind:
+      enum:
+      - oral
+      - insulin_basal
+      - insulin_bolus
+      - insulin_premixed
+      - other
+      type: string
+    MedicationRequest:
+      type: object
+      description: A request without startDate leaves the schedule history to the
+        server.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        name:
+          type: string
+          minLength: 1
+          maxLength: 100
+        ndc:
+          type: string
+          maxLength: 20
+        kind:
+          $ref: '#/components/schemas/MedicationKind'
+        drugClasses:
+          type: array
+          items:
+            $ref: '#/components/schemas/DrugClass'
+          maxItems: 22
+        doseAmount:
+          type: number
+          format: double
+        doseUnit:
+          $ref: '#/components/schemas/DoseUnit'
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 8
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        startDate:
+          type: string
+          format: date
+        firstDayTimes:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 8
+        stoppedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        previousSchedules:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRequest'
+          maxItems: 2000
+        active:
+          type: boolean
+        isArchived:
+          type: boolean
+      required:
+      - doseAmount
+      - doseUnit
+      - kind
+      - name
+      - times
     'Null':
       type: 'null'
     OperationAction:
@@ -770,6 +2043,20 @@ components:
       - superseded
       - refused
       type: string
+    PaginatedActivityList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Activity'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedDeviceList:
       type: object
       required:
@@ -784,6 +2071,20 @@ components:
           type:
           - string
           - 'null'
+    PaginatedDoseLogList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoseLog'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedGlucoseReadingList:
       type: object
       required:
@@ -794,6 +2095,48 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GlucoseReading'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedMedicationList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedReportList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedVitalReadingList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VitalReading'
         next:
           type:
           - string
@@ -1122,6 +2465,26 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GlucoseReading'
+        medications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
+        doseLogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/DoseLog'
+        vitals:
+          type: array
+          items:
+            $ref: '#/components/schemas/VitalReading'
+        activities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Activity'
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
     Region:
       enum:
       - us
@@ -1129,11 +2492,189 @@ components:
       - south_asia
       - singapore
       type: string
+    Report:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        rangeStart:
+          type: string
+          format: date
+        rangeEnd:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        fileUri:
+          type: string
+          maxLength: 2000
+        questions:
+          type: string
+          maxLength: 500
+      required:
+      - createdAt
+      - fileUri
+      - id
+      - modifiedAt
+      - partitions
+      - questions
+      - rangeEnd
+      - rangeStart
+      - revision
+      - version
+    ReportRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        rangeStart:
+          type: string
+          format: date
+        rangeEnd:
+          type: string
+          format: date
+        createdAt:
+          type: string
+          format: date-time
+        fileUri:
+          type: string
+          maxLength: 2000
+        questions:
+          type: string
+          maxLength: 500
+      required:
+      - createdAt
+      - rangeEnd
+      - rangeStart
     Role:
       enum:
       - member
       - coach
       type: string
+    Schedule:
+      type: object
+      description: An amount and its timing, in force from startDate until the next
+        schedule or stoppedAt.
+      properties:
+        doseAmount:
+          type: number
+          format: double
+        doseUnit:
+          $ref: '#/components/schemas/DoseUnit'
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 8
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+        timeZone:
+          type: string
+        startDate:
+          type: string
+          format: date
+        firstDayTimes:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 8
+        stoppedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - doseAmount
+      - doseUnit
+      - firstDayTimes
+      - startDate
+      - stoppedAt
+      - timeZone
+      - times
+      - weekdays
+    ScheduleRequest:
+      type: object
+      description: An amount and its timing, in force from startDate until the next
+        schedule or stoppedAt.
+      properties:
+        doseAmount:
+          type: number
+          format: double
+        doseUnit:
+          $ref: '#/components/schemas/DoseUnit'
+        times:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 8
+        weekdays:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+        timeZone:
+          type: string
+          minLength: 1
+        startDate:
+          type: string
+          format: date
+        firstDayTimes:
+          type: array
+          items:
+            type: string
+            pattern: ^([01]\d|2[0-3]):[0-5]\d$
+          maxItems: 8
+        stoppedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - doseAmount
+      - doseUnit
+      - firstDayTimes
+      - startDate
+      - stoppedAt
+      - timeZone
+      - times
+      - weekdays
     Sex:
       enum:
       - female
@@ -1200,6 +2741,117 @@ components:
       required:
       - code
       - email
+    VitalReading:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        type:
+          $ref: '#/components/schemas/VitalType'
+        value1:
+          type: number
+          format: double
+        value2:
+          type:
+          - number
+          - 'null'
+          format: double
+        recordedAt:
+          type: string
+          format: date-time
+        source:
+          $ref: '#/components/schemas/VitalSource'
+      required:
+      - id
+      - localDate
+      - modifiedAt
+      - partitions
+      - recordedAt
+      - revision
+      - source
+      - type
+      - utcOffsetMinutes
+      - value1
+      - value2
+      - version
+    VitalReadingRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        type:
+          $ref: '#/components/schemas/VitalType'
+        value1:
+          type: number
+          format: double
+        value2:
+          type:
+          - number
+          - 'null'
+          format: double
+        recordedAt:
+          type: string
+          format: date-time
+        source:
+          $ref: '#/components/schemas/VitalSource'
+      required:
+      - recordedAt
+      - type
+      - value1
+    VitalSource:
+      enum:
+      - manual
+      - device
+      type: string
+    VitalType:
+      enum:
+      - weight
+      - hba1c
+      - bp
+      - steps
+      type: string
     WeightUnit:
       enum:
       - kg

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from medications.views import DrugNameListView
+
+urlpatterns = [path("drug-names", DrugNameListView.as_view())]
