@@ -58,18 +58,14 @@ export function createSession(services: Services): Session {
     }
   }
 
-  async function cancelNotifications(): Promise<void> {
-    const notifications = await notifier.listScheduledNotifications();
-    await Promise.all(notifications.map(({ id }) => notifier.cancelNotification(id)));
-  }
-
   async function clearPhone(session: StoredSession): Promise<void> {
     await tokenStorage.deleteToken();
     // A full disk refuses this write, and must not prevent the removal.
     const clearingSession = JSON.stringify({ ...session, isClearing: true });
     await storage.setItem(SESSION_KEY, clearingSession).catch(() => undefined);
     await clearAccountStorage(storage, session.userId);
-    await cancelNotifications();
+    await notifier.cancelAllNotifications();
+    await services.documentExporter.deleteFiles();
     await storage.removeItem(SESSION_KEY);
   }
 
@@ -144,7 +140,7 @@ export function createSession(services: Services): Session {
         const body = { email, code, deviceName: services.deviceInfo.deviceName };
         const { token } = (await verifyCode({ client: anonymousClient, body })).data;
         const profile = (await getProfile({ client: createApiClient(apiUrl, token) })).data;
-        if ((await loadStoredSession())?.userId !== profile.id) await cancelNotifications();
+        if ((await loadStoredSession())?.userId !== profile.id) await notifier.cancelAllNotifications();
         // The session is saved between the two token writes, so no crash can pair a token with
         // another user's data.
         await tokenStorage.deleteToken();

@@ -1,0 +1,91 @@
+const path = require('node:path');
+
+const { withGradleProperties } = require('expo/config-plugins');
+
+const BRAND_COLOR = '#0E6B6B';
+/** Android's default of 6 MB cannot hold five years of records and the food catalog. */
+const STORAGE_LIMIT_MB = 200;
+
+// Absolute, so that the config of the dev project, which extends this one, finds the same files.
+const getAssetPath = (fileName) => path.join(__dirname, 'assets', fileName);
+
+function withStorageLimit(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((item) => item.key !== key),
+      { type: 'property', key, value: String(STORAGE_LIMIT_MB) },
+    ];
+    return gradleConfig;
+  });
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+const config = {
+  name: 'Steadyleaf',
+  slug: 'steadyleaf',
+  scheme: 'steadyleaf',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: getAssetPath('icon.png'),
+  ios: {
+    bundleIdentifier: 'app.steadyleaf',
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'app.steadyleaf',
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: BRAND_COLOR,
+      foregroundImage: getAssetPath('android-icon-foreground.png'),
+      monochromeImage: getAssetPath('android-icon-monochrome.png'),
+    },
+    permissions: [
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.health.READ_STEPS',
+      'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
+    ],
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-background-task',
+    'expo-font',
+    'expo-localization',
+    'react-native-health-connect',
+    '@react-native-community/datetimepicker',
+    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR }],
+    ['expo-sensors', { motionPermission: 'Steadyleaf counts your steps towards your daily goal.' }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Steadyleaf uses the camera so that you can send your coach a photo.',
+        photosPermission: 'Steadyleaf opens your photos so that you can send one to your coach.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: getAssetPath('splash-icon.png'),
+        imageWidth: 160,
+        backgroundColor: '#F1F7F6',
+        dark: { backgroundColor: '#0C1615' },
+      },
+    ],
+  ],
+};
+
+module.exports = () => withStorageLimit(config);

@@ -1,0 +1,29 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Clock } from '../../lib/services/Clock';
+
+export interface FakeClock extends Clock {
+  getOffsetMs(): number;
+  /** Jumps to `now`, and runs on from there as `baseClock` does. */
+  setNow(now: Date | string): void;
+  setTimeZone(timeZone: string): void;
+  /** Notifies subscribers, as a return to the foreground does. */
+  emitChange(): void;
+}
+
+export function createFakeClock(baseClock: Clock, initialOffsetMs = 0): FakeClock {
+  const state = createStore<{ offsetMs: number; timeZone?: string }>(() => ({
+    offsetMs: initialOffsetMs,
+  }));
+  baseClock.subscribe(() => state.setState({}));
+  return {
+    getNow: () => new Date(baseClock.getNow().getTime() + state.getState().offsetMs),
+    getTimeZone: () => state.getState().timeZone ?? baseClock.getTimeZone(),
+    subscribe: (listener) => state.subscribe(() => listener()),
+    getOffsetMs: () => state.getState().offsetMs,
+    setNow: (now) =>
+      state.setState({ offsetMs: new Date(now).getTime() - baseClock.getNow().getTime() }),
+    setTimeZone: (timeZone) => state.setState({ timeZone }),
+    emitChange: () => state.setState({}),
+  };
+}

@@ -1,0 +1,19 @@
+import type { Account } from '../accounts/Account';
+import type { Session } from '../accounts/createSession';
+
+const MEMBER_JOBS: ((account: Account) => Promise<unknown>)[] = [
+  (account) => account.sync.syncNow(),
+];
+
+/** Runs every job, even after one fails, and then rejects if any failed. */
+export async function runBackgroundJobs(session: Session): Promise<void> {
+  await session.restoreSession();
+  const { account } = session.state.getState();
+  if (!account?.profileStore.getProfile().isOnboarded) return;
+
+  const errors: unknown[] = [];
+  for (const runJob of MEMBER_JOBS) {
+    await runJob(account).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) throw new Error('A background job failed', { cause: errors[0] });
+}
