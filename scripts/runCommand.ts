@@ -3,7 +3,7 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
-const COMMAND_ENVIRONMENT: NodeJS.ProcessEnv = {
+export const COMMAND_ENVIRONMENT: NodeJS.ProcessEnv = {
   ...process.env,
   EXPO_NO_TELEMETRY: '1',
   DJANGO_SETTINGS_MODULE: 'dev.settings',

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, Modal, Platform, Pressable, StyleSheet, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/ThemeProvider';
 import type { DateTimePickerProps } from '../DateTimePicker';
 
 /** Android's picker is a dialog of its own. It reopens if its props change, so they are fixed at mount. */

@@ -1,0 +1,25 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ErrorState } from '../ui/ErrorState';
+import { PageContainer } from '../ui/PageContainer';
+import { UiProviders } from '../ui/UiProviders';
+
+/** Replaces the layout that threw, so it mounts its own providers. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => void hideAsync(), []);
+  return (
+    <KeyboardProvider>
+      <UiProviders>
+        <PageContainer header="none">
+          <ErrorState
+            message="This screen stopped working. Everything you saved is safe."
+            onRetry={() => void retry()}
+          />
+        </PageContainer>
+      </UiProviders>
+    </KeyboardProvider>
+  );
+}
