@@ -1,16 +1,6 @@
-import { createClient } from '@hey-api/openapi-ts';
-
-import { getServerCommand, runCommand } from './runCommand';
-
-runCommand(
-  getServerCommand(
-    'python manage.py spectacular --file contracts/openapi.yaml --validate --fail-on-warn',
-  ),
-);
-
-void createClient({
+export default {
   input: './server/contracts/openapi.yaml',
-  output: 'lib/api/generated',
+  output: process.env.API_OUTPUT_DIRECTORY ?? 'lib/api/generated',
   logs: { level: 'silent', file: false },
   plugins: [
     '@hey-api/typescript',
@@ -18,4 +8,4 @@ void createClient({
     // Each call names its account's client, so no request can carry another account's token.
     { name: '@hey-api/sdk', client: false, auth: false },
   ],
-});
+};

@@ -1,0 +1,53 @@
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import concurrently from 'concurrently';
+import serveHandler from 'serve-handler';
+
+import { COMMAND_ENVIRONMENT, getServerCommand, ROOT_DIRECTORY, runCommand } from '../../scripts/runCommand';
+
+import { API_PORT, API_URL, APP_PORT } from './environment';
+
+const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
+const LAST_REDIS_INDEX = 15;
+
+/** Uses another database on each server, so that a test run leaves `npm run dev` and its data alone. */
+function getServerEnvironment() {
+  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/steadyleaf');
+  const redisUrl = new URL(process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0');
+  databaseUrl.pathname += '_e2e';
+  redisUrl.pathname = `/${LAST_REDIS_INDEX - Number(redisUrl.pathname.slice(1))}`;
+  return { DATABASE_URL: databaseUrl.href, REDIS_URL: redisUrl.href };
+}
+
+async function waitUntilApiResponds() {
+  while (!(await fetch(`${API_URL}/health`).catch(() => null))?.ok) {
+    await new Promise((resolve) => setTimeout(resolve, 200));
+  }
+}
+
+async function startServers() {
+  const serverEnvironment = getServerEnvironment();
+  runCommand(getServerCommand('python manage.py prepare_database --reset'), serverEnvironment);
+  const { result } = concurrently(
+    [
+      `uvicorn config.asgi:application --port ${API_PORT} --log-level warning`,
+      'celery --quiet --app config worker',
+    ].map((command) => ({
+      command: getServerCommand(command),
+      env: { ...COMMAND_ENVIRONMENT, ...serverEnvironment },
+    })),
+    { cwd: ROOT_DIRECTORY, killOthersOn: ['failure'], raw: true },
+  );
+  result.catch(() => undefined).finally(() => process.exit(1));
+
+  // `E2E_SKIP_EXPORT=1` reuses the last export, for a run in which only tests have changed.
+  if (!process.env.E2E_SKIP_EXPORT) {
+    runCommand('expo export dev --platform web --no-minify', { EXPO_OFFLINE: '1' });
+  }
+  await waitUntilApiResponds();
+  const options = { public: EXPORT_DIRECTORY, rewrites: [{ source: '**', destination: '/index.html' }] };
+  createServer((request, response) => serveHandler(request, response, options)).listen(APP_PORT, '127.0.0.1');
+}
+
+void startServers();
