@@ -64,7 +64,10 @@ const config = {
     'expo-localization',
     'react-native-health-connect',
     '@react-native-community/datetimepicker',
-    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR }],
     ['expo-sensors', { motionPermission: 'Steadyleaf counts your steps towards your daily goal.' }],

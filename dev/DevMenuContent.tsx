@@ -68,7 +68,13 @@ export function DevMenuContent({ services, onClose }: DevMenuContentProps): Reac
 
   function renderButton(label: string, action: () => unknown): ReactElement {
     return (
-      <ActionButton key={label} label={label} variant="secondary" isCompact onPress={() => void runAction(action)} />
+      <ActionButton
+        key={label}
+        label={label}
+        variant="secondary"
+        isCompact
+        onPress={() => void runAction(action)}
+      />
     );
   }
 
@@ -76,7 +82,12 @@ export function DevMenuContent({ services, onClose }: DevMenuContentProps): Reac
     <>
       <SectionLabel>Sign in as</SectionLabel>
       {Object.values(accounts).map(({ email, description }) => (
-        <ListItem key={email} title={email} subtitle={description} onPress={() => void runAction(() => signIn(email))} />
+        <ListItem
+          key={email}
+          title={email}
+          subtitle={description}
+          onPress={() => void runAction(() => signIn(email))}
+        />
       ))}
       <ToggleRow
         title="Offline"

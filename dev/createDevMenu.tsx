@@ -15,7 +15,12 @@ export function createDevMenu(services: DevServices): ComponentType {
     const closeMenu = (): void => setIsOpen(false);
     if (!isOpen) {
       return (
-        <Pressable role="button" aria-label="Dev menu" style={styles.button} onPress={() => setIsOpen(true)}>
+        <Pressable
+          role="button"
+          aria-label="Dev menu"
+          style={styles.button}
+          onPress={() => setIsOpen(true)}
+        >
           <Text style={styles.label}>DEV</Text>
         </Pressable>
       );

@@ -31,6 +31,4 @@ const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 
 });
 
 expo.on('exit', () => commands.forEach((command) => command.kill()));
-result
-  .catch(() => (process.exitCode = expo.exitCode ?? 1))
-  .finally(() => expo.kill());
+result.catch(() => (process.exitCode = expo.exitCode ?? 1)).finally(() => expo.kill());

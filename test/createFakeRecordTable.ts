@@ -1,4 +1,4 @@
-import type { Operation } from '../lib/api/generated';
+import type { OperationRequest } from '../lib/api/generated';
 import type { CollectionName, StoredRecord } from '../lib/store/records';
 
 const STRICT_COLLECTIONS = ['medications', 'doseLogs'];
@@ -26,7 +26,7 @@ export function createFakeRecordTable() {
   let rows = new Map<string, Row>();
   let revision = 0;
 
-  function writeRow({ collection, id, version, modifiedAt, data }: Operation) {
+  function writeRow({ collection, id, version, modifiedAt, data }: OperationRequest) {
     const key = `${collection}/${id}`;
     const { localDate, type } = (data ?? {}) as Record<string, string | undefined>;
     const partition = localDate && `${type ? `${type}:` : ''}${localDate.slice(0, 7)}`;
@@ -36,10 +36,14 @@ export function createFakeRecordTable() {
       : previousPartitions;
     revision += 1;
     rows.delete(key);
-    rows.set(key, { collection, data, metadata: { id, version, revision, modifiedAt, partitions } });
+    rows.set(key, {
+      collection,
+      data,
+      metadata: { id, version, revision, modifiedAt, partitions },
+    });
   }
 
-  function applyOperation(operation: Operation, isRestore: boolean) {
+  function applyOperation(operation: OperationRequest, isRestore: boolean) {
     const message = table.getRefusal(operation);
     if (message) return { status: 'refused', error: { code: 'invalid', message } };
     const stored = rows.get(`${operation.collection}/${operation.id}`)?.metadata;
@@ -48,7 +52,10 @@ export function createFakeRecordTable() {
       if (!operation.baseVersions?.includes(stored.version)) {
         return { status: 'refused', error: { code: 'conflict', message: 'Changed elsewhere.' } };
       }
-    } else if (stored && stored.modifiedAt + stored.version > operation.modifiedAt + operation.version) {
+    } else if (
+      stored &&
+      stored.modifiedAt + stored.version > operation.modifiedAt + operation.version
+    ) {
       return { status: 'superseded' };
     }
     writeRow(operation);
@@ -59,7 +66,7 @@ export function createFakeRecordTable() {
     epoch: 'epoch0',
     pageSize: 2000,
     /** Replace it to refuse operations: return the reason. */
-    getRefusal: (_operation: Operation): string | undefined => undefined,
+    getRefusal: (_operation: OperationRequest): string | undefined => undefined,
 
     /** Writes records as another phone would. */
     addRecords(fixtures: RecordFixtures, modifiedAt = '2020-01-01T00:00:00.000Z') {
@@ -86,9 +93,11 @@ export function createFakeRecordTable() {
       };
     },
 
-    pushOperations(operations: Operation[], isRestore = false) {
+    pushOperations(operations: OperationRequest[], isRestore = false) {
       const results = operations.map((operation) => applyOperation(operation, isRestore));
-      const namedRows = operations.flatMap(({ collection, id }) => rows.get(`${collection}/${id}`) ?? []);
+      const namedRows = operations.flatMap(
+        ({ collection, id }) => rows.get(`${collection}/${id}`) ?? [],
+      );
       return { epoch: table.epoch, results, ...serializeRows(namedRows) };
     },
 

@@ -30,7 +30,10 @@ export interface PhoneOptions {
   handlers?: Record<string, FakeHandler>;
 }
 
-export function createTestServices({ now = TEST_NOW, timeZone = TEST_TIME_ZONE }: PhoneOptions = {}) {
+export function createTestServices({
+  now = TEST_NOW,
+  timeZone = TEST_TIME_ZONE,
+}: PhoneOptions = {}) {
   const clock = createFakeClock({
     getNow: () => new Date(now),
     getTimeZone: () => timeZone,

@@ -55,7 +55,8 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     try {
       await session.signIn(email, normalizeCode(code));
     } catch (error) {
-      if (getErrorCode(error) === 'invalid_code') setError('code', { message: INVALID_CODE_MESSAGE });
+      if (getErrorCode(error) === 'invalid_code')
+        setError('code', { message: INVALID_CODE_MESSAGE });
       else setError('root', { message: describeApiError(error) });
     }
   });

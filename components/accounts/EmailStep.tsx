@@ -16,9 +16,24 @@ import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
 const BENEFITS: ListItemProps[] = [
-  { title: 'Understand every reading', subtitle: 'Clear feedback, even offline', icon: 'water', tone: 'brand' },
-  { title: 'Eat the food you know', subtitle: 'From oatmeal to roti and laksa', icon: 'restaurant', tone: 'food' },
-  { title: 'Build habits in 16 weeks', subtitle: 'One short lesson a week', icon: 'book', tone: 'activity' },
+  {
+    title: 'Understand every reading',
+    subtitle: 'Clear feedback, even offline',
+    icon: 'water',
+    tone: 'brand',
+  },
+  {
+    title: 'Eat the food you know',
+    subtitle: 'From oatmeal to roti and laksa',
+    icon: 'restaurant',
+    tone: 'food',
+  },
+  {
+    title: 'Build habits in 16 weeks',
+    subtitle: 'One short lesson a week',
+    icon: 'book',
+    tone: 'activity',
+  },
 ];
 
 const SIGN_OUT_NOTICES: Record<SignOutReason, { title: string; message: string }> = {
@@ -28,7 +43,8 @@ const SIGN_OUT_NOTICES: Record<SignOutReason, { title: string; message: string }
   },
   deleted: {
     title: 'Your account is deleted',
-    message: 'Your records are gone from this phone. If you paid in an app store, end the subscription there too.',
+    message:
+      'Your records are gone from this phone. If you paid in an app store, end the subscription there too.',
   },
 };
 
@@ -38,7 +54,11 @@ interface EmailStepProps {
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, signOutReason, onCodeSent }: EmailStepProps): ReactElement {
+export function EmailStep({
+  initialEmail,
+  signOutReason,
+  onCodeSent,
+}: EmailStepProps): ReactElement {
   const session = useSession();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { email: initialEmail },

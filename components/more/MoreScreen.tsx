@@ -8,16 +8,52 @@ import { SectionLabel } from '../ui/SectionLabel';
 
 const SECTIONS: Record<string, (ListItemProps & { route: string })[]> = {
   Food: [
-    { title: 'Food diary', subtitle: 'What you ate, day by day', icon: 'restaurant', tone: 'food', route: '/nutrition/diary' },
-    { title: 'Meals & recipes', subtitle: 'Your week, recipes and shopping', icon: 'calendar', tone: 'food', route: '/nutrition/meals' },
+    {
+      title: 'Food diary',
+      subtitle: 'What you ate, day by day',
+      icon: 'restaurant',
+      tone: 'food',
+      route: '/nutrition/diary',
+    },
+    {
+      title: 'Meals & recipes',
+      subtitle: 'Your week, recipes and shopping',
+      icon: 'calendar',
+      tone: 'food',
+      route: '/nutrition/meals',
+    },
   ],
   'Your care': [
-    { title: 'Medications', subtitle: 'Doses, insulin and reminders', icon: 'medkit', tone: 'medication', route: '/medications' },
-    { title: 'Guides', subtitle: 'Lows, highs, sick days and more', icon: 'help-buoy', tone: 'activity', route: '/guides' },
-    { title: 'Reports', subtitle: 'A summary for your doctor', icon: 'document-text', tone: 'weight', route: '/reports' },
+    {
+      title: 'Medications',
+      subtitle: 'Doses, insulin and reminders',
+      icon: 'medkit',
+      tone: 'medication',
+      route: '/medications',
+    },
+    {
+      title: 'Guides',
+      subtitle: 'Lows, highs, sick days and more',
+      icon: 'help-buoy',
+      tone: 'activity',
+      route: '/guides',
+    },
+    {
+      title: 'Reports',
+      subtitle: 'A summary for your doctor',
+      icon: 'document-text',
+      tone: 'weight',
+      route: '/reports',
+    },
   ],
   'The app': [
-    { title: 'Settings', subtitle: 'Profile, units and privacy', icon: 'settings', tone: 'brand', route: '/settings' },
+    {
+      title: 'Settings',
+      subtitle: 'Profile, units and privacy',
+      icon: 'settings',
+      tone: 'brand',
+      route: '/settings',
+    },
   ],
 };
 

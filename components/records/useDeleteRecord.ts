@@ -18,15 +18,13 @@ export function useDeleteRecord<Name extends CollectionName>(
   return useCallback(
     async (record) => {
       function restoreRecord(): void {
-        store
-          .saveRecord(collection, record)
-          .catch(() =>
-            showToast({
-              kind: 'error',
-              message: 'We could not bring it back. Try again.',
-              onUndo: restoreRecord,
-            }),
-          );
+        store.saveRecord(collection, record).catch(() =>
+          showToast({
+            kind: 'error',
+            message: 'We could not bring it back. Try again.',
+            onUndo: restoreRecord,
+          }),
+        );
       }
 
       try {

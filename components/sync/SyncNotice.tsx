@@ -18,7 +18,9 @@ export function SyncNotice(): ReactElement | null {
     return <Notice tone="warning" title="This phone may be out of space" action={REVIEW_ACTION} />;
   }
   if (hasUnreadableData) {
-    return <Notice tone="warning" title="Some saved data could not be read" action={REVIEW_ACTION} />;
+    return (
+      <Notice tone="warning" title="Some saved data could not be read" action={REVIEW_ACTION} />
+    );
   }
   if (isOnline) return null;
   const detail =

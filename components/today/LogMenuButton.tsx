@@ -18,11 +18,22 @@ export function LogMenuButton(): ReactElement {
 
   return (
     <>
-      <IconButton icon="add" label="Add an entry" variant="tinted" onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="add"
+        label="Add an entry"
+        variant="tinted"
+        onPress={() => setIsOpen(true)}
+      />
       <BottomSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Add an entry">
         <Stack gap="none">
           {Object.values(LOG_TARGETS).map(({ label, icon, tone, route }) => (
-            <ListItem key={label} title={label} icon={icon} tone={tone} onPress={() => openForm(route)} />
+            <ListItem
+              key={label}
+              title={label}
+              icon={icon}
+              tone={tone}
+              onPress={() => openForm(route)}
+            />
           ))}
         </Stack>
       </BottomSheet>

@@ -17,7 +17,7 @@ import {
   requestCode,
   updateProfile,
   verifyCode,
-  type Operation,
+  type OperationRequest,
   type Profile,
 } from '../../lib/api/generated';
 import type { ProfilePatch } from '../../lib/store/openProfileStore';
@@ -73,7 +73,7 @@ export async function addRecords({ api }: TestUser, records: RecordInputs) {
   const operations = Object.entries(records).flatMap(([collection, inputs]) =>
     inputs.map((data: { id?: string }) => {
       const [id, version] = [data.id ?? randomUUID(), randomUUID()];
-      return { collection, id, action: 'upsert', version, modifiedAt, data } as Operation;
+      return { collection, id, action: 'upsert', version, modifiedAt, data } as OperationRequest;
     }),
   );
   for (let index = 0; index < operations.length; index += 500) {

@@ -4,7 +4,12 @@ import path from 'node:path';
 import concurrently from 'concurrently';
 import serveHandler from 'serve-handler';
 
-import { COMMAND_ENVIRONMENT, getServerCommand, ROOT_DIRECTORY, runCommand } from '../../scripts/runCommand';
+import {
+  COMMAND_ENVIRONMENT,
+  getServerCommand,
+  ROOT_DIRECTORY,
+  runCommand,
+} from '../../scripts/runCommand';
 
 import { API_PORT, API_URL, APP_PORT } from './environment';
 
@@ -13,7 +18,9 @@ const LAST_REDIS_INDEX = 15;
 
 /** Uses another database on each server, so that a test run leaves `npm run dev` and its data alone. */
 function getServerEnvironment() {
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/steadyleaf');
+  const databaseUrl = new URL(
+    process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/steadyleaf',
+  );
   const redisUrl = new URL(process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0');
   databaseUrl.pathname += '_e2e';
   redisUrl.pathname = `/${LAST_REDIS_INDEX - Number(redisUrl.pathname.slice(1))}`;
@@ -46,8 +53,14 @@ async function startServers() {
     runCommand('expo export dev --platform web --no-minify', { EXPO_OFFLINE: '1' });
   }
   await waitUntilApiResponds();
-  const options = { public: EXPORT_DIRECTORY, rewrites: [{ source: '**', destination: '/index.html' }] };
-  createServer((request, response) => serveHandler(request, response, options)).listen(APP_PORT, '127.0.0.1');
+  const options = {
+    public: EXPORT_DIRECTORY,
+    rewrites: [{ source: '**', destination: '/index.html' }],
+  };
+  createServer((request, response) => serveHandler(request, response, options)).listen(
+    APP_PORT,
+    '127.0.0.1',
+  );
 }
 
 void startServers();

@@ -24,7 +24,11 @@ export interface Country {
 }
 
 /** Mobile networks route 112 to the local emergency service in most countries. */
-export const OTHER_COUNTRY: Country = { code: 'ZZ', name: 'Another country', emergencyNumber: '112' };
+export const OTHER_COUNTRY: Country = {
+  code: 'ZZ',
+  name: 'Another country',
+  emergencyNumber: '112',
+};
 
 export const COUNTRIES: Country[] = COUNTRY_ROWS.trim()
   .split(/[|\n]/)

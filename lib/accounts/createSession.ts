@@ -140,7 +140,8 @@ export function createSession(services: Services): Session {
         const body = { email, code, deviceName: services.deviceInfo.deviceName };
         const { token } = (await verifyCode({ client: anonymousClient, body })).data;
         const profile = (await getProfile({ client: createApiClient(apiUrl, token) })).data;
-        if ((await loadStoredSession())?.userId !== profile.id) await notifier.cancelAllNotifications();
+        if ((await loadStoredSession())?.userId !== profile.id)
+          await notifier.cancelAllNotifications();
         // The session is saved between the two token writes, so no crash can pair a token with
         // another user's data.
         await tokenStorage.deleteToken();

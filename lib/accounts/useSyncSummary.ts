@@ -22,7 +22,8 @@ export function useSyncSummary(): SyncSummary {
   const refusedRecordCount = entries.filter((entry) => entry.refusal).length;
   return {
     isOnline: useIsOnline(),
-    pendingCount: entries.length - refusedRecordCount + Math.min(1, Object.keys(pendingPatch).length),
+    pendingCount:
+      entries.length - refusedRecordCount + Math.min(1, Object.keys(pendingPatch).length),
     refusedCount: refusedRecordCount + (refusalMessage ? 1 : 0),
     hasUnreadableData: useStore(store.state, (state) => state.unreadableNames.length > 0),
     isStorageFailing: useStore(sync.state, (state) => state.lastFailure?.kind === 'local_error'),

@@ -1,6 +1,11 @@
 import { getErrorCode } from '../api/apiFailure';
 import type { ApiClient } from '../api/createApiClient';
-import { getRecentRecords, pullChanges, pushOperations, type Operation } from '../api/generated';
+import {
+  getRecentRecords,
+  pullChanges,
+  pushOperations,
+  type OperationRequest,
+} from '../api/generated';
 import { omitMetadata } from '../store/outbox';
 import type { OutboxEntry } from '../store/records';
 import type { RecordStore } from '../store/RecordStore';
@@ -10,7 +15,7 @@ const EPOCH_CHANGED = 'epoch_changed';
 
 class EpochChangedError extends Error {}
 
-function createOperation(entry: Omit<OutboxEntry, 'sequence'>): Operation {
+function createOperation(entry: Omit<OutboxEntry, 'sequence'>): OperationRequest {
   const { collection, id, version, modifiedAt, baseVersions, data } = entry;
   const action = data ? 'upsert' : 'delete';
   return { collection, id, action, version, modifiedAt, baseVersions, data: data && { ...data } };

@@ -6,7 +6,8 @@ import type { Connectivity } from '../Connectivity';
 
 export function createDeviceConnectivity(): Connectivity {
   const state = createStore(() => true);
-  const updateState = ({ isConnected }: NetworkState): void => state.setState(isConnected !== false);
+  const updateState = ({ isConnected }: NetworkState): void =>
+    state.setState(isConnected !== false);
   const refreshState = (): void => void getNetworkStateAsync().then(updateState);
   addNetworkStateListener(updateState);
   // A suspended app receives no network events.
