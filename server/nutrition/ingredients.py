@@ -43,25 +43,16 @@ def compute_nutrients(grams_by_key: Mapping[str, float]) -> Nutrients:
     """Return the total nutrients of the given grams of each ingredient."""
     for key, grams in grams_by_key.items():
         if grams <= 0:
-            raise ValueError(
-                f"grams of ingredient {key!r} must be positive, got {grams}"
-            )
+            raise ValueError(f"grams of ingredient {key!r} must be positive, got {grams}")
     return sum_nutrients(
-        [
-            get_ingredient(key).nutrients.scale(grams / 100)
-            for key, grams in grams_by_key.items()
-        ]
+        [get_ingredient(key).nutrients.scale(grams / 100) for key, grams in grams_by_key.items()]
     )
 
 
 def list_suitable_diets(keys: Iterable[str]) -> list[str]:
     """Return the restricted diets that allow every ingredient in `keys`."""
     origins = {origin for key in keys for origin in get_ingredient(key).origins}
-    return [
-        diet
-        for diet, excluded in EXCLUDED_ORIGINS_BY_DIET.items()
-        if not origins & excluded
-    ]
+    return [diet for diet, excluded in EXCLUDED_ORIGINS_BY_DIET.items() if not origins & excluded]
 
 
 def _parse_row(row: dict[str, str]) -> Ingredient:

@@ -1,5 +1,6 @@
 """Nutrient amounts and the plausibility checks that every catalog row passes."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 
 KCAL_PER_G_CARBS = 4
@@ -26,13 +27,19 @@ class Nutrients:
     alcohol_g: float = 0
 
     def scale(self, factor: float) -> "Nutrients":
+        return self._convert_amounts(lambda amount: amount * factor)
+
+    def round(self, decimal_count: int) -> "Nutrients":
+        return self._convert_amounts(lambda amount: round(amount, decimal_count))
+
+    def _convert_amounts(self, convert: Callable[[float], float]) -> "Nutrients":
         return Nutrients(
-            kcal=self.kcal * factor,
-            carbs_g=self.carbs_g * factor,
-            protein_g=self.protein_g * factor,
-            fat_g=self.fat_g * factor,
-            fiber_g=None if self.fiber_g is None else self.fiber_g * factor,
-            alcohol_g=self.alcohol_g * factor,
+            kcal=convert(self.kcal),
+            carbs_g=convert(self.carbs_g),
+            protein_g=convert(self.protein_g),
+            fat_g=convert(self.fat_g),
+            fiber_g=None if self.fiber_g is None else convert(self.fiber_g),
+            alcohol_g=convert(self.alcohol_g),
         )
 
 
@@ -51,9 +58,7 @@ def sum_nutrients(parts: list[Nutrients]) -> Nutrients:
 
 def find_nutrient_error(per_100_g: Nutrients) -> str | None:
     """Return why `per_100_g` cannot describe a real food, or None if it can."""
-    mass_g = (
-        per_100_g.carbs_g + per_100_g.protein_g + per_100_g.fat_g + per_100_g.alcohol_g
-    )
+    mass_g = per_100_g.carbs_g + per_100_g.protein_g + per_100_g.fat_g + per_100_g.alcohol_g
     if mass_g > 100 * (1 + MASS_TOLERANCE_RATIO):
         return f"carbs, protein, fat and alcohol add up to {mass_g:.1f} g per 100 g"
 
@@ -70,9 +75,7 @@ def find_nutrient_error(per_100_g: Nutrients) -> str | None:
         + per_100_g.fat_g * KCAL_PER_G_FAT
         + per_100_g.alcohol_g * KCAL_PER_G_ALCOHOL
     )
-    tolerance_kcal = max(
-        general_kcal * ENERGY_TOLERANCE_RATIO, ENERGY_TOLERANCE_KCAL_PER_100_G
-    )
+    tolerance_kcal = max(general_kcal * ENERGY_TOLERANCE_RATIO, ENERGY_TOLERANCE_KCAL_PER_100_G)
     # Tables credit fibre with anything from 0 to 4 kcal/g.
     min_kcal = general_kcal - fiber_g * KCAL_PER_G_CARBS - tolerance_kcal
     if not min_kcal <= per_100_g.kcal <= general_kcal + tolerance_kcal:

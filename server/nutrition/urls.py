@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from nutrition.views import FoodCatalogView
+
+urlpatterns = [path("foods", FoodCatalogView.as_view())]

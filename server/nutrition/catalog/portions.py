@@ -12,12 +12,8 @@ class Portion(TypedDict):
 
 def parse_portions(cell: str) -> list[Portion]:
     pairs = (item.rpartition("=") for item in split_list(cell))
-    return [
-        Portion(label=label.strip(), grams=float(grams)) for label, _, grams in pairs
-    ]
+    return [Portion(label=label.strip(), grams=float(grams)) for label, _, grams in pairs]
 
 
 def format_portions(portions: list[Portion]) -> str:
-    return LIST_SEPARATOR.join(
-        f"{portion['label']}={portion['grams']:g}" for portion in portions
-    )
+    return LIST_SEPARATOR.join(f"{portion['label']}={portion['grams']:g}" for portion in portions)

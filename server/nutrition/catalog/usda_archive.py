@@ -44,9 +44,7 @@ def read_usda_archive(archive_path: Path) -> list[UsdaFood]:
         for usda_id, nutrient_id, amount, *_ in _read_table(archive, "NUT_DATA.txt"):
             amounts_by_id[usda_id][nutrient_id] = float(amount)
         portions_by_id: dict[str, list[Portion]] = defaultdict(list)
-        for usda_id, _index, amount, measure, grams, *_ in _read_table(
-            archive, "WEIGHT.txt"
-        ):
+        for usda_id, _index, amount, measure, grams, *_ in _read_table(archive, "WEIGHT.txt"):
             label = format_portion_label(float(amount), measure)
             if float(amount) > 0:
                 portions_by_id[usda_id].append(Portion(label=label, grams=float(grams)))
@@ -83,9 +81,7 @@ def _rank_portion(portion: Portion) -> int:
     if re.match(r"1 (fl oz|oz|cubic inch)\b", portion["label"]):
         return other_rank + 1
     ranks = (
-        rank
-        for rank, pattern in enumerate(PREFERRED_MEASURES)
-        if pattern.match(portion["label"])
+        rank for rank, pattern in enumerate(PREFERRED_MEASURES) if pattern.match(portion["label"])
     )
     return next(ranks, other_rank)
 
@@ -105,6 +101,4 @@ def _read_table(archive: tarfile.TarFile, file_name: str) -> Iterator[list[str]]
     file = archive.extractfile(f"{SR28_DIRECTORY}/{file_name}")
     if file is None:
         raise ValueError(f"{file_name} in the archive is not a regular file")
-    return csv.reader(
-        file.read().decode("cp1252").splitlines(), delimiter="^", quotechar="~"
-    )
+    return csv.reader(file.read().decode("cp1252").splitlines(), delimiter="^", quotechar="~")

@@ -60,9 +60,7 @@ def format_food_name(description: str) -> str:
 def format_portion_label(amount: float, measure: str) -> str:
     for pattern, replacement in LABEL_REPLACEMENTS:
         measure = re.sub(pattern, replacement, measure)
-    return (
-        f"{FRACTION_LABELS.get(round(amount, 2), f'{amount:g}')} {measure.strip(' ,')}"
-    )
+    return f"{FRACTION_LABELS.get(round(amount, 2), f'{amount:g}')} {measure.strip(' ,')}"
 
 
 def _capitalize_brand_word(match: re.Match[str]) -> str:

@@ -27,9 +27,7 @@ class UsdaFood:
 
 @cache
 def load_usda_foods() -> dict[str, UsdaFood]:
-    return {
-        row["usda_id"]: _parse_row(row) for row in read_data_rows(USDA_TABLE_PATH.name)
-    }
+    return {row["usda_id"]: _parse_row(row) for row in read_data_rows(USDA_TABLE_PATH.name)}
 
 
 def write_usda_table(foods: Iterable[UsdaFood], output_path: Path) -> None:
