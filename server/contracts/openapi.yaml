@@ -214,6 +214,145 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /custom-foods:
+    get:
+      operationId: listCustomFoods
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - custom-foods
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCustomFoodList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createCustomFood
+      tags:
+      - custom-foods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomFoodRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomFood'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /custom-foods/{id}:
+    get:
+      operationId: getCustomFood
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - custom-foods
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomFood'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateCustomFood
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - custom-foods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomFoodRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomFood'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteCustomFood
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - custom-foods
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /dose-logs:
     get:
       operationId: listDoseLogs
@@ -388,6 +527,328 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/DrugNameList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /favourite-foods:
+    get:
+      operationId: listFavouriteFoods
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - favourite-foods
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFavouriteFoodList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createFavouriteFood
+      tags:
+      - favourite-foods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FavouriteFoodRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FavouriteFood'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /favourite-foods/{id}:
+    get:
+      operationId: getFavouriteFood
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - favourite-foods
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FavouriteFood'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateFavouriteFood
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - favourite-foods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FavouriteFoodRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FavouriteFood'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteFavouriteFood
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - favourite-foods
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /food-logs:
+    get:
+      operationId: listFoodLogs
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - food-logs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFoodLogList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createFoodLog
+      tags:
+      - food-logs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FoodLogRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FoodLog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /food-logs/{id}:
+    get:
+      operationId: getFoodLog
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - food-logs
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FoodLog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateFoodLog
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - food-logs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FoodLogRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FoodLog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteFoodLog
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - food-logs
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /foods:
+    get:
+      operationId: listFoods
+      description: Return the region's foods and the common foods of the others. Supports
+        If-None-Match.
+      parameters:
+      - in: query
+        name: region
+        schema:
+          enum:
+          - us
+          - intl
+          - south_asia
+          - singapore
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - foods
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FoodCatalog'
           description: ''
         default:
           description: Error
@@ -1353,6 +1814,9 @@ components:
       - doseLogs
       - vitals
       - activities
+      - foodLogs
+      - customFoods
+      - favouriteFoods
       - reports
       type: string
     Condition:
@@ -1361,6 +1825,153 @@ components:
       - type2
       - insulin_start
       type: string
+    CustomFood:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+        servingLabel:
+          type: string
+          maxLength: 120
+        servingG:
+          type: number
+          format: double
+          maximum: 5000
+          minimum: 0.1
+        kcal:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10000
+          minimum: 0
+        carbsG:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: 0
+        proteinG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        fatG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        fiberG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+      required:
+      - carbsG
+      - fatG
+      - fiberG
+      - id
+      - kcal
+      - modifiedAt
+      - name
+      - partitions
+      - proteinG
+      - revision
+      - servingG
+      - servingLabel
+      - version
+    CustomFoodRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        servingLabel:
+          type: string
+          minLength: 1
+          maxLength: 120
+        servingG:
+          type: number
+          format: double
+          maximum: 5000
+          minimum: 0.1
+        kcal:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10000
+          minimum: 0
+        carbsG:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: 0
+        proteinG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        fatG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        fiberG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+      required:
+      - carbsG
+      - name
+      - servingG
+      - servingLabel
     Device:
       type: object
       properties:
@@ -1621,6 +2232,348 @@ components:
           format: date
       required:
       - startDate
+    FavouriteFood:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        foodId:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+      required:
+      - foodId
+      - id
+      - modifiedAt
+      - partitions
+      - revision
+      - version
+    FavouriteFoodRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        foodId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+      required:
+      - foodId
+    Food:
+      type: object
+      description: Nutrients are for one default serving. Optional properties are
+        omitted if false or empty.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        region:
+          $ref: '#/components/schemas/Region'
+        servingLabel:
+          type: string
+        servingG:
+          type: number
+          format: double
+        kcal:
+          type: number
+          format: double
+        carbsG:
+          type: number
+          format: double
+          description: Total carbohydrate, including fibre.
+        proteinG:
+          type: number
+          format: double
+        fatG:
+          type: number
+          format: double
+        fiberG:
+          type:
+          - number
+          - 'null'
+          format: double
+        everydayRank:
+          type: integer
+          description: '0: staple of every region. 1: everyday in its region. 2: common.
+            3: other.'
+        isEstimate:
+          type: boolean
+        aliases:
+          type: array
+          items:
+            type: string
+        portions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Portion'
+        swapIds:
+          type: array
+          items:
+            type: string
+          description: Foods in this response that have fewer carbs per default serving.
+        diets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Diet'
+        source:
+          type: string
+      required:
+      - carbsG
+      - everydayRank
+      - fatG
+      - fiberG
+      - id
+      - kcal
+      - name
+      - proteinG
+      - region
+      - servingG
+      - servingLabel
+      - source
+    FoodCatalog:
+      type: object
+      properties:
+        foods:
+          type: array
+          items:
+            $ref: '#/components/schemas/Food'
+      required:
+      - foods
+    FoodLog:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        foodId:
+          type: string
+          maxLength: 128
+        name:
+          type: string
+          maxLength: 200
+        servings:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.01
+        servingLabel:
+          type: string
+          maxLength: 120
+        servingG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 5000
+          minimum: 0.1
+        kcal:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10000
+          minimum: 0
+        carbsG:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: 0
+        proteinG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        fatG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        fiberG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        isEstimate:
+          type: boolean
+        isLowTreatment:
+          type: boolean
+        meal:
+          $ref: '#/components/schemas/Meal'
+        loggedAt:
+          type: string
+          format: date-time
+      required:
+      - carbsG
+      - fatG
+      - fiberG
+      - foodId
+      - id
+      - isEstimate
+      - isLowTreatment
+      - kcal
+      - localDate
+      - loggedAt
+      - meal
+      - modifiedAt
+      - name
+      - partitions
+      - proteinG
+      - revision
+      - servingG
+      - servingLabel
+      - servings
+      - utcOffsetMinutes
+      - version
+    FoodLogRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        foodId:
+          type: string
+          maxLength: 128
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        servings:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.01
+        servingLabel:
+          type: string
+          maxLength: 120
+        servingG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 5000
+          minimum: 0.1
+        kcal:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 10000
+          minimum: 0
+        carbsG:
+          type: number
+          format: double
+          maximum: 1000
+          minimum: 0
+        proteinG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        fatG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        fiberG:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000
+          minimum: 0
+        isEstimate:
+          type: boolean
+        isLowTreatment:
+          type: boolean
+        meal:
+          $ref: '#/components/schemas/Meal'
+        loggedAt:
+          type: string
+          format: date-time
+      required:
+      - carbsG
+      - loggedAt
+      - meal
+      - name
+      - servings
     GlucoseContext:
       enum:
       - fasting
@@ -1803,6 +2756,13 @@ components:
       - none
       - pregnant
       - breastfeeding
+      type: string
+    Meal:
+      enum:
+      - breakfast
+      - lunch
+      - dinner
+      - snack
       type: string
     Medication:
       type: object
@@ -2057,6 +3017,20 @@ components:
           type:
           - string
           - 'null'
+    PaginatedCustomFoodList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomFood'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedDeviceList:
       type: object
       required:
@@ -2081,6 +3055,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/DoseLog'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedFavouriteFoodList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FavouriteFood'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedFoodLogList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FoodLog'
         next:
           type:
           - string
@@ -2236,6 +3238,17 @@ components:
           type: boolean
         largeText:
           type: boolean
+    Portion:
+      type: object
+      properties:
+        label:
+          type: string
+        grams:
+          type: number
+          format: double
+      required:
+      - grams
+      - label
     Profile:
       type: object
       properties:
@@ -2481,6 +3494,18 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Activity'
+        foodLogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/FoodLog'
+        customFoods:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomFood'
+        favouriteFoods:
+          type: array
+          items:
+            $ref: '#/components/schemas/FavouriteFood'
         reports:
           type: array
           items:
