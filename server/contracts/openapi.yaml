@@ -1005,6 +1005,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /guides:
+    get:
+      operationId: listGuides
+      tags:
+      - guides
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GuideCatalog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: getHealth
@@ -1022,6 +1042,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /lessons:
+    get:
+      operationId: listLessons
+      description: All lessons, locked ones too, so that one can unlock while the
+        phone is offline.
+      tags:
+      - lessons
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LessonCatalog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /lessons/{week}/video:
+    get:
+      operationId: getVideoLink
+      description: 'A signed path to an unlocked lesson''s video: a player cannot
+        send a bearer token.'
+      parameters:
+      - in: path
+        name: week
+        schema:
+          type: integer
+        required: true
+      tags:
+      - lessons
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VideoLink'
           description: ''
         default:
           description: Error
@@ -1295,6 +1365,145 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /progress:
+    get:
+      operationId: listProgress
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - progress
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLessonProgressList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createLessonProgress
+      tags:
+      - progress
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LessonProgressRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LessonProgress'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /progress/{id}:
+    get:
+      operationId: getLessonProgress
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - progress
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LessonProgress'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateLessonProgress
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - progress
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LessonProgressRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LessonProgress'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteLessonProgress
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - progress
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /reports:
     get:
       operationId: listReports
@@ -1512,6 +1721,26 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RecentRecords'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tips:
+    get:
+      operationId: listTips
+      tags:
+      - tips
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TipCatalog'
           description: ''
         default:
           description: Error
@@ -1783,6 +2012,23 @@ components:
       required:
       - code
       - message
+    AudienceTag:
+      enum:
+      - prediabetes
+      - type2
+      - insulin_start
+      - us
+      - intl
+      - south_asia
+      - singapore
+      - weight_loss
+      - keep_steady
+      - meter
+      - no_meter
+      - low_risk
+      - sglt2
+      - pregnant
+      type: string
     Blank:
       enum:
       - ''
@@ -1817,6 +2063,7 @@ components:
       - foodLogs
       - customFoods
       - favouriteFoods
+      - progress
       - reports
       type: string
     Condition:
@@ -1825,6 +2072,149 @@ components:
       - type2
       - insulin_start
       type: string
+    ConditionPassages:
+      type: object
+      properties:
+        prediabetes:
+          type: array
+          items:
+            type: string
+        type2:
+          type: array
+          items:
+            type: string
+        insulin_start:
+          type: array
+          items:
+            type: string
+      required:
+      - insulin_start
+      - prediabetes
+      - type2
+    ContentBar:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        caption:
+          type: string
+        value:
+          type: integer
+          minimum: 1
+      required:
+      - caption
+      - value
+    ContentBlock:
+      type: object
+      description: One paragraph, list, notice or illustration. A plain string is
+        a paragraph.
+      properties:
+        audience:
+          type: array
+          items:
+            $ref: '#/components/schemas/AudienceTag'
+        text:
+          type: string
+        bullets:
+          type: array
+          items:
+            type: string
+        steps:
+          type: array
+          items:
+            type: string
+        warning:
+          type: string
+        emergency:
+          type: string
+        figures:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentFigure'
+        swaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentSwap'
+        bars:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentBar'
+        unit:
+          type: string
+        diagram:
+          $ref: '#/components/schemas/DiagramName'
+        legend:
+          type: array
+          items:
+            type: string
+    ContentFigure:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        value:
+          type: string
+        caption:
+          type: string
+      required:
+      - caption
+      - value
+    ContentLink:
+      enum:
+      - today
+      - vitals
+      - food-diary
+      - recipes
+      - medications
+      - reports
+      - summary
+      - log-glucose
+      - log-food
+      - log-activity
+      - guide-lows
+      - guide-sick-days
+      - guide-starting-insulin
+      - guide-travel
+      - guide-fasting
+      - guide-your-day
+      - guide-steps-and-activity
+      - guide-doctor-report
+      type: string
+    ContentSection:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        heading:
+          type: string
+        icon:
+          type: string
+          description: An Ionicons glyph name.
+        audience:
+          type: array
+          items:
+            $ref: '#/components/schemas/AudienceTag'
+        blocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentBlock'
+      required:
+      - audience
+      - blocks
+      - heading
+      - icon
+    ContentSwap:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        before:
+          type: string
+        after:
+          type: string
+      required:
+      - after
+      - before
     CustomFood:
       type: object
       description: |-
@@ -1997,6 +2387,22 @@ components:
       - id
       - isCurrent
       - lastUsedAt
+    DiagramName:
+      enum:
+      - breath-wave
+      - chain
+      - circle
+      - effort-dial
+      - fork
+      - habit-loop
+      - habit-rise
+      - injection-sites
+      - noisy-trend
+      - plate
+      - slip-path
+      - staircase
+      - two-curves
+      type: string
     Diet:
       enum:
       - none
@@ -2701,6 +3107,68 @@ components:
       - mgdl
       - mmol
       type: string
+    Guide:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        slug:
+          type: string
+          pattern: ^[-a-zA-Z0-9_]+$
+        kind:
+          $ref: '#/components/schemas/GuideKind'
+        title:
+          type: string
+        summary:
+          type: string
+        icon:
+          type: string
+          description: An Ionicons glyph name.
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentSection'
+        action:
+          $ref: '#/components/schemas/GuideAction'
+        sources:
+          type: array
+          items:
+            type: string
+      required:
+      - action
+      - icon
+      - kind
+      - sections
+      - slug
+      - sources
+      - summary
+      - title
+    GuideAction:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        button:
+          type: string
+        link:
+          $ref: '#/components/schemas/ContentLink'
+      required:
+      - button
+      - link
+    GuideCatalog:
+      type: object
+      properties:
+        guides:
+          type: array
+          items:
+            $ref: '#/components/schemas/Guide'
+      required:
+      - guides
+    GuideKind:
+      enum:
+      - health
+      - tutorial
+      type: string
     Hba1cUnit:
       enum:
       - percent
@@ -2731,6 +3199,175 @@ components:
       - arm_right
       - buttock_left
       - buttock_right
+      type: string
+    Lesson:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        id:
+          type: string
+        week:
+          type: integer
+        title:
+          type: string
+        summary:
+          type: string
+        videoId:
+          type:
+          - string
+          - 'null'
+        sections:
+          type: array
+          items:
+            $ref: '#/components/schemas/ContentSection'
+        examples:
+          $ref: '#/components/schemas/RegionExamples'
+        conditions:
+          $ref: '#/components/schemas/ConditionPassages'
+        action:
+          $ref: '#/components/schemas/LessonAction'
+        sources:
+          type: array
+          items:
+            type: string
+        quiz:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuizQuestion'
+          maxItems: 5
+          minItems: 3
+      required:
+      - action
+      - conditions
+      - examples
+      - id
+      - quiz
+      - sections
+      - sources
+      - summary
+      - title
+      - videoId
+      - week
+    LessonAction:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        button:
+          type: string
+        link:
+          $ref: '#/components/schemas/ContentLink'
+        text:
+          type: string
+      required:
+      - button
+      - link
+      - text
+    LessonCatalog:
+      type: object
+      properties:
+        lessons:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lesson'
+      required:
+      - lessons
+    LessonProgress:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        week:
+          type: integer
+          maximum: 16
+          minimum: 1
+        quizScore:
+          type: integer
+          maximum: 5
+          minimum: 0
+        questionCount:
+          type: integer
+          maximum: 5
+          minimum: 3
+        status:
+          allOf:
+          - $ref: '#/components/schemas/LessonStatus'
+          readOnly: true
+        completedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - completedAt
+      - id
+      - modifiedAt
+      - partitions
+      - questionCount
+      - quizScore
+      - revision
+      - status
+      - version
+      - week
+    LessonProgressRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        week:
+          type: integer
+          maximum: 16
+          minimum: 1
+        quizScore:
+          type: integer
+          maximum: 5
+          minimum: 0
+        questionCount:
+          type: integer
+          maximum: 5
+          minimum: 3
+        completedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - questionCount
+      - quizScore
+      - week
+    LessonStatus:
+      enum:
+      - unlocked
+      - completed
       type: string
     LoginCodeRequest:
       type: object
@@ -3101,6 +3738,20 @@ components:
           type:
           - string
           - 'null'
+    PaginatedLessonProgressList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LessonProgress'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedMedicationList:
       type: object
       required:
@@ -3464,6 +4115,29 @@ components:
       - records
       - results
       - tombstones
+    QuizQuestion:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        prompt:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+          maxItems: 4
+          minItems: 3
+        correctIndex:
+          type: integer
+          minimum: 0
+        explanation:
+          type: string
+      required:
+      - correctIndex
+      - explanation
+      - options
+      - prompt
     RecentRecords:
       type: object
       properties:
@@ -3506,6 +4180,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FavouriteFood'
+        progress:
+          type: array
+          items:
+            $ref: '#/components/schemas/LessonProgress'
         reports:
           type: array
           items:
@@ -3517,6 +4195,30 @@ components:
       - south_asia
       - singapore
       type: string
+    RegionExamples:
+      type: object
+      properties:
+        us:
+          type: array
+          items:
+            type: string
+        intl:
+          type: array
+          items:
+            type: string
+        south_asia:
+          type: array
+          items:
+            type: string
+        singapore:
+          type: array
+          items:
+            type: string
+      required:
+      - intl
+      - singapore
+      - south_asia
+      - us
     Report:
       type: object
       description: |-
@@ -3711,6 +4413,57 @@ components:
       - free
       - premium
       type: string
+    Tip:
+      type: object
+      description: 'Refuses unknown keys: a misspelt "audience" would show a passage
+        to every member.'
+      properties:
+        id:
+          type: string
+        day:
+          type: integer
+          description: The programme day, from 1.
+        text:
+          type: string
+        kind:
+          allOf:
+          - $ref: '#/components/schemas/TipKind'
+          default: tip
+        condition:
+          oneOf:
+          - $ref: '#/components/schemas/Condition'
+          - $ref: '#/components/schemas/Null'
+        audience:
+          type: array
+          items:
+            $ref: '#/components/schemas/AudienceTag'
+        link:
+          oneOf:
+          - $ref: '#/components/schemas/ContentLink'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - audience
+      - condition
+      - day
+      - id
+      - kind
+      - link
+      - text
+    TipCatalog:
+      type: object
+      properties:
+        tips:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tip'
+      required:
+      - tips
+    TipKind:
+      enum:
+      - tip
+      - nudge
+      - tutorial
+      type: string
     Token:
       type: object
       properties:
@@ -3766,6 +4519,14 @@ components:
       required:
       - code
       - email
+    VideoLink:
+      type: object
+      properties:
+        path:
+          type: string
+          description: Relative to the API address. It needs no token.
+      required:
+      - path
     VitalReading:
       type: object
       description: |-
