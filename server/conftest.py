@@ -1,5 +1,6 @@
 import pytest
 from django.core.cache import caches
+from django.core.management import call_command
 
 from tests.support import JSONClient, create_client, create_coach, create_member
 
@@ -45,3 +46,9 @@ def other_member_client(other_member):
 @pytest.fixture
 def coach_client(coach):
     return create_client(coach)
+
+
+@pytest.fixture
+def demo_data(db):
+    call_command("load_content")
+    call_command("load_demo_data")

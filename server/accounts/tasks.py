@@ -1,24 +1,17 @@
-import logging
 from datetime import timedelta
 
-from celery import Task, shared_task
+from celery import shared_task
 from celery.schedules import crontab
 from django.core.management import call_command
 
 from accounts.services import deletion, login, sessions
 from common.jobs import register_periodic_task
 
-logger = logging.getLogger(__name__)
 
-
-@shared_task(bind=True, max_retries=4)
-def send_login_code(self: Task, login_code_id: int) -> None:
-    try:
-        login.send_login_code(login_code_id=login_code_id)
-    except OSError:  # SMTPException is an OSError.
-        logger.exception("Could not send login code %s", login_code_id)
-        if self.request.retries < (self.max_retries or 0):
-            self.retry(countdown=2**self.request.retries, throw=False)
+# SMTPException is an OSError.
+@shared_task(autoretry_for=(OSError,), max_retries=4, retry_backoff=True)
+def send_login_code(login_code_id: int) -> None:
+    login.send_login_code(login_code_id=login_code_id)
 
 
 @register_periodic_task(timedelta(seconds=30))

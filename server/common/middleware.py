@@ -9,12 +9,20 @@ RequestHandler = Callable[[HttpRequest], HttpResponse]
 
 
 def limit_body_size(get_response: RequestHandler) -> RequestHandler:
-    """Refuse a request over settings.MAX_BODY_BYTES before its body is read."""
+    """Refuse a request over its path's size limit before the body is read."""
 
     def handle_request(request: HttpRequest) -> HttpResponse:
         content_length = request.META.get("CONTENT_LENGTH", "")
-        if content_length.isdecimal() and int(content_length) > settings.MAX_BODY_BYTES:
-            return build_error_response(BodyTooLargeError(settings.MAX_BODY_BYTES))
+        max_bytes = _get_max_body_bytes(request.path)
+        if content_length.isdecimal() and int(content_length) > max_bytes:
+            return build_error_response(BodyTooLargeError(max_bytes))
         return get_response(request)
 
     return handle_request
+
+
+def _get_max_body_bytes(path: str) -> int:
+    for path_prefix, max_bytes in settings.MAX_BODY_BYTES_BY_PATH_PREFIX.items():
+        if path.startswith(path_prefix):
+            return max_bytes
+    return settings.MAX_BODY_BYTES

@@ -169,6 +169,8 @@ SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_SSL_REDIRECT = True
 
 MAX_BODY_BYTES = 10 * 1024 * 1024
+MAX_VIDEO_UPLOAD_BYTES = 100 * 1024 * 1024
+MAX_BODY_BYTES_BY_PATH_PREFIX = {"/admin/lessons/": MAX_VIDEO_UPLOAD_BYTES + 1024 * 1024}
 MAX_JSON_BYTES = 4 * 1024 * 1024
 MAX_JSON_DEPTH = 16
 RATE_LIMIT_MULTIPLIER = env.int("RATE_LIMIT_MULTIPLIER", default=1)
@@ -184,7 +186,13 @@ LOGGING: dict[str, Any] = {
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "WARNING"}},
+    "loggers": {
+        "django": {"handlers": [], "level": "WARNING"},
+        "uvicorn": {"handlers": ["console"], "level": "INFO", "propagate": False},
+        # These two log request paths, which hold record ids and signed file tokens.
+        "django.request": {"level": "ERROR"},
+        "uvicorn.access": {"level": "WARNING"},
+    },
 }
 
 # API
