@@ -8,11 +8,12 @@ import { StyledText } from '../ui/StyledText';
 
 const SWATCH_STROKES = {
   marker: { x1: 9, x2: 9.1, strokeWidth: 9 },
+  band: { x1: 5, x2: 13, strokeWidth: 10 },
   line: { x1: 2, x2: 16, strokeWidth: 3 },
   dashes: { x1: 1, x2: 17, strokeWidth: 1.5, strokeDasharray: '3 4' },
 };
 
-/** Lists the series and reference lines that have a label. */
+/** Lists the series, bands and reference lines that have a label. */
 export function ChartLegend({ data }: { data: ChartData }): ReactElement | null {
   const { colors } = useTheme();
   const entries = [
@@ -20,6 +21,11 @@ export function ChartLegend({ data }: { data: ChartData }): ReactElement | null 
       label,
       color,
       stroke: SWATCH_STROKES[kind === 'line' ? 'line' : 'marker'],
+    })),
+    ...(data.bands ?? []).map(({ label, color }) => ({
+      label,
+      color,
+      stroke: SWATCH_STROKES.band,
     })),
     ...(data.referenceLines ?? []).map(({ label, color }) => ({
       label,

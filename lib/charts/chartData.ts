@@ -29,6 +29,8 @@ export interface ChartBand {
   minimum: number;
   maximum: number;
   color: ColorName;
+  /** Legend entry. */
+  label?: string;
 }
 
 export interface ReferenceLine {

@@ -15,7 +15,8 @@ export interface ActiveLow<Reading> {
   recheckAt: Date;
   /** 1 for the first low reading of the episode. */
   roundNumber: number;
-  isEmergency: boolean;
+  /** `severe`: a reading of the episode is under 54 mg/dL. `persistent`: three rounds have failed. */
+  emergency: 'severe' | 'persistent' | null;
 }
 
 function getRecheckDeadline(reading: FlowReading): Date {
@@ -47,11 +48,12 @@ export function findActiveLow<Reading extends FlowReading>(
   );
   if (!episode) return null;
   const roundNumber = episode.readings.indexOf(reading) + 1;
+  const severity = episode.isSevere ? 'severe' : null;
   return {
     reading,
     recheckAt: getRecheckDeadline(reading),
     roundNumber,
-    isEmergency: episode.isSevere || roundNumber > MAX_ROUND_COUNT,
+    emergency: roundNumber > MAX_ROUND_COUNT ? 'persistent' : severity,
   };
 }
 

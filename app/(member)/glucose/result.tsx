@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { GlucoseResultScreen } from '../../../components/glucose/GlucoseResultScreen';
+
+export default function GlucoseResultRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <GlucoseResultScreen readingId={id} />;
+}

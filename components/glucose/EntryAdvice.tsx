@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import type { GlucoseUnit } from '../../lib/api/generated';
+import { findEntryConcern } from '../../lib/glucose/glucoseEntry';
+import { useGuidance } from '../../lib/glucose/useGlucose';
+import { Notice } from '../ui/Notice';
+import { StyledText } from '../ui/StyledText';
+
+import { UnitCheck } from './UnitCheck';
+
+/** Safety advice for a refused entry, in case the meter really shows that number. */
+export function EntryAdvice({
+  valueText,
+  unit,
+}: {
+  valueText: string;
+  unit: GlucoseUnit;
+}): ReactElement | null {
+  const { entry } = useGuidance().text;
+  const concern = findEntryConcern(valueText, unit);
+  if (!concern) return null;
+  const otherUnitNotice = <Notice icon="swap-horizontal" message={entry.otherUnit} />;
+
+  if (concern.kind === 'ambiguousUnit') {
+    return (
+      <>
+        <StyledText isBold role="heading">
+          {entry.unitCheck.title}
+        </StyledText>
+        <UnitCheck valueText={valueText} />
+        {otherUnitNotice}
+      </>
+    );
+  }
+  const isBelow = concern.kind === 'belowRange';
+  return (
+    <>
+      {concern.fitsOtherUnit && otherUnitNotice}
+      <Notice
+        tone={isBelow ? 'low' : 'veryHigh'}
+        icon="warning"
+        title={entry[concern.kind].title}
+        message={entry[concern.kind].text}
+        action={{
+          label: 'See what to do',
+          onPress: () => router.push(isBelow ? '/glucose/meter-lo' : '/glucose/meter-hi'),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useProfile } from '../../lib/accounts/useAccount';
+import { useRecordsInRange } from '../../lib/accounts/useRecords';
+import type { GlucoseContext } from '../../lib/api/generated';
+import { buildGlucoseChart, describeGlucoseChart } from '../../lib/glucose/glucoseChart';
+import {
+  calculateGlucoseStatistics,
+  formatReadingPercent,
+} from '../../lib/glucose/glucoseStatistics';
+import { formatGlucoseValue } from '../../lib/glucose/glucoseUnits';
+import { formatNumber } from '../../lib/input/parseNumber';
+import type { DateRange } from '../../lib/time/localDate';
+import { ChartCard, DAY_RANGE_OPTIONS } from '../charts/ChartCard';
+import { ActionButton } from '../ui/ActionButton';
+import { BottomSheet } from '../ui/BottomSheet';
+
+import { FeedbackDistribution } from './FeedbackDistribution';
+import { GlucosePatterns } from './GlucosePatterns';
+
+interface GlucoseOverviewProps {
+  range: DateRange;
+  dayCount: number;
+  onDayCountChange: (dayCount: number) => void;
+  /** Null includes every context. */
+  context: GlucoseContext | null;
+}
+
+export function GlucoseOverview({
+  range,
+  dayCount,
+  onDayCountChange,
+  context,
+}: GlucoseOverviewProps): ReactElement {
+  const { glucoseUnit: unit } = useProfile();
+  const { records, isLoading } = useRecordsInRange('glucose', range);
+  const [showsPatterns, setShowsPatterns] = useState(false);
+  const { statistics, chartData } = useMemo(() => {
+    const readings = context ? records.filter((reading) => reading.context === context) : records;
+    return {
+      statistics: calculateGlucoseStatistics(readings),
+      chartData: buildGlucoseChart(readings, range, unit, context),
+    };
+  }, [context, range, records, unit]);
+
+  const figures = statistics
+    ? [
+        {
+          value: formatNumber(statistics.readingCount),
+          label: statistics.readingCount === 1 ? 'reading' : 'readings',
+        },
+        { value: formatReadingPercent(statistics.percentInRange), label: 'of readings in range' },
+        { value: formatGlucoseValue(statistics.meanMgdl, unit), label: 'average' },
+      ]
+    : [];
+
+  return (
+    <ChartCard
+      rangeOptions={DAY_RANGE_OPTIONS}
+      range={dayCount}
+      onRangeChange={onDayCountChange}
+      figures={figures}
+      data={chartData}
+      summary={statistics ? describeGlucoseChart(statistics, dayCount, unit) : ''}
+      drawing="glucose"
+      isLoading={isLoading}
+    >
+      {statistics && (
+        <>
+          <FeedbackDistribution counts={statistics.feedbackCounts} />
+          <ActionButton
+            label="See patterns"
+            icon="analytics"
+            variant="text"
+            isCompact
+            onPress={() => setShowsPatterns(true)}
+          />
+          <BottomSheet
+            title={`Patterns over ${dayCount} days`}
+            isOpen={showsPatterns}
+            onClose={() => setShowsPatterns(false)}
+          >
+            <GlucosePatterns readings={records} unit={unit} />
+          </BottomSheet>
+        </>
+      )}
+    </ChartCard>
+  );
+}

@@ -1,0 +1,131 @@
+import type { ReactElement } from 'react';
+
+import type { GlucoseUnit } from '../../lib/api/generated';
+import { GENERAL_MAXIMUM_MGDL, LOW_THRESHOLD_MGDL } from '../../lib/glucose/classifyGlucose';
+import { GLUCOSE_CONTEXT_LABELS, type GlucoseReading } from '../../lib/glucose/glucoseReading';
+import {
+  calculateGlucoseStatistics,
+  calculateStatisticsByContext,
+  calculateStatisticsByDayPeriod,
+  formatReadingPercent,
+  MINIMUM_VARIABILITY_COUNT,
+  type DayPeriod,
+  type GlucoseStatistics,
+} from '../../lib/glucose/glucoseStatistics';
+import {
+  formatGlucose,
+  formatGlucoseValue,
+  GLUCOSE_UNIT_LABELS,
+} from '../../lib/glucose/glucoseUnits';
+import { listLowEpisodes } from '../../lib/glucose/lowEpisodes';
+import { ListItem } from '../ui/ListItem';
+import { SectionLabel } from '../ui/SectionLabel';
+import { Stack } from '../ui/Stack';
+import { StyledText } from '../ui/StyledText';
+
+const DAY_PERIOD_LABELS: Record<DayPeriod, string> = {
+  night: 'Night, 12 to 6 am',
+  morning: 'Morning, 6 am to noon',
+  afternoon: 'Afternoon, noon to 6 pm',
+  evening: 'Evening, 6 pm to midnight',
+};
+
+function FigureRow({
+  title,
+  subtitle,
+  value,
+}: {
+  title: string;
+  subtitle?: string;
+  value: string;
+}): ReactElement {
+  return (
+    <ListItem
+      title={title}
+      subtitle={subtitle}
+      aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
+      trailing={
+        <StyledText variant="subtitle" color="brand">
+          {value}
+        </StyledText>
+      }
+    />
+  );
+}
+
+/** Figures by context, by time of day and overall. Renders nothing without readings. */
+export function GlucosePatterns({
+  readings,
+  unit,
+}: {
+  readings: readonly GlucoseReading[];
+  unit: GlucoseUnit;
+}): ReactElement | null {
+  const overall = calculateGlucoseStatistics(readings);
+  if (!overall) return null;
+  const { medianMgdl, standardDeviationMgdl, cvPercent, flatBandPercents } = overall;
+
+  function renderGroup(
+    title: string,
+    { meanMgdl, readingCount, percentInRange }: GlucoseStatistics,
+  ): ReactElement {
+    const subtitle = `${readingCount} ${readingCount === 1 ? 'reading' : 'readings'} · ${formatReadingPercent(percentInRange)} in range`;
+    return (
+      <FigureRow
+        key={title}
+        title={title}
+        subtitle={subtitle}
+        value={formatGlucoseValue(meanMgdl, unit)}
+      />
+    );
+  }
+
+  return (
+    <Stack gap="none">
+      <SectionLabel>Average around meals</SectionLabel>
+      <StyledText variant="caption">In {GLUCOSE_UNIT_LABELS[unit]}</StyledText>
+      {calculateStatisticsByContext(readings).map(({ key, statistics }) =>
+        renderGroup(GLUCOSE_CONTEXT_LABELS[key], statistics),
+      )}
+      <SectionLabel>Average by time of day</SectionLabel>
+      {calculateStatisticsByDayPeriod(readings).map(({ key, statistics }) =>
+        renderGroup(DAY_PERIOD_LABELS[key], statistics),
+      )}
+      <SectionLabel>All readings</SectionLabel>
+      <FigureRow
+        title="Low episodes"
+        subtitle="A low and its rechecks count once"
+        value={String(listLowEpisodes(readings).length)}
+      />
+      <FigureRow
+        title="Middle reading"
+        subtitle="The median"
+        value={formatGlucoseValue(medianMgdl, unit)}
+      />
+      <FigureRow
+        title={`From ${formatGlucoseValue(LOW_THRESHOLD_MGDL, unit)} to ${formatGlucose(GENERAL_MAXIMUM_MGDL, unit)}`}
+        subtitle="One flat range, whatever the meal"
+        value={formatReadingPercent(flatBandPercents.from70To180)}
+      />
+      {standardDeviationMgdl !== null && cvPercent !== null ? (
+        <>
+          <FigureRow
+            title="Typical swing"
+            subtitle="Standard deviation"
+            value={formatGlucoseValue(standardDeviationMgdl, unit)}
+          />
+          <FigureRow
+            title="Variability"
+            subtitle="Swing as a share of your average (CV)"
+            value={`${Math.round(cvPercent)}%`}
+          />
+        </>
+      ) : (
+        <ListItem
+          title="Variability"
+          subtitle={`Shown once these days have ${MINIMUM_VARIABILITY_COUNT} readings`}
+        />
+      )}
+    </Stack>
+  );
+}

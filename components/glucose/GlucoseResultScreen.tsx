@@ -1,0 +1,160 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+
+import { useLocalValue, useProfile } from '../../lib/accounts/useAccount';
+import { useRecordsInRange, useRecordSyncState } from '../../lib/accounts/useRecords';
+import type { GlucoseFeedback } from '../../lib/api/generated';
+import { classifyGlucose, isLowGlucose } from '../../lib/glucose/classifyGlucose';
+import { describeReadingTime } from '../../lib/glucose/describeReading';
+import { STARTED_LOW_IDS } from '../../lib/glucose/glucoseActions';
+import {
+  assessReading,
+  LAB_TEST_WINDOW_DAYS,
+  type ReadingAssessment,
+} from '../../lib/glucose/glucoseAdvice';
+import type { GlucoseReading } from '../../lib/glucose/glucoseReading';
+import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
+import type { GuidanceText } from '../../lib/glucose/guidanceText';
+import { useGuidance } from '../../lib/glucose/useGlucose';
+import { useActiveDrugClasses } from '../../lib/medications/useActiveDrugClasses';
+import { addLocalDays } from '../../lib/time/localDate';
+import { useNow, useToday } from '../../lib/time/useClock';
+import { SyncStateLabel } from '../records/SyncStateLabel';
+import { ActionButton } from '../ui/ActionButton';
+import { EmergencyCallButton } from '../ui/EmergencyCallButton';
+import { PageContainer } from '../ui/PageContainer';
+import { navigateBack } from '../ui/PageHeader';
+import { Row } from '../ui/Row';
+import { StatValue } from '../ui/StatValue';
+import { StyledText } from '../ui/StyledText';
+import { SurfaceCard } from '../ui/SurfaceCard';
+
+import { AdviceList } from './AdviceList';
+import { FeedbackBanner } from './FeedbackBanner';
+import { GlucoseScale } from './GlucoseScale';
+import { getGlucoseStatus } from './glucoseStatus';
+import { GuideLinks } from './GuideLinks';
+import { LowCausePrompt } from './LowCausePrompt';
+import { LowTreatment } from './LowTreatment';
+import { ReadingLoader } from './ReadingLoader';
+import { RecheckCountdown } from './RecheckCountdown';
+
+export function GlucoseResultScreen({ readingId }: { readingId: string }): ReactElement {
+  return (
+    <ReadingLoader readingId={readingId}>
+      {(reading) => <GlucoseResult reading={reading} />}
+    </ReadingLoader>
+  );
+}
+
+function useAssessment(reading: GlucoseReading): ReadingAssessment {
+  const profile = useProfile();
+  const drugClasses = useActiveDrugClasses();
+  const [startedLowIds] = useLocalValue(STARTED_LOW_IDS);
+  const now = useNow();
+  const today = useToday();
+  // The extra days cover readings that were logged in another time zone.
+  const { records: readings } = useRecordsInRange('glucose', {
+    startDate: addLocalDays(reading.localDate, -LAB_TEST_WINDOW_DAYS - 1),
+    endDate: addLocalDays(today, 2),
+  });
+  return useMemo(
+    () => assessReading({ reading, readings, startedLowIds, profile, drugClasses, now }),
+    [drugClasses, now, profile, reading, readings, startedLowIds],
+  );
+}
+
+function selectHeadline(
+  { headlines }: GuidanceText,
+  feedback: GlucoseFeedback,
+  { tense, activeLow, isRecovery }: ReadingAssessment,
+): string {
+  if (feedback === 'low' && activeLow && activeLow.roundNumber > 1) return headlines.stillLow;
+  if (feedback === 'in_range' && isRecovery) return headlines.recovered;
+  return headlines[tense][feedback];
+}
+
+function GlucoseResult({ reading }: { reading: GlucoseReading }): ReactElement {
+  const { glucoseUnit } = useProfile();
+  const { text, emergencyNumber } = useGuidance();
+  const today = useToday();
+  const syncState = useRecordSyncState('glucose', reading.id);
+  const assessment = useAssessment(reading);
+  const { activeLow, episode, adviceKeys } = assessment;
+  const feedback = classifyGlucose(reading.valueMgdl, reading.context);
+  const isLow = isLowGlucose(reading.valueMgdl);
+  const { icon, tone } = getGlucoseStatus(reading);
+  const openNewReading = (): void => router.replace('/glucose/new');
+
+  return (
+    <PageContainer
+      title="Reading saved"
+      rightAction={
+        <ActionButton
+          label="Edit"
+          aria-label="Edit reading"
+          variant="text"
+          isCompact
+          onPress={() => router.replace(`/glucose/${reading.id}`)}
+        />
+      }
+      footer={
+        activeLow ? (
+          <ActionButton label="Log my recheck" icon="water" onPress={openNewReading} />
+        ) : (
+          <ActionButton label="Done" onPress={navigateBack} />
+        )
+      }
+    >
+      <FeedbackBanner icon={icon} tone={tone} headline={selectHeadline(text, feedback, assessment)}>
+        <StatValue
+          variant="hero"
+          align="start"
+          color={tone}
+          value={formatGlucoseValue(reading.valueMgdl, glucoseUnit)}
+          unit={GLUCOSE_UNIT_LABELS[glucoseUnit]}
+        />
+        <Row wraps justify="between" gap="xs">
+          <StyledText variant="caption" color={tone}>
+            {describeReadingTime(reading, today)}
+          </StyledText>
+          <SyncStateLabel state={syncState} />
+        </Row>
+      </FeedbackBanner>
+      {activeLow && (
+        <LowTreatment emergency={activeLow.emergency}>
+          <SurfaceCard>
+            <RecheckCountdown
+              recheckAt={activeLow.recheckAt}
+              caption="This timer also shows on Today."
+            />
+          </SurfaceCard>
+        </LowTreatment>
+      )}
+      {!isLow && feedback !== 'very_high' && (
+        <SurfaceCard>
+          <GlucoseScale reading={reading} unit={glucoseUnit} />
+        </SurfaceCard>
+      )}
+      <AdviceList adviceKeys={adviceKeys} />
+      {adviceKeys.includes('pastLow') && (
+        <ActionButton
+          label="Log a new reading"
+          icon="water"
+          variant="secondary"
+          onPress={openNewReading}
+        />
+      )}
+      {feedback === 'very_high' && (
+        <EmergencyCallButton
+          emergencyNumber={emergencyNumber}
+          label={`Warning signs? Call ${emergencyNumber}`}
+        />
+      )}
+      {episode && !activeLow && <LowCausePrompt reading={episode.readings[0]} />}
+      {(episode || feedback !== 'in_range') && (
+        <GuideLinks topic={episode && feedback !== 'very_high' ? 'low' : 'high'} />
+      )}
+    </PageContainer>
+  );
+}

@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useProfile } from '../../lib/accounts/useAccount';
+import { useRecords, useRecordSyncState } from '../../lib/accounts/useRecords';
+import { describeReadingTime } from '../../lib/glucose/describeReading';
+import { findLatestReading, type GlucoseReading } from '../../lib/glucose/glucoseReading';
+import {
+  formatGlucose,
+  formatGlucoseValue,
+  GLUCOSE_UNIT_LABELS,
+} from '../../lib/glucose/glucoseUnits';
+import { useActiveLow } from '../../lib/glucose/useGlucose';
+import { useNow, useToday } from '../../lib/time/useClock';
+import { SYNC_STATE_LABELS, SyncStateLabel } from '../records/SyncStateLabel';
+import { ActionButton } from '../ui/ActionButton';
+import { Divider } from '../ui/Divider';
+import { ListCard } from '../ui/ListCard';
+import { ListItem } from '../ui/ListItem';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { StatusBadge } from '../ui/StatusBadge';
+import { StatValue } from '../ui/StatValue';
+import { StyledText } from '../ui/StyledText';
+import { SurfaceCard } from '../ui/SurfaceCard';
+import { Touchable } from '../ui/Touchable';
+
+import { GlucoseScale } from './GlucoseScale';
+import { getGlucoseStatus } from './glucoseStatus';
+import { RecheckCountdown } from './RecheckCountdown';
+
+export function LatestGlucoseCard(): ReactElement | null {
+  const { hasMeter } = useProfile();
+  const reading = findLatestReading(useRecords('glucose'), useNow());
+  if (reading) return <ReadingSummary reading={reading} />;
+  if (!hasMeter) return null;
+  return (
+    <ListCard>
+      <ListItem
+        icon="water"
+        title="Add your first reading"
+        subtitle="See what your number means, straight away."
+        onPress={() => router.push('/glucose/new')}
+      />
+    </ListCard>
+  );
+}
+
+function ReadingSummary({ reading }: { reading: GlucoseReading }): ReactElement {
+  const { glucoseUnit } = useProfile();
+  const activeLow = useActiveLow();
+  const syncState = useRecordSyncState('glucose', reading.id);
+  const status = getGlucoseStatus(reading);
+  const timeText = describeReadingTime(reading, useToday());
+  const accessibleName = [
+    'Latest glucose',
+    formatGlucose(reading.valueMgdl, glucoseUnit),
+    status.label,
+    timeText,
+    SYNC_STATE_LABELS[syncState],
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const openGuidance = (): void =>
+    router.push({ pathname: '/glucose/result', params: { id: reading.id } });
+
+  return (
+    <SurfaceCard>
+      <Touchable aria-label={accessibleName} onPress={openGuidance}>
+        <Stack gap="xxs">
+          <Row wraps justify="between" gap="xs">
+            <StyledText variant="caption">{timeText}</StyledText>
+            <StatusBadge {...status} />
+          </Row>
+          <Row wraps justify="between" gap="xs">
+            <StatValue
+              variant="hero"
+              align="start"
+              value={formatGlucoseValue(reading.valueMgdl, glucoseUnit)}
+              unit={GLUCOSE_UNIT_LABELS[glucoseUnit]}
+              color={activeLow ? status.tone : undefined}
+            />
+            <SyncStateLabel state={syncState} />
+          </Row>
+          {!activeLow && <GlucoseScale reading={reading} unit={glucoseUnit} />}
+        </Stack>
+      </Touchable>
+      {activeLow && (
+        <>
+          <Divider />
+          <RecheckCountdown recheckAt={activeLow.recheckAt} caption="Rest, and do not drive." />
+          <ActionButton
+            label="Log my recheck"
+            icon="water"
+            onPress={() => router.push('/glucose/new')}
+          />
+          <ActionButton
+            label={activeLow.emergency ? 'Get help now' : 'See what to do'}
+            variant={activeLow.emergency ? 'danger' : 'secondary'}
+            onPress={openGuidance}
+          />
+        </>
+      )}
+    </SurfaceCard>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { formatRelativeDate, formatTimeOfDay } from '../../lib/time/formatTime';
+import { getLocalDate, getZonedTimeOfDay } from '../../lib/time/timeZone';
+import { useNow, useTimeZone } from '../../lib/time/useClock';
+import { DateTimeInput } from '../ui/DateTimeInput';
+import { Icon } from '../ui/Icon';
+import { ListCard } from '../ui/ListCard';
+import { ListItem } from '../ui/ListItem';
+
+interface TakenAtFieldProps {
+  /** Null means the moment of saving. */
+  value: Date | null;
+  onChange: (value: Date) => void;
+  error?: string;
+  /** Placed beside the collapsed row, or below the pickers. */
+  action?: ReactNode;
+}
+
+/** One row with the current time, which expands to date and time pickers. */
+export function TakenAtField({ value, onChange, error, action }: TakenAtFieldProps): ReactElement {
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  if (value || isExpanded) {
+    return (
+      <>
+        <DateTimeInput
+          label="Taken at"
+          value={value ?? now}
+          maximumDate={now}
+          onChange={onChange}
+          error={error}
+        />
+        {action}
+      </>
+    );
+  }
+  const today = getLocalDate(now, timeZone);
+  return (
+    <ListCard>
+      <ListItem
+        leading={<Icon name="time-outline" />}
+        title={`${formatRelativeDate(today, today)}, ${formatTimeOfDay(getZonedTimeOfDay(now, timeZone))}`}
+        subtitle="Change the time"
+        hasChevron={false}
+        action={action}
+        onPress={() => setIsExpanded(true)}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,29 @@
+import type { GlucoseUnit } from '../api/generated';
+
+import { LOW_THRESHOLD_MGDL } from './classifyGlucose';
+import guidanceTemplates from './content/guidance.json';
+import { BEDTIME_CAUTION_MGDL, LAB_TEST_THRESHOLD_MGDL } from './glucoseAdvice';
+import { formatGlucose, GLUCOSE_UNIT_LABELS } from './glucoseUnits';
+
+export type GuidanceText = typeof guidanceTemplates;
+
+export interface GuidanceMessage {
+  title: string;
+  text: string;
+}
+
+/** Returns `content/guidance.json` with its `{placeholders}` filled for one member. */
+export function buildGuidanceText(unit: GlucoseUnit, emergencyNumber: string): GuidanceText {
+  const values: Record<string, string> = {
+    emergencyNumber,
+    lowThreshold: formatGlucose(LOW_THRESHOLD_MGDL, unit),
+    bedtimeThreshold: formatGlucose(BEDTIME_CAUTION_MGDL, unit),
+    labTestThreshold: formatGlucose(LAB_TEST_THRESHOLD_MGDL, unit),
+    otherUnit: GLUCOSE_UNIT_LABELS[unit === 'mgdl' ? 'mmol' : 'mgdl'],
+  };
+  return JSON.parse(JSON.stringify(guidanceTemplates), (_key, value: unknown) =>
+    typeof value === 'string'
+      ? value.replace(/\{(\w+)\}/g, (_match, name: string) => values[name])
+      : value,
+  );
+}
