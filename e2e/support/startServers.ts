@@ -34,6 +34,10 @@ async function waitUntilApiResponds() {
 }
 
 async function startServers() {
+  // `E2E_SKIP_EXPORT=1` reuses the last export, for a run in which only tests have changed.
+  if (!process.env.E2E_SKIP_EXPORT) {
+    runCommand('cd dev && expo export --platform web --no-minify', { EXPO_OFFLINE: '1' });
+  }
   const serverEnvironment = getServerEnvironment();
   runCommand(getServerCommand('python manage.py prepare_database --reset'), serverEnvironment);
   const { result } = concurrently(
@@ -48,10 +52,6 @@ async function startServers() {
   );
   result.catch(() => undefined).finally(() => process.exit(1));
 
-  // `E2E_SKIP_EXPORT=1` reuses the last export, for a run in which only tests have changed.
-  if (!process.env.E2E_SKIP_EXPORT) {
-    runCommand('expo export dev --platform web --no-minify', { EXPO_OFFLINE: '1' });
-  }
   await waitUntilApiResponds();
   const options = {
     public: EXPORT_DIRECTORY,
