@@ -17,7 +17,7 @@ const PLANS: BillingPlan[] = [
   { id: 'premium_monthly', period: 'month', priceLabel: '$29.99' },
 ];
 
-/** Issues receipts in the format that server/dev/receipts.py verifies. */
+/** Issues receipts in the format that server/dev/billing.py verifies. */
 export function createFakeBilling({ clock }: { clock: Pick<Clock, 'getNow'> }): FakeBilling {
   const billing: FakeBilling = {
     result: 'success',

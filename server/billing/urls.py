@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from billing.views import SubscriptionView
+
+urlpatterns = [path("subscription", SubscriptionView.as_view())]

@@ -131,7 +131,7 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 
 CLOCK = "django.utils.timezone.now"
 RECEIPT_VERIFIER = env.str("RECEIPT_VERIFIER", default="billing.verifiers.RefusingReceiptVerifier")
-PUSH_SENDER = env.str("PUSH_SENDER", default="chat.push.EmailPushSender")
+PUSH_SENDER = env.str("PUSH_SENDER", default="chat.push.DisabledPushSender")
 
 # Mail and files
 

@@ -1365,6 +1365,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /messages:
+    get:
+      operationId: listMessages
+      description: Return a page of the member's own thread.
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        description: Return the newest messages before this sequence.
+      - in: query
+        name: since
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: Return the messages after this sequence.
+      tags:
+      - messages
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: sendMessage
+      description: Do what the socket event message:send does.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMessageRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /progress:
     get:
       operationId: listProgress
@@ -1643,6 +1704,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /subscription:
+    get:
+      operationId: getSubscription
+      description: Return the member's tier and coach, and whether a coach has room
+        for a new member.
+      tags:
+      - subscription
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Subscription'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: redeemReceipt
+      description: Verify a store receipt, set the tier and assign the least-loaded
+        coach with room.
+      tags:
+      - subscription
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Subscription'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /sync:
     get:
       operationId: pullChanges
@@ -1728,6 +1838,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /threads/{id}/messages:
+    get:
+      operationId: listThreadMessages
+      description: Return a page of messages, oldest first. A thread's id is its member's
+        id.
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+        description: Return the newest messages before this sequence.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        description: Return the messages after this sequence.
+      tags:
+      - threads
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /tips:
     get:
       operationId: listTips
@@ -1741,6 +1894,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/TipCatalog'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /uploads:
+    post:
+      operationId: createUpload
+      description: Store a photo without its metadata. Its url goes into a message
+        as imageUrl.
+      tags:
+      - uploads
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Upload'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /uploads/{id}:
+    get:
+      operationId: getUpload
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          default: full
+          minLength: 1
+      tags:
+      - uploads
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: Error
@@ -2012,6 +2230,20 @@ components:
       required:
       - code
       - message
+    AssignedCoach:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        credentials:
+          type: string
+      required:
+      - credentials
+      - id
+      - name
     AudienceTag:
       enum:
       - prediabetes
@@ -3582,6 +3814,131 @@ components:
       - kind
       - name
       - times
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        clientId:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+        senderId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        senderKind:
+          $ref: '#/components/schemas/SenderKind'
+        senderName:
+          type: string
+          maxLength: 80
+        text:
+          type: string
+          maxLength: 2000
+        imageUrl:
+          type:
+          - string
+          - 'null'
+        imageAspectRatio:
+          type:
+          - number
+          - 'null'
+          format: double
+        title:
+          type: string
+          maxLength: 80
+        rule:
+          type: string
+          maxLength: 64
+        isSafety:
+          type: boolean
+        action:
+          oneOf:
+          - $ref: '#/components/schemas/MessageAction'
+          - type: 'null'
+          readOnly: true
+        sentAt:
+          type: string
+          format: date-time
+        readAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - action
+      - clientId
+      - id
+      - imageAspectRatio
+      - imageUrl
+      - isSafety
+      - readAt
+      - rule
+      - senderId
+      - senderKind
+      - senderName
+      - sentAt
+      - sequence
+      - text
+      - threadId
+      - title
+    MessageAction:
+      type: object
+      properties:
+        label:
+          type: string
+        route:
+          type: string
+          description: A route of the app.
+      required:
+      - label
+      - route
+    MessagePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type:
+          - integer
+          - 'null'
+        thread:
+          $ref: '#/components/schemas/Thread'
+      required:
+      - next
+      - results
+      - thread
+    NewMessageRequest:
+      type: object
+      properties:
+        threadId:
+          type: string
+          format: uuid
+          description: Defaults to the member's own thread.
+        clientId:
+          type: string
+          minLength: 1
+          description: A repeated id returns the stored message.
+          maxLength: 64
+        text:
+          type: string
+        imageUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
     'Null':
       type: 'null'
     OperationAction:
@@ -3889,6 +4246,18 @@ components:
           type: boolean
         largeText:
           type: boolean
+    PhotoRequest:
+      type: object
+      properties:
+        threadId:
+          type: string
+          format: uuid
+          description: Defaults to the member's own thread.
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     Portion:
       type: object
       properties:
@@ -4138,6 +4507,15 @@ components:
       - explanation
       - options
       - prompt
+    ReceiptRequest:
+      type: object
+      properties:
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 100000
+      required:
+      - receipt
     RecentRecords:
       type: object
       properties:
@@ -4402,12 +4780,91 @@ components:
       - timeZone
       - times
       - weekdays
+    SenderKind:
+      enum:
+      - coach
+      - member
+      - auto
+      type: string
     Sex:
       enum:
       - female
       - male
       - other
       type: string
+    Subscription:
+      type: object
+      description: The subscription's fields are null for a member who has never had
+        premium.
+      properties:
+        tier:
+          $ref: '#/components/schemas/Tier'
+        coach:
+          oneOf:
+          - $ref: '#/components/schemas/AssignedCoach'
+          - type: 'null'
+        hasCoachCapacity:
+          type: boolean
+        status:
+          oneOf:
+          - $ref: '#/components/schemas/SubscriptionStatus'
+          - $ref: '#/components/schemas/Null'
+        providedBy:
+          oneOf:
+          - $ref: '#/components/schemas/SubscriptionSource'
+          - $ref: '#/components/schemas/Null'
+        currentPeriodEnd:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - coach
+      - currentPeriodEnd
+      - hasCoachCapacity
+      - providedBy
+      - status
+      - tier
+    SubscriptionSource:
+      enum:
+      - store
+      - operator
+      type: string
+    SubscriptionStatus:
+      enum:
+      - active
+      - past_due
+      - canceled
+      type: string
+    Thread:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Equals the member's id.
+        coach:
+          oneOf:
+          - $ref: '#/components/schemas/AssignedCoach'
+          - type: 'null'
+        canSend:
+          type: boolean
+        hasLapsed:
+          type: boolean
+        lastSequence:
+          type: integer
+        memberReadSequence:
+          type: integer
+        coachReadSequence:
+          type: integer
+      required:
+      - canSend
+      - coach
+      - coachReadSequence
+      - hasLapsed
+      - id
+      - lastSequence
+      - memberReadSequence
     Tier:
       enum:
       - free
@@ -4501,6 +4958,23 @@ components:
       - partitions
       - revision
       - version
+    Upload:
+      type: object
+      properties:
+        url:
+          type: string
+        width:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        height:
+          type: integer
+          maximum: 32767
+          minimum: 0
+      required:
+      - height
+      - url
+      - width
     VerificationRequest:
       type: object
       properties:

@@ -1,0 +1,130 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from billing.serializers import AssignedCoachSerializer
+from chat.models import Message, SenderKind, Upload
+from common.serializers import ModelSerializer, Serializer
+
+MAX_SEQUENCE = 2**31 - 1
+
+
+class MessageActionSerializer(Serializer):
+    label = serializers.CharField()  # type: ignore[assignment]
+    route = serializers.CharField(help_text="A route of the app.")
+
+
+class MessageSerializer(ModelSerializer):
+    thread_id = serializers.UUIDField()
+    client_id = serializers.SerializerMethodField()
+    sender_id = serializers.UUIDField(allow_null=True)
+    image_url = serializers.CharField(source="upload.url", allow_null=True)
+    image_aspect_ratio = serializers.FloatField(source="upload.aspect_ratio", allow_null=True)
+    action = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Message
+        fields = [
+            "id",
+            "thread_id",
+            "sequence",
+            "client_id",
+            "sender_id",
+            "sender_kind",
+            "sender_name",
+            "text",
+            "image_url",
+            "image_aspect_ratio",
+            "title",
+            "rule",
+            "is_safety",
+            "action",
+            "sent_at",
+            "read_at",
+        ]
+        # The serializer only writes responses, so it skips building the uniqueness validators.
+        validators: list[Any] = []
+
+    def get_client_id(self, message: Message) -> str | None:
+        return None if message.sender_kind == SenderKind.AUTO else message.idempotency_key
+
+    @extend_schema_field(MessageActionSerializer(allow_null=True))
+    def get_action(self, message: Message) -> dict[str, str] | None:
+        if not message.action_route:
+            return None
+        return {"label": message.action_label, "route": message.action_route}
+
+
+class ThreadSerializer(Serializer):
+    id = serializers.UUIDField(source="thread.pk", help_text="Equals the member's id.")
+    coach = AssignedCoachSerializer(allow_null=True)
+    can_send = serializers.BooleanField()
+    has_lapsed = serializers.BooleanField()
+    last_sequence = serializers.IntegerField(source="thread.last_sequence")
+    member_read_sequence = serializers.IntegerField(source="thread.member_read_sequence")
+    coach_read_sequence = serializers.IntegerField(source="thread.coach_read_sequence")
+
+
+class MessagePageSerializer(Serializer):
+    results = MessageSerializer(many=True)
+    next = serializers.IntegerField(allow_null=True)
+    thread = ThreadSerializer()
+
+
+class MessageQuerySerializer(Serializer):
+    since = serializers.IntegerField(
+        required=False,
+        min_value=0,
+        max_value=MAX_SEQUENCE,
+        help_text="Return the messages after this sequence.",
+    )
+    before = serializers.IntegerField(
+        required=False,
+        min_value=1,
+        max_value=MAX_SEQUENCE,
+        help_text="Return the newest messages before this sequence.",
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if len(attrs) > 1:
+            raise serializers.ValidationError("Give since or before, not both.")
+        return attrs
+
+
+class JoinSerializer(Serializer):
+    thread_id = serializers.UUIDField()
+
+
+class ThreadTargetSerializer(Serializer):
+    thread_id = serializers.UUIDField(
+        required=False, help_text="Defaults to the member's own thread."
+    )
+
+
+class NewMessageSerializer(ThreadTargetSerializer):
+    client_id = serializers.CharField(
+        required=False, max_length=64, help_text="A repeated id returns the stored message."
+    )
+    text = serializers.CharField(required=False, allow_blank=True)
+    image_url = serializers.CharField(required=False, allow_null=True)
+
+
+class ReadMarkSerializer(ThreadTargetSerializer):
+    sequence = serializers.IntegerField(required=False, min_value=0, max_value=MAX_SEQUENCE)
+
+
+class PhotoSerializer(ThreadTargetSerializer):
+    file = serializers.FileField(allow_empty_file=True)
+
+
+class PhotoQuerySerializer(Serializer):
+    size = serializers.ChoiceField(["full", "thumbnail"], default="full")
+
+
+class UploadSerializer(ModelSerializer):
+    url = serializers.CharField()
+
+    class Meta:
+        model = Upload
+        fields = ["url", "width", "height"]

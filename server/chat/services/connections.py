@@ -1,0 +1,43 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from accounts.errors import InvalidTokenError
+from accounts.services.sessions import authenticate_token
+from chat.models import SocketConnection
+from chat.selectors import check_thread_access
+from chat.services.threads import create_threads
+
+# Also bounds the rows that a killed server process leaves behind.
+MAX_CONNECTIONS_PER_SESSION = 5
+
+
+@transaction.atomic
+def open_connection(*, sid: str, token: str) -> None:
+    session = authenticate_token(token)
+    SocketConnection.objects.create(sid=sid, session=session)
+    for connection in session.socket_connections.order_by("-created_at")[
+        MAX_CONNECTIONS_PER_SESSION:
+    ]:
+        connection.delete()
+
+
+def get_connection(sid: str) -> SocketConnection:
+    """Return the connection with its user, or raise InvalidTokenError if the session has ended."""
+    connections = SocketConnection.objects.select_related("session__user")
+    try:
+        return connections.get(sid=sid, session__user__is_active=True)
+    except SocketConnection.DoesNotExist:
+        raise InvalidTokenError from None
+
+
+def join_thread(*, connection: SocketConnection, thread_id: UUID) -> None:
+    """Subscribe connection to one thread's events, instead of any thread that it joined before."""
+    check_thread_access(user=connection.session.user, thread_id=thread_id)
+    if connection.thread_id != thread_id:
+        create_threads([thread_id])
+        SocketConnection.objects.filter(sid=connection.sid).update(thread=thread_id)
+
+
+def close_connection(*, sid: str) -> None:
+    SocketConnection.objects.filter(sid=sid).delete()
