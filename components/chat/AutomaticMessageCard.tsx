@@ -1,0 +1,60 @@
+import { router, type Href } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Message } from '../../lib/api/generated';
+import type { Tone } from '../../lib/theme/palettes';
+import { spacing } from '../../lib/theme/tokens';
+import { ActionButton } from '../ui/ActionButton';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { StyledText } from '../ui/StyledText';
+import { SurfaceCard } from '../ui/SurfaceCard';
+
+interface AutomaticMessageCardProps {
+  message: Message;
+  /** The action opens a member's screen, so a coach gets none. */
+  hasAction: boolean;
+  /** The tint of a message that is not about safety. */
+  tone?: Tone;
+}
+
+export const AutomaticMessageCard = memo(function AutomaticMessageCard({
+  message: { title, text, isSafety, action },
+  hasAction,
+  tone,
+}: AutomaticMessageCardProps): ReactElement {
+  const color = isSafety ? 'danger' : 'brand';
+  const visibleAction = hasAction ? action : null;
+  return (
+    <SurfaceCard
+      gap="xs"
+      tone={isSafety ? 'danger' : tone}
+      style={visibleAction && styles.withAction}
+    >
+      <Row gap="xs">
+        <Icon name={isSafety ? 'alert-circle' : 'sparkles'} size="sm" color={color} />
+        <StyledText flex variant="overline" color={color}>
+          Automatic · {title}
+        </StyledText>
+      </Row>
+      <StyledText selectable>{text}</StyledText>
+      {visibleAction && (
+        <Row style={styles.action}>
+          <ActionButton
+            isCompact
+            variant={isSafety ? 'dangerText' : 'text'}
+            label={visibleAction.label}
+            onPress={() => router.navigate(visibleAction.route as Href)}
+          />
+        </Row>
+      )}
+    </SurfaceCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The button's touch target supplies the space around its label.
+  withAction: { paddingBottom: spacing.xs },
+  action: { marginTop: -spacing.xs },
+});

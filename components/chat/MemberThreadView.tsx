@@ -1,0 +1,44 @@
+import { useFocusEffect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useChatSession } from '../../lib/chat/useChat';
+import { EmptyState } from '../ui/EmptyState';
+
+import type { MessageComposerProps } from './MessageComposer';
+import { ThreadView } from './ThreadView';
+
+interface MemberThreadViewProps extends Pick<MessageComposerProps, 'renderAccessory'> {
+  memberId: string;
+}
+
+/** A member's thread as their coach sees it, held in memory only. It needs the coach's account. */
+export function MemberThreadView({
+  memberId,
+  renderAccessory,
+}: MemberThreadViewProps): ReactElement {
+  const conversation = useChatSession().getConversation(memberId);
+  const isForbidden = useStore(
+    conversation.history.state,
+    (state) => state.refreshFailure === 'forbidden',
+  );
+  useFocusEffect(conversation.followThread);
+
+  if (isForbidden) {
+    return (
+      <EmptyState
+        drawing="chat"
+        title="This chat has closed"
+        message="The member has a new coach, or their Premium has ended."
+      />
+    );
+  }
+  return (
+    <ThreadView
+      canSend
+      conversation={conversation}
+      renderAccessory={renderAccessory}
+      emptyState={<EmptyState drawing="chat" message="No messages yet. Say hello." />}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { Account } from '../accounts/Account';
+import type { SocketClient } from '../services/SocketClient';
+
+import { createConversation, type Conversation } from './createConversation';
+import { createPhotoCache, type PhotoCache } from './photos';
+
+export interface ChatSession {
+  socket: SocketClient;
+  photos: PhotoCache;
+  /** A thread's id is its member's id. Only the user's own thread is stored on the phone. */
+  getConversation(threadId: string): Conversation;
+}
+
+const sessionsByAccount = new WeakMap<Account, ChatSession>();
+
+function createChatSession({ userId, token, api, services, localState }: Account): ChatSession {
+  const socket = services.createSocketClient({ apiUrl: services.apiUrl, token });
+  const conversationsById = new Map<string, Conversation>();
+
+  return {
+    socket,
+    photos: createPhotoCache(api),
+    getConversation(threadId) {
+      const isOwnThread = threadId === userId;
+      const conversation =
+        conversationsById.get(threadId) ??
+        createConversation({
+          threadId,
+          viewerRole: isOwnThread ? 'member' : 'coach',
+          localState: isOwnThread ? localState : null,
+          api,
+          socket,
+          services,
+        });
+      conversationsById.set(threadId, conversation);
+      return conversation;
+    },
+  };
+}
+
+/** Screens and the background task share one session, which ends with `account`. */
+export function getChatSession(account: Account): ChatSession {
+  const session = sessionsByAccount.get(account) ?? createChatSession(account);
+  sessionsByAccount.set(account, session);
+  return session;
+}

@@ -1,0 +1,175 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { describeApiError, getErrorCode } from '../api/apiFailure';
+import type { Message } from '../api/generated';
+import type { PickedImage } from '../services/ImageSource';
+import type { Services } from '../services/Services';
+import { createTaskQueue } from '../store/createTaskQueue';
+import type { LocalValue } from '../store/openLocalState';
+
+import type { HistoryDependencies, HistoryStore } from './createHistoryStore';
+import { validateMessage } from './messageText';
+import { uploadPhoto } from './photos';
+import { sendSocketRequest, SocketRefusal } from './socketRequest';
+import { getLastSequence } from './threadHistory';
+
+export interface MessageDraft {
+  text: string;
+  image: PickedImage | null;
+}
+
+export interface OutgoingMessage extends MessageDraft {
+  clientId: string;
+  createdAt: string;
+  /** Set once the photo is uploaded, so that a retry does not upload it again. */
+  imageUrl?: string;
+  /** Set once the server has stored the message. */
+  sequence?: number;
+  /** Set while the message waits for the user to retry or discard it. */
+  failureMessage?: string;
+}
+
+export interface OutboxState {
+  draft: MessageDraft;
+  outgoingMessages: OutgoingMessage[];
+  /** The last write of the draft or the outbox to the phone failed. */
+  hasStorageError: boolean;
+}
+
+export interface OutboxStore {
+  state: StoreApi<OutboxState>;
+  updateDraft(update: Partial<MessageDraft>): void;
+  /** Moves a valid draft to the outbox and starts to send it. */
+  sendDraft(): Promise<void>;
+  retryMessage(clientId: string): Promise<void>;
+  discardMessage(clientId: string): void;
+  /** Sends the waiting messages in order, for as long as the socket is connected. */
+  flushMessages(): Promise<void>;
+}
+
+export interface OutboxDependencies extends HistoryDependencies {
+  services: Pick<Services, 'clock' | 'createId' | 'imageSource'>;
+}
+
+type StoredOutbox = Pick<OutboxState, 'draft' | 'outgoingMessages'>;
+
+const EMPTY_DRAFT: MessageDraft = { text: '', image: null };
+
+const STORED_OUTBOX: LocalValue<StoredOutbox> = {
+  name: 'chatOutbox',
+  defaultValue: { draft: EMPTY_DRAFT, outgoingMessages: [] },
+};
+
+function describeSendError(error: unknown): string {
+  if (error instanceof SocketRefusal) return error.message;
+  return getErrorCode(error) ? describeApiError(error) : 'Check your connection and try again.';
+}
+
+export function createOutboxStore(
+  dependencies: OutboxDependencies,
+  history: HistoryStore,
+): OutboxStore {
+  const { threadId, api, socket, localState, services } = dependencies;
+  const state = createStore<OutboxState>(() => ({
+    ...(localState?.getValue(STORED_OUTBOX) ?? STORED_OUTBOX.defaultValue),
+    hasStorageError: false,
+  }));
+  const enqueueTask = createTaskQueue();
+
+  function saveOutbox(update: Partial<StoredOutbox>): void {
+    state.setState(update);
+    const { draft, outgoingMessages } = state.getState();
+    localState?.setValue(STORED_OUTBOX, { draft, outgoingMessages }).then(
+      () => state.setState({ hasStorageError: false }),
+      () => state.setState({ hasStorageError: true }),
+    );
+  }
+
+  function updateMessage(clientId: string, update: Partial<OutgoingMessage>): void {
+    saveOutbox({
+      outgoingMessages: state
+        .getState()
+        .outgoingMessages.map((message) =>
+          message.clientId === clientId ? { ...message, ...update } : message,
+        ),
+    });
+  }
+
+  function removeMessages(shouldRemove: (message: OutgoingMessage) => boolean): void {
+    const { outgoingMessages } = state.getState();
+    if (!outgoingMessages.some(shouldRemove)) return;
+    saveOutbox({ outgoingMessages: outgoingMessages.filter((message) => !shouldRemove(message)) });
+  }
+
+  /** A message leaves the outbox only when the history shows it, so it never disappears. */
+  function removeDeliveredMessages(): void {
+    const { messages } = history.state.getState();
+    removeMessages(
+      ({ clientId, sequence = Infinity }) =>
+        sequence <= getLastSequence(messages) ||
+        messages.some((message) => message.clientId === clientId),
+    );
+  }
+
+  async function sendMessage({ clientId, text, image, imageUrl }: OutgoingMessage): Promise<void> {
+    if (image && !imageUrl) {
+      imageUrl = await uploadPhoto(api, threadId, await services.imageSource.createFormPart(image));
+      updateMessage(clientId, { imageUrl });
+    }
+    const payload = { threadId, clientId, text, imageUrl };
+    const reply = await sendSocketRequest<{ message: Message }>(socket, 'message:send', payload);
+    updateMessage(clientId, { sequence: reply.message.sequence });
+    history.receiveMessage(reply.message);
+    removeDeliveredMessages();
+  }
+
+  function handleSendError(clientId: string, error: unknown): void {
+    const code = error instanceof SocketRefusal ? error.code : getErrorCode(error);
+    // A message that lost its connection stays queued. Its client id makes the resend safe.
+    if (!code && !socket.isConnected()) return;
+    updateMessage(clientId, { failureMessage: describeSendError(error) });
+    // The server deletes a photo that no message refers to after a day.
+    if (code === 'invalid_image_url') updateMessage(clientId, { imageUrl: undefined });
+    if (code === 'not_premium' || code === 'not_found') void history.refreshMessages();
+  }
+
+  function flushMessages(): Promise<void> {
+    return enqueueTask(async () => {
+      while (socket.isConnected()) {
+        const message = state
+          .getState()
+          .outgoingMessages.find(({ sequence, failureMessage }) => !sequence && !failureMessage);
+        if (!message) return;
+        await sendMessage(message).catch((error) => handleSendError(message.clientId, error));
+      }
+    });
+  }
+
+  history.state.subscribe(removeDeliveredMessages);
+  removeDeliveredMessages();
+
+  return {
+    state,
+    flushMessages,
+    updateDraft: (update) => saveOutbox({ draft: { ...state.getState().draft, ...update } }),
+    discardMessage: (clientId) => removeMessages((message) => message.clientId === clientId),
+
+    async sendDraft() {
+      const { draft, outgoingMessages } = state.getState();
+      if (validateMessage(draft.text, draft.image !== null)) return;
+      const message: OutgoingMessage = {
+        clientId: services.createId(),
+        createdAt: services.clock.getNow().toISOString(),
+        text: draft.text.trim(),
+        image: draft.image,
+      };
+      saveOutbox({ draft: EMPTY_DRAFT, outgoingMessages: [...outgoingMessages, message] });
+      await flushMessages();
+    },
+
+    retryMessage(clientId) {
+      updateMessage(clientId, { failureMessage: undefined });
+      return flushMessages();
+    },
+  };
+}
