@@ -2,6 +2,7 @@ import { parseNumber, type NumberRules, type ParseResult } from '../input/parseN
 
 export const CRISIS_SYSTOLIC_MMHG = 180;
 export const CRISIS_DIASTOLIC_MMHG = 120;
+const MAX_MONITOR_MMHG = 300;
 
 const SYSTOLIC_RULES: NumberRules = {
   minimum: 60,
@@ -45,4 +46,11 @@ export function isBloodPressureCrisis({ systolic, diastolic }: BloodPressure): b
 /** Returns `128/82`. */
 export function formatBloodPressure({ systolic, diastolic }: BloodPressure): string {
   return `${Math.round(systolic)}/${Math.round(diastolic)}`;
+}
+
+/** True for a value that is too high to save but that a monitor can display. */
+export function isAboveInputLimits(systolicText: string, diastolicText: string): boolean {
+  const isAboveLimit = (text: string, { maximum }: NumberRules): boolean =>
+    parseNumber(text, { minimum: maximum + 1, maximum: MAX_MONITOR_MMHG }).isValid;
+  return isAboveLimit(systolicText, SYSTOLIC_RULES) || isAboveLimit(diastolicText, DIASTOLIC_RULES);
 }

@@ -1,11 +1,11 @@
+import type { Hba1cUnit } from '../api/generated';
 import {
   formatNumber,
   parseNumber,
   type NumberRules,
   type ParseResult,
 } from '../input/parseNumber';
-
-export type Hba1cUnit = 'percent' | 'mmolmol';
+import { formatSignedNumber } from './formatSignedNumber';
 
 export const HBA1C_UNIT_LABELS: Record<Hba1cUnit, string> = { percent: '%', mmolmol: 'mmol/mol' };
 
@@ -23,7 +23,7 @@ export function convertHba1cFromPercent(percent: number, unit: Hba1cUnit): numbe
   return unit === 'percent' ? percent : IFCC_SLOPE * percent - IFCC_OFFSET;
 }
 
-export function getHba1cDecimalCount(unit: Hba1cUnit): number {
+function getHba1cDecimalCount(unit: Hba1cUnit): number {
   return unit === 'percent' ? 1 : 0;
 }
 
@@ -48,4 +48,11 @@ export function parseHba1c(text: string, unit: Hba1cUnit, storedPercent?: number
   const result = parseNumber(text, HBA1C_RULES[unit]);
   if (!result.isValid || unit === 'percent') return result;
   return { isValid: true, value: (result.value + IFCC_OFFSET) / IFCC_SLOPE };
+}
+
+/** Returns the difference of the two displayed values: `+0.3`, `−5` or `0.0`. */
+export function formatHba1cChange(fromPercent: number, toPercent: number, unit: Hba1cUnit): string {
+  const change =
+    Number(formatHba1cValue(toPercent, unit)) - Number(formatHba1cValue(fromPercent, unit));
+  return formatSignedNumber(change, getHba1cDecimalCount(unit));
 }

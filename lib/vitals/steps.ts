@@ -1,16 +1,35 @@
 import { parseNumber, type ParseResult } from '../input/parseNumber';
 import type { LocalDate } from '../time/localDate';
+import { getLocalStamp, getZonedInstant } from '../time/timeZone';
+import type { Vital } from './vitalRecords';
 
 export const MAX_DAILY_STEPS = 100_000;
 
-export interface StepEntry {
-  value1: number;
-  source: 'manual' | 'device';
+export type StepEntry = Pick<Vital, 'value1' | 'source'>;
+
+interface StepDay {
+  localDate: LocalDate;
+  stepCount: number;
+  source: Vital['source'];
+  timeZone: string;
 }
 
 /** The id derives from the date, so that every phone writes the same record. */
 export function getStepRecordId(localDate: LocalDate): string {
   return `steps:${localDate}`;
+}
+
+export function createStepRecord({ localDate, stepCount, source, timeZone }: StepDay): Vital {
+  const dayStart = getZonedInstant(localDate, '00:00', timeZone);
+  return {
+    id: getStepRecordId(localDate),
+    type: 'steps',
+    value1: stepCount,
+    value2: null,
+    source,
+    recordedAt: dayStart.toISOString(),
+    ...getLocalStamp(dayStart, timeZone),
+  };
 }
 
 export function parseSteps(text: string): ParseResult {

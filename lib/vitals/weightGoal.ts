@@ -1,3 +1,5 @@
+import type { Profile } from '../api/generated';
+
 /** The programme's goal is a 7% loss from the start weight. */
 const GOAL_WEIGHT_RATIO = 0.93;
 const MIN_GOAL_BMI = 20;
@@ -5,12 +7,10 @@ const MIN_GOAL_BMI = 20;
 const BMI_TOLERANCE = 1e-9;
 const MILESTONE_LOSS_PERCENTS = [1, 3, 5];
 
-export type WeightGoalProfile = {
-  startWeightKg: number | null;
-  heightCm: number | null;
-  coachGoalWeightKg: number | null;
-  maternityStatus: 'none' | 'pregnant' | 'breastfeeding';
-};
+export type WeightGoalProfile = Pick<
+  Profile,
+  'startWeightKg' | 'heightCm' | 'coachGoalWeightKg' | 'maternityStatus'
+>;
 
 export type KeepSteadyReason = 'pregnant' | 'breastfeeding' | 'low_bmi' | 'coach';
 export type LossGoal = {
@@ -96,4 +96,16 @@ export function listWeightMilestones(goal: LossGoal, currentWeightKg: number): W
     })),
     { ...goalMilestone, isReached: calculateWeightProgress(goal, currentWeightKg).isReached },
   ];
+}
+
+/** Returns the greatest milestone that `weightKg` reaches and `lowestWeightKg` had not. */
+export function findNewMilestone(
+  goal: LossGoal,
+  weightKg: number,
+  lowestWeightKg: number,
+): WeightMilestone | undefined {
+  const earlierMilestones = listWeightMilestones(goal, lowestWeightKg);
+  return listWeightMilestones(goal, weightKg)
+    .filter((milestone, index) => milestone.isReached && !earlierMilestones[index].isReached)
+    .at(-1);
 }

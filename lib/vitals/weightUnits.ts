@@ -1,11 +1,11 @@
+import type { WeightUnit } from '../api/generated';
 import {
   formatNumber,
   parseNumber,
   type NumberRules,
   type ParseResult,
 } from '../input/parseNumber';
-
-export type WeightUnit = 'kg' | 'lb';
+import { formatSignedNumber } from './formatSignedNumber';
 
 export const MIN_WEIGHT_KG = 30;
 export const MAX_WEIGHT_KG = 300;
@@ -34,9 +34,7 @@ export function formatWeight(weightKg: number, unit: WeightUnit): string {
 
 /** Returns `+0.4`, `−1.2`, or `0.0` for a change that rounds to nothing. */
 export function formatWeightChange(changeKg: number, unit: WeightUnit): string {
-  const magnitude = formatWeightValue(Math.abs(changeKg), unit);
-  if (Number(magnitude) === 0) return magnitude;
-  return `${changeKg < 0 ? '−' : '+'}${magnitude}`;
+  return formatSignedNumber(convertWeightFromKg(changeKg, unit), 1);
 }
 
 /**

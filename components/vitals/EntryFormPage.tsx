@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ActionButton } from '../ui/ActionButton';
+import { Notice } from '../ui/Notice';
+import { PageContainer } from '../ui/PageContainer';
+
+interface EntryFormPageProps {
+  title: string;
+  isSaving: boolean;
+  hasSaveFailed: boolean;
+  onSave: () => void;
+  /** Present when an existing record is edited. */
+  onDelete?: () => void;
+  children: ReactNode;
+}
+
+export function EntryFormPage({
+  title,
+  isSaving,
+  hasSaveFailed,
+  onSave,
+  onDelete,
+  children,
+}: EntryFormPageProps): ReactElement {
+  return (
+    <PageContainer
+      title={title}
+      footer={
+        <>
+          {hasSaveFailed && (
+            <Notice
+              tone="danger"
+              message="We could not save that on this phone. Please try again."
+            />
+          )}
+          <ActionButton label="Save" icon="checkmark" isLoading={isSaving} onPress={onSave} />
+        </>
+      }
+    >
+      {children}
+      {onDelete && (
+        <ActionButton
+          label="Delete entry"
+          icon="trash-outline"
+          variant="dangerText"
+          onPress={onDelete}
+        />
+      )}
+    </PageContainer>
+  );
+}

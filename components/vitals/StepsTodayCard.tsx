@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { useAccount, useProfile } from '../../lib/accounts/useAccount';
+import { formatNumber } from '../../lib/input/parseNumber';
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { useTodaySteps } from '../../lib/vitals/useTodaySteps';
+import { ProgressRing } from '../ui/ProgressRing';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { StatValue } from '../ui/StatValue';
+import { StyledText } from '../ui/StyledText';
+import { SurfaceCard } from '../ui/SurfaceCard';
+
+import { StepCounterNotice } from './StepCounterNotice';
+
+export function StepsTodayCard(): ReactElement {
+  const { isNarrow } = useTheme();
+  const { isReadOnly, services } = useAccount();
+  const { stepGoal } = useProfile();
+  const { record, isCountingOff } = useTodaySteps();
+  if (!record && (isCountingOff || isReadOnly)) return <StepCounterNotice />;
+
+  const stepCount = record?.value1 ?? 0;
+  const goalText = formatNumber(stepGoal);
+  return (
+    <>
+      <StepCounterNotice />
+      <SurfaceCard>
+        <Row stacksWhenNarrow gap="md">
+          <ProgressRing
+            size="lg"
+            tone="activity"
+            icon="footsteps"
+            progress={stepCount / stepGoal}
+            label="Progress to the step goal"
+          />
+          <Stack flex={!isNarrow} gap="xxs">
+            <StyledText variant="caption">Today</StyledText>
+            <StatValue
+              variant="heading"
+              align="start"
+              value={formatNumber(stepCount)}
+              unit="steps"
+            />
+            <StyledText variant="caption">
+              {stepCount >= stepGoal
+                ? `Goal of ${goalText} reached`
+                : `${formatNumber(stepGoal - stepCount)} more to reach ${goalText}`}
+            </StyledText>
+          </Stack>
+        </Row>
+        {!record && (
+          <StyledText variant="caption">
+            {`Steps come from ${services.stepCounter.sourceName}. It has none for today yet.`}
+          </StyledText>
+        )}
+      </SurfaceCard>
+    </>
+  );
+}

@@ -1,0 +1,158 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+
+import { useRecordsInRange } from '../../lib/accounts/useRecords';
+import { getValidationResult } from '../../lib/input/parseNumber';
+import { useServices } from '../../lib/services/ServicesContext';
+import { formatLocalDate } from '../../lib/time/formatTime';
+import { getLocalDate } from '../../lib/time/timeZone';
+import { useNow, useTimeZone } from '../../lib/time/useClock';
+import { isAboveInputLimits, parseDiastolic } from '../../lib/vitals/bloodPressure';
+import { validateEntryTime } from '../../lib/vitals/entryTime';
+import { formatCount } from '../../lib/vitals/formatVital';
+import guidance from '../../lib/vitals/guidance.json';
+import { HBA1C_UNIT_LABELS } from '../../lib/vitals/hba1c';
+import {
+  parseValue1,
+  type VitalFormContext,
+  type VitalFormValues,
+} from '../../lib/vitals/vitalInput';
+import { FormDateTimeInput, FormNumberInput } from '../ui/FormFields';
+import { Notice } from '../ui/Notice';
+
+interface FieldsProps {
+  control: Control<VitalFormValues>;
+  context: VitalFormContext;
+}
+
+type Value1FieldProps = FieldsProps & {
+  label: string;
+  unit: string;
+  hint?: string;
+  isInteger?: boolean;
+};
+
+function Value1Field({ control, context, ...inputProps }: Value1FieldProps): ReactElement {
+  return (
+    <FormNumberInput
+      control={control}
+      name="value1"
+      isHero
+      autoFocus={!context.original}
+      rules={{ validate: (text) => getValidationResult(parseValue1(text, context)) }}
+      {...inputProps}
+    />
+  );
+}
+
+type TimeFieldProps = Pick<FieldsProps, 'control'> & { label: string; mode?: 'date' };
+
+function TimeField({ control, ...inputProps }: TimeFieldProps): ReactElement {
+  const { clock } = useServices();
+  return (
+    <FormDateTimeInput
+      control={control}
+      name="recordedAt"
+      maximumDate={useNow()}
+      rules={{ validate: (instant) => validateEntryTime(instant, clock.getNow()) }}
+      {...inputProps}
+    />
+  );
+}
+
+function BloodPressureFields({ control, context }: FieldsProps): ReactElement {
+  const [systolicText, diastolicText] = useWatch({ control, name: ['value1', 'value2'] });
+  return (
+    <>
+      <Value1Field
+        control={control}
+        context={context}
+        label="Top number (systolic)"
+        unit="mmHg"
+        isInteger
+      />
+      <FormNumberInput
+        control={control}
+        name="value2"
+        label="Bottom number (diastolic)"
+        unit="mmHg"
+        hint={guidance.hints.bp}
+        isHero
+        isInteger
+        rules={{
+          validate: (text, { value1 }) => getValidationResult(parseDiastolic(text, value1)),
+        }}
+      />
+      {isAboveInputLimits(systolicText, diastolicText) && (
+        <Notice tone="warning" message={guidance.bloodPressureCrisis.overLimitMessage} />
+      )}
+      <TimeField control={control} label="When" />
+    </>
+  );
+}
+
+function StepFields({ control, context }: FieldsProps): ReactElement {
+  const timeZone = useTimeZone();
+  const recordedAt = useWatch({ control, name: 'recordedAt' });
+  const localDate = context.original?.localDate ?? getLocalDate(recordedAt, timeZone);
+  const { records } = useRecordsInRange('vitals', { startDate: localDate, endDate: localDate });
+  const replacedRecord = context.original
+    ? undefined
+    : records.find(({ type }) => type === 'steps');
+  const dateText = formatLocalDate(localDate);
+  return (
+    <>
+      <Value1Field
+        control={control}
+        context={context}
+        label={context.original ? `Total for ${dateText}` : 'Total for the day'}
+        unit="steps"
+        hint="A number that you type is used in place of your phone’s count for that day."
+        isInteger
+      />
+      {!context.original && <TimeField control={control} label="Day" mode="date" />}
+      {replacedRecord && (
+        <Notice
+          tone="activity"
+          message={`This replaces the ${formatCount(replacedRecord.value1, 'step')} on ${dateText}.`}
+        />
+      )}
+    </>
+  );
+}
+
+export function VitalFields(props: FieldsProps): ReactElement {
+  const { control, context } = props;
+  const { weightUnit, hba1cUnit } = context.units;
+  switch (context.type) {
+    case 'weight':
+      return (
+        <>
+          <Value1Field
+            {...props}
+            label="Your weight"
+            unit={weightUnit}
+            hint={guidance.hints.weight}
+          />
+          <TimeField control={control} label="When" />
+        </>
+      );
+    case 'hba1c':
+      return (
+        <>
+          <Value1Field
+            {...props}
+            label="Your HbA1c result"
+            unit={HBA1C_UNIT_LABELS[hba1cUnit]}
+            hint="If your lab uses the other unit, change it in Settings."
+            isInteger={hba1cUnit === 'mmolmol'}
+          />
+          <TimeField control={control} label="Day of the test" mode="date" />
+        </>
+      );
+    case 'bp':
+      return <BloodPressureFields {...props} />;
+    case 'steps':
+      return <StepFields {...props} />;
+  }
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { useMemberProfile } from '../accounts/useAccount';
+import { useRecords, useRecordsInRange } from '../accounts/useRecords';
+import { VERY_HIGH_THRESHOLD_MGDL } from '../glucose/classifyGlucose';
+import { getTrailingRange } from '../time/localDate';
+import { useToday } from '../time/useClock';
+import { findLatestVital } from './vitalRecords';
+import { resolveWeightGoal, type WeightGoal } from './weightGoal';
+
+const VERY_HIGH_LOOKBACK_DAY_COUNT = 14;
+
+export interface WeightStatus {
+  goal: WeightGoal;
+  /** The latest weigh-in, or the start weight before the first. */
+  currentWeightKg: number;
+}
+
+export function useWeightStatus(): WeightStatus {
+  const profile = useMemberProfile();
+  const vitals = useRecords('vitals');
+  const latestWeight = useMemo(() => findLatestVital(vitals, 'weight'), [vitals]);
+  const goal = resolveWeightGoal(profile);
+  if (!goal) throw new Error(`User ${profile.id} has no startWeightKg or heightCm`);
+  return { goal, currentWeightKg: latestWeight?.value1 ?? profile.startWeightKg };
+}
+
+/** Weight loss beside very high readings can be a symptom, so it is never celebrated. */
+export function useHasRecentVeryHighGlucose(): boolean {
+  const range = getTrailingRange(useToday(), VERY_HIGH_LOOKBACK_DAY_COUNT);
+  const { records } = useRecordsInRange('glucose', range);
+  return records.some((reading) => reading.valueMgdl > VERY_HIGH_THRESHOLD_MGDL);
+}
