@@ -1214,6 +1214,155 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /meal-plan:
+    get:
+      operationId: listMealPlan
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - meal-plan
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMealPlanEntryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createMealPlanEntry
+      tags:
+      - meal-plan
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MealPlanEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MealPlanEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /meal-plan/{id}:
+    get:
+      operationId: getMealPlanEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - meal-plan
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MealPlanEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateMealPlanEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - meal-plan
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MealPlanEntryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MealPlanEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteMealPlanEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - meal-plan
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /medications:
     get:
       operationId: listMedications
@@ -1559,6 +1708,28 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /recipes:
+    get:
+      operationId: listRecipes
+      description: List the recipes of every region, so that a plan survives a change
+        of region.
+      tags:
+      - recipes
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecipeCollection'
+          description: ''
         default:
           description: Error
           content:
@@ -2216,6 +2387,20 @@ components:
       - kind
       - minutes
       - performedAt
+    Aisle:
+      enum:
+      - produce
+      - bakery
+      - meat
+      - fish
+      - dairy
+      - chilled
+      - grains
+      - pulses
+      - nuts
+      - pantry
+      - spices
+      type: string
     ApiError:
       type: object
       properties:
@@ -2295,6 +2480,7 @@ components:
       - foodLogs
       - customFoods
       - favouriteFoods
+      - mealPlan
       - progress
       - reports
       type: string
@@ -3421,6 +3607,18 @@ components:
       - cm
       - ftin
       type: string
+    HouseholdMeasure:
+      type: object
+      properties:
+        unit:
+          $ref: '#/components/schemas/MeasureUnit'
+        grams:
+          type: number
+          format: double
+          description: Weight of one unit.
+      required:
+      - grams
+      - unit
     InjectionSite:
       enum:
       - abdomen_left
@@ -3632,6 +3830,112 @@ components:
       - lunch
       - dinner
       - snack
+      type: string
+    MealPlanEntry:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        date:
+          type: string
+          format: date
+        meal:
+          $ref: '#/components/schemas/Meal'
+        recipeId:
+          type: string
+          maxLength: 80
+          pattern: ^[-a-zA-Z0-9_]+$
+        servings:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 0.25
+      required:
+      - date
+      - id
+      - localDate
+      - meal
+      - modifiedAt
+      - partitions
+      - recipeId
+      - revision
+      - servings
+      - utcOffsetMinutes
+      - version
+    MealPlanEntryRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        date:
+          type: string
+          format: date
+        meal:
+          $ref: '#/components/schemas/Meal'
+        recipeId:
+          type: string
+          minLength: 1
+          maxLength: 80
+          pattern: ^[-a-zA-Z0-9_]+$
+        servings:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 0.25
+      required:
+      - date
+      - meal
+      - recipeId
+    MeasureUnit:
+      enum:
+      - piece
+      - slice
+      - clove
+      - tsp
+      - tbsp
+      - cup
       type: string
     Medication:
       type: object
@@ -4109,6 +4413,20 @@ components:
           type:
           - string
           - 'null'
+    PaginatedMealPlanEntryList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealPlanEntry'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedMedicationList:
       type: object
       required:
@@ -4523,6 +4841,129 @@ components:
           $ref: '#/components/schemas/RecordSet'
       required:
       - records
+    Recipe:
+      type: object
+      properties:
+        id:
+          type: string
+          maxLength: 80
+          pattern: ^[-a-zA-Z0-9_]+$
+        title:
+          type: string
+          maxLength: 120
+        region:
+          $ref: '#/components/schemas/Region'
+        meals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meal'
+        diets:
+          type: array
+          items:
+            $ref: '#/components/schemas/Diet'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeTag'
+        minutes:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        servings:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        servingG:
+          type: number
+          format: double
+          description: Weight of one serving's ingredients before cooking.
+        kcal:
+          type: number
+          format: double
+        carbsG:
+          type: number
+          format: double
+        proteinG:
+          type: number
+          format: double
+        fatG:
+          type: number
+          format: double
+        fiberG:
+          type:
+          - number
+          - 'null'
+          format: double
+        ingredients:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        ingredientAmounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecipeIngredient'
+        steps:
+          type: array
+          items:
+            type: string
+      required:
+      - carbsG
+      - diets
+      - fatG
+      - fiberG
+      - id
+      - ingredientAmounts
+      - ingredients
+      - kcal
+      - meals
+      - minutes
+      - proteinG
+      - region
+      - servingG
+      - servings
+      - steps
+      - tags
+      - title
+    RecipeCollection:
+      type: object
+      properties:
+        recipes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Recipe'
+      required:
+      - recipes
+    RecipeIngredient:
+      type: object
+      properties:
+        key:
+          type: string
+        name:
+          type: string
+        aisle:
+          $ref: '#/components/schemas/Aisle'
+        grams:
+          type: number
+          format: double
+        measure:
+          oneOf:
+          - $ref: '#/components/schemas/HouseholdMeasure'
+          - type: 'null'
+      required:
+      - aisle
+      - grams
+      - key
+      - measure
+      - name
+    RecipeTag:
+      enum:
+      - vegan
+      - vegetarian
+      - quick
+      - high_fibre
+      - low_carb
+      type: string
     RecordSet:
       type: object
       properties:
@@ -4558,6 +4999,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FavouriteFood'
+        mealPlan:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealPlanEntry'
         progress:
           type: array
           items:

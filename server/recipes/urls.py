@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from recipes.views import RecipeListView
+
+urlpatterns = [path("recipes", RecipeListView.as_view())]
