@@ -51,7 +51,7 @@ export function listOccurrencesOn(medication: Medication, date: string): DoseOcc
 export function createScheduledLog(occurrence: DoseOccurrence, takenAt?: string): DoseLog {
   const { medication, schedule, scheduledAtMs } = occurrence;
   const takenAtMs = takenAt ? Date.parse(takenAt) : scheduledAtMs;
-  return createTakenLog({ medication, occurrence, amount: schedule.doseAmount, takenAtMs }, null, {
+  return createTakenLog({ medication, occurrence, amount: schedule.doseAmount, takenAtMs }, '', {
     timeZone: schedule.timeZone,
     createId: () => occurrence.key,
   });
@@ -62,7 +62,7 @@ export function createUnscheduledLog(
   takenAt: string,
   amount = medication.doseAmount,
 ): DoseLog {
-  return createTakenLog({ medication, amount, takenAtMs: Date.parse(takenAt) }, null, {
+  return createTakenLog({ medication, amount, takenAtMs: Date.parse(takenAt) }, '', {
     timeZone: medication.timeZone,
     createId: () => `${medication.id}:${takenAt}`,
   });

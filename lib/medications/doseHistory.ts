@@ -57,7 +57,7 @@ export function listDoseItems(
     };
   });
   for (const log of unmatchedLogs) {
-    const atMs = Date.parse(log.takenAt ?? log.scheduledAt ?? log.localDate);
+    const atMs = Date.parse(log.takenAt ?? log.scheduledAt);
     items.push({ key: log.id, date: log.localDate, atMs, status: log.status, log });
   }
   return items.sort((first, second) => first.atMs - second.atMs);

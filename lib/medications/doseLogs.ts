@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../time/localDate';
 import { getLocalStamp, getUtcOffsetMinutes } from '../time/timeZone';
 import { getScheduleDay, type DoseOccurrence } from './doseOccurrences';
 import type { DoseEntry } from './doseSafety';
-import type { DoseLog, InjectionSite, Medication, Schedule } from './types';
+import type { DoseLog, Medication, Schedule } from './types';
 
 /** Returns the schedule in force today, which differs from the latest while an edit is pending. */
 export function getScheduleInForce(medication: Medication, now: Date): Schedule {
@@ -24,7 +24,7 @@ export function createSkippedLog(occurrence: DoseOccurrence, timeZone: string): 
     takenAt: null,
     amount: null,
     doseUnit: occurrence.schedule.doseUnit,
-    injectionSite: null,
+    injectionSite: '',
     localDate: occurrence.date,
     utcOffsetMinutes: getUtcOffsetMinutes(scheduledAt, timeZone),
   };
@@ -32,7 +32,7 @@ export function createSkippedLog(occurrence: DoseOccurrence, timeZone: string): 
 
 export function createTakenLog(
   { medication, occurrence, existingLog, amount, takenAtMs }: DoseEntry,
-  injectionSite: InjectionSite | null,
+  injectionSite: DoseLog['injectionSite'],
   { timeZone, createId }: { timeZone: string; createId: () => string },
 ): DoseLog {
   const takenAt = new Date(takenAtMs);
@@ -53,13 +53,14 @@ export function createTakenLog(
     : occurrence && createSkippedLog(occurrence, timeZone);
   if (scheduledLog)
     return { ...scheduledLog, ...takenFields, utcOffsetMinutes: stamp.utcOffsetMinutes };
-  if (existingLog) return { ...existingLog, ...takenFields, ...stamp };
+  if (existingLog)
+    return { ...existingLog, ...takenFields, ...stamp, scheduledAt: takenFields.takenAt };
   return {
     id: createId(),
     medicationId: medication.id,
     medicationName: medication.name,
     kind: medication.kind,
-    scheduledAt: null,
+    scheduledAt: takenFields.takenAt,
     scheduleTime: null,
     doseUnit: getScheduleInForce(medication, takenAt).doseUnit,
     ...takenFields,

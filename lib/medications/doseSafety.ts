@@ -49,6 +49,11 @@ export function listTakenDoses(index: TakenDoseIndex, { name, kind }: Medication
   return index.get(getDrugKey(name, kind)) ?? [];
 }
 
+/** Returns the period after which `schedule` repeats, which no dosing interval exceeds. */
+export function getCycleMs(schedule: Schedule): number {
+  return schedule.weekdays.length === 7 ? DAY_MS : WEEK_MS;
+}
+
 function getWeekOffsetMs(weekday: number, time: TimeOfDay): number {
   return weekday * DAY_MS + Number(time.slice(0, 2)) * HOUR_MS + Number(time.slice(3)) * MINUTE_MS;
 }
@@ -95,8 +100,7 @@ export function findRecentDose(
   const [lastDose] = listTakenDoses(takenDoseIndex, occurrence.medication);
   if (!lastDose) return undefined;
   const elapsedMs = promptAtMs - lastDose.takenAtMs;
-  if (elapsedMs >= (occurrence.schedule.weekdays.length === 7 ? DAY_MS : WEEK_MS) / 2)
-    return undefined;
+  if (elapsedMs >= getCycleMs(occurrence.schedule) / 2) return undefined;
   return elapsedMs < getDosingIntervalMs(occurrence, medications) / 2 ? lastDose : undefined;
 }
 
@@ -137,7 +141,7 @@ export function listDoseWarnings(
 ): DoseWarning[] {
   const { medication, occurrence, existingLog, amount, takenAtMs } = entry;
   const otherDoses = listTakenDoses(takenDoseIndex, medication).filter(
-    ({ log }) => log.id !== existingLog?.id,
+    ({ log }) => log.id !== (existingLog?.id ?? occurrence?.key),
   );
   const halfIntervalMs = occurrence ? getDosingIntervalMs(occurrence, medications) / 2 : 0;
   const warnings: DoseWarning[] = [];

@@ -1,5 +1,6 @@
 import { formatRelativeDate, formatTimeOfDay } from '../time/formatTime';
 import { getLocalDate, getLocalStamp, getTimeOfDay } from '../time/timeZone';
+import type { InsulinTotals } from './doseHistory';
 import type { DoseUnit, InjectionSite, MedicationKind, Schedule } from './types';
 
 export const WEEKDAY_NAMES = [
@@ -80,4 +81,14 @@ export function formatMoment(instantMs: number, now: Date, timeZone: string): st
   const dateText = formatRelativeDate(localDate, getLocalDate(now, timeZone));
   if (dateText === 'Today') return timeText;
   return `${/\d/.test(dateText) ? `on ${dateText}` : dateText.toLowerCase()} ${timeText}`;
+}
+
+export function listInsulinTotals(
+  totals: InsulinTotals,
+): { kind: MedicationKind; label: string; units: number }[] {
+  return [
+    { kind: 'insulin_basal', label: 'Basal', units: totals.basalUnits },
+    { kind: 'insulin_bolus', label: 'Mealtime', units: totals.mealtimeUnits },
+    { kind: 'insulin_premixed', label: 'Premixed', units: totals.premixedUnits },
+  ];
 }

@@ -1,5 +1,7 @@
 import { parseNumber, type ParseResult } from '../input/parseNumber';
 import { formatTimeOfDay } from '../time/formatTime';
+import type { DoseOccurrence } from './doseOccurrences';
+import { getCycleMs } from './doseSafety';
 import { isInsulinKind, resolveDrugClasses } from './drugClasses';
 import { DOSE_UNIT_LABELS } from './formatMedication';
 import type { DoseUnit, MedicationKind } from './types';
@@ -58,4 +60,18 @@ export function validateTimes(times: readonly string[]): true | string {
 
 export function validateWeekdays(weekdays: readonly number[]): true | string {
   return weekdays.length > 0 || 'Choose at least one day.';
+}
+
+/** A scheduled dose can be recorded up to a day from its time, or a week if it is not daily. */
+export function validateTakenAt(
+  takenAtMs: number,
+  now: Date,
+  occurrence?: DoseOccurrence,
+): true | string {
+  if (takenAtMs > now.getTime()) return 'That time is in the future. Check the date and time.';
+  if (!occurrence) return true;
+  return (
+    Math.abs(takenAtMs - occurrence.scheduledAtMs) < getCycleMs(occurrence.schedule) ||
+    'That is too far from when this dose was due. Check the date.'
+  );
 }

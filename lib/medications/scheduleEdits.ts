@@ -1,6 +1,13 @@
 import { addLocalDays, type LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/timeZone';
-import { getScheduleDay, getScheduledAtMs, isMarked, listSchedules } from './doseOccurrences';
+import {
+  getScheduleDay,
+  getScheduledAtMs,
+  isMarked,
+  listDoseOccurrences,
+  listSchedules,
+  MISSED_AFTER_MS,
+} from './doseOccurrences';
 import { resolveDrugClasses } from './drugClasses';
 import type { DoseLog, Medication, Schedule } from './types';
 
@@ -122,7 +129,7 @@ export function createMedication(
     id,
     ...getIdentity(input),
     ...createSchedule(input, { startDate: getLocalDate(now, timeZone), timeZone }, [], now),
-    ndc: null,
+    ndc: '',
     previousSchedules: [],
     active: true,
     isArchived: false,
@@ -189,4 +196,16 @@ export function moveScheduleToZone(
   if (startDate < medication.startDate) startDate = medication.startDate;
   while (hasDayBegun(startDate)) startDate = addLocalDays(startDate, 1);
   return appendSchedule(medication, medication, { startDate, timeZone }, context.now);
+}
+
+/** False for an entry added today that has no past or logged dose, which can be erased outright. */
+export function hasDoseHistory(medication: Medication, { now, doseLogs }: EditContext): boolean {
+  const today = getLocalDate(now, medication.timeZone);
+  return (
+    listSchedules(medication)[0].startDate < today ||
+    doseLogs.some((log) => log.medicationId === medication.id) ||
+    listDoseOccurrences([medication], { startDate: today, endDate: today }).some(
+      ({ scheduledAtMs }) => scheduledAtMs + MISSED_AFTER_MS <= now.getTime(),
+    )
+  );
 }

@@ -10,6 +10,8 @@ export interface ReconcileOptions {
    * inexact after exact alarms are allowed, while it still lists them as pending.
    */
   reschedulesAll?: boolean;
+  /** Aborted at sign-out, after which nothing more is scheduled. */
+  signal?: AbortSignal;
 }
 
 function serializeContent({ deliverAt, title, body, route, doseKeys }: LocalNotification): string {
@@ -20,7 +22,7 @@ function serializeContent({ deliverAt, title, body, route, doseKeys }: LocalNoti
 export async function reconcileReminders(
   notifier: Notifier,
   plan: readonly PlannedReminder[],
-  { now, isDoseAnswered, reschedulesAll = false }: ReconcileOptions,
+  { now, isDoseAnswered, reschedulesAll = false, signal }: ReconcileOptions,
 ): Promise<void> {
   const plannedIds = new Set(plan.map(({ id }) => id));
   const scheduledNotifications = (await notifier.listScheduledNotifications()).filter(
@@ -41,6 +43,7 @@ export async function reconcileReminders(
   }
 
   for (const reminder of plan) {
+    if (signal?.aborted) return;
     const scheduledContent = scheduledContentById.get(reminder.id);
     const isUnchanged = scheduledContent === serializeContent(reminder);
     if (Date.parse(reminder.deliverAt) > now.getTime()) {

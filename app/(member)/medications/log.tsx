@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { LogDoseScreen } from '../../../components/medications/LogDoseScreen';
+
+export default function LogDoseRoute(): ReactElement {
+  return <LogDoseScreen />;
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import {
+  matchDrugProducts,
+  searchDrugs,
+  type DrugSuggestion,
+} from '../../lib/medications/drugList';
+import { joinWithAnd, KIND_LABELS } from '../../lib/medications/formatMedication';
+import type { MedicationFormValues } from '../../lib/medications/medicationForm';
+import { MAX_NAME_LENGTH, validateName } from '../../lib/medications/medicationRules';
+import { ListCard } from '../ui/ListCard';
+import { ListItem } from '../ui/ListItem';
+import { TextInputField } from '../ui/TextInputField';
+
+interface DrugNameFieldProps {
+  control: Control<MedicationFormValues>;
+  onNameChange: (name: string) => void;
+}
+
+function describeSuggestion({ name, product }: DrugSuggestion): string {
+  if (name !== product.names[0]) return product.names[0];
+  return product.kind ? KIND_LABELS[product.kind] : '';
+}
+
+/** Low and high guidance depends on the ingredients, so the member sees what was recognised. */
+function describeIngredients(name: string): string {
+  if (name.trim() === '') return 'Start typing, then pick from the list or keep your own words.';
+  const ingredients = [
+    ...new Set(matchDrugProducts(name).flatMap((product) => product.ingredients)),
+  ];
+  if (ingredients.length === 0)
+    return 'Not in our list? That is fine. Add the ingredient from the box, so our safety tips fit you.';
+  return `Contains ${joinWithAnd(ingredients)}. If the box lists more, add them to the name.`;
+}
+
+export function DrugNameField({ control, onNameChange }: DrugNameFieldProps): ReactElement {
+  const {
+    field: { ref, value: name, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name: 'name', rules: { validate: validateName } });
+  const [isSuggesting, setIsSuggesting] = useState(false);
+  const suggestions = isSuggesting ? searchDrugs(name.slice(0, MAX_NAME_LENGTH)) : [];
+
+  function changeName(nextName: string, isTyped: boolean): void {
+    onChange(nextName);
+    onNameChange(nextName);
+    setIsSuggesting(isTyped);
+    if (!isTyped) Keyboard.dismiss();
+  }
+
+  return (
+    <>
+      <TextInputField
+        ref={ref}
+        label="Name"
+        placeholder="For example, metformin"
+        value={name}
+        onChangeText={(text) => changeName(text, true)}
+        onBlur={onBlur}
+        onSubmitEditing={() => setIsSuggesting(false)}
+        autoCorrect={false}
+        autoCapitalize="sentences"
+        returnKeyType="done"
+        error={fieldState.error?.message}
+        hint={suggestions.length > 0 ? undefined : describeIngredients(name)}
+      />
+      {suggestions.length > 0 && (
+        <ListCard>
+          {suggestions.map((suggestion) => (
+            <ListItem
+              key={suggestion.name}
+              title={suggestion.name}
+              subtitle={describeSuggestion(suggestion)}
+              hasChevron={false}
+              onPress={() => changeName(suggestion.name, false)}
+            />
+          ))}
+          {!suggestions.some(
+            (suggestion) => suggestion.name.toLowerCase() === name.trim().toLowerCase(),
+          ) && (
+            <ListItem
+              title={`Keep “${name.trim()}”`}
+              subtitle="Use my own words"
+              hasChevron={false}
+              onPress={() => changeName(name, false)}
+            />
+          )}
+        </ListCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../ui/EmptyState';
+
+export function NoMedicationsState(): ReactElement {
+  return (
+    <EmptyState
+      drawing="medication"
+      title="No medications yet"
+      message="Add what you take, and we will remind you when a dose is due."
+      action={{
+        label: 'Add a medication',
+        icon: 'add',
+        onPress: () => router.push('/medications/new'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDueTime, formatLastTaken } from '../../lib/medications/describeDose';
+import type { DoseItem } from '../../lib/medications/doseHistory';
+import type { DoseOccurrence } from '../../lib/medications/doseOccurrences';
+import { findRecentDose } from '../../lib/medications/doseSafety';
+import { isInsulinKind } from '../../lib/medications/drugClasses';
+import { formatDoseAmount } from '../../lib/medications/formatMedication';
+import type { DoseData } from '../../lib/medications/useDoseData';
+import { useServices } from '../../lib/services/ServicesContext';
+import { spacing } from '../../lib/theme/tokens';
+import { formatRelativeDate } from '../../lib/time/formatTime';
+import { HOUR_MS } from '../../lib/time/localDate';
+import { ActionButton } from '../ui/ActionButton';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
+import { StyledText } from '../ui/StyledText';
+import { MISSED_DOSE_ADVICE } from './doseAppearance';
+import { DoseListItem } from './DoseListItem';
+import { LastTakenText } from './LastTakenText';
+import { useDoseActions } from './useDoseActions';
+
+/** An upcoming dose gets its buttons this early. Before that, only its sheet can mark it. */
+const EARLY_MARKING_MS = HOUR_MS;
+
+interface TodayDoseRowProps {
+  item: DoseItem;
+  data: DoseData;
+  onOpen: () => void;
+}
+
+function UnmarkedDoseControls({
+  item,
+  occurrence,
+  data,
+  onOpen,
+}: TodayDoseRowProps & { occurrence: DoseOccurrence }): ReactElement | null {
+  const { clock } = useServices();
+  const { markTaken, markSkipped } = useDoseActions();
+  const { medication, schedule, scheduledAtMs } = occurrence;
+  const nowMs = data.now.getTime();
+  const isMissed = item.status === 'missed';
+  const hasButtons = scheduledAtMs - nowMs <= EARLY_MARKING_MS;
+  const recentDose = isMissed
+    ? undefined
+    : findRecentDose(
+        occurrence,
+        Math.max(nowMs, scheduledAtMs),
+        data.takenDoseIndex,
+        data.medications,
+      );
+  const showsLastTaken = !recentDose && isInsulinKind(medication.kind);
+  const hasPendingAmount =
+    medication.active &&
+    (medication.doseAmount !== schedule.doseAmount || medication.doseUnit !== schedule.doseUnit) &&
+    medication.startDate > data.today;
+  if (!hasButtons && !recentDose && !showsLastTaken && !hasPendingAmount) return null;
+
+  const doseLabel = `${medication.name}, ${formatDueTime(occurrence, data)}`;
+  const markTakenNow = (): void =>
+    void markTaken({
+      medication,
+      occurrence,
+      amount: schedule.doseAmount,
+      takenAtMs: clock.getNow().getTime(),
+    });
+
+  return (
+    <Stack style={styles.controls}>
+      {showsLastTaken && <LastTakenText medication={medication} data={data} />}
+      {hasPendingAmount && (
+        <StyledText variant="caption">
+          {`Your change to ${formatDoseAmount(medication.doseAmount, medication.doseUnit)} starts: ${formatRelativeDate(medication.startDate, data.today)}`}
+        </StyledText>
+      )}
+      {recentDose && (
+        <Notice
+          tone="warning"
+          title={formatLastTaken(recentDose, medication, data)}
+          message="That is close to this dose. If you are unsure, ask your pharmacist or doctor."
+        />
+      )}
+      {isMissed && <StyledText variant="caption">{MISSED_DOSE_ADVICE}</StyledText>}
+      {hasButtons && (
+        <Row stacksWhenNarrow>
+          <ActionButton
+            flex
+            label="Skip"
+            aria-label={`Skip: ${doseLabel}`}
+            variant="secondary"
+            onPress={() => void markSkipped(occurrence)}
+          />
+          <ActionButton
+            flex
+            label="Mark taken"
+            aria-label={`Mark taken: ${doseLabel}`}
+            variant={isMissed || recentDose ? 'secondary' : 'primary'}
+            onPress={isMissed ? onOpen : markTakenNow}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+export function TodayDoseRow(props: TodayDoseRowProps): ReactElement {
+  const { item, data, onOpen } = props;
+  const { occurrence, log } = item;
+  return (
+    <View>
+      <DoseListItem
+        item={item}
+        timeText={occurrence && formatDueTime(occurrence, data)}
+        onPress={onOpen}
+      />
+      {occurrence && !log && <UnmarkedDoseControls {...props} occurrence={occurrence} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { paddingBottom: spacing.sm } });

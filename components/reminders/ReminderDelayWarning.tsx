@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { useLocalValue } from '../../lib/accounts/useAccount';
+import { NOTIFICATION_PERMISSION } from '../../lib/reminders/notificationPermission';
+import { Notice } from '../ui/Notice';
+import { PermissionNotice } from './PermissionNotice';
+import { useExactAlarmSettings } from './useExactAlarmSettings';
+
+interface ReminderDelayWarningProps {
+  /** What to do without a dependable notification. The default suits the recheck countdown. */
+  advice?: string;
+}
+
+/** Warns when a reminder cannot arrive, or may arrive late. Renders nothing otherwise. */
+export function ReminderDelayWarning({
+  advice = 'Keep this screen open or set a timer.',
+}: ReminderDelayWarningProps): ReactElement | null {
+  const [permission] = useLocalValue(NOTIFICATION_PERMISSION);
+  const { mayBeDelayed, openSettings } = useExactAlarmSettings();
+  if (permission !== 'granted')
+    return <PermissionNotice message={`We cannot remind you. ${advice}`} />;
+  if (!mayBeDelayed) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="alarm"
+      title="Reminders may be late"
+      message={`Your phone can delay them until you allow “Alarms & reminders”. ${advice}`}
+      action={{ label: 'Open phone settings', onPress: openSettings }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { router, type Href } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useAccount } from '../../lib/accounts/useAccount';
+import { watchReminders } from '../../lib/reminders/watchReminders';
+import { useToast } from '../ui/ToastHost';
+import { useSnooze } from './useSnooze';
+
+/** Keeps reminders current and handles notification taps while a member is signed in. */
+export function RemindersHost(): null {
+  const account = useAccount();
+  const showToast = useToast();
+  const snoozeDoses = useSnooze();
+
+  useEffect(
+    () =>
+      watchReminders(account, () =>
+        showToast({
+          kind: 'error',
+          message: 'We could not update your reminders. Close and reopen Steadyleaf to try again.',
+        }),
+      ),
+    [account, showToast],
+  );
+
+  useEffect(
+    () =>
+      account.services.notifier.subscribeToResponses(({ action, notification }) => {
+        if (action === 'snooze') void snoozeDoses(notification.doseKeys ?? []);
+        else router.navigate(notification.route as Href);
+      }),
+    [account, snoozeDoses],
+  );
+
+  return null;
+}

@@ -1,0 +1,91 @@
+import { formatClockTime, formatRelativeDate, formatTimeOfDay } from '../time/formatTime';
+import type { LocalDate } from '../time/localDate';
+import { getLocalStamp, getTimeOfDay } from '../time/timeZone';
+import type { DoseItem } from './doseHistory';
+import type { DoseOccurrence } from './doseOccurrences';
+import type { DoseWarning, DoseEntry, TakenDose } from './doseSafety';
+import { formatDoseAmount, formatMoment, formatZoneName } from './formatMedication';
+import type { Medication, MedicationKind } from './types';
+
+export interface Viewpoint {
+  now: Date;
+  today: LocalDate;
+  timeZone: string;
+}
+
+/** The time on the phone's clock, with the day unless it is today and the home time if it differs. */
+export function formatDueTime(
+  { scheduledAtMs, schedule, time }: DoseOccurrence,
+  { today, timeZone }: Viewpoint,
+): string {
+  const scheduledAt = new Date(scheduledAtMs);
+  const { localDate, utcOffsetMinutes } = getLocalStamp(scheduledAt, timeZone);
+  const localTime = getTimeOfDay(scheduledAt, utcOffsetMinutes);
+  const dayText = localDate === today ? '' : `${formatRelativeDate(localDate, today)}, `;
+  const isHomeTime = localTime !== time && schedule.timeZone !== timeZone;
+  const homeText = isHomeTime
+    ? ` (${formatTimeOfDay(time)} in ${formatZoneName(schedule.timeZone)})`
+    : '';
+  return dayText + formatTimeOfDay(localTime) + homeText;
+}
+
+export interface DoseDescription {
+  name: string;
+  kind: MedicationKind;
+  amountText: string;
+  /** The schedule's wall-clock time, or the time of an unscheduled dose. */
+  timeText: string;
+  /** When a scheduled dose was really taken, if that differs from its time. */
+  takenText: string;
+}
+
+/** A log's own copy of the name and amount wins, so later edits never change a marked dose. */
+export function describeDoseItem({ occurrence, log }: DoseItem): DoseDescription {
+  const scheduledAmountText = occurrence
+    ? formatDoseAmount(occurrence.schedule.doseAmount, occurrence.schedule.doseUnit)
+    : '';
+  const scheduleTime = occurrence?.time ?? log?.scheduleTime;
+  const scheduleText = scheduleTime ? formatTimeOfDay(scheduleTime) : '';
+  const takenAtText = log?.takenAt ? formatClockTime(log.takenAt, log.utcOffsetMinutes) : '';
+  return {
+    name: log?.medicationName ?? occurrence?.medication.name ?? '',
+    kind: log?.kind ?? occurrence?.medication.kind ?? 'other',
+    amountText:
+      log?.amount != null ? formatDoseAmount(log.amount, log.doseUnit) : scheduledAmountText,
+    timeText: scheduleText || `${takenAtText}, unscheduled`,
+    takenText:
+      scheduleText && takenAtText && takenAtText !== scheduleText ? `Taken at ${takenAtText}` : '',
+  };
+}
+
+/** `Last taken yesterday at 9:05 pm`, with the other entry's name if it was logged under one. */
+export function formatLastTaken(
+  { log, takenAtMs }: TakenDose,
+  medication: Medication,
+  { now, timeZone }: Omit<Viewpoint, 'today'>,
+): string {
+  const nameText = log.medicationName === medication.name ? '' : ` (${log.medicationName})`;
+  return `Last taken ${formatMoment(takenAtMs, now, timeZone)}${nameText}`;
+}
+
+export function describeDoseWarning(
+  warning: DoseWarning,
+  { medication, amount }: DoseEntry,
+  { now, timeZone }: Omit<Viewpoint, 'today'>,
+): { title: string; message: string } {
+  if (warning.type === 'large_amount') {
+    const [amountText, usualText] = [amount, warning.usualAmount].map((units) =>
+      formatDoseAmount(units, 'units'),
+    );
+    return {
+      title: `Is ${amountText} right?`,
+      message: `That is at least double your usual ${usualText} of ${medication.name}. If you took more than you meant to, call your doctor now.`,
+    };
+  }
+  const { log, takenAtMs } = warning.dose;
+  const amountText = log.amount === null ? 'a dose' : formatDoseAmount(log.amount, log.doseUnit);
+  return {
+    title: `Already taken ${formatMoment(takenAtMs, now, timeZone)}`,
+    message: `You logged ${amountText} of ${log.medicationName} then. Record this only if you really took a second dose. If that was by mistake, call your pharmacist or doctor now.`,
+  };
+}
