@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { useProfile } from '../../../lib/accounts/useAccount';
+import { describeGlucoseChange } from '../../../lib/nutrition/formatResponse';
+import { useMealResponses } from '../../../lib/nutrition/useMealResponses';
+import { Notice } from '../../ui/Notice';
+
+/** Renders nothing until the food has enough before-and-after readings. */
+export function MealResponseNotice({ foodId }: { foodId: string }): ReactElement | null {
+  const { glucoseUnit } = useProfile();
+  const response = useMealResponses().responses.find((candidate) => candidate.foodId === foodId);
+  if (!response) return null;
+  const change = describeGlucoseChange(response.medianRiseMgdl, glucoseUnit);
+  return (
+    <Notice
+      tone="high"
+      icon="analytics"
+      message={`After meals with this, your glucose ${change} (${response.pairCount} times).`}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { formatGrams, formatServing } from '../../../lib/nutrition/formatFood';
+import type { FoodSwap } from '../../../lib/nutrition/swaps';
+import { ListItem, type ListItemProps } from '../../ui/ListItem';
+import { StyledText } from '../../ui/StyledText';
+
+interface SwapRowProps extends Pick<ListItemProps, 'overline' | 'onPress'> {
+  swap: FoodSwap;
+}
+
+export function SwapRow({ swap, ...itemProps }: SwapRowProps): ReactElement {
+  const { food, replacement, savedCarbsG } = swap;
+  return (
+    <ListItem
+      title={replacement.name}
+      subtitle={
+        <>
+          <StyledText variant="caption">
+            {formatServing(replacement)} · {formatGrams(replacement.carbsG)} carbs
+          </StyledText>
+          <StyledText variant="caption" isBold color="success">
+            {formatGrams(savedCarbsG)} fewer carbs than {food.servingLabel}
+          </StyledText>
+        </>
+      }
+      {...itemProps}
+    />
+  );
+}

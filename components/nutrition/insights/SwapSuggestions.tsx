@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { useProfile } from '../../../lib/accounts/useAccount';
+import type { Food } from '../../../lib/api/generated';
+import { listSwaps } from '../../../lib/nutrition/swaps';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { Stack } from '../../ui/Stack';
+import { CarbCutCaution } from '../CarbCutCaution';
+
+import { SwapRow } from './SwapRow';
+
+const MAX_SUGGESTION_COUNT = 2;
+
+interface SwapSuggestionsProps {
+  foodId: string;
+  foodsById: ReadonlyMap<string, Food>;
+  onSelect: (food: Food) => void;
+}
+
+export function SwapSuggestions({
+  foodId,
+  foodsById,
+  onSelect,
+}: SwapSuggestionsProps): ReactElement | null {
+  const { diet } = useProfile();
+  const food = foodsById.get(foodId);
+  const swaps = food ? listSwaps(food, foodsById, diet).slice(0, MAX_SUGGESTION_COUNT) : [];
+  if (swaps.length === 0) return null;
+  return (
+    <Stack gap="none">
+      <SectionLabel>Lower-carb swaps</SectionLabel>
+      {swaps.map((swap) => (
+        <SwapRow key={swap.replacement.id} swap={swap} onPress={() => onSelect(swap.replacement)} />
+      ))}
+      <CarbCutCaution />
+    </Stack>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { useActiveLow } from '../../../lib/glucose/useGlucose';
+import { formatGrams, formatMacronutrients, joinDetails } from '../../../lib/nutrition/formatFood';
+import type { InitialAmount, LoggableFood } from '../../../lib/nutrition/loggableFoods';
+import { scaleNutrients } from '../../../lib/nutrition/portions';
+import { useFoodAmount } from '../../../lib/nutrition/useFoodAmount';
+import { Divider } from '../../ui/Divider';
+import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
+import { StyledText } from '../../ui/StyledText';
+import { MealResponseNotice } from '../insights/MealResponseNotice';
+
+import { AmountFields } from './AmountFields';
+import { FavouriteButton } from './FavouriteButton';
+import { LogSheet, type SheetProps } from './LogSheet';
+import { LowTreatmentToggle } from './LowTreatmentToggle';
+import { useLogFoods } from './useLogFoods';
+
+export interface FoodSelection {
+  food: LoggableFood;
+  initialAmount?: InitialAmount;
+}
+
+interface FoodSheetProps extends SheetProps, FoodSelection {
+  /** Lower-carb suggestions. They are hidden during a low, and for a food that treats one. */
+  suggestions?: ReactNode;
+}
+
+export function FoodSheet({
+  food,
+  initialAmount,
+  suggestions,
+  mealTime,
+  onClose,
+  onLogged,
+}: FoodSheetProps): ReactElement {
+  const amount = useFoodAmount(food, initialAmount);
+  const logFoods = useLogFoods(mealTime, onLogged);
+  const [isLowTreatment, setIsLowTreatment] = useState(false);
+  const isLowActive = useActiveLow() !== null;
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { serving, servings } = amount;
+
+  function submitFood(): void {
+    setIsSubmitted(true);
+    if (servings.isValid) void logFoods([{ ...serving, servings: servings.value, isLowTreatment }]);
+  }
+
+  const details = (
+    <>
+      <Divider />
+      <Row>
+        <Stack flex gap="xxs">
+          {servings.isValid && (
+            <StyledText variant="caption" color="textPrimary">
+              {joinDetails(
+                `Weighs\u00a0${formatGrams((serving.servingG ?? 0) * servings.value)}`,
+                formatMacronutrients(scaleNutrients(serving, servings.value)),
+              )}
+            </StyledText>
+          )}
+          <StyledText variant="caption">
+            {food.isEstimate && 'An estimate: recipes and portions vary. '}
+            Source: {food.source ?? 'your earlier entry'}.
+          </StyledText>
+        </Stack>
+        <FavouriteButton foodId={food.foodId} />
+      </Row>
+      <LowTreatmentToggle value={isLowTreatment} onChange={setIsLowTreatment} />
+      {!isLowTreatment && !isLowActive && suggestions}
+    </>
+  );
+
+  return (
+    <LogSheet
+      title={food.name}
+      mealTime={mealTime}
+      details={details}
+      onClose={onClose}
+      onSubmit={submitFood}
+    >
+      <AmountFields amount={amount} isSubmitted={isSubmitted} />
+      <MealResponseNotice foodId={food.foodId} />
+    </LogSheet>
+  );
+}

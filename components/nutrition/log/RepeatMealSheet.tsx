@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import type { LoggedMeal } from '../../../lib/nutrition/foodLogs';
+import { formatGrams } from '../../../lib/nutrition/formatFood';
+import { sumFoodLogs } from '../../../lib/nutrition/totals';
+import { useMealTime } from '../../../lib/nutrition/useMealTime';
+import type { LocalDate } from '../../../lib/time/localDate';
+import { Divider } from '../../ui/Divider';
+import { Stack } from '../../ui/Stack';
+import { StyledText } from '../../ui/StyledText';
+import { FoodRow } from '../FoodRow';
+
+import { LogSheet, type SheetProps } from './LogSheet';
+import { useLogFoods } from './useLogFoods';
+
+interface RepeatMealSheetProps extends Omit<SheetProps, 'mealTime'> {
+  loggedMeal: LoggedMeal;
+  /** The day that receives the copy. Defaults to today. */
+  localDate?: LocalDate;
+}
+
+/** Copies a meal into the same slot of another day, whatever the time is now. */
+export function RepeatMealSheet({
+  loggedMeal: { meal, logs },
+  localDate,
+  onClose,
+  onLogged,
+}: RepeatMealSheetProps): ReactElement {
+  const mealTime = useMealTime({ meal, localDate });
+  const logFoods = useLogFoods(mealTime, onLogged);
+  return (
+    <LogSheet
+      title={`Repeat this ${meal}`}
+      mealTime={mealTime}
+      onClose={onClose}
+      onSubmit={() => logFoods(logs)}
+    >
+      <Stack gap="none">
+        {logs.map((log) => (
+          <FoodRow key={log.id} food={log} servings={log.servings} />
+        ))}
+      </Stack>
+      {logs.length > 1 && (
+        <StyledText isBold color="food" align="right">
+          {formatGrams(sumFoodLogs(logs).carbsG)} carbs in all
+        </StyledText>
+      )}
+      <Divider />
+    </LogSheet>
+  );
+}

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useRecords } from '../../../lib/accounts/useRecords';
+import type { Food } from '../../../lib/api/generated';
+import { listRecentFoods, type FoodLogRecord } from '../../../lib/nutrition/foodLogs';
+import { convertCustomFood, resolveAmount } from '../../../lib/nutrition/loggableFoods';
+import { pickServing } from '../../../lib/nutrition/portions';
+import { useFoodLookup } from '../../../lib/nutrition/useFoodLookup';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { ListCard } from '../../ui/ListCard';
+import { OptionChips } from '../../ui/OptionChips';
+import { FoodRow } from '../FoodRow';
+
+import type { FoodSelection } from './FoodSheet';
+
+const LIST_OPTIONS = [
+  { value: 'recent', label: 'Recent' },
+  { value: 'favourites', label: 'Favourites' },
+  { value: 'custom', label: 'My foods' },
+] as const;
+
+export type SavedListName = (typeof LIST_OPTIONS)[number]['value'];
+
+const EMPTY_MESSAGES: Record<SavedListName, string> = {
+  recent: 'Search above for your first food. What you log will wait here for next time.',
+  favourites: 'Open any food and tap the heart to keep it here.',
+  custom: 'Tap “New food” to add one from its label.',
+};
+
+interface SavedFoodsProps {
+  listName: SavedListName;
+  recentLogs: readonly FoodLogRecord[];
+  foodsById: ReadonlyMap<string, Food>;
+  onListChange: (listName: SavedListName) => void;
+  onSelect: (selection: FoodSelection) => void;
+}
+
+function sortByName(selections: FoodSelection[]): FoodSelection[] {
+  return selections.sort((first, second) => first.food.name.localeCompare(second.food.name));
+}
+
+export function SavedFoods({
+  listName,
+  recentLogs,
+  foodsById,
+  onListChange,
+  onSelect,
+}: SavedFoodsProps): ReactElement {
+  const favourites = useRecords('favouriteFoods');
+  const customFoods = useRecords('customFoods');
+  const findFood = useFoodLookup(foodsById);
+
+  const listBuilders: Record<SavedListName, () => FoodSelection[]> = {
+    recent: () =>
+      listRecentFoods(recentLogs).map((log) => ({
+        food: findFood(log.foodId) ?? pickServing(log),
+        initialAmount: log,
+      })),
+    favourites: () =>
+      sortByName(
+        favourites
+          .flatMap(
+            ({ foodId }) =>
+              findFood(foodId) ?? recentLogs.find((log) => log.foodId === foodId) ?? [],
+          )
+          .map((food) => ({ food })),
+      ),
+    custom: () => sortByName(customFoods.map((food) => ({ food: convertCustomFood(food) }))),
+  };
+  const selections = listBuilders[listName]();
+
+  return (
+    <>
+      <OptionChips
+        label="Saved foods"
+        isLabelHidden
+        layout="scroll"
+        options={LIST_OPTIONS}
+        value={listName}
+        onChange={onListChange}
+      />
+      {selections.length === 0 ? (
+        <EmptyState drawing="food" message={EMPTY_MESSAGES[listName]} />
+      ) : (
+        <ListCard>
+          {selections.map((selection) => {
+            const { food, initialAmount } = selection;
+            const { serving, servings } = resolveAmount(food, initialAmount);
+            return (
+              <FoodRow
+                key={food.foodId}
+                food={serving}
+                servings={servings}
+                onPress={() => onSelect(selection)}
+                action={
+                  listName === 'custom' && (
+                    <IconButton
+                      icon="create-outline"
+                      label={`Edit ${food.name}`}
+                      onPress={() => router.push(`/nutrition/foods/${food.foodId}`)}
+                    />
+                  )
+                }
+              />
+            );
+          })}
+        </ListCard>
+      )}
+    </>
+  );
+}

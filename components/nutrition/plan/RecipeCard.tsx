@@ -1,0 +1,14 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../../lib/theme/tokens';
+import { SurfaceCard } from '../../ui/SurfaceCard';
+
+/** Frames one `RecipeRow`, with the plate an even distance from the card's edges. */
+export function RecipeCard({ children }: { children: ReactNode }): ReactElement {
+  return <SurfaceCard style={styles.card}>{children}</SurfaceCard>;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.none, paddingLeft: spacing.sm, paddingRight: spacing.xs },
+});

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+
+import type { Recipe } from '../../../lib/api/generated';
+import { listPlateSectors, type PlateGroup } from '../../../lib/nutrition/plateSectors';
+import type { ColorName } from '../../../lib/theme/palettes';
+import { useTheme } from '../../../lib/theme/ThemeProvider';
+import { radius, sizes, spacing } from '../../../lib/theme/tokens';
+
+const FOOD_RADIUS = 33;
+const TILE_SIZE = sizes.largeTile + spacing.lg;
+
+const TILE_COLORS: ColorName[] = ['foodTint', 'activityTint', 'inRangeTint', 'weightTint'];
+
+const GROUP_COLORS: Record<PlateGroup, ColorName> = {
+  produce: 'inRangeFill',
+  starch: 'highFill',
+  protein: 'veryHighFill',
+};
+
+/** The marks on a sector, as [fraction of its angle, distance from the centre]. */
+const MARK_POSITIONS = [
+  [0.5, 14],
+  [0.25, 24],
+  [0.75, 24],
+  [0.5, 26],
+];
+
+const MARK_PATHS: Record<PlateGroup, string> = {
+  produce: 'M-4 0 Q0 -4.5 4 0 Q0 4.5 -4 0Z',
+  starch: 'M-2.6 -1 H2.6 A1 1 0 0 1 2.6 1 H-2.6 A1 1 0 0 1 -2.6 -1Z',
+  protein: 'M-2.4 -2.4 H2.4 V2.4 H-2.4Z',
+};
+
+/** `turn` runs clockwise from 0 at the bottom to 1. */
+function getPoint(turn: number, distance: number): string {
+  const angle = 2 * Math.PI * turn;
+  return `${(-distance * Math.sin(angle)).toFixed(2)} ${(distance * Math.cos(angle)).toFixed(2)}`;
+}
+
+function getSectorPath(startTurn: number, endTurn: number): string {
+  // Two arcs, because one cannot draw a whole circle.
+  const arcs = [(startTurn + endTurn) / 2, endTurn].map(
+    (turn) => `A${FOOD_RADIUS} ${FOOD_RADIUS} 0 0 1 ${getPoint(turn, FOOD_RADIUS)}`,
+  );
+  const start = endTurn - startTurn < 1 ? 'M0 0 L' : 'M';
+  return `${start}${getPoint(startTurn, FOOD_RADIUS)} ${arcs.join(' ')}Z`;
+}
+
+interface RecipePlateProps {
+  recipe: Recipe;
+  /** Fills the page's width, for the top of a recipe. */
+  isBanner?: boolean;
+}
+
+/** Decorative: a plate divided roughly as the recipe's ingredients are. */
+export function RecipePlate({ recipe, isBanner = false }: RecipePlateProps): ReactElement {
+  const { colors } = useTheme();
+  const size = isBanner ? sizes.chart - spacing.xl : TILE_SIZE;
+  const tileColor = TILE_COLORS[recipe.title.length % TILE_COLORS.length];
+  return (
+    <View
+      aria-hidden
+      style={[isBanner ? styles.banner : styles.tile, { backgroundColor: colors[tileColor] }]}
+    >
+      <Svg width={size} height={size} viewBox="-50 -50 100 100">
+        <Circle cy={2} r={40} fill={colors.shadow} />
+        <Circle r={40} fill={colors.raised} />
+        {listPlateSectors(recipe).map(({ group, startTurn, endTurn }) => (
+          <G key={group}>
+            <Path
+              d={getSectorPath(startTurn, endTurn)}
+              fill={colors[GROUP_COLORS[group]]}
+              stroke={colors.raised}
+              strokeWidth={3}
+              strokeLinejoin="round"
+            />
+            {MARK_POSITIONS.slice(0, endTurn - startTurn > 0.3 ? 4 : 3).map(
+              ([fraction, distance], index) => (
+                <Path
+                  key={index}
+                  d={MARK_PATHS[group]}
+                  transform={`translate(${getPoint(startTurn + fraction * (endTurn - startTurn), distance)}) rotate(${50 * index + recipe.minutes})`}
+                  fill={colors.raised}
+                  opacity={0.5}
+                />
+              ),
+            )}
+          </G>
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { borderRadius: radius.input },
+  banner: { alignItems: 'center', borderRadius: radius.card },
+});

@@ -1,0 +1,92 @@
+import { parseNumber, type ParseResult } from '../input/parseNumber';
+import type { StoredRecord } from '../store/records';
+
+import { formatGrams } from './formatFood';
+import { roundTo } from './portions';
+
+export type CustomFoodRecord = StoredRecord<'customFoods'>;
+
+const NUMBER_FIELDS = ['servingG', 'carbsG', 'fiberG', 'proteinG', 'fatG', 'kcal'] as const;
+
+export type CustomFoodNumberField = (typeof NUMBER_FIELDS)[number];
+
+/** The form's fields as typed. */
+export type CustomFoodText = Record<CustomFoodNumberField | 'name' | 'servingLabel', string>;
+
+export type CustomFoodErrors = Partial<Record<keyof CustomFoodText, string>>;
+
+export const MAX_FOOD_NAME_LENGTH = 200;
+export const MAX_SERVING_LABEL_LENGTH = 120;
+
+const DEFAULT_SERVING_LABEL = '1 serving';
+/** Pure fat, the densest food, has 9.02 kcal/g. */
+const MAX_KCAL_PER_G = 9.1;
+
+const NUMBER_RULES = {
+  servingG: { minimum: 0.1, maximum: 5000, unitLabel: 'g' },
+  carbsG: { minimum: 0, maximum: 1000, unitLabel: 'g' },
+  fiberG: { minimum: 0, maximum: 1000, unitLabel: 'g' },
+  proteinG: { minimum: 0, maximum: 1000, unitLabel: 'g' },
+  fatG: { minimum: 0, maximum: 1000, unitLabel: 'g' },
+  kcal: { minimum: 0, maximum: 10_000, unitLabel: 'kcal' },
+};
+
+export function formatCustomFoodText(food?: Partial<CustomFoodRecord>): CustomFoodText {
+  return {
+    name: food?.name ?? '',
+    servingLabel: food?.servingLabel ?? DEFAULT_SERVING_LABEL,
+    servingG: String(food?.servingG ?? ''),
+    carbsG: String(food?.carbsG ?? ''),
+    fiberG: String(food?.fiberG ?? ''),
+    proteinG: String(food?.proteinG ?? ''),
+    fatG: String(food?.fatG ?? ''),
+    kcal: String(food?.kcal ?? ''),
+  };
+}
+
+/** Returns an error for each figure that cannot fit in the serving's weight. */
+export function findWeightErrors(
+  food: Pick<CustomFoodRecord, CustomFoodNumberField>,
+): CustomFoodErrors {
+  const errors: CustomFoodErrors = {};
+  const serving = `a ${formatGrams(food.servingG)} serving`;
+  const macronutrientsG = roundTo(food.carbsG + (food.proteinG ?? 0) + (food.fatG ?? 0), 6);
+  if (macronutrientsG > food.servingG) {
+    errors.carbsG = `Carbs, protein and fat add up to ${macronutrientsG} g, which cannot fit in ${serving}. Check the label.`;
+  }
+  if ((food.fiberG ?? 0) > food.servingG) {
+    errors.fiberG = `That much fibre cannot fit in ${serving}. Check the label.`;
+  }
+  if ((food.kcal ?? 0) > MAX_KCAL_PER_G * food.servingG) {
+    errors.kcal = `That is more energy than ${serving} can hold. Check that it is kcal, not kJ.`;
+  }
+  return errors;
+}
+
+function parseField(field: CustomFoodNumberField, text: string): ParseResult<number | null> {
+  const isOptional = field !== 'servingG' && field !== 'carbsG';
+  if (isOptional && text.trim() === '') return { isValid: true, value: null };
+  return parseNumber(text, NUMBER_RULES[field]);
+}
+
+/** `food` is null if there is any error. */
+export function parseCustomFood(text: CustomFoodText): {
+  food: Omit<CustomFoodRecord, 'id'> | null;
+  errors: CustomFoodErrors;
+} {
+  const errors: CustomFoodErrors = {};
+  const numbers: Record<string, number | null> = {};
+  for (const field of NUMBER_FIELDS) {
+    const result = parseField(field, text[field]);
+    if (result.isValid) numbers[field] = result.value;
+    else errors[field] = result.message;
+  }
+  const food = {
+    name: text.name.trim(),
+    servingLabel: text.servingLabel.trim() || DEFAULT_SERVING_LABEL,
+    ...(numbers as Pick<CustomFoodRecord, CustomFoodNumberField>),
+  };
+  if (Object.keys(errors).length === 0) Object.assign(errors, findWeightErrors(food));
+  if (food.name === '') errors.name = 'Give this food a name.';
+  return { food: Object.keys(errors).length === 0 ? food : null, errors };
+}

@@ -1,0 +1,167 @@
+import type { Meal, Recipe } from '../api/generated';
+import type { LocalDate } from '../time/localDate';
+
+import { MEALS } from './meals';
+import { getMealCarbTarget, recommendRecipes, type FoodPreferences } from './recipes';
+
+export interface PlannedMeal {
+  date: LocalDate;
+  meal: Meal;
+  recipe: Recipe;
+  servings: number;
+}
+
+export const CARB_TOLERANCE_RATIO = 0.1;
+/** A planned day under this much energy is flagged as too light. */
+export const MIN_DAILY_KCAL = 1200;
+
+/** Servings are adjusted until the day is this close, so that most stay whole. */
+const FIT_TOLERANCE_RATIO = 0.04;
+const SERVING_STEP = 0.25;
+const MIN_SERVINGS = 0.5;
+const MAX_SERVINGS = 2.5;
+const CANDIDATE_DAY_COUNT = 80;
+
+const COST_WEIGHTS = {
+  missedTarget: 1000,
+  sameDayRepeat: 30,
+  previousDayRepeat: 4,
+  weekRepeat: 2,
+  unevenCarbs: 3,
+  unusualServings: 1,
+  missing100Kcal: 8,
+};
+
+export function sumPlannedCarbs(meals: readonly PlannedMeal[]): number {
+  return meals.reduce((total, { recipe, servings }) => total + recipe.carbsG * servings, 0);
+}
+
+export function sumPlannedKcal(meals: readonly PlannedMeal[]): number {
+  return meals.reduce((total, { recipe, servings }) => total + recipe.kcal * servings, 0);
+}
+
+function getCarbErrorRatio(meals: readonly PlannedMeal[], dailyCarbG: number): number {
+  return Math.abs(sumPlannedCarbs(meals) / dailyCarbG - 1);
+}
+
+export function meetsCarbTarget(meals: readonly PlannedMeal[], dailyCarbG: number): boolean {
+  return getCarbErrorRatio(meals, dailyCarbG) <= CARB_TOLERANCE_RATIO;
+}
+
+function roundServings(servings: number): number {
+  const roundedServings = Math.round(servings / SERVING_STEP) * SERVING_STEP;
+  return Math.min(Math.max(roundedServings, MIN_SERVINGS), MAX_SERVINGS);
+}
+
+function findMinimum<Item>(items: readonly Item[], getCost: (item: Item) => number): Item {
+  const costs = items.map(getCost);
+  return items[costs.indexOf(Math.min(...costs))];
+}
+
+/** Scales all meals alike, then moves one meal a step at a time towards the target. */
+function fitServings(meals: PlannedMeal[], dailyCarbG: number): PlannedMeal[] {
+  const getError = (day: PlannedMeal[]): number => getCarbErrorRatio(day, dailyCarbG);
+  const servings = roundServings(dailyCarbG / sumPlannedCarbs(meals));
+  let day = meals.map((meal) => ({ ...meal, servings }));
+  while (getError(day) > FIT_TOLERANCE_RATIO) {
+    const currentDay = day;
+    const step = sumPlannedCarbs(day) < dailyCarbG ? SERVING_STEP : -SERVING_STEP;
+    const adjustedDays = currentDay.map((adjustedMeal) =>
+      currentDay.map((meal) =>
+        meal === adjustedMeal ? { ...meal, servings: roundServings(meal.servings + step) } : meal,
+      ),
+    );
+    day = findMinimum([currentDay, ...adjustedDays], getError);
+    if (day === currentDay) break;
+  }
+  return day;
+}
+
+function calculateDayCost(
+  day: PlannedMeal[],
+  earlierMeals: PlannedMeal[],
+  dailyCarbG: number,
+): number {
+  const previousDay = earlierMeals.slice(-MEALS.length);
+  let cost = meetsCarbTarget(day, dailyCarbG) ? 0 : COST_WEIGHTS.missedTarget;
+  cost += (COST_WEIGHTS.missing100Kcal * Math.max(MIN_DAILY_KCAL - sumPlannedKcal(day), 0)) / 100;
+  for (const { meal, recipe, servings } of day) {
+    const countUses = (meals: PlannedMeal[]): number =>
+      meals.filter((other) => other.recipe.id === recipe.id).length;
+    const carbRatio = (recipe.carbsG * servings) / getMealCarbTarget(meal, dailyCarbG);
+    cost +=
+      COST_WEIGHTS.sameDayRepeat * (countUses(day) - 1) +
+      COST_WEIGHTS.previousDayRepeat * countUses(previousDay) +
+      COST_WEIGHTS.weekRepeat * countUses(earlierMeals) +
+      COST_WEIGHTS.unevenCarbs * Math.abs(carbRatio - 1) +
+      COST_WEIGHTS.unusualServings * Math.abs(servings - 1);
+  }
+  return cost;
+}
+
+/**
+ * Plans four meals for each of `dates` from the recipes that suit `preferences`.
+ * `getRandom` returns a number in [0, 1).
+ */
+export function planMeals(
+  recipes: readonly Recipe[],
+  preferences: FoodPreferences,
+  dates: LocalDate[],
+  getRandom: () => number,
+): PlannedMeal[] {
+  const { region, diet, dailyCarbG } = preferences;
+  const slots = MEALS.map((meal) => {
+    const options = recommendRecipes(recipes, preferences, meal);
+    if (options.length === 0) {
+      throw new Error(`recipes has no ${meal} for region ${region} and diet ${diet}`);
+    }
+    return { meal, options };
+  });
+
+  const plan: PlannedMeal[] = [];
+  for (const date of dates) {
+    const candidateDays = Array.from({ length: CANDIDATE_DAY_COUNT }, (_, candidateIndex) => {
+      // Options are sorted by carb fit. The first candidate takes the best of each, and later
+      // ones draw from ever more of the list, so an extreme target still gets feasible days.
+      const reach = Math.min((2 * candidateIndex) / CANDIDATE_DAY_COUNT, 1);
+      const meals = slots.map(({ meal, options }) => {
+        const recipe = options[Math.floor(getRandom() * reach * options.length)];
+        return { date, meal, recipe, servings: 1 };
+      });
+      return fitServings(meals, dailyCarbG);
+    });
+    plan.push(...findMinimum(candidateDays, (day) => calculateDayCost(day, plan, dailyCarbG)));
+  }
+  return plan;
+}
+
+/**
+ * Returns replacements for one slot of `day`, each sized to the carbs that the other meals leave.
+ * It offers those that keep the day on target, or all of them if none can.
+ */
+export function listMealAlternatives(
+  recipes: readonly Recipe[],
+  preferences: FoodPreferences,
+  day: readonly PlannedMeal[],
+  { date, meal }: Pick<PlannedMeal, 'date' | 'meal'>,
+): PlannedMeal[] {
+  const { dailyCarbG } = preferences;
+  const otherMeals = day.filter((other) => other.meal !== meal);
+  const reservedCarbsG = MEALS.filter(
+    (slot) => slot !== meal && !otherMeals.some((other) => other.meal === slot),
+  ).reduce((total, slot) => total + getMealCarbTarget(slot, dailyCarbG), 0);
+  const remainingCarbsG = dailyCarbG - sumPlannedCarbs(otherMeals) - reservedCarbsG;
+  // A low-carb dish is not doubled just to fill the carb budget.
+  const maxServings = roundServings(Math.max(...day.map((other) => other.servings), 1) + 0.5);
+
+  const alternatives = recommendRecipes(recipes, preferences, meal)
+    .filter((recipe) => !day.some((other) => other.recipe.id === recipe.id))
+    .map((recipe) => {
+      const servings = Math.min(roundServings(remainingCarbsG / recipe.carbsG), maxServings);
+      return { date, meal, recipe, servings };
+    });
+  const onTargetAlternatives = alternatives.filter((alternative) =>
+    meetsCarbTarget([...otherMeals, alternative], dailyCarbG),
+  );
+  return onTargetAlternatives.length > 0 ? onTargetAlternatives : alternatives;
+}

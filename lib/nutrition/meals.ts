@@ -1,0 +1,50 @@
+import type { Meal } from '../api/generated';
+import type { LocalDate, TimeOfDay } from '../time/localDate';
+import { getLocalDate, getZonedInstant, getZonedTimeOfDay } from '../time/timeZone';
+
+/** In the order of a day. */
+export const MEALS: Meal[] = ['breakfast', 'lunch', 'snack', 'dinner'];
+
+export const MEAL_LABELS: Record<Meal, string> = {
+  breakfast: 'Breakfast',
+  lunch: 'Lunch',
+  snack: 'Snack',
+  dinner: 'Dinner',
+};
+
+const MEAL_START_TIMES: [startTime: TimeOfDay, meal: Meal][] = [
+  ['22:00', 'snack'],
+  ['17:30', 'dinner'],
+  ['15:00', 'snack'],
+  ['11:00', 'lunch'],
+  ['04:00', 'breakfast'],
+];
+
+const USUAL_MEAL_TIMES: Record<Meal, TimeOfDay> = {
+  breakfast: '08:00',
+  lunch: '13:00',
+  snack: '16:00',
+  dinner: '19:00',
+};
+
+export function parseMeal(text: string | undefined): Meal | undefined {
+  return MEALS.find((meal) => meal === text);
+}
+
+export function suggestMeal(now: Date, timeZone: string): Meal {
+  const timeOfDay = getZonedTimeOfDay(now, timeZone);
+  return MEAL_START_TIMES.find(([startTime]) => timeOfDay >= startTime)?.[1] ?? 'snack';
+}
+
+/** Returns `now` for a meal being eaten, the usual hour for an earlier one, and never the future. */
+export function suggestMealTime(
+  meal: Meal,
+  localDate: LocalDate,
+  now: Date,
+  timeZone: string,
+): Date {
+  const isToday = localDate === getLocalDate(now, timeZone);
+  if (isToday && (meal === 'snack' || meal === suggestMeal(now, timeZone))) return now;
+  const usualTime = getZonedInstant(localDate, USUAL_MEAL_TIMES[meal], timeZone);
+  return usualTime < now ? usualTime : now;
+}

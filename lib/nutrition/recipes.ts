@@ -1,0 +1,45 @@
+import type { Diet, Meal, Recipe, RecipeTag, Region } from '../api/generated';
+
+export interface FoodPreferences {
+  region: Region;
+  diet: Diet;
+  dailyCarbG: number;
+}
+
+export const RECIPE_TAG_LABELS: Record<RecipeTag, string> = {
+  vegan: 'Vegan',
+  vegetarian: 'Vegetarian',
+  quick: 'Quick',
+  high_fibre: 'High fibre',
+  low_carb: 'Low carb',
+};
+
+/** The share of the day's carbs that a plan aims to give each meal. */
+const CARB_SHARES: Record<Meal, number> = {
+  breakfast: 0.26,
+  lunch: 0.31,
+  snack: 0.12,
+  dinner: 0.31,
+};
+
+export function getMealCarbTarget(meal: Meal, dailyCarbG: number): number {
+  return CARB_SHARES[meal] * dailyCarbG;
+}
+
+export function suitsDiet(item: { diets?: Diet[] }, diet: Diet): boolean {
+  return diet === 'none' || (item.diets?.includes(diet) ?? false);
+}
+
+/** Returns the region's recipes that suit the diet, closest to their meal's carb share first. */
+export function recommendRecipes(
+  recipes: readonly Recipe[],
+  { region, diet, dailyCarbG }: FoodPreferences,
+  meal?: Meal,
+): Recipe[] {
+  const getCarbError = (recipe: Recipe): number =>
+    Math.abs(recipe.carbsG / getMealCarbTarget(meal ?? recipe.meals[0], dailyCarbG) - 1);
+  return recipes
+    .filter((recipe) => recipe.region === region && suitsDiet(recipe, diet))
+    .filter((recipe) => meal === undefined || recipe.meals.includes(meal))
+    .sort((first, second) => getCarbError(first) - getCarbError(second));
+}

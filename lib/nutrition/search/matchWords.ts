@@ -1,0 +1,65 @@
+import type SearchableMap from 'minisearch/SearchableMap';
+
+import type { IndexTerm } from './foodIndex';
+import { stemWord } from './searchTerms';
+
+/** The index terms that one typed word may mean, each with a quality from 0 to 1. */
+export type WordMatches = Map<IndexTerm, number>;
+
+type Vocabulary = SearchableMap<IndexTerm>;
+
+export const EXACT_QUALITY = 1;
+const PREFIX_QUALITY = 0.7;
+const QUALITY_BY_EDIT_DISTANCE = [EXACT_QUALITY, 0.65, 0.35];
+/** People rarely mistype a word's first letter. */
+const FIRST_LETTER_PENALTY = 0.15;
+const MIN_LENGTH_FOR_ONE_EDIT = 3;
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
+const MIN_COMPOUND_PART_LENGTH = 3;
+
+function addMatch(matches: WordMatches, term: IndexTerm | undefined, quality: number): void {
+  if (term && quality > (matches.get(term) ?? 0)) matches.set(term, quality);
+}
+
+function addTypoMatches(matches: WordMatches, word: string, vocabulary: Vocabulary): void {
+  if (word.length < MIN_LENGTH_FOR_ONE_EDIT || /\d/.test(word)) return;
+  const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+  for (const [spelling, [term, distance]] of vocabulary.fuzzyGet(word, maxDistance)) {
+    const penalty = spelling[0] === word[0] ? 0 : FIRST_LETTER_PENALTY;
+    addMatch(matches, term, QUALITY_BY_EDIT_DISTANCE[distance] - penalty);
+  }
+  // Levenshtein distance counts two swapped letters as two edits.
+  for (let index = 1; index < word.length; index += 1) {
+    const swappedWord =
+      word.slice(0, index - 1) + word[index] + word[index - 1] + word.slice(index + 1);
+    addMatch(matches, vocabulary.get(swappedWord), QUALITY_BY_EDIT_DISTANCE[1]);
+  }
+}
+
+/** Matches `word` whole and as a prefix; with typos too if it is unknown or `allowsTypos` is set. */
+export function matchWord(word: string, vocabulary: Vocabulary, allowsTypos: boolean): WordMatches {
+  const matches: WordMatches = new Map();
+  for (const term of vocabulary.atPrefix(word).values()) matches.set(term, PREFIX_QUALITY);
+  addMatch(matches, vocabulary.get(stemWord(word)), EXACT_QUALITY);
+  if (allowsTypos || matches.size === 0) addTypoMatches(matches, word, vocabulary);
+  return matches;
+}
+
+/** Returns `words` with one pair joined (`corn flakes`) or one word split (`beehoon`). */
+export function listCompoundVariants(words: string[], vocabulary: Vocabulary): string[][] {
+  const isKnown = (word: string): boolean => vocabulary.has(stemWord(word));
+  return words.flatMap((word, index) => {
+    const variants: string[][] = [];
+    const wordsBefore = words.slice(0, index);
+    if (index + 1 < words.length && isKnown(word + words[index + 1])) {
+      variants.push([...wordsBefore, word + words[index + 1], ...words.slice(index + 2)]);
+    }
+    const lastOffset = word.length - MIN_COMPOUND_PART_LENGTH;
+    for (let offset = MIN_COMPOUND_PART_LENGTH; offset <= lastOffset; offset += 1) {
+      const parts = [word.slice(0, offset), word.slice(offset)];
+      if (parts.every(isKnown))
+        variants.push([...wordsBefore, ...parts, ...words.slice(index + 1)]);
+    }
+    return variants;
+  });
+}
