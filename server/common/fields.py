@@ -1,3 +1,4 @@
+import re
 from datetime import UTC, datetime, time
 from typing import Any
 
@@ -33,6 +34,23 @@ class InstantField(serializers.DateTimeField):
 
     def to_representation(self, value: datetime) -> str:
         return format_instant(value)
+
+
+class PatternField(serializers.Field):
+    """A string that matches `pattern` in full.
+
+    One match replaces CharField's chain of validators, which dominates a 500-operation batch.
+    """
+
+    pattern: re.Pattern[str]
+
+    def to_internal_value(self, data: Any) -> str:
+        if not isinstance(data, str) or not self.pattern.fullmatch(data):
+            self.fail("invalid")
+        return data
+
+    def to_representation(self, value: str) -> str:
+        return value
 
 
 @extend_schema_field({"type": "string", "pattern": r"^([01]\d|2[0-3]):[0-5]\d$"})

@@ -23,6 +23,11 @@ class Serializer(serializers.Serializer):
             fields[wire_name] = field
         return fields
 
+    def run_validators(self, value: Any) -> None:
+        # DRF first scans every field for read-only defaults, which only validators use.
+        if self.validators:
+            super().run_validators(value)
+
 
 class ModelSerializer(Serializer, serializers.ModelSerializer):
     serializer_field_mapping = {

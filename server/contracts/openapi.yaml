@@ -2365,7 +2365,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         localDate:
           type: string
@@ -2727,7 +2726,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         name:
           type: string
@@ -2917,7 +2915,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         localDate:
           type: string
@@ -3102,11 +3099,9 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         foodId:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
       required:
       - foodId
@@ -3319,7 +3314,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         localDate:
           type: string
@@ -3491,7 +3485,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         localDate:
           type: string
@@ -3771,7 +3764,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         week:
           type: integer
@@ -3900,7 +3892,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         localDate:
           type: string
@@ -4052,7 +4043,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         name:
           type: string
@@ -4257,14 +4247,12 @@ components:
           $ref: '#/components/schemas/Collection'
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         action:
           $ref: '#/components/schemas/OperationAction'
         version:
           type: string
-          minLength: 1
-          maxLength: 36
+          pattern: ^[ -~]{1,36}$
         modifiedAt:
           type: string
           format: date-time
@@ -4272,8 +4260,7 @@ components:
           type: array
           items:
             type: string
-            minLength: 1
-            maxLength: 36
+            pattern: ^[ -~]{1,36}$
           maxItems: 1000
         data:
           type:
@@ -5104,7 +5091,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         rangeStart:
           type: string
@@ -5517,7 +5503,6 @@ components:
       properties:
         id:
           type: string
-          minLength: 1
           pattern: ^[A-Za-z0-9_:.-]{1,128}$
         localDate:
           type: string

@@ -1,7 +1,6 @@
 import uuid
 
 from django.conf import settings
-from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
 from common.limits import Range
@@ -9,6 +8,7 @@ from common.limits import Range
 MAX_ID_LENGTH = 128
 MAX_VERSION_LENGTH = 36
 ID_PATTERN = rf"[A-Za-z0-9_:.-]{{1,{MAX_ID_LENGTH}}}"
+VERSION_PATTERN = rf"[ -~]{{1,{MAX_VERSION_LENGTH}}}"
 UTC_OFFSET_MINUTES = Range(-14 * 60, 14 * 60)
 
 
@@ -19,6 +19,8 @@ class SyncState(models.Model):
         settings.AUTH_USER_MODEL, primary_key=True, on_delete=models.CASCADE, related_name="+"
     )
     revision = models.BigIntegerField(default=0)
+    # The latest revision written to each collection, so that a pull skips unchanged tables.
+    collection_revisions = models.JSONField(default=dict)
     epoch = models.UUIDField(default=uuid.uuid4)
 
 
@@ -34,9 +36,10 @@ class VersionedRow(models.Model):
     version = models.CharField(max_length=MAX_VERSION_LENGTH)
     revision = models.BigIntegerField()
     modified_at = models.DateTimeField()
-    partitions = ArrayField(models.TextField(), default=list)
+    # JSON lists, because an ArrayField stops bulk_create from using its UNNEST fast path.
+    partitions = models.JSONField(default=list)
     # Strict types only: recent versions, so that a late replay is not taken for a conflict.
-    replaced_versions = ArrayField(models.TextField(), null=True)
+    replaced_versions = models.JSONField(null=True)
 
     class Meta:
         abstract = True

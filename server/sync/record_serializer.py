@@ -1,19 +1,27 @@
+import re
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from common.fields import PatternField
 from common.serializers import ModelSerializer
-from sync.models import ID_PATTERN, TimeSeriesRecord
+from sync.models import ID_PATTERN, VERSION_PATTERN, TimeSeriesRecord
 
 METADATA_FIELDS = ["id", "version", "revision", "modified_at", "partitions"]
 TIME_SERIES_FIELDS = ["local_date", "utc_offset_minutes"]
 
 
-class RecordIdField(serializers.RegexField):
-    default_error_messages = {"invalid": "id must be 1 to 128 characters of A-Z a-z 0-9 _ : . -"}
+@extend_schema_field({"type": "string", "pattern": f"^{ID_PATTERN}$"})
+class RecordIdField(PatternField):
+    pattern = re.compile(ID_PATTERN)
+    default_error_messages = {"invalid": "An id is 1 to 128 characters of A-Z a-z 0-9 _ : . -"}
 
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(rf"^{ID_PATTERN}$", **kwargs)
+
+@extend_schema_field({"type": "string", "pattern": f"^{VERSION_PATTERN}$"})
+class VersionField(PatternField):
+    pattern = re.compile(VERSION_PATTERN)
+    default_error_messages = {"invalid": "A version is 1 to 36 printable ASCII characters."}
 
 
 class RecordSerializer(ModelSerializer):
@@ -24,6 +32,7 @@ class RecordSerializer(ModelSerializer):
     """
 
     id = RecordIdField(required=False)
+    partitions = serializers.ListField(child=serializers.CharField(), read_only=True)
 
     def get_field_names(self, declared_fields: Any, info: Any) -> list[str]:
         is_time_series = issubclass(self.Meta.model, TimeSeriesRecord)
@@ -33,7 +42,7 @@ class RecordSerializer(ModelSerializer):
 
     def get_extra_kwargs(self) -> dict[str, Any]:
         return {
-            **{name: {"read_only": True} for name in METADATA_FIELDS if name != "id"},
+            **{name: {"read_only": True} for name in ["version", "revision", "modified_at"]},
             **{name: {"required": False} for name in TIME_SERIES_FIELDS},
             **super().get_extra_kwargs(),
         }

@@ -8,6 +8,7 @@ from typing import Any, Generic, TypeVar
 from django.core.exceptions import ImproperlyConfigured
 from django.db import models
 
+from sync.json_rows import select_json_rows
 from sync.models import Record, TimeSeriesRecord
 from sync.record_serializer import METADATA_FIELDS, RecordSerializer
 
@@ -61,6 +62,10 @@ class RecordType(Generic[RecordT]):
             for field in self.serializer.fields.values()
             if isinstance(self.model._meta.get_field(str(field.source)), models.JSONField)
         }
+
+    @cached_property
+    def json_rows(self) -> models.QuerySet[Any]:
+        return select_json_rows(self.model, self.columns_by_wire_name)
 
     def serialize_record(self, record: Record) -> dict[str, Any]:
         return {name: getattr(record, column) for name, column in self.columns_by_wire_name.items()}

@@ -8,6 +8,7 @@ from rest_framework.exceptions import ValidationError
 from accounts.models import User
 from common.formats import convert_to_camel_case
 from sync.errors import EpochChangedError
+from sync.json_rows import join_json_rows, select_json_rows
 from sync.models import SyncState, Tombstone
 from sync.record_serializer import METADATA_FIELDS
 from sync.registry import RecordT, RecordType, list_record_types
@@ -20,6 +21,7 @@ CURSOR_PATTERN = re.compile(r"(?P<epoch>[0-9a-f]{32})\.(?P<revision>[0-9]{1,18})
 TOMBSTONE_COLUMNS_BY_WIRE_NAME = {
     convert_to_camel_case(column): column for column in ["collection", *METADATA_FIELDS]
 }
+_TOMBSTONE_JSON_ROWS = select_json_rows(Tombstone, TOMBSTONE_COLUMNS_BY_WIRE_NAME)
 
 
 def select_records(
@@ -40,42 +42,34 @@ def select_records(
 
 def serialize_records(record_type: RecordType[Any], records: QuerySet[Any]) -> list[dict[str, Any]]:
     """Return records in wire format without building model instances."""
-    return _serialize_rows(records, record_type.columns_by_wire_name)
-
-
-def _serialize_rows(
-    rows: QuerySet[Any], columns_by_wire_name: dict[str, str]
-) -> list[dict[str, Any]]:
-    wire_names = list(columns_by_wire_name)
-    return [
-        dict(zip(wire_names, values, strict=True))
-        for values in rows.values_list(*columns_by_wire_name.values())
-    ]
+    wire_names = list(record_type.columns_by_wire_name)
+    rows = records.values_list(*record_type.columns_by_wire_name.values())
+    return [dict(zip(wire_names, values, strict=True)) for values in rows]
 
 
 def get_changes(*, member: User, cursor: str) -> dict[str, Any]:
-    """Return the page of changes after cursor; "" starts from the beginning."""
+    """Return the page of changes after cursor ("" for the first), for encode_json."""
     # The counter is read first: every revision up to it is committed, so none can be skipped.
     state, _ = SyncState.objects.get_or_create(member_id=member.id)
     start_revision = _parse_cursor(cursor, state)
     end_revision = min(start_revision + PAGE_REVISION_COUNT, state.revision)
 
-    records: RecordSet = {}
-    tombstones = []
+    records = {}
+    tombstone_rows = []
     if end_revision > start_revision:
         page = {"member_id": member.id, "revision__range": (start_revision + 1, end_revision)}
         for record_type in list_record_types():
-            if rows := serialize_records(record_type, record_type.model.objects.filter(**page)):
-                records[record_type.collection] = rows
-        tombstones = _serialize_rows(
-            Tombstone.objects.filter(**page), TOMBSTONE_COLUMNS_BY_WIRE_NAME
-        )
+            if state.collection_revisions.get(record_type.collection, 0) <= start_revision:
+                continue
+            if json_rows := list(record_type.json_rows.filter(**page)):
+                records[record_type.collection] = join_json_rows(json_rows)
+        tombstone_rows = list(_TOMBSTONE_JSON_ROWS.filter(**page))
     return {
         "epoch": state.epoch.hex,
         "cursor": f"{state.epoch.hex}.{end_revision}",
         "hasMore": end_revision < state.revision,
         "records": records,
-        "tombstones": tombstones,
+        "tombstones": join_json_rows(tombstone_rows),
     }
 
 

@@ -6,9 +6,9 @@ from rest_framework import serializers
 from common.fields import InstantField
 from common.openapi import ErrorSerializer, keep_optional_properties
 from common.serializers import ModelSerializer, Serializer
-from sync.models import MAX_VERSION_LENGTH, Tombstone
+from sync.models import Tombstone
 from sync.operations import OperationAction, OperationStatus
-from sync.record_serializer import METADATA_FIELDS, RecordIdField
+from sync.record_serializer import METADATA_FIELDS, RecordIdField, VersionField
 from sync.registry import list_record_types
 
 MAX_OPERATION_COUNT = 500
@@ -28,10 +28,10 @@ class OperationSerializer(Serializer):
     collection = serializers.ChoiceField(COLLECTIONS)
     id = RecordIdField()
     action = serializers.ChoiceField(OperationAction.choices)
-    version = serializers.CharField(max_length=MAX_VERSION_LENGTH)
+    version = VersionField()
     modified_at = InstantField()
     base_versions = serializers.ListField(
-        child=serializers.CharField(max_length=MAX_VERSION_LENGTH),
+        child=VersionField(),
         max_length=MAX_BASE_VERSION_COUNT,
         required=False,
     )
@@ -70,6 +70,7 @@ class RecordSetSerializer(Serializer):
 
 class TombstoneSerializer(ModelSerializer):
     collection = serializers.ChoiceField(COLLECTIONS)
+    partitions = serializers.ListField(child=serializers.CharField())
 
     class Meta:
         model = Tombstone

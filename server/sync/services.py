@@ -67,10 +67,11 @@ def apply_operations(
             if row is not None:
                 state.revision += 1
                 row.revision = state.revision
+                state.collection_revisions[operation.record_type.collection] = state.revision
                 changed_rows[key] = row
         if changed_rows:
             _replace_rows(stored_rows, changed_rows)
-            state.save(update_fields=["revision"])
+            state.save(update_fields=["revision", "collection_revisions"])
     return BatchResult(state.epoch.hex, results, stored_rows | changed_rows)
 
 

@@ -1,8 +1,10 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from django.db import connection
 
+from common.json import encode_json
 from sync.selectors import get_changes
 from sync.tests.support import list_readings
 from tests.support import create_record
@@ -22,7 +24,7 @@ def pull_ids_until_done(member, writers):
     ids, cursor, is_done = [], "", False
     while not is_done:
         is_done = all(writer.done() for writer in writers)
-        page = get_changes(member=member, cursor=cursor)
+        page = json.loads(encode_json(get_changes(member=member, cursor=cursor)))
         ids += [reading["id"] for reading in list_readings(page)]
         cursor = page["cursor"]
     return ids
