@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+
+import { useAccount } from '../../lib/accounts/useAccount';
+import { describeApiError } from '../../lib/api/apiFailure';
+import type { PersonalLesson } from '../../lib/lessons/personalize';
+import type { LessonProgress } from '../../lib/lessons/programme';
+import { countCorrectAnswers, saveQuizAttempt } from '../../lib/lessons/quiz';
+import { useToast } from '../ui/ToastHost';
+
+import { LessonGate } from './LessonGate';
+import { QuizQuestionPage } from './QuizQuestionPage';
+import { QuizResultPage } from './QuizResultPage';
+
+function Quiz({
+  lesson,
+  best,
+}: {
+  lesson: PersonalLesson;
+  best: LessonProgress | undefined;
+}): ReactElement {
+  const account = useAccount();
+  const showToast = useToast();
+  const [answers, setAnswers] = useState<number[]>([]);
+  const [isSaving, setIsSaving] = useState(false);
+  const { week, quiz } = lesson;
+
+  /** The last answer leads to the result only once the score is stored. */
+  async function submitAnswer(chosenIndex: number): Promise<void> {
+    const nextAnswers = [...answers, chosenIndex];
+    if (nextAnswers.length < quiz.length) return setAnswers(nextAnswers);
+    setIsSaving(true);
+    try {
+      const quizScore = countCorrectAnswers(quiz, nextAnswers);
+      await saveQuizAttempt(account, { week, quizScore, questionCount: quiz.length });
+      setAnswers(nextAnswers);
+    } catch (error) {
+      showToast({ kind: 'error', message: describeApiError(error) });
+    }
+    setIsSaving(false);
+  }
+
+  if (answers.length >= quiz.length) {
+    return (
+      <QuizResultPage
+        lesson={lesson}
+        answers={answers}
+        best={best}
+        onRetry={() => setAnswers([])}
+      />
+    );
+  }
+  return (
+    <QuizQuestionPage
+      key={answers.length}
+      question={quiz[answers.length]}
+      questionNumber={answers.length + 1}
+      questionCount={quiz.length}
+      isSaving={isSaving}
+      onContinue={submitAnswer}
+    />
+  );
+}
+
+export function QuizScreen({ week }: { week: number }): ReactElement {
+  return (
+    <LessonGate
+      week={week}
+      renderLesson={(lesson, { progress }) => <Quiz lesson={lesson} best={progress} />}
+    />
+  );
+}

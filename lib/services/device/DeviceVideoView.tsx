@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { WebView } from 'react-native-webview';
+
+import type { VideoViewProps } from '../VideoView';
+
+function buildPlayerHtml(url: string): string {
+  // encodeURI escapes quotes and angle brackets, so the address cannot end the attribute.
+  return `<!doctype html>
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<body style="margin:0;background:#000">
+<video src="${encodeURI(url)}" controls autoplay playsinline controlslist="nodownload"
+  style="display:block;width:100vw;height:100vh"
+  onerror="window.ReactNativeWebView.postMessage('error')"></video>`;
+}
+
+export function DeviceVideoView({ url, title, onError }: VideoViewProps): ReactElement {
+  return (
+    <WebView
+      aria-label={title}
+      source={{ html: buildPlayerHtml(url), baseUrl: url }}
+      allowsFullscreenVideo
+      allowsInlineMediaPlayback
+      mediaPlaybackRequiresUserAction={false}
+      scrollEnabled={false}
+      onError={onError}
+      onMessage={onError}
+    />
+  );
+}
