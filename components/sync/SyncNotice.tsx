@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatEntryCount, useSyncSummary } from '../../lib/accounts/useSyncSummary';
+import { describeSyncSummary, formatEntryCount, useSyncSummary } from '../../lib/accounts/useSyncSummary';
 import { Notice } from '../ui/Notice';
 
 const REVIEW_ACTION = { label: 'Take a look', onPress: () => router.push('/settings/sync') };
 
 /** Shows the most serious sync problem, and nothing while all is well. */
 export function SyncNotice(): ReactElement | null {
-  const { isOnline, pendingCount, refusedCount, hasUnreadableData, isStorageFailing } =
-    useSyncSummary();
+  const summary = useSyncSummary();
+  const { isOnline, pendingCount, refusedCount, hasUnreadableData, isStorageFailing } = summary;
   if (refusedCount > 0) {
-    const title = `${formatEntryCount(refusedCount)} ${refusedCount === 1 ? 'needs' : 'need'} attention`;
-    return <Notice tone="warning" title={title} action={REVIEW_ACTION} />;
+    return <Notice tone="warning" title={describeSyncSummary(summary)} action={REVIEW_ACTION} />;
   }
   if (isStorageFailing) {
     return <Notice tone="warning" title="This phone may be out of space" action={REVIEW_ACTION} />;

@@ -14,17 +14,14 @@ import {
 import { API_PORT, API_URL, APP_PORT } from './environment';
 
 const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
-const LAST_REDIS_INDEX = 15;
 
-/** Uses another database on each server, so that a test run leaves `npm run dev` and its data alone. */
+/** Redis keys are named after the database, so a test run leaves `npm run dev` and its data alone. */
 function getServerEnvironment() {
   const databaseUrl = new URL(
     process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/steadyleaf',
   );
-  const redisUrl = new URL(process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0');
   databaseUrl.pathname += '_e2e';
-  redisUrl.pathname = `/${LAST_REDIS_INDEX - Number(redisUrl.pathname.slice(1))}`;
-  return { DATABASE_URL: databaseUrl.href, REDIS_URL: redisUrl.href };
+  return { DATABASE_URL: databaseUrl.href };
 }
 
 async function waitUntilApiResponds() {

@@ -33,3 +33,10 @@ export function useSyncSummary(): SyncSummary {
 export function formatEntryCount(count: number): string {
   return count === 1 ? '1 entry' : `${count} entries`;
 }
+
+export function describeSyncSummary({ refusedCount, pendingCount }: SyncSummary): string {
+  if (refusedCount > 0) {
+    return `${formatEntryCount(refusedCount)} ${refusedCount === 1 ? 'needs' : 'need'} attention`;
+  }
+  return pendingCount > 0 ? `${formatEntryCount(pendingCount)} waiting` : 'Everything is saved';
+}

@@ -1,0 +1,1 @@
+export { RegionScreen as default } from '../../../components/settings/ProfileScreens';

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+
+import { parseHeightCm, parseHeightFeet, parseInches } from '../../lib/accounts/height';
+import { parseBirthYear, type ProfileFormValues } from '../../lib/accounts/profileForm';
+import { getValidationResult } from '../../lib/input/parseNumber';
+import { useToday } from '../../lib/time/useClock';
+import { parseWeight } from '../../lib/vitals/weightUnits';
+import { FormNumberInput, FormOptionChips } from '../ui/FormFields';
+import { Notice } from '../ui/Notice';
+
+import { HEIGHT_UNIT_OPTIONS, MATERNITY_OPTIONS, SEX_OPTIONS, WEIGHT_UNIT_OPTIONS } from './profileOptions';
+
+function HeightFields(): ReactElement {
+  const { control } = useFormContext<ProfileFormValues>();
+  if (useWatch({ control, name: 'heightUnit' }) === 'cm') {
+    return (
+      <FormNumberInput
+        key="heightCm"
+        control={control}
+        name="heightCm"
+        rules={{
+          validate: (text, { heightUnit }) => heightUnit !== 'cm' || getValidationResult(parseHeightCm(text)),
+        }}
+        label="Height"
+        unit="cm"
+      />
+    );
+  }
+  return (
+    <>
+      <FormNumberInput
+        control={control}
+        name="heightFeet"
+        rules={{
+          validate: (text, { heightUnit, heightInches }) =>
+            heightUnit === 'cm' || getValidationResult(parseHeightFeet(text, heightInches)),
+        }}
+        label="Height in feet"
+        unit="ft"
+        isInteger
+      />
+      <FormNumberInput
+        control={control}
+        name="heightInches"
+        rules={{
+          validate: (text, { heightUnit }) => heightUnit === 'cm' || getValidationResult(parseInches(text)),
+        }}
+        label="And inches"
+        unit="in"
+      />
+    </>
+  );
+}
+
+/** `isOnboarding` adds the unit choices, which otherwise are in Settings. */
+export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean }): ReactElement {
+  const { control } = useFormContext<ProfileFormValues>();
+  const [weightUnit, sex, maternityStatus] = useWatch({
+    control,
+    name: ['weightUnit', 'sex', 'maternityStatus'],
+  });
+  const currentYear = Number(useToday().slice(0, 4));
+  const canBePregnant = sex === 'female' || sex === 'other';
+  return (
+    <>
+      <HeightFields />
+      {isOnboarding && (
+        <FormOptionChips control={control} name="heightUnit" label="Height unit" isLabelHidden layout="fill" options={HEIGHT_UNIT_OPTIONS} />
+      )}
+      <FormNumberInput
+        control={control}
+        name="startWeight"
+        rules={{ validate: (text, values) => getValidationResult(parseWeight(text, values.weightUnit)) }}
+        label={isOnboarding ? 'Weight today' : 'Starting weight'}
+        hint={isOnboarding ? undefined : 'Your goal is worked out from this.'}
+        unit={weightUnit}
+      />
+      {isOnboarding && (
+        <FormOptionChips control={control} name="weightUnit" label="Weight unit" isLabelHidden layout="fill" options={WEIGHT_UNIT_OPTIONS} />
+      )}
+      <FormNumberInput
+        control={control}
+        name="birthYear"
+        rules={{ validate: (text) => getValidationResult(parseBirthYear(text, currentYear)) }}
+        label="Year of birth"
+        autoComplete="birthdate-year"
+        isInteger
+      />
+      <FormOptionChips
+        control={control}
+        name="sex"
+        rules={{ required: 'Choose one. It sets your first carb target.' }}
+        label="Sex"
+        layout="fill"
+        options={SEX_OPTIONS}
+      />
+      {canBePregnant && (
+        <FormOptionChips control={control} name="maternityStatus" label="Pregnant or breastfeeding?" options={MATERNITY_OPTIONS} />
+      )}
+      {canBePregnant && maternityStatus === 'pregnant' && (
+        <Notice
+          tone="warning"
+          title="Pregnancy has its own targets"
+          message="The glucose ranges in this app are not the ones for pregnancy. Follow the targets from your care team."
+        />
+      )}
+    </>
+  );
+}
