@@ -16,20 +16,25 @@ export function useSignOut(): () => Promise<void> {
       unsentCount > 0
         ? {
             title: `${formatEntryCount(unsentCount)} not synced yet`,
-            message: 'Signing out now loses what has not synced. Connect to the internet first to keep it.',
+            message:
+              'Signing out now loses what has not synced. Connect to the internet first to keep it.',
             confirmLabel: 'Sign out anyway',
             cancelLabel: 'Stay signed in',
             isDestructive: true,
           }
         : {
             title: 'Sign out?',
-            message: 'This clears this phone and stops its reminders. Your records stay safe in your account.',
+            message:
+              'This clears this phone and stops its reminders. Your records stay safe in your account.',
             confirmLabel: 'Sign out',
           },
     );
     if (!isConfirmed) return;
     await session.signOut().catch(() =>
-      showToast({ kind: 'error', message: 'We could not finish clearing this phone. Restart the app.' }),
+      showToast({
+        kind: 'error',
+        message: 'We could not finish clearing this phone. Restart the app.',
+      }),
     );
   };
 }

@@ -2,8 +2,12 @@ import { Stack } from 'expo-router';
 import { useContext, type ReactElement } from 'react';
 
 import { AccountContext } from '../../lib/accounts/useAccount';
+import { ChatHost } from '../chat/ChatHost';
+import { NutritionHost } from '../nutrition/NutritionHost';
+import { RemindersHost } from '../reminders/RemindersHost';
 import { FirstDownloadGate } from '../sync/FirstDownloadGate';
 
+import { StepsHost } from '../vitals/StepsHost';
 import { useStackOptions } from './useStackOptions';
 
 export function MemberLayout(): ReactElement | null {
@@ -16,6 +20,10 @@ export function MemberLayout(): ReactElement | null {
       <Stack screenOptions={stackOptions}>
         <Stack.Screen name="(tabs)" />
       </Stack>
+      <RemindersHost />
+      <StepsHost />
+      <ChatHost />
+      <NutritionHost />
     </FirstDownloadGate>
   );
 }

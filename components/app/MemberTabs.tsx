@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
+import { useUnreadCount } from '../../lib/chat/useUnreadCount';
 import { createTabIcon, TabBar } from '../ui/TabBar';
 
 const TABS = [
@@ -12,10 +13,18 @@ const TABS = [
 ];
 
 export function MemberTabs(): ReactElement {
+  const unreadCount = useUnreadCount();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name, ...options }) => (
-        <Tabs.Screen key={name} name={name} options={options} />
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            ...options,
+            tabBarBadge: name === 'coach' && unreadCount > 0 ? unreadCount : undefined,
+          }}
+        />
       ))}
     </Tabs>
   );

@@ -48,6 +48,13 @@ const SECTIONS: Record<string, (ListItemProps & { route: string })[]> = {
   ],
   'The app': [
     {
+      title: 'Premium',
+      subtitle: 'Your own personal coach',
+      icon: 'sparkles',
+      tone: 'high',
+      route: '/upgrade',
+    },
+    {
       title: 'Settings',
       subtitle: 'Profile, units and privacy',
       icon: 'settings',

@@ -20,8 +20,17 @@ export function ConditionStep(): ReactElement {
         rules={{ required: 'Tick the box to continue.' }}
         label="I am 18 or older, and I accept the privacy notice"
       />
-      <ActionButton variant="text" isCompact label="Read the privacy notice" onPress={() => setIsNoticeOpen(true)} />
-      <BottomSheet isOpen={isNoticeOpen} title="Privacy notice" onClose={() => setIsNoticeOpen(false)}>
+      <ActionButton
+        variant="text"
+        isCompact
+        label="Read the privacy notice"
+        onPress={() => setIsNoticeOpen(true)}
+      />
+      <BottomSheet
+        isOpen={isNoticeOpen}
+        title="Privacy notice"
+        onClose={() => setIsNoticeOpen(false)}
+      >
         <PrivacyNotice />
       </BottomSheet>
     </>

@@ -39,11 +39,32 @@ function UnitsStep(): ReactElement {
 }
 
 const STEPS = [
-  { title: 'Welcome', introduction: 'Five short steps, and your plan is ready.', content: <ConditionStep /> },
-  { title: 'About you', introduction: 'These set your goals. Only you and your coach see them.', content: <BodyFields isOnboarding /> },
-  { title: 'Units and food', introduction: 'You can change any of these later.', content: <UnitsStep /> },
-  { title: 'Your medications', introduction: 'Add what you take, insulin too, and we will remind you. You can also do this later.', content: <MedicationSetupList /> },
-  { title: 'A little help', introduction: 'Both are up to you. The app works without them.', content: <PermissionsStep /> },
+  {
+    title: 'Welcome',
+    introduction: 'Five short steps, and your plan is ready.',
+    content: <ConditionStep />,
+  },
+  {
+    title: 'About you',
+    introduction: 'These set your goals. Only you and your coach see them.',
+    content: <BodyFields isOnboarding />,
+  },
+  {
+    title: 'Units and food',
+    introduction: 'You can change any of these later.',
+    content: <UnitsStep />,
+  },
+  {
+    title: 'Your medications',
+    introduction:
+      'Add what you take, insulin too, and we will remind you. You can also do this later.',
+    content: <MedicationSetupList />,
+  },
+  {
+    title: 'A little help',
+    introduction: 'Both are up to you. The app works without them.',
+    content: <PermissionsStep />,
+  },
 ];
 
 export function OnboardingSteps(): ReactElement {
@@ -65,7 +86,9 @@ export function OnboardingSteps(): ReactElement {
   useEffect(() => {
     function saveDraft(): void {
       // The answers stay on screen if this fails, and finishing reports a failing disk.
-      localState.setValue(ONBOARDING_DRAFT, { stepIndex, values: getValues() }).catch(() => undefined);
+      localState
+        .setValue(ONBOARDING_DRAFT, { stepIndex, values: getValues() })
+        .catch(() => undefined);
     }
     saveDraft();
     return subscribe({ formState: { values: true }, callback: saveDraft });

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useAccount, useLocalValue } from '../../lib/accounts/useAccount';
-import { enableNotifications, NOTIFICATION_PERMISSION } from '../../lib/reminders/notificationPermission';
+import {
+  enableNotifications,
+  NOTIFICATION_PERMISSION,
+} from '../../lib/reminders/notificationPermission';
 import type { PermissionStatus } from '../../lib/services/PermissionStatus';
 import { enableStepCounting, STEP_SYNC_STATUS } from '../../lib/vitals/syncSteps';
 import { ActionButton } from '../ui/ActionButton';
@@ -28,13 +31,17 @@ function PermissionCard(props: PermissionCardProps): ReactElement {
   return (
     <SurfaceCard gap="xs">
       <ListItem {...item} />
-      {status === 'undetermined' && <ActionButton variant="secondary" label={buttonLabel} onPress={requestPermission} />}
+      {status === 'undetermined' && (
+        <ActionButton variant="secondary" label={buttonLabel} onPress={requestPermission} />
+      )}
       {status === 'granted' && (
         <Row>
           <StatusBadge icon="checkmark-circle" tone="success" label="On" />
         </Row>
       )}
-      {(status === 'denied' || status === 'unavailable') && <StyledText color="textSecondary">{offMessage}</StyledText>}
+      {(status === 'denied' || status === 'unavailable') && (
+        <StyledText color="textSecondary">{offMessage}</StyledText>
+      )}
     </SurfaceCard>
   );
 }

@@ -14,7 +14,6 @@ import { ListItem } from '../ui/ListItem';
 import { PageContainer } from '../ui/PageContainer';
 import { StyledText } from '../ui/StyledText';
 
-
 export function PlanScreen(): ReactElement {
   const profile = useMemberProfile();
   const [, setIsPlanOpen] = useLocalValue(IS_PLAN_OPEN);
@@ -26,9 +25,17 @@ export function PlanScreen(): ReactElement {
   return (
     <PageContainer
       header="none"
-      footer={<ActionButton label="Let’s begin" onPress={() => void runSave(() => setIsPlanOpen(false))} />}
+      footer={
+        <ActionButton
+          label="Let’s begin"
+          onPress={() => void runSave(() => setIsPlanOpen(false))}
+        />
+      }
     >
-      <Celebration icon="leaf" title={displayName ? `Your plan is ready, ${displayName}` : 'Your plan is ready'} />
+      <Celebration
+        icon="leaf"
+        title={displayName ? `Your plan is ready, ${displayName}` : 'Your plan is ready'}
+      />
       <HeroCard>
         <StyledText variant="overline" color="onBrand">
           Your weight goal
@@ -43,9 +50,24 @@ export function PlanScreen(): ReactElement {
         </StyledText>
       </HeroCard>
       <ListCard>
-        <ListItem icon="restaurant" tone="food" title={`${profile.dailyCarbG} g of carbs a day`} subtitle="A starting point that you can change" />
-        <ListItem icon="footsteps" tone="activity" title={`${formatNumber(profile.stepGoal)} steps a day`} subtitle={`And ${profile.weeklyActivityMinutes} active minutes a week`} />
-        <ListItem icon="book" tone="brand" title="Week 1 is open" subtitle="One short lesson a week, for 16 weeks" />
+        <ListItem
+          icon="restaurant"
+          tone="food"
+          title={`${profile.dailyCarbG} g of carbs a day`}
+          subtitle="A starting point that you can change"
+        />
+        <ListItem
+          icon="footsteps"
+          tone="activity"
+          title={`${formatNumber(profile.stepGoal)} steps a day`}
+          subtitle={`And ${profile.weeklyActivityMinutes} active minutes a week`}
+        />
+        <ListItem
+          icon="book"
+          tone="brand"
+          title="Week 1 is open"
+          subtitle="One short lesson a week, for 16 weeks"
+        />
       </ListCard>
       <StyledText variant="caption" align="center">
         Steadyleaf does not replace your doctor, and never changes a dose.

@@ -9,7 +9,12 @@ import { parseWeight } from '../../lib/vitals/weightUnits';
 import { FormNumberInput, FormOptionChips } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
 
-import { HEIGHT_UNIT_OPTIONS, MATERNITY_OPTIONS, SEX_OPTIONS, WEIGHT_UNIT_OPTIONS } from './profileOptions';
+import {
+  HEIGHT_UNIT_OPTIONS,
+  MATERNITY_OPTIONS,
+  SEX_OPTIONS,
+  WEIGHT_UNIT_OPTIONS,
+} from './profileOptions';
 
 function HeightFields(): ReactElement {
   const { control } = useFormContext<ProfileFormValues>();
@@ -20,7 +25,8 @@ function HeightFields(): ReactElement {
         control={control}
         name="heightCm"
         rules={{
-          validate: (text, { heightUnit }) => heightUnit !== 'cm' || getValidationResult(parseHeightCm(text)),
+          validate: (text, { heightUnit }) =>
+            heightUnit !== 'cm' || getValidationResult(parseHeightCm(text)),
         }}
         label="Height"
         unit="cm"
@@ -44,7 +50,8 @@ function HeightFields(): ReactElement {
         control={control}
         name="heightInches"
         rules={{
-          validate: (text, { heightUnit }) => heightUnit === 'cm' || getValidationResult(parseInches(text)),
+          validate: (text, { heightUnit }) =>
+            heightUnit === 'cm' || getValidationResult(parseInches(text)),
         }}
         label="And inches"
         unit="in"
@@ -66,18 +73,34 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
     <>
       <HeightFields />
       {isOnboarding && (
-        <FormOptionChips control={control} name="heightUnit" label="Height unit" isLabelHidden layout="fill" options={HEIGHT_UNIT_OPTIONS} />
+        <FormOptionChips
+          control={control}
+          name="heightUnit"
+          label="Height unit"
+          isLabelHidden
+          layout="fill"
+          options={HEIGHT_UNIT_OPTIONS}
+        />
       )}
       <FormNumberInput
         control={control}
         name="startWeight"
-        rules={{ validate: (text, values) => getValidationResult(parseWeight(text, values.weightUnit)) }}
+        rules={{
+          validate: (text, values) => getValidationResult(parseWeight(text, values.weightUnit)),
+        }}
         label={isOnboarding ? 'Weight today' : 'Starting weight'}
         hint={isOnboarding ? undefined : 'Your goal is worked out from this.'}
         unit={weightUnit}
       />
       {isOnboarding && (
-        <FormOptionChips control={control} name="weightUnit" label="Weight unit" isLabelHidden layout="fill" options={WEIGHT_UNIT_OPTIONS} />
+        <FormOptionChips
+          control={control}
+          name="weightUnit"
+          label="Weight unit"
+          isLabelHidden
+          layout="fill"
+          options={WEIGHT_UNIT_OPTIONS}
+        />
       )}
       <FormNumberInput
         control={control}
@@ -96,7 +119,12 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
         options={SEX_OPTIONS}
       />
       {canBePregnant && (
-        <FormOptionChips control={control} name="maternityStatus" label="Pregnant or breastfeeding?" options={MATERNITY_OPTIONS} />
+        <FormOptionChips
+          control={control}
+          name="maternityStatus"
+          label="Pregnant or breastfeeding?"
+          options={MATERNITY_OPTIONS}
+        />
       )}
       {canBePregnant && maternityStatus === 'pregnant' && (
         <Notice

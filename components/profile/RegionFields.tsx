@@ -19,9 +19,20 @@ export function RegionFields(): ReactElement {
 
   return (
     <>
-      <FormSelectInput control={control} name="region" label="Food region" hint="Its dishes come first when you search." options={REGION_OPTIONS} />
+      <FormSelectInput
+        control={control}
+        name="region"
+        label="Food region"
+        hint="Its dishes come first when you search."
+        options={REGION_OPTIONS}
+      />
       <FormSelectInput control={control} name="diet" label="Diet" options={DIET_OPTIONS} />
-      <SelectInput label="Country" options={COUNTRY_OPTIONS} value={country} onChange={selectCountry} />
+      <SelectInput
+        label="Country"
+        options={COUNTRY_OPTIONS}
+        value={country}
+        onChange={selectCountry}
+      />
       <FormNumberInput
         control={control}
         name="emergencyNumber"

@@ -1,9 +1,24 @@
 import { COUNTRIES, OTHER_COUNTRY } from '../../lib/accounts/countries';
 
 export const CONDITION_OPTIONS = [
-  { value: 'prediabetes', label: 'Prediabetes', description: 'My blood sugar is a little high', icon: 'leaf' },
-  { value: 'type2', label: 'Type 2 diabetes', description: 'With or without medicine', icon: 'water' },
-  { value: 'insulin_start', label: 'Starting insulin', description: 'Insulin is new to me', icon: 'medkit' },
+  {
+    value: 'prediabetes',
+    label: 'Prediabetes',
+    description: 'My blood sugar is a little high',
+    icon: 'leaf',
+  },
+  {
+    value: 'type2',
+    label: 'Type 2 diabetes',
+    description: 'With or without medicine',
+    icon: 'water',
+  },
+  {
+    value: 'insulin_start',
+    label: 'Starting insulin',
+    description: 'Insulin is new to me',
+    icon: 'medkit',
+  },
 ] as const;
 
 export const SEX_OPTIONS = [

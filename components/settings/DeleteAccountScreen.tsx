@@ -31,7 +31,9 @@ export function DeleteAccountScreen(): ReactElement {
     });
     if (!isConfirmed) return;
     setIsDeleting(true);
-    await session.deleteAccount().catch((error: unknown) => setErrorMessage(describeApiError(error)));
+    await session
+      .deleteAccount()
+      .catch((error: unknown) => setErrorMessage(describeApiError(error)));
     setIsDeleting(false);
   }
 
@@ -40,19 +42,51 @@ export function DeleteAccountScreen(): ReactElement {
       title="Delete my account"
       footer={
         <>
-          {!isOnline && <Notice tone="neutral" icon="cloud-offline" message="You need a connection to delete your account." />}
+          {!isOnline && (
+            <Notice
+              tone="neutral"
+              icon="cloud-offline"
+              message="You need a connection to delete your account."
+            />
+          )}
           {isOnline && errorMessage && <Notice tone="danger" message={errorMessage} />}
-          <ActionButton variant="danger" label="Delete my account" isDisabled={!isOnline} isLoading={isDeleting} onPress={deleteAccount} />
+          <ActionButton
+            variant="danger"
+            label="Delete my account"
+            isDisabled={!isOnline}
+            isLoading={isDeleting}
+            onPress={deleteAccount}
+          />
         </>
       }
     >
       <StyledText color="textSecondary">Here is what will happen. It cannot be undone.</StyledText>
       <ListCard>
-        <ListItem icon="trash" tone="danger" title="Your records are erased" subtitle="Logs, lessons, messages and photos. Every copy is gone within 30 days." />
-        <ListItem icon="notifications-off" tone="warning" title="Dose reminders stop" subtitle="Each of your phones is signed out and cleared. Set up another way to remember your medicine." />
-        <ListItem icon="card" tone="neutral" title="Premium ends" subtitle="If you pay in the App Store or Google Play, end the subscription there too." />
+        <ListItem
+          icon="trash"
+          tone="danger"
+          title="Your records are erased"
+          subtitle="Logs, lessons, messages and photos. Every copy is gone within 30 days."
+        />
+        <ListItem
+          icon="notifications-off"
+          tone="warning"
+          title="Dose reminders stop"
+          subtitle="Each of your phones is signed out and cleared. Set up another way to remember your medicine."
+        />
+        <ListItem
+          icon="card"
+          tone="neutral"
+          title="Premium ends"
+          subtitle="If you pay in the App Store or Google Play, end the subscription there too."
+        />
       </ListCard>
-      <ActionButton variant="secondary" icon="download" label="Export my data first" onPress={() => router.push('/reports/export')} />
+      <ActionButton
+        variant="secondary"
+        icon="download"
+        label="Export my data first"
+        onPress={() => router.push('/reports/export')}
+      />
     </PageContainer>
   );
 }

@@ -17,7 +17,13 @@ import { Skeleton } from '../ui/Skeleton';
 import { StatusBadge } from '../ui/StatusBadge';
 import { StyledText } from '../ui/StyledText';
 
-function DeviceItem({ device, onRemoved }: { device: Device; onRemoved: () => void }): ReactElement {
+function DeviceItem({
+  device,
+  onRemoved,
+}: {
+  device: Device;
+  onRemoved: () => void;
+}): ReactElement {
   const { api } = useAccount();
   const confirm = useConfirm();
   const runSave = useSaveAction();
@@ -43,7 +49,13 @@ function DeviceItem({ device, onRemoved }: { device: Device; onRemoved: () => vo
         device.isCurrent ? (
           <StatusBadge icon="checkmark-circle" tone="success" label="This phone" />
         ) : (
-          <ActionButton variant="secondary" isCompact label="Sign out" aria-label={`Sign out ${name}`} onPress={removeDevice} />
+          <ActionButton
+            variant="secondary"
+            isCompact
+            label="Sign out"
+            aria-label={`Sign out ${name}`}
+            onPress={removeDevice}
+          />
         )
       }
     />
@@ -66,7 +78,9 @@ export function DevicesScreen(): ReactElement {
 
   return (
     <PageContainer title="Signed-in devices">
-      <StyledText color="textSecondary">Lost a phone, or see one that is not yours? Sign it out here.</StyledText>
+      <StyledText color="textSecondary">
+        Lost a phone, or see one that is not yours? Sign it out here.
+      </StyledText>
       {devices === 'loading' && <Skeleton variant="list" count={2} />}
       {devices === 'failed' && <ErrorState isOffline={!isOnline} onRetry={reloadDevices} />}
       {Array.isArray(devices) && (

@@ -17,7 +17,11 @@ const TOGGLES = [
   { name: 'doseRemindersEnabled', title: 'Dose reminders', subtitle: 'At each medication’s times' },
   { name: 'tipRemindersEnabled', title: 'Daily tip', subtitle: 'One a day' },
   { name: 'replyAlertsEnabled', title: 'Coach replies', subtitle: 'Here, and by e-mail if unread' },
-  { name: 'notificationDetailsEnabled', title: 'Show details', subtitle: 'Medicine names and messages appear on your lock screen' },
+  {
+    name: 'notificationDetailsEnabled',
+    title: 'Show details',
+    subtitle: 'Medicine names and messages appear on your lock screen',
+  },
 ] as const;
 
 export function RemindersScreen(): ReactElement {
@@ -29,13 +33,28 @@ export function RemindersScreen(): ReactElement {
       <SectionLabel>Tell me about</SectionLabel>
       <ListCard>
         {TOGGLES.map(({ name, ...toggle }) => (
-          <ToggleRow key={name} {...toggle} value={profile[name]} onChange={(isEnabled) => void updateProfile({ [name]: isEnabled })} />
+          <ToggleRow
+            key={name}
+            {...toggle}
+            value={profile[name]}
+            onChange={(isEnabled) => void updateProfile({ [name]: isEnabled })}
+          />
         ))}
       </ListCard>
       <SectionLabel>Times</SectionLabel>
-      <TimeOfDayInput label="Daily tip at" value={profile.tipTime} onChange={(tipTime) => void updateProfile({ tipTime })} />
+      <TimeOfDayInput
+        label="Daily tip at"
+        value={profile.tipTime}
+        onChange={(tipTime) => void updateProfile({ tipTime })}
+      />
       <ListCard>
-        <ListItem icon="medkit" tone="medication" title="Dose times" subtitle="Set them on each medication" onPress={() => router.push('/medications')} />
+        <ListItem
+          icon="medkit"
+          tone="medication"
+          title="Dose times"
+          subtitle="Set them on each medication"
+          onPress={() => router.push('/medications')}
+        />
       </ListCard>
       <StyledText variant="caption" align="center">
         The 15-minute recheck after a low always stays on.

@@ -20,7 +20,9 @@ interface SettingsFormProps<Values> {
 }
 
 /** A page of profile fields that saves only what the member changed. */
-export function SettingsForm<Values extends FieldValues>(props: SettingsFormProps<Values>): ReactElement {
+export function SettingsForm<Values extends FieldValues>(
+  props: SettingsFormProps<Values>,
+): ReactElement {
   const { title, initialValues, getPatch, children } = props;
   const form = useForm<Values>({ defaultValues: initialValues as DefaultValues<Values> });
   const { isDirty, isSubmitting, defaultValues } = form.formState;
@@ -40,7 +42,14 @@ export function SettingsForm<Values extends FieldValues>(props: SettingsFormProp
     <FormProvider {...form}>
       <PageContainer
         title={title}
-        footer={<ActionButton icon="checkmark" label="Save changes" isLoading={isSubmitting} onPress={saveChanges} />}
+        footer={
+          <ActionButton
+            icon="checkmark"
+            label="Save changes"
+            isLoading={isSubmitting}
+            onPress={saveChanges}
+          />
+        }
       >
         {children}
       </PageContainer>

@@ -40,24 +40,68 @@ export function SettingsScreen(): ReactElement {
       </ListCard>
       <SectionLabel>Your plan</SectionLabel>
       <ListCard>
-        <LinkItem route="/settings/targets" icon="flag" tone="activity" title="Targets" subtitle={`${formatNumber(profile.stepGoal)} steps · ${profile.dailyCarbG} g carbs`} />
-        <LinkItem route="/settings/units" icon="speedometer" tone="brand" title="Units" subtitle={`${GLUCOSE_UNIT_LABELS[profile.glucoseUnit]} · ${profile.weightUnit}`} />
-        <LinkItem route="/settings/region" icon="earth" tone="food" title="Region and diet" subtitle={`${region} · ${diet} · Emergency ${getEmergencyNumber(profile)}`} />
+        <LinkItem
+          route="/settings/targets"
+          icon="flag"
+          tone="activity"
+          title="Targets"
+          subtitle={`${formatNumber(profile.stepGoal)} steps · ${profile.dailyCarbG} g carbs`}
+        />
+        <LinkItem
+          route="/settings/units"
+          icon="speedometer"
+          tone="brand"
+          title="Units"
+          subtitle={`${GLUCOSE_UNIT_LABELS[profile.glucoseUnit]} · ${profile.weightUnit}`}
+        />
+        <LinkItem
+          route="/settings/region"
+          icon="earth"
+          tone="food"
+          title="Region and diet"
+          subtitle={`${region} · ${diet} · Emergency ${getEmergencyNumber(profile)}`}
+        />
       </ListCard>
       <SectionLabel>This app</SectionLabel>
       <ListCard>
-        <LinkItem route="/settings/reminders" icon="notifications" tone="medication" title="Reminders" subtitle="Doses, the daily tip and replies" />
+        <LinkItem
+          route="/settings/reminders"
+          icon="notifications"
+          tone="medication"
+          title="Reminders"
+          subtitle="Doses, the daily tip and replies"
+        />
         <LargeTextToggle />
       </ListCard>
       <SectionLabel>Your data</SectionLabel>
       <ListCard>
-        <LinkItem route="/settings/sync" icon="cloud-done" tone={syncSummary.refusedCount > 0 ? 'warning' : 'success'} title="Sync" subtitle={describeSyncSummary(syncSummary)} />
+        <LinkItem
+          route="/settings/sync"
+          icon="cloud-done"
+          tone={syncSummary.refusedCount > 0 ? 'warning' : 'success'}
+          title="Sync"
+          subtitle={describeSyncSummary(syncSummary)}
+        />
         <LinkItem route="/reports/export" icon="download" tone="activity" title="Export my data" />
-        <LinkItem route="/settings/devices" icon="phone-portrait" tone="neutral" title="Signed-in devices" />
-        <LinkItem route="/settings/privacy" icon="shield-checkmark" tone="brand" title="Privacy and credits" />
+        <LinkItem
+          route="/settings/devices"
+          icon="phone-portrait"
+          tone="neutral"
+          title="Signed-in devices"
+        />
+        <LinkItem
+          route="/settings/privacy"
+          icon="shield-checkmark"
+          tone="brand"
+          title="Privacy and credits"
+        />
       </ListCard>
       <ActionButton variant="secondary" label="Sign out" onPress={signOut} />
-      <ActionButton variant="dangerText" label="Delete my account" onPress={() => router.push('/settings/delete')} />
+      <ActionButton
+        variant="dangerText"
+        label="Delete my account"
+        onPress={() => router.push('/settings/delete')}
+      />
     </PageContainer>
   );
 }

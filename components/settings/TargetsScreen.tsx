@@ -21,7 +21,11 @@ export function TargetsScreen(): ReactElement {
     (['insulin', 'sulfonylurea', 'meglitinide'] as const).some((name) => drugClasses.has(name));
 
   return (
-    <SettingsForm title="Targets" initialValues={getTargetFormValues(profile)} getPatch={getTargetPatch}>
+    <SettingsForm
+      title="Targets"
+      initialValues={getTargetFormValues(profile)}
+      getPatch={getTargetPatch}
+    >
       <ListCard>
         {goal?.kind === 'lose' ? (
           <ListItem
@@ -36,10 +40,16 @@ export function TargetsScreen(): ReactElement {
       </ListCard>
       <TargetFields />
       {hasLowRisk && (
-        <Notice tone="warning" message="With your medicine, fewer carbs or more activity can cause lows. Ask your doctor before a big change." />
+        <Notice
+          tone="warning"
+          message="With your medicine, fewer carbs or more activity can cause lows. Ask your doctor before a big change."
+        />
       )}
       {drugClasses.has('sglt2_inhibitor') && (
-        <Notice tone="warning" message="Very low-carb eating is not safe with your SGLT2 medicine. Ask your doctor before cutting carbs." />
+        <Notice
+          tone="warning"
+          message="Very low-carb eating is not safe with your SGLT2 medicine. Ask your doctor before cutting carbs."
+        />
       )}
     </SettingsForm>
   );

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useProfile } from '../../lib/accounts/useAccount';
-import { GLUCOSE_UNIT_OPTIONS, HBA1C_UNIT_OPTIONS, HEIGHT_UNIT_OPTIONS, WEIGHT_UNIT_OPTIONS } from '../profile/profileOptions';
+import {
+  GLUCOSE_UNIT_OPTIONS,
+  HBA1C_UNIT_OPTIONS,
+  HEIGHT_UNIT_OPTIONS,
+  WEIGHT_UNIT_OPTIONS,
+} from '../profile/profileOptions';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { SelectInput } from '../ui/SelectInput';
@@ -9,7 +14,12 @@ import { SelectInput } from '../ui/SelectInput';
 import { useUpdateProfile } from './useUpdateProfile';
 
 const UNIT_FIELDS = [
-  { name: 'glucoseUnit', label: 'Glucose', hint: 'Use the unit that your meter shows.', options: GLUCOSE_UNIT_OPTIONS },
+  {
+    name: 'glucoseUnit',
+    label: 'Glucose',
+    hint: 'Use the unit that your meter shows.',
+    options: GLUCOSE_UNIT_OPTIONS,
+  },
   { name: 'weightUnit', label: 'Weight', options: WEIGHT_UNIT_OPTIONS },
   { name: 'heightUnit', label: 'Height', options: HEIGHT_UNIT_OPTIONS },
   { name: 'hba1cUnit', label: 'HbA1c', options: HBA1C_UNIT_OPTIONS },
@@ -21,9 +31,17 @@ export function UnitsScreen(): ReactElement {
   return (
     <PageContainer title="Units">
       {UNIT_FIELDS.map(({ name, ...field }) => (
-        <SelectInput<string> key={name} {...field} value={profile[name]} onChange={(unit) => void updateProfile({ [name]: unit })} />
+        <SelectInput<string>
+          key={name}
+          {...field}
+          value={profile[name]}
+          onChange={(unit) => void updateProfile({ [name]: unit })}
+        />
       ))}
-      <Notice icon="swap-horizontal" message="Past entries convert by themselves. Nothing that you logged changes." />
+      <Notice
+        icon="swap-horizontal"
+        message="Past entries convert by themselves. Nothing that you logged changes."
+      />
     </PageContainer>
   );
 }

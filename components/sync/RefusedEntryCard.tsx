@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useAccount, useProfile } from '../../lib/accounts/useAccount';
-import { describeRecord, getCollectionLabel, getEditRoute } from '../../lib/settings/describeRecord';
+import {
+  describeRecord,
+  getCollectionLabel,
+  getEditRoute,
+} from '../../lib/settings/describeRecord';
 import type { OutboxEntry } from '../../lib/store/records';
 import { useSaveAction } from '../app/useSaveAction';
 import { ActionButton } from '../ui/ActionButton';
@@ -22,10 +26,24 @@ function ConflictChoice({ entry }: { entry: OutboxEntry }): ReactElement {
   return (
     <>
       <Notice tone="warning" message="This was also changed on another phone. Which is right?" />
-      <ListItem overline="On this phone" title={describeRecord(entry.collection, entry.data, profile)} />
-      <ActionButton variant="secondary" label="Keep this phone’s" onPress={() => void runSave(() => store.retryOperation(entry))} />
-      <ListItem overline="On the other phone" title={describeRecord(entry.collection, otherRecord, profile)} />
-      <ActionButton variant="secondary" label="Keep the other phone’s" onPress={() => void runSave(() => store.discardOperation(entry))} />
+      <ListItem
+        overline="On this phone"
+        title={describeRecord(entry.collection, entry.data, profile)}
+      />
+      <ActionButton
+        variant="secondary"
+        label="Keep this phone’s"
+        onPress={() => void runSave(() => store.retryOperation(entry))}
+      />
+      <ListItem
+        overline="On the other phone"
+        title={describeRecord(entry.collection, otherRecord, profile)}
+      />
+      <ActionButton
+        variant="secondary"
+        label="Keep the other phone’s"
+        onPress={() => void runSave(() => store.discardOperation(entry))}
+      />
     </>
   );
 }
@@ -54,7 +72,13 @@ function RefusalChoice({ entry }: { entry: OutboxEntry }): ReactElement {
       <Notice tone="warning" message={refusal?.message} />
       <Row stacksWhenNarrow>
         <ActionButton flex variant="secondary" label="Discard" onPress={discardEntry} />
-        {data && <ActionButton flex label="Fix" onPress={() => router.push(getEditRoute(collection, data))} />}
+        {data && (
+          <ActionButton
+            flex
+            label="Fix"
+            onPress={() => router.push(getEditRoute(collection, data))}
+          />
+        )}
       </Row>
       <ActionButton variant="text" isCompact label="Send it again" onPress={retryEntry} />
     </>
@@ -65,7 +89,11 @@ export function RefusedEntryCard({ entry }: { entry: OutboxEntry }): ReactElemen
   return (
     <SurfaceCard>
       <StyledText variant="overline">{getCollectionLabel(entry.collection)}</StyledText>
-      {entry.refusal?.code === 'conflict' ? <ConflictChoice entry={entry} /> : <RefusalChoice entry={entry} />}
+      {entry.refusal?.code === 'conflict' ? (
+        <ConflictChoice entry={entry} />
+      ) : (
+        <RefusalChoice entry={entry} />
+      )}
     </SurfaceCard>
   );
 }

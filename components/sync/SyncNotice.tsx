@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { describeSyncSummary, formatEntryCount, useSyncSummary } from '../../lib/accounts/useSyncSummary';
+import {
+  describeSyncSummary,
+  formatEntryCount,
+  useSyncSummary,
+} from '../../lib/accounts/useSyncSummary';
 import { Notice } from '../ui/Notice';
 
 const REVIEW_ACTION = { label: 'Take a look', onPress: () => router.push('/settings/sync') };

@@ -26,7 +26,8 @@ function useStatusDetail(isOnline: boolean): string {
   const { lastFailure, lastSyncedAt } = useStore(useAccount().sync.state);
   const hasFullHistory = useHasFullHistory();
   const timeZone = useTimeZone();
-  if (!isOnline) return 'You are offline. Entries are safe on this phone and sync when you are back.';
+  if (!isOnline)
+    return 'You are offline. Entries are safe on this phone and sync when you are back.';
   if (lastFailure) return 'The last sync did not finish. We keep trying by ourselves.';
   if (!hasFullHistory) return 'Older records are still downloading.';
   if (!lastSyncedAt) return 'Checking for changes.';
@@ -48,7 +49,11 @@ export function SyncScreen(): ReactElement {
     <PageContainer title="Sync">
       <SurfaceCard>
         <Stack align="center" gap="xs">
-          <IconTile size="lg" icon={isSettled ? 'cloud-done' : 'cloud-upload'} tone={isSettled ? 'success' : 'warning'} />
+          <IconTile
+            size="lg"
+            icon={isSettled ? 'cloud-done' : 'cloud-upload'}
+            tone={isSettled ? 'success' : 'warning'}
+          />
           <StyledText variant="subtitle" align="center">
             {describeSyncSummary(summary)}
           </StyledText>
@@ -56,10 +61,21 @@ export function SyncScreen(): ReactElement {
             {statusDetail}
           </StyledText>
         </Stack>
-        <ActionButton variant="secondary" icon="sync" label="Sync now" isLoading={isSyncing} isDisabled={!summary.isOnline} onPress={() => void sync.syncNow()} />
+        <ActionButton
+          variant="secondary"
+          icon="sync"
+          label="Sync now"
+          isLoading={isSyncing}
+          isDisabled={!summary.isOnline}
+          onPress={() => void sync.syncNow()}
+        />
       </SurfaceCard>
       {summary.isStorageFailing && (
-        <Notice tone="warning" title="We could not write to this phone" message="Free up some space, then sync again. What you have saved is still here." />
+        <Notice
+          tone="warning"
+          title="We could not write to this phone"
+          message="Free up some space, then sync again. What you have saved is still here."
+        />
       )}
       {summary.hasUnreadableData && (
         <Notice

@@ -4,9 +4,19 @@ import { useMemberProfile } from '../../lib/accounts/useAccount';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { useToday } from '../../lib/time/useClock';
 import { useGreeting } from '../../lib/today/useGreeting';
+import { CoachNudgeCard } from '../chat/CoachNudgeCard';
+import { LatestGlucoseCard } from '../glucose/LatestGlucoseCard';
+import { TodayDosesCard } from '../medications/TodayDosesCard';
+import { CarbRing } from '../nutrition/CarbRing';
+import { TodayMealsCard } from '../nutrition/TodayMealsCard';
 import { SyncNotice } from '../sync/SyncNotice';
 import { PageContainer } from '../ui/PageContainer';
 
+import { Row } from '../ui/Row';
+import { SurfaceCard } from '../ui/SurfaceCard';
+import { ActivityCard } from '../vitals/ActivityCard';
+import { StepsRing } from '../vitals/StepsRing';
+import { WeightRing } from '../vitals/WeightRing';
 import { LogMenuButton } from './LogMenuButton';
 import { QuickLogButtons } from './QuickLogButtons';
 
@@ -25,12 +35,32 @@ function TodayPage({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+function ProgressRings(): ReactElement {
+  return (
+    <SurfaceCard>
+      <Row stacksWhenNarrow align="start" gap="xs">
+        <StepsRing />
+        <CarbRing />
+        <WeightRing />
+      </Row>
+    </SurfaceCard>
+  );
+}
+
+/** A member without a meter sees weight and activity first. */
 export function TodayScreen(): ReactElement {
   const { hasMeter } = useMemberProfile();
   return (
     <TodayPage>
       <SyncNotice />
+      {hasMeter ? <LatestGlucoseCard /> : <ProgressRings />}
       <QuickLogButtons hasMeter={hasMeter} />
+      {!hasMeter && <ActivityCard />}
+      <TodayDosesCard />
+      {hasMeter ? <ProgressRings /> : <LatestGlucoseCard />}
+      <CoachNudgeCard />
+      <TodayMealsCard />
+      {hasMeter && <ActivityCard />}
     </TodayPage>
   );
 }

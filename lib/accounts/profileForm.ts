@@ -12,7 +12,8 @@ const MAXIMUM_AGE = 120;
 
 /** The answers of onboarding and of the profile screen. Numbers are the text as typed. */
 export interface ProfileFormValues
-  extends HeightText,
+  extends
+    HeightText,
     Pick<
       Profile,
       | 'displayName'
@@ -34,7 +35,11 @@ export interface ProfileFormValues
 }
 
 export function parseBirthYear(text: string, currentYear: number): ParseResult {
-  const year = parseNumber(text, { minimum: currentYear - MAXIMUM_AGE, maximum: currentYear, isInteger: true });
+  const year = parseNumber(text, {
+    minimum: currentYear - MAXIMUM_AGE,
+    maximum: currentYear,
+    isInteger: true,
+  });
   if (!year.isValid) return { isValid: false, message: 'Enter the year with 4 digits, like 1965.' };
   if (year.value <= currentYear - MINIMUM_AGE) return year;
   return { isValid: false, message: 'Steadyleaf is for adults aged 18 or older.' };
@@ -79,7 +84,9 @@ export function getProfilePatch(values: ProfileFormValues, currentYear: number):
     birthYear: getParsedValue(parseBirthYear(birthYear, currentYear)),
     startWeightKg: getParsedValue(parseWeight(startWeight, values.weightUnit)),
     heightCm: getParsedValue(
-      values.heightUnit === 'cm' ? parseHeightCm(heightCm) : parseHeightFeet(heightFeet, heightInches),
+      values.heightUnit === 'cm'
+        ? parseHeightCm(heightCm)
+        : parseHeightFeet(heightFeet, heightInches),
     ),
   };
 }
@@ -87,6 +94,8 @@ export function getProfilePatch(values: ProfileFormValues, currentYear: number):
 /** Keeps the fields that differ, so that an untouched field never takes its display's rounding. */
 export function getChangedFields(patch: ProfilePatch, initialPatch: ProfilePatch): ProfilePatch {
   return Object.fromEntries(
-    Object.entries(patch).filter(([field, value]) => initialPatch[field as keyof ProfilePatch] !== value),
+    Object.entries(patch).filter(
+      ([field, value]) => initialPatch[field as keyof ProfilePatch] !== value,
+    ),
   );
 }

@@ -1,7 +1,11 @@
 import type { MaternityStatus, Profile } from '../api/generated';
 import { getParsedValue, parseNumber, type NumberRules } from '../input/parseNumber';
 
-const MIN_DAILY_CARB_G: Record<MaternityStatus, number> = { none: 50, pregnant: 175, breastfeeding: 210 };
+const MIN_DAILY_CARB_G: Record<MaternityStatus, number> = {
+  none: 50,
+  pregnant: 175,
+  breastfeeding: 210,
+};
 
 export type TargetName = 'stepGoal' | 'dailyCarbG' | 'weeklyActivityMinutes';
 
@@ -15,7 +19,12 @@ export const TARGET_LABELS: Record<TargetName, string> = {
 export function getTargetRules(maternityStatus: MaternityStatus): Record<TargetName, NumberRules> {
   return {
     stepGoal: { minimum: 1000, maximum: 30_000, isInteger: true, unitLabel: 'steps' },
-    dailyCarbG: { minimum: MIN_DAILY_CARB_G[maternityStatus], maximum: 400, isInteger: true, unitLabel: 'g' },
+    dailyCarbG: {
+      minimum: MIN_DAILY_CARB_G[maternityStatus],
+      maximum: 400,
+      isInteger: true,
+      unitLabel: 'g',
+    },
     weeklyActivityMinutes: { minimum: 30, maximum: 900, isInteger: true, unitLabel: 'min' },
   };
 }

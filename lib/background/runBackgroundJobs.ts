@@ -1,8 +1,16 @@
 import type { Account } from '../accounts/Account';
 import type { Session } from '../accounts/createSession';
+import { checkReplies } from '../chat/checkReplies';
+import { refreshReminders } from '../reminders/refreshReminders';
+import { syncSteps } from '../vitals/syncSteps';
 
+/** Reminders are refilled first, in case the system ends the task early, and again after the sync. */
 const MEMBER_JOBS: ((account: Account) => Promise<unknown>)[] = [
+  refreshReminders,
+  syncSteps,
   (account) => account.sync.syncNow(),
+  refreshReminders,
+  checkReplies,
 ];
 
 /** Runs every job, even after one fails, and then rejects if any failed. */

@@ -10,7 +10,10 @@ import { ONBOARDING_DRAFT } from './onboardingDraft';
 const START_WEIGHT_ID = 'weight:start';
 
 /** Needs a connection, because the server creates the enrolment and the default targets. */
-export async function completeOnboarding(account: Account, values: ProfileFormValues): Promise<void> {
+export async function completeOnboarding(
+  account: Account,
+  values: ProfileFormValues,
+): Promise<void> {
   const { api, localState, profileStore, services, store } = account;
   const now = services.clock.getNow();
   const timeZone = services.clock.getTimeZone();

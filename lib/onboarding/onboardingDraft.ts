@@ -3,7 +3,8 @@ import { getProfileFormValues, type ProfileFormValues } from '../accounts/profil
 import type { Profile, Region } from '../api/generated';
 import type { LocalValue } from '../store/openLocalState';
 
-const MMOL_COUNTRIES = 'AU BD BN CA CH CN CZ DK EE FI GB HK HR HU IE IS LT LV MT MY NL NO NZ SE SG SI SK UA VN ZA';
+const MMOL_COUNTRIES =
+  'AU BD BN CA CH CN CZ DK EE FI GB HK HR HU IE IS LT LV MT MY NL NO NZ SE SG SI SK UA VN ZA';
 const REGIONS_BY_COUNTRY: Record<string, Region | undefined> = {
   US: 'us',
   CA: 'us',
@@ -27,7 +28,10 @@ export const ONBOARDING_DRAFT: LocalValue<OnboardingDraft | null> = {
 };
 
 /** Preselects what is usual in the phone's country. Onboarding shows each choice to confirm. */
-export function createOnboardingDraft(profile: Profile, countryCode: string | null): OnboardingDraft {
+export function createOnboardingDraft(
+  profile: Profile,
+  countryCode: string | null,
+): OnboardingDraft {
   const { code } = getCountry(countryCode);
   const values = getProfileFormValues({
     ...profile,

@@ -22,7 +22,8 @@ const PRESENTERS: { [Name in CollectionName]: RecordPresenter<Name> } = {
   },
   medications: {
     label: 'Medication',
-    describe: (medication) => `${medication.name}, ${medication.active ? formatRegimen(medication) : 'stopped'}`,
+    describe: (medication) =>
+      `${medication.name}, ${medication.active ? formatRegimen(medication) : 'stopped'}`,
     getRoute: ({ id }) => `/medications/${id}`,
   },
   doseLogs: {
@@ -41,12 +42,36 @@ const PRESENTERS: { [Name in CollectionName]: RecordPresenter<Name> } = {
     describe: ({ kind, minutes }) => `${ACTIVITY_LABELS[kind]}, ${minutes} min`,
     getRoute: ({ id }) => `/vitals/activity?id=${id}`,
   },
-  foodLogs: { label: 'Food', describe: ({ name }) => name, getRoute: ({ localDate }) => `/nutrition/diary?date=${localDate}` },
-  customFoods: { label: 'Your own food', describe: ({ name }) => name, getRoute: () => '/nutrition/log' },
-  favouriteFoods: { label: 'Favourite food', describe: () => 'Added to favourites', getRoute: () => '/nutrition/log' },
-  mealPlan: { label: 'Meal plan', describe: ({ meal }) => `Planned ${meal}`, getRoute: () => '/nutrition/meals' },
-  progress: { label: 'Lesson', describe: ({ week }) => `Quiz of week ${week}`, getRoute: ({ week }) => `/lessons/${week}` },
-  reports: { label: 'Report', describe: () => 'A report for your doctor', getRoute: () => '/reports' },
+  foodLogs: {
+    label: 'Food',
+    describe: ({ name }) => name,
+    getRoute: ({ localDate }) => `/nutrition/diary?date=${localDate}`,
+  },
+  customFoods: {
+    label: 'Your own food',
+    describe: ({ name }) => name,
+    getRoute: () => '/nutrition/log',
+  },
+  favouriteFoods: {
+    label: 'Favourite food',
+    describe: () => 'Added to favourites',
+    getRoute: () => '/nutrition/log',
+  },
+  mealPlan: {
+    label: 'Meal plan',
+    describe: ({ meal }) => `Planned ${meal}`,
+    getRoute: () => '/nutrition/meals',
+  },
+  progress: {
+    label: 'Lesson',
+    describe: ({ week }) => `Quiz of week ${week}`,
+    getRoute: ({ week }) => `/lessons/${week}`,
+  },
+  reports: {
+    label: 'Report',
+    describe: () => 'A report for your doctor',
+    getRoute: () => '/reports',
+  },
 };
 
 export function getCollectionLabel(collection: CollectionName): string {
@@ -64,6 +89,9 @@ export function describeRecord<Name extends CollectionName>(
   return record.localDate ? `${text} · ${formatLocalDate(record.localDate)}` : text;
 }
 
-export function getEditRoute<Name extends CollectionName>(collection: Name, record: RecordFields): string {
+export function getEditRoute<Name extends CollectionName>(
+  collection: Name,
+  record: RecordFields,
+): string {
   return PRESENTERS[collection].getRoute(record as unknown as StoredRecord<Name>);
 }
