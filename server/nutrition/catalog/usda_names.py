@@ -1,13 +1,14 @@
 """Turns USDA descriptions and measures into text that members can read."""
 
 import re
+from collections.abc import Callable
 
 # Leading food-group headings. None of them says how a food is prepared.
 GROUP_HEADING = re.compile(
     r"^(Beverages|Alcoholic [Bb]everages?|Snacks|Spices|Nuts|Crustaceans|Mollusks|Game meat"
     r"|Leavening agents|Sweeteners|Melons), "
 )
-NAME_REPLACEMENTS = [
+NAME_REPLACEMENTS: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     (r"^Cereals ready-to-eat,", "Cereal,"),
     (r"^Cereals,", "Cereal,"),
     (r"^Candies,", "Candy,"),
@@ -25,6 +26,7 @@ NAME_REPLACEMENTS = [
     (r"separable lean and fat", "lean and fat"),
     (r"separable lean only", "lean only"),
     (r", variety meats and by-products,", ","),
+    (r"\b(?:OF|AND|WITH|IN)\b", lambda match: match.group().lower()),
     (r"\bwo/ ?", "without "),
     (r"\bw/ ?", "with "),
     (r",(?=[^\s\d])", ", "),

@@ -1,0 +1,96 @@
+"""Checks on every row of the bundled catalog."""
+
+from collections import Counter
+
+import pytest
+from django.core.exceptions import ValidationError
+
+from accounts.choices import Region
+from nutrition.catalog.bundle import build_bundled_foods
+from nutrition.catalog.dishes import load_dishes
+from nutrition.models import SERVING_G, EverydayRank
+from nutrition.selectors import serialize_food
+from nutrition.serializers import FoodLogSerializer
+
+# A swap must save enough to be worth a member's attention.
+MAX_SWAP_CARB_RATIO = 0.8
+
+
+@pytest.fixture(scope="module")
+def foods():
+    return {food.id: food for food in build_bundled_foods()}
+
+
+@pytest.fixture(scope="module")
+def swaps(foods):
+    return [(food, foods[swap_id]) for food in foods.values() for swap_id in food.swap_ids]
+
+
+def is_valid_food(food):
+    try:
+        food.full_clean(validate_unique=False, validate_constraints=False)
+    except ValidationError:
+        return False
+    return True
+
+
+def test_every_food_has_valid_fields_and_plausible_nutrients(foods):
+    assert [food.id for food in foods.values() if not is_valid_food(food)] == []
+
+
+def test_every_portion_has_a_weight_that_a_log_accepts(foods):
+    weights_g = [portion["grams"] for food in foods.values() for portion in food.list_portions()]
+
+    assert SERVING_G.minimum <= min(weights_g) <= max(weights_g) <= SERVING_G.maximum
+
+
+def test_every_default_serving_can_be_logged(foods):
+    log_fields = {"servings": 1, "meal": "lunch", "loggedAt": "2026-01-12T12:00:00Z"}
+    logs = [{**serialize_food(food), **log_fields} for food in foods.values()]
+
+    assert FoodLogSerializer(data=logs, many=True).is_valid()
+
+
+def test_names_are_unique(foods):
+    name_counts = Counter(food.name.casefold() for food in foods.values())
+
+    assert [name for name, count in name_counts.items() if count > 1] == []
+
+
+def test_catalog_has_8000_usda_foods(foods):
+    assert sum(food_id.startswith("usda:") for food_id in foods) >= 8000
+
+
+@pytest.mark.parametrize(
+    ("region", "min_count"), [("south_asia", 150), ("singapore", 120), ("intl", 100), ("us", 50)]
+)
+def test_region_has_enough_dishes(region, min_count):
+    assert sum(dish.region == region for dish in load_dishes()) >= min_count
+
+
+def test_only_dishes_are_estimates(foods):
+    estimate_ids = {food.id for food in foods.values() if food.is_estimate}
+
+    assert estimate_ids == {f"dish:{dish.key}" for dish in load_dishes()}
+
+
+def test_plain_banana_ranks_above_banana_bread(foods):
+    assert foods["usda:09040"].everyday_rank < foods["usda:18019"].everyday_rank
+
+
+def test_every_swap_saves_a_fifth_of_the_carbs(swaps):
+    assert [
+        (food.id, swap.id)
+        for food, swap in swaps
+        if swap.get_serving_nutrients().carbs_g
+        > food.get_serving_nutrients().carbs_g * MAX_SWAP_CARB_RATIO
+    ] == []
+
+
+def test_every_swap_is_sent_to_every_region(swaps):
+    assert [swap.id for _, swap in swaps if swap.everyday_rank > EverydayRank.COMMON] == []
+
+
+@pytest.mark.parametrize("region", Region.values)
+def test_region_has_swaps_for_25_foods(foods, region):
+    assert sum(food.region == region and bool(food.swap_ids) for food in foods.values()) >= 25
