@@ -1,6 +1,7 @@
 """Parses numbers as spreadsheets and food tables write them."""
 
 import re
+from collections.abc import Iterable
 
 from nutrition.importing.errors import FoodImportError
 
@@ -12,9 +13,22 @@ COMMA_GROUPED_NUMBER = re.compile(r"\d{1,3}(,\d{3})+\.\d+", re.ASCII)
 POINT_GROUPED_NUMBER = re.compile(r"\d{1,3}(\.\d{3})+,\d+", re.ASCII)
 SPACE_GROUPED_NUMBER = re.compile(r"\d{1,3}(\s\d{3})+([.,]\d+)?")
 SINGLE_GROUP_NUMBER = re.compile(r"[1-9]\d{0,2}([.,])\d{3}")
+DECIMAL_NUMBER = re.compile(r"\d+([.,])\d+")
 
 
-def parse_amount(cell: str, *, column: str, unit: str, delimiter: str) -> float | None:
+def find_decimal_separator(cells: Iterable[str]) -> str | None:
+    """Return the separator of the unambiguous decimals in `cells`, if they agree on one."""
+    separators = {
+        match[1]
+        for cell in cells
+        if (match := DECIMAL_NUMBER.fullmatch(cell)) and not SINGLE_GROUP_NUMBER.fullmatch(cell)
+    }
+    return separators.pop() if len(separators) == 1 else None
+
+
+def parse_amount(
+    cell: str, *, column: str, unit: str, decimal_separator: str | None
+) -> float | None:
     """Return the non-negative number in `cell`, which may end in `unit`, or None if unknown."""
     text = cell.lower().removeprefix("'")
     if text in UNKNOWN_MARKERS:
@@ -23,14 +37,15 @@ def parse_amount(cell: str, *, column: str, unit: str, delimiter: str) -> float 
         return 0
     text = text.removesuffix(unit).strip()
 
-    # Locales that separate cells with semicolons group digits with points.
-    ambiguous_separators = ",." if delimiter == ";" else ","
-    if (match := SINGLE_GROUP_NUMBER.fullmatch(text)) and match[1] in ambiguous_separators:
-        raise FoodImportError(
-            f"{column} {cell!r} is ambiguous: write it without a thousands separator, "
-            "or with fewer than three decimals"
-        )
-    if COMMA_GROUPED_NUMBER.fullmatch(text):
+    if match := SINGLE_GROUP_NUMBER.fullmatch(text):
+        if decimal_separator is None:
+            raise FoodImportError(
+                f"{column} {cell!r} is ambiguous: write it without a thousands separator, "
+                "or with fewer than three decimals"
+            )
+        if match[1] != decimal_separator:
+            text = text.replace(match[1], "")
+    elif COMMA_GROUPED_NUMBER.fullmatch(text):
         text = text.replace(",", "")
     elif POINT_GROUPED_NUMBER.fullmatch(text):
         text = text.replace(".", "")

@@ -34,7 +34,7 @@ def build_imported_foods(
     table: Table, *, stored_foods: list[Food], options: ImportOptions
 ) -> list[Food]:
     """Return one Food per row. A new food has a blank id; a correction keeps the stored one."""
-    parser = _RowParser(stored_foods, options, table.delimiter)
+    parser = _RowParser(stored_foods, options, table.decimal_separator)
     foods = []
     errors = []
     row_numbers_by_key: dict[object, int] = {}
@@ -62,13 +62,15 @@ def _build_name_key(region: str, name: str) -> tuple[str, str]:
 
 
 class _RowParser:
-    def __init__(self, stored_foods: list[Food], options: ImportOptions, delimiter: str) -> None:
+    def __init__(
+        self, stored_foods: list[Food], options: ImportOptions, decimal_separator: str | None
+    ) -> None:
         self.foods_by_id = {food.id: food for food in stored_foods}
         self.foods_by_name = {
             _build_name_key(food.region, food.name): food for food in stored_foods
         }
         self.options = options
-        self.delimiter = delimiter
+        self.decimal_separator = decimal_separator
 
     def parse_row(self, cells: dict[str, str]) -> Food:
         name = unicodedata.normalize("NFC", cells.get("name", ""))
@@ -138,7 +140,10 @@ class _RowParser:
     def _parse_amount(self, cells: dict[str, str], column: str) -> float | None:
         unit = "kcal" if column == "kcal" else "g"
         return parse_amount(
-            cells.get(column, ""), column=column, unit=unit, delimiter=self.delimiter
+            cells.get(column, ""),
+            column=column,
+            unit=unit,
+            decimal_separator=self.decimal_separator,
         )
 
     def _parse_required_amount(self, cells: dict[str, str], column: str) -> float:

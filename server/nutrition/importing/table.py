@@ -8,12 +8,16 @@ from dataclasses import dataclass
 from itertools import islice
 from pathlib import Path
 
+from nutrition.importing.cells import find_decimal_separator
 from nutrition.importing.errors import FoodImportError
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_HEADER_ROW_NUMBER = 20
 DELIMITERS = ",;\t|"
 REQUIRED_COLUMNS = ["name", "kcal", "carbs_g", "protein_g", "fat_g"]
+NUMBER_COLUMNS = ["serving_g", "kcal", "carbs_g", "protein_g", "fat_g", "fiber_g", "alcohol_g"]
+# Official tables often have a row of units below the header.
+UNIT_CELLS = {"", "g", "mg", "µg", "kcal", "kj"}
 # Headings are compared in lower case, without spaces and punctuation.
 HEADINGS_BY_COLUMN = {
     "id": ["id"],
@@ -44,7 +48,7 @@ class Row:
 
 @dataclass(frozen=True)
 class Table:
-    delimiter: str
+    decimal_separator: str | None
     ignored_headings: list[str]
     rows: list[Row]
 
@@ -59,7 +63,7 @@ def read_table(path: Path, *, encoding: str) -> Table:
 
     rows = []
     for number, cells in islice(enumerate(all_rows, start=1), header_index + 1, None):
-        if not any(cells) or cells == headings:
+        if cells == headings or all(cell.lower().strip("()") in UNIT_CELLS for cell in cells):
             continue
         if any(cells[len(headings) :]):
             raise FoodImportError(
@@ -73,7 +77,10 @@ def read_table(path: Path, *, encoding: str) -> Table:
     if not rows:
         raise FoodImportError(f"no rows follow the header in row {header_index + 1}")
     ignored_headings = [heading for heading in headings if heading and not _get_column(heading)]
-    return Table(delimiter, ignored_headings, rows)
+    decimal_separator = find_decimal_separator(
+        row.cells_by_column.get(column, "") for row in rows for column in NUMBER_COLUMNS
+    )
+    return Table(decimal_separator, ignored_headings, rows)
 
 
 def _read_text(path: Path, encoding: str) -> str:

@@ -27,6 +27,12 @@ def import_text(tmp_path):
         pytest.param(f"{HEADER}\n{ROW}\n", id="plain"),
         pytest.param(f"\ufeff{HEADER}\r\n{ROW}\r\n", id="BOM and CRLF"),
         pytest.param(f"Food table 2026\n\n{HEADER}\n,,,,,\n{ROW}\n\n", id="title and blank rows"),
+        pytest.param(f"{HEADER}\n,g,kcal,g,g,g\n{ROW}", id="units row"),
+        pytest.param(f'{HEADER}\nCrêpe,500,"1,000",125,30.5,40', id="thousands comma"),
+        pytest.param(
+            HEADER.replace(",", ";") + "\nCrêpe;500;1.000;125;30,5;40", id="thousands point"
+        ),
+        pytest.param(f"{HEADER}\nCrêpe,50.0,100,12.500,3,4", id="three decimals"),
         pytest.param(f"{HEADER},,\n{ROW},,", id="empty trailing columns"),
         pytest.param(f"{HEADER}\n{ROW}\n{HEADER}", id="repeated header"),
         pytest.param(f"{HEADER}\n{ROW}".replace(",", "\t"), id="tabs"),
@@ -63,7 +69,6 @@ def test_spreadsheet_variants_give_the_same_food(import_text, text):
         ("Bun,9000,100,12,3,4", "row 3: serving_g: Ensure this value is less than"),
         (",50,100,12,3,4", "row 3: name is empty"),
         ("B\0un,50,100,12,3,4", "row 3: a cell contains a NUL"),
-        ('Bun,500,"1,000",125,30,40', "row 3: kcal '1,000' is ambiguous"),
         ("Bun,50,100,12,5,3,4", "row 3: has 7 cells but the header has 6"),
         ("Bun,50,418,12,3,4", "row 3: energy is 836 kcal per 100 g"),
         ("Bun,10,100,12,3,4", "row 3: carbs, protein, fat and alcohol add up to 190.0 g"),
@@ -81,6 +86,7 @@ def test_error_names_the_row_and_cause(import_text, row, expected_error):
     ("text", "expected_error"),
     [
         ("", "no header"),
+        (f'{HEADER}\nBun,500,"1,000",125,30,40', "row 2: kcal '1,000' is ambiguous"),
         (HEADER, "no rows follow the header"),
         ("name,kcal,protein_g,fat_g\nBun,1,1,1", "row 1: the header lacks carbs_g"),
         (f"{HEADER},Carbs\n{ROW},9", "2 columns are headed carbs_g"),
