@@ -12,6 +12,7 @@ import {
   type DevServices,
 } from './DevServices';
 import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
+import { BrowserVideoView } from './services/BrowserVideoView';
 import { createBrowserImageSource } from './services/createBrowserImageSource';
 import { createBrowserStorage } from './services/createBrowserStorage';
 import { createFakeBilling } from './services/createFakeBilling';
@@ -62,5 +63,6 @@ export function createBrowserServices(): DevServices {
     createId: randomUUID,
     createSocketClient,
     DateTimePicker: BrowserDateTimePicker,
+    VideoView: BrowserVideoView,
   };
 }

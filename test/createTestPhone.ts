@@ -62,6 +62,7 @@ export function createTestServices({
     createId: () => randomUUID(),
     createSocketClient: () => socket,
     DateTimePicker: (() => null) as Services['DateTimePicker'],
+    VideoView: (() => null) as Services['VideoView'],
   } satisfies Services;
   return { services, socket, storedValues };
 }

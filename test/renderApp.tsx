@@ -6,6 +6,7 @@ import { SessionContext } from '../lib/accounts/useSession';
 import type { DateTimePickerProps } from '../lib/services/DateTimePicker';
 import { ServicesContext } from '../lib/services/ServicesContext';
 
+import type { VideoViewProps } from '../lib/services/VideoView';
 import { createTestPhone, type PhoneOptions, type TestPhone } from './createTestPhone';
 
 interface AppOptions extends PhoneOptions {
@@ -21,6 +22,10 @@ function TestDateTimePicker(props: DateTimePickerProps) {
   return <View testID="date-time-picker" {...props} />;
 }
 
+function TestVideoView(props: VideoViewProps) {
+  return <View testID="video-view" {...props} />;
+}
+
 /** Confirms the open date or time picker. `value` is a wall-clock time such as `2027-01-12T07:30`. */
 export async function pickDateTime(value: string) {
   const picker = await screen.findByTestId('date-time-picker');
@@ -29,7 +34,11 @@ export async function pickDateTime(value: string) {
 
 /** Mounts the real routes on `phone`. Timers are fake from here on. */
 export async function renderPhone(phone: TestPhone, route = '/') {
-  const services = { ...phone.services, DateTimePicker: TestDateTimePicker };
+  const services = {
+    ...phone.services,
+    DateTimePicker: TestDateTimePicker,
+    VideoView: TestVideoView,
+  };
   const wrapper = ({ children }: { children: ReactNode }) => (
     <ServicesContext value={services}>
       <SessionContext value={phone.session}>{children}</SessionContext>

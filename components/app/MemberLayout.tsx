@@ -3,6 +3,7 @@ import { useContext, type ReactElement } from 'react';
 
 import { AccountContext } from '../../lib/accounts/useAccount';
 import { ChatHost } from '../chat/ChatHost';
+import { LessonsHost } from '../lessons/LessonsHost';
 import { NutritionHost } from '../nutrition/NutritionHost';
 import { RemindersHost } from '../reminders/RemindersHost';
 import { FirstDownloadGate } from '../sync/FirstDownloadGate';
@@ -23,6 +24,7 @@ export function MemberLayout(): ReactElement | null {
       <RemindersHost />
       <StepsHost />
       <ChatHost />
+      <LessonsHost />
       <NutritionHost />
     </FirstDownloadGate>
   );

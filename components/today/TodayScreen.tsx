@@ -6,6 +6,8 @@ import { useToday } from '../../lib/time/useClock';
 import { useGreeting } from '../../lib/today/useGreeting';
 import { CoachNudgeCard } from '../chat/CoachNudgeCard';
 import { LatestGlucoseCard } from '../glucose/LatestGlucoseCard';
+import { DailyTipCard } from '../lessons/DailyTipCard';
+import { NextLessonCard } from '../lessons/NextLessonCard';
 import { TodayDosesCard } from '../medications/TodayDosesCard';
 import { CarbRing } from '../nutrition/CarbRing';
 import { TodayMealsCard } from '../nutrition/TodayMealsCard';
@@ -61,6 +63,8 @@ export function TodayScreen(): ReactElement {
       <CoachNudgeCard />
       <TodayMealsCard />
       {hasMeter && <ActivityCard />}
+      <NextLessonCard />
+      <DailyTipCard />
     </TodayPage>
   );
 }

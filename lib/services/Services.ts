@@ -13,6 +13,7 @@ import type { Notifier } from './Notifier';
 import type { CreateSocketClient } from './SocketClient';
 import type { StepCounter } from './StepCounter';
 import type { TokenStorage } from './TokenStorage';
+import type { VideoViewProps } from './VideoView';
 
 /** Everything that the app takes from the phone. An entry point supplies it to `registerApp`. */
 export interface Services {
@@ -33,4 +34,5 @@ export interface Services {
   createId: () => string;
   createSocketClient: CreateSocketClient;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  VideoView: ComponentType<VideoViewProps>;
 }

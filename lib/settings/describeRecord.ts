@@ -45,12 +45,12 @@ const PRESENTERS: { [Name in CollectionName]: RecordPresenter<Name> } = {
   foodLogs: {
     label: 'Food',
     describe: ({ name }) => name,
-    getRoute: ({ localDate }) => `/nutrition/diary?date=${localDate}`,
+    getRoute: ({ id }) => `/nutrition/logs/${id}`,
   },
   customFoods: {
     label: 'Your own food',
     describe: ({ name }) => name,
-    getRoute: () => '/nutrition/log',
+    getRoute: ({ id }) => `/nutrition/foods/${id}`,
   },
   favouriteFoods: {
     label: 'Favourite food',

@@ -6,6 +6,7 @@ import { getLocales } from 'expo-localization';
 import { createSocketClient } from '../../api/socketClient';
 import type { Services } from '../Services';
 
+import { DeviceVideoView } from './DeviceVideoView';
 import { createDeviceBackgroundScheduler } from './createDeviceBackgroundScheduler';
 import { createDeviceBilling } from './createDeviceBilling';
 import { createDeviceClock } from './createDeviceClock';
@@ -37,5 +38,6 @@ export function createDeviceServices(apiUrl: string): Services {
     createId: randomUUID,
     createSocketClient,
     DateTimePicker: DeviceDateTimePicker,
+    VideoView: DeviceVideoView,
   };
 }
