@@ -9,6 +9,9 @@ import { Icon, type IconName } from './Icon';
 import { StyledText } from './StyledText';
 import { Touchable } from './Touchable';
 
+/** A compact button shares its line with other text. */
+const MAX_COMPACT_SCALE = 1.5;
+
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText' | 'inverse';
 
 const VARIANT_COLORS: Record<
@@ -70,7 +73,12 @@ export function ActionButton({
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} color={content} />}
-      <StyledText isBold color={content} align="center">
+      <StyledText
+        maxScale={isCompact ? MAX_COMPACT_SCALE : undefined}
+        isBold
+        color={content}
+        align="center"
+      >
         {label}
       </StyledText>
     </Touchable>

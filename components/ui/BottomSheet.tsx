@@ -37,6 +37,7 @@ export function BottomSheet({
   if (!isOpen) return null;
   return (
     <Modal
+      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -75,6 +76,7 @@ export function BottomSheet({
           <RevealFieldContext value={null}>
             {isScrollable ? (
               <ScrollView
+                tabIndex={0}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >

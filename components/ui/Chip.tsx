@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { borderWidths, sizes, spacing } from '../../lib/theme/tokens';
@@ -15,9 +15,17 @@ interface ChipProps {
   /** Grows to fill its line. */
   isStretched: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function Chip({ label, role, isChecked, isStretched, onPress }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  role,
+  isChecked,
+  isStretched,
+  onPress,
+  onLayout,
+}: ChipProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -25,6 +33,7 @@ export function Chip({ label, role, isChecked, isStretched, onPress }: ChipProps
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}
+      onLayout={onLayout}
       style={[
         styles.chip,
         isStretched && styles.stretched,

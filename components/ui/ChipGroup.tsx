@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '../../lib/theme/tokens';
+import { sizes, spacing } from '../../lib/theme/tokens';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Row } from './Row';
@@ -14,9 +14,23 @@ export interface ChipGroupProps extends FieldProps {
 export function ChipGroup({
   layout,
   role,
+  checkedChipOffset = 0,
   children,
   ...fieldProps
-}: ChipGroupProps & { role: 'radiogroup' | 'group'; children: ReactNode }): ReactElement {
+}: ChipGroupProps & {
+  role: 'radiogroup' | 'group';
+  /** Left edge of the chip that the `scroll` layout keeps in view. */
+  checkedChipOffset?: number;
+  children: ReactNode;
+}): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(checkedChipOffset - sizes.control, 0),
+      animated: false,
+    });
+  }, [checkedChipOffset]);
+
   const chips = (
     <Row role={role} aria-label={fieldProps.label} gap="xs" wraps={layout !== 'scroll'}>
       {children}
@@ -26,6 +40,7 @@ export function ChipGroup({
     <FieldFrame {...fieldProps}>
       {layout === 'scroll' ? (
         <ScrollView
+          ref={scrollRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"

@@ -86,6 +86,7 @@ export function ConfirmDialog({
   if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
   return (
     <Modal
+      aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -11,8 +11,8 @@ import { StyledText } from './StyledText';
 import { SurfaceCard } from './SurfaceCard';
 import { TextInputField, type TextInputFieldProps } from './TextInputField';
 
-/** Fits five characters, such as "220.5". */
-const HERO_WIDTH_EM = 3.1;
+/** Widths that fit three and five characters.  */
+const HERO_WIDTHS_EM = { short: 2.3, long: 3.3 };
 
 export interface NumberInputProps extends Omit<TextInputFieldProps, 'leading' | 'trailing'> {
   unit?: string;
@@ -70,7 +70,9 @@ function HeroNumberInput({
               styles.hero,
               font,
               {
-                width: renderedFontSize * HERO_WIDTH_EM,
+                width:
+                  renderedFontSize *
+                  HERO_WIDTHS_EM[(inputProps.value?.length ?? 0) > 3 ? 'long' : 'short'],
                 color: colors.textPrimary,
                 borderBottomColor: error ? colors.danger : colors.brand,
               },

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { Chip } from './Chip';
 import { ChipGroup, type ChipGroupProps } from './ChipGroup';
@@ -16,8 +17,15 @@ export function OptionChips<Value>({
   onChange,
   ...groupProps
 }: OptionChipsProps<Value>): ReactElement {
+  const [chipOffsets, setChipOffsets] = useState<Record<string, number>>({});
+
+  function trackOffset(chipValue: Value): (event: LayoutChangeEvent) => void {
+    return ({ nativeEvent: { layout } }) =>
+      setChipOffsets((offsets) => ({ ...offsets, [String(chipValue)]: layout.x }));
+  }
+
   return (
-    <ChipGroup role="radiogroup" {...groupProps}>
+    <ChipGroup role="radiogroup" checkedChipOffset={chipOffsets[String(value)]} {...groupProps}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -26,6 +34,7 @@ export function OptionChips<Value>({
           isChecked={option.value === value}
           isStretched={groupProps.layout === 'fill'}
           onPress={() => onChange(option.value)}
+          onLayout={groupProps.layout === 'scroll' ? trackOffset(option.value) : undefined}
         />
       ))}
     </ChipGroup>

@@ -38,7 +38,7 @@ export function PageHeader({
   const { isNarrow } = useTheme();
   return (
     <View style={[pageStyles.column, styles.header, isNarrow && styles.wrap]}>
-      <View style={styles.identity}>
+      <View style={[styles.identity, isNarrow && title?.includes(' ') && styles.wrappingTitle]}>
         {hasBackButton && (
           <View style={styles.backButton}>
             <IconButton icon="arrow-back" label="Back" onPress={onBack} />
@@ -81,7 +81,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  // A title of several words wraps beside the action; a single word moves the action to its own line.
+  wrappingTitle: { flexBasis: '65%' },
   identity: {
     flexGrow: 1,
     flexShrink: 1,

@@ -42,6 +42,7 @@ export function PageScrollView({ footerHeight, children }: PageScrollViewProps):
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
+      tabIndex={0}
       bottomOffset={footerHeight + spacing.xl}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

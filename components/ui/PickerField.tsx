@@ -29,7 +29,7 @@ export function PickerField({
   return (
     <Touchable
       aria-label={label}
-      aria-valuetext={valueText}
+      accessibilityValue={{ text: valueText }}
       onPress={onPress}
       style={[boxStyle, styles.field]}
     >

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../lib/theme/palettes';
 import type { TextVariant } from '../../lib/theme/typography';
@@ -27,6 +28,7 @@ export function StatValue({
 }: StatValueProps): ReactElement {
   return (
     <Stack
+      style={styles.container}
       gap="none"
       align={align}
       accessible
@@ -46,3 +48,5 @@ export function StatValue({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ container: { maxWidth: '100%' } });

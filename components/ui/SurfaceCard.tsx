@@ -30,7 +30,12 @@ export function SurfaceCard({
 }: SurfaceCardProps): ReactElement {
   const { colors, isLargeText } = useTheme();
   const cardStyle = [
-    { borderRadius: radius.card, gap: spacing[gap], padding: spacing[padding] },
+    {
+      borderRadius: radius.card,
+      gap: spacing[gap],
+      paddingHorizontal: spacing[padding],
+      paddingVertical: spacing[padding],
+    },
     tone
       ? { backgroundColor: colors[`${tone}Tint`] }
       : { backgroundColor: colors.card, boxShadow: `0 4px 14px ${colors.shadow}` },
