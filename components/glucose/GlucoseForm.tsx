@@ -93,7 +93,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
       return;
     }
     playSuccessHaptic();
-    router.replace({ pathname: '/glucose/result', params: { id: reading.id } });
+    router.replace({ pathname: '/glucose/result', params: { id: reading.id, source: 'form' } });
   }
 
   const submitForm = handleSubmit(

@@ -20,6 +20,7 @@ import { useActiveDrugClasses } from '../../lib/medications/useActiveDrugClasses
 import { addLocalDays } from '../../lib/time/localDate';
 import { useNow, useToday } from '../../lib/time/useClock';
 import { SyncStateLabel } from '../records/SyncStateLabel';
+import { ReminderDelayWarning } from '../reminders/ReminderDelayWarning';
 import { ActionButton } from '../ui/ActionButton';
 import { EmergencyCallButton } from '../ui/EmergencyCallButton';
 import { PageContainer } from '../ui/PageContainer';
@@ -39,10 +40,21 @@ import { LowTreatment } from './LowTreatment';
 import { ReadingLoader } from './ReadingLoader';
 import { RecheckCountdown } from './RecheckCountdown';
 
-export function GlucoseResultScreen({ readingId }: { readingId: string }): ReactElement {
+interface GlucoseResultScreenProps {
+  readingId: string;
+  /** True when the form opened this screen. */
+  isJustSaved: boolean;
+}
+
+export function GlucoseResultScreen({
+  readingId,
+  isJustSaved,
+}: GlucoseResultScreenProps): ReactElement {
   return (
     <ReadingLoader readingId={readingId}>
-      {(reading) => <GlucoseResult reading={reading} />}
+      {(reading) => (
+        <GlucoseResult reading={reading} title={isJustSaved ? 'Reading saved' : 'Your reading'} />
+      )}
     </ReadingLoader>
   );
 }
@@ -74,7 +86,13 @@ function selectHeadline(
   return headlines[tense][feedback];
 }
 
-function GlucoseResult({ reading }: { reading: GlucoseReading }): ReactElement {
+function GlucoseResult({
+  reading,
+  title,
+}: {
+  reading: GlucoseReading;
+  title: string;
+}): ReactElement {
   const { glucoseUnit } = useProfile();
   const { text, emergencyNumber } = useGuidance();
   const today = useToday();
@@ -88,7 +106,7 @@ function GlucoseResult({ reading }: { reading: GlucoseReading }): ReactElement {
 
   return (
     <PageContainer
-      title="Reading saved"
+      title={title}
       rightAction={
         <ActionButton
           label="Edit"
@@ -129,6 +147,7 @@ function GlucoseResult({ reading }: { reading: GlucoseReading }): ReactElement {
               caption="This timer also shows on Today."
             />
           </SurfaceCard>
+          <ReminderDelayWarning />
         </LowTreatment>
       )}
       {!isLow && feedback !== 'very_high' && (

@@ -33,6 +33,7 @@ export function LowCausePrompt({ reading }: { reading: GlucoseReading }): ReactE
       <OptionChips
         label="What may have caused the low?"
         hint="Your answer helps you and your doctor spot a pattern."
+        layout="fill"
         options={LOW_CAUSE_OPTIONS}
         value={reading.lowCause || null}
         onChange={saveCause}

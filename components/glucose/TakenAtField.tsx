@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { formatRelativeDate, formatTimeOfDay } from '../../lib/time/formatTime';
-import { getLocalDate, getZonedTimeOfDay } from '../../lib/time/timeZone';
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { formatTimeOfDay } from '../../lib/time/formatTime';
+import { getZonedTimeOfDay } from '../../lib/time/timeZone';
 import { useNow, useTimeZone } from '../../lib/time/useClock';
 import { DateTimeInput } from '../ui/DateTimeInput';
 import { Icon } from '../ui/Icon';
@@ -19,11 +20,12 @@ interface TakenAtFieldProps {
 
 /** One row with the current time, which expands to date and time pickers. */
 export function TakenAtField({ value, onChange, error, action }: TakenAtFieldProps): ReactElement {
+  const { isNarrow } = useTheme();
   const now = useNow();
   const timeZone = useTimeZone();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  if (value || isExpanded) {
+  if (value || isExpanded || isNarrow) {
     return (
       <>
         <DateTimeInput
@@ -37,12 +39,12 @@ export function TakenAtField({ value, onChange, error, action }: TakenAtFieldPro
       </>
     );
   }
-  const today = getLocalDate(now, timeZone);
+
   return (
     <ListCard>
       <ListItem
         leading={<Icon name="time-outline" />}
-        title={`${formatRelativeDate(today, today)}, ${formatTimeOfDay(getZonedTimeOfDay(now, timeZone))}`}
+        title={`Today, ${formatTimeOfDay(getZonedTimeOfDay(now, timeZone))}`}
         subtitle="Change the time"
         hasChevron={false}
         action={action}

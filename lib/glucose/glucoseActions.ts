@@ -4,7 +4,7 @@ import { getLocalStamp } from '../time/timeZone';
 
 import { classifyGlucose } from './classifyGlucose';
 import type { GlucoseReading } from './glucoseReading';
-import { getRecheckTime, shouldStartLowFlow } from './lowFlow';
+import { shouldStartLowFlow } from './lowFlow';
 
 const MAX_STARTED_LOW_COUNT = 10;
 
@@ -45,14 +45,16 @@ export async function saveGlucoseReading(
   };
 
   // Written first, because the reminder planner reads it when the record store changes.
+  const startedLowIds = localState.getValue(STARTED_LOW_IDS);
+  const otherIds = startedLowIds.filter((id) => id !== reading.id);
   if (shouldStartLowFlow(reading, services.clock.getNow())) {
-    const startedLowIds = [...localState.getValue(STARTED_LOW_IDS), reading.id];
-    await localState.setValue(STARTED_LOW_IDS, startedLowIds.slice(-MAX_STARTED_LOW_COUNT));
+    await localState.setValue(
+      STARTED_LOW_IDS,
+      [...otherIds, reading.id].slice(-MAX_STARTED_LOW_COUNT),
+    );
+  } else if (!isTimeUnchanged && startedLowIds.includes(reading.id)) {
+    await localState.setValue(STARTED_LOW_IDS, otherIds);
   }
   await store.saveRecord('glucose', reading);
   return reading;
-}
-
-export function getAccountRecheckTime({ store, localState }: Account, now: Date): Date | null {
-  return getRecheckTime(store.getRecords('glucose'), localState.getValue(STARTED_LOW_IDS), now);
 }

@@ -57,16 +57,6 @@ export function findActiveLow<Reading extends FlowReading>(
   };
 }
 
-/** Returns the instant of the pending recheck notification, or null when none is due. */
-export function getRecheckTime(
-  readings: readonly FlowReading[],
-  startedLowIds: readonly string[],
-  now: Date,
-): Date | null {
-  const activeLow = findActiveLow(readings, startedLowIds, now);
-  return activeLow && now < activeLow.recheckAt ? activeLow.recheckAt : null;
-}
-
 /** Formats the remaining time as `m:ss`, rounded up and limited to the recheck delay. */
 export function formatCountdown(remainingMs: number): string {
   const secondCount = Math.ceil(Math.min(Math.max(remainingMs, 0), RECHECK_DELAY_MS) / 1000);

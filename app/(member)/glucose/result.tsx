@@ -4,6 +4,6 @@ import type { ReactElement } from 'react';
 import { GlucoseResultScreen } from '../../../components/glucose/GlucoseResultScreen';
 
 export default function GlucoseResultRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <GlucoseResultScreen readingId={id} />;
+  const { id, source } = useLocalSearchParams<{ id: string; source?: string }>();
+  return <GlucoseResultScreen readingId={id} isJustSaved={source === 'form'} />;
 }
