@@ -1,12 +1,12 @@
 """Builds the bundled catalog, as unsaved Food rows, from the files in nutrition/data."""
 
-from accounts.choices import Region
+from accounts.choices import Diet, Region
 from nutrition.catalog.data_files import read_data_rows, split_list
 from nutrition.catalog.dishes import Dish, compute_dish_nutrients, expand_formula, load_dishes
 from nutrition.catalog.portions import Portion, parse_portions
 from nutrition.catalog.usda_archive import MAX_PORTION_COUNT
 from nutrition.catalog.usda_table import UsdaFood, load_usda_foods
-from nutrition.ingredients import list_suitable_diets, load_ingredients
+from nutrition.ingredients import get_ingredient, list_suitable_diets, load_ingredients
 from nutrition.models import EverydayRank, Food
 
 USDA_SOURCE = "USDA SR28"
@@ -49,11 +49,22 @@ def _build_dish(dish: Dish) -> Food:
         source=DISH_SOURCE,
         is_estimate=True,
         everyday_rank=EverydayRank.EVERYDAY if dish.is_everyday else EverydayRank.COMMON,
-        diets=list_suitable_diets(expand_formula(dish.formula, 100)),
+        diets=_list_dish_diets(dish),
     )
     food.set_nutrients(compute_dish_nutrients(dish.formula))
     food.set_portions(dish.portions)
     return food
+
+
+def _list_dish_diets(dish: Dish) -> list[str]:
+    keys = expand_formula(dish.formula, 100)
+    diets = list_suitable_diets(keys)
+    # Vegetarians in South Asia do not eat eggs.
+    if dish.region == Region.SOUTH_ASIA and any(
+        "egg" in get_ingredient(key).origins for key in keys
+    ):
+        return [diet for diet in diets if diet != Diet.VEGETARIAN]
+    return diets
 
 
 def _apply_everyday_row(food: Food, row: dict[str, str]) -> None:

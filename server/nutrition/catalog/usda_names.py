@@ -5,12 +5,13 @@ from collections.abc import Callable
 
 # Leading food-group headings. None of them says how a food is prepared.
 GROUP_HEADING = re.compile(
-    r"^(Beverages|Alcoholic [Bb]everages?|Snacks|Spices|Nuts|Crustaceans|Mollusks|Game meat"
+    r"^(Beverages|Snacks|Spices|Nuts|Crustaceans|Mollusks|Game meat"
     r"|Leavening agents|Sweeteners|Melons), "
 )
 NAME_REPLACEMENTS: list[tuple[str, str | Callable[[re.Match[str]], str]]] = [
     (r"^Cereals ready-to-eat,", "Cereal,"),
     (r"^Cereals,", "Cereal,"),
+    (r"^Alcoholic [Bb]everages?, (.*)", r"\1, alcoholic"),
     (r"^Candies,", "Candy,"),
     (r"^Fast [Ff]oods?, (.*)", r"\1 (fast food)"),
     (

@@ -17,7 +17,7 @@ DELIMITERS = ",;\t|"
 REQUIRED_COLUMNS = ["name", "kcal", "carbs_g", "protein_g", "fat_g"]
 NUMBER_COLUMNS = ["serving_g", "kcal", "carbs_g", "protein_g", "fat_g", "fiber_g", "alcohol_g"]
 # Official tables often have a row of units below the header.
-UNIT_CELLS = {"", "g", "mg", "µg", "kcal", "kj"}
+UNIT_CELLS = {"", "-", "g", "mg", "µg", "kcal", "kj"}
 # Headings are compared in lower case, without spaces and punctuation.
 HEADINGS_BY_COLUMN = {
     "id": ["id"],

@@ -78,6 +78,14 @@ def test_plain_banana_ranks_above_banana_bread(foods):
     assert foods["usda:09040"].everyday_rank < foods["usda:18019"].everyday_rank
 
 
+@pytest.mark.parametrize(
+    ("food_id", "expected_diets"),
+    [("dish:egg_bhurji", ["halal"]), ("dish:shakshuka", ["vegetarian", "halal"])],
+)
+def test_egg_dish_is_vegetarian_except_in_south_asia(foods, food_id, expected_diets):
+    assert foods[food_id].diets == expected_diets
+
+
 def test_every_swap_saves_a_fifth_of_the_carbs(swaps):
     assert [
         (food.id, swap.id)

@@ -56,6 +56,7 @@ def test_missing_archive_is_named_in_the_error(tmp_path):
         ("Beverages, tea, ready to drink, sweetened", "Tea, ready to drink, sweetened"),
         ("Lentils, mature seeds, cooked, boiled", "Lentils, cooked, boiled"),
         ("Chicken, broilers or fryers, thigh, raw", "Chicken, thigh, raw"),
+        ("Alcoholic beverage, rice (sake)", "Rice (sake), alcoholic"),
         ("Fast foods, coleslaw", "Coleslaw (fast food)"),
         ("McDONALD'S, BIG MAC", "McDonald's, Big Mac"),
         ("Cereals, CREAM OF WHEAT, dry", "Cereal, Cream of Wheat, dry"),
