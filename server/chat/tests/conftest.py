@@ -1,6 +1,9 @@
 import pytest
 
 from billing.tests.factories import create_active_coach, create_premium_member
+from chat.models import SocketConnection
+from chat.tests.sockets import RecordingSocket
+from tests.processes import ApiProcess, build_production_environment, wait_until
 from tests.support import JSONClient, create_client
 
 
@@ -32,3 +35,29 @@ def clients_by_role(users_by_role):
     return {
         role: create_client(user) if user else JSONClient() for role, user in users_by_role.items()
     }
+
+
+@pytest.fixture(scope="module")
+def api_processes(django_db_setup):
+    """Two production-configured server processes that share the test database and Redis."""
+    environment = build_production_environment()
+    with ApiProcess(environment) as first_process, ApiProcess(environment) as second_process:
+        yield first_process, second_process
+
+
+@pytest.fixture
+def connect_socket(api_processes, transactional_db):
+    """Connects members to one process and coaches to the other, so events pass through Redis."""
+    sockets = []
+
+    def connect_user(user):
+        process = api_processes[user.role == "coach"]
+        sockets.append(RecordingSocket.create_for_user(process.url, user).connect())
+        return sockets[-1]
+
+    yield connect_user
+    for socket in sockets:
+        socket.client.disconnect()
+    # A server's deletion of its rows could deadlock with the truncation that follows this test.
+    sids = [socket.sid for socket in sockets]
+    wait_until(lambda: not SocketConnection.objects.filter(sid__in=sids), "closing of the sockets")
