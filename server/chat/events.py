@@ -15,7 +15,7 @@ from django.db.models import QuerySet
 
 from chat.models import Message, SocketConnection
 from chat.selectors import select_thread_connections, select_user_connections
-from chat.serializers import MessageSerializer
+from chat.serializers import serialize_message
 
 
 @cache
@@ -37,7 +37,16 @@ def emit_event(
     transaction.on_commit(publish_event, robust=True)
 
 
-def emit_new_messages(messages: list[Message]) -> None:
+def emit_sent_message(message: Message) -> None:
+    """Send `message:new` for a person's message.
+
+    Its thread was premium when it was stored, so every joined socket has access.
+    """
+    connections = SocketConnection.objects.filter(thread=message.thread_id)
+    emit_event("message:new", serialize_message(message), connections)
+
+
+def emit_automatic_messages(messages: list[Message]) -> None:
     """Send `message:new` for each message, with one query however many there are."""
 
     def publish_messages() -> None:
@@ -47,7 +56,7 @@ def emit_new_messages(messages: list[Message]) -> None:
             sids_by_thread[thread_id].append(sid)
         for message in messages:
             if sids := sids_by_thread[message.thread_id]:
-                get_publisher().emit("message:new", MessageSerializer(message).data, to=sids)
+                get_publisher().emit("message:new", serialize_message(message), to=sids)
 
     transaction.on_commit(publish_messages, robust=True)
 

@@ -43,8 +43,6 @@ class MessageSerializer(ModelSerializer):
             "sent_at",
             "read_at",
         ]
-        # The serializer only writes responses, so it skips building the uniqueness validators.
-        validators: list[Any] = []
 
     def get_client_id(self, message: Message) -> str | None:
         return None if message.sender_kind == SenderKind.AUTO else message.idempotency_key
@@ -54,6 +52,10 @@ class MessageSerializer(ModelSerializer):
         if not message.action_route:
             return None
         return {"label": message.action_label, "route": message.action_route}
+
+
+# One instance serves every event, because building its fields costs more than using them.
+serialize_message = MessageSerializer().to_representation
 
 
 class ThreadSerializer(Serializer):

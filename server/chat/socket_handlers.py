@@ -24,7 +24,7 @@ def handle_join(connection: SocketConnection, payload: Any) -> Acknowledgement:
 def handle_send(connection: SocketConnection, payload: Any) -> Acknowledgement:
     fields = _validate_thread_event(serializers.NewMessageSerializer, connection, payload)
     message = send_message(sender=connection.session.user, **fields)
-    return {"message": serializers.MessageSerializer(message).data}
+    return {"message": serializers.serialize_message(message)}
 
 
 def handle_read(connection: SocketConnection, payload: Any) -> Acknowledgement:

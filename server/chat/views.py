@@ -55,7 +55,7 @@ class MessagesView(APIView):
         user = get_request_user(request)
         fields = validate_input(serializers.NewMessageSerializer, request.data)
         message = send_message(sender=user, **{"thread_id": user.id, **fields})
-        return Response(serializers.MessageSerializer(message).data, status=201)
+        return Response(serializers.serialize_message(message), status=201)
 
 
 class UploadsView(APIView):

@@ -69,7 +69,7 @@ def post_automatic_messages(
         unique_fields=["member"],
         update_fields=["last_sequence"],
     )
-    events.emit_new_messages(messages)
+    events.emit_automatic_messages(messages)
     return messages
 
 

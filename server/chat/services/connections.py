@@ -5,8 +5,7 @@ from django.db import transaction
 from accounts.errors import InvalidTokenError
 from accounts.services.sessions import authenticate_token
 from chat.models import SocketConnection
-from chat.selectors import check_thread_access
-from chat.services.threads import create_threads
+from chat.services.threads import lock_accessible_thread
 
 # Also bounds the rows that a killed server process leaves behind.
 MAX_CONNECTIONS_PER_SESSION = 5
@@ -24,18 +23,21 @@ def open_connection(*, sid: str, token: str) -> None:
 
 def get_connection(sid: str) -> SocketConnection:
     """Return the connection with its user, or raise InvalidTokenError if the session has ended."""
-    connections = SocketConnection.objects.select_related("session__user")
+    connections = SocketConnection.objects.select_related("session__user").only(
+        "thread", "session__user__role", "session__user__coach"
+    )
     try:
         return connections.get(sid=sid, session__user__is_active=True)
     except SocketConnection.DoesNotExist:
         raise InvalidTokenError from None
 
 
+@transaction.atomic
 def join_thread(*, connection: SocketConnection, thread_id: UUID) -> None:
     """Subscribe connection to one thread's events, instead of any thread that it joined before."""
-    check_thread_access(user=connection.session.user, thread_id=thread_id)
+    # The lock orders this with a reassignment, which unsubscribes the previous coach.
+    lock_accessible_thread(user=connection.session.user, thread_id=thread_id)
     if connection.thread_id != thread_id:
-        create_threads([thread_id])
         SocketConnection.objects.filter(sid=connection.sid).update(thread=thread_id)
 
 

@@ -32,8 +32,11 @@ def send_message(
     thread = lock_accessible_thread(user=sender, thread_id=thread_id)
     sender_kind = SenderKind(sender.role)
     key = client_id or str(uuid4())
-    if stored := thread.messages.filter(idempotency_key=key, sender_kind=sender_kind).first():
-        return stored
+    stored_messages = Message.objects.filter(
+        thread=thread_id, idempotency_key=key, sender_kind=sender_kind
+    )
+    if stored_messages.exists():
+        return stored_messages.get()
 
     check_can_write(sender)
     text = text.strip()
@@ -56,7 +59,7 @@ def send_message(
         text=text,
         upload=upload,
     )
-    events.emit_new_messages([message])
+    events.emit_sent_message(message)
     events.emit_members_changed(coach_id=_get_coach_id(sender), member_id=thread_id)
     if is_reply:
         thread.waiting_since = None
