@@ -76,12 +76,16 @@ export function createOutboxStore(
   }));
   const enqueueTask = createTaskQueue();
 
+  function setStorageError(hasStorageError: boolean): void {
+    if (hasStorageError !== state.getState().hasStorageError) state.setState({ hasStorageError });
+  }
+
   function saveOutbox(update: Partial<StoredOutbox>): void {
     state.setState(update);
     const { draft, outgoingMessages } = state.getState();
     localState?.setValue(STORED_OUTBOX, { draft, outgoingMessages }).then(
-      () => state.setState({ hasStorageError: false }),
-      () => state.setState({ hasStorageError: true }),
+      () => setStorageError(false),
+      () => setStorageError(true),
     );
   }
 

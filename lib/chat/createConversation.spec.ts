@@ -1,0 +1,290 @@
+import { createFakeChat } from '../../test/createFakeChat';
+import { createErrorReply } from '../../test/createFakeServer';
+import { createTestPhone, type PhoneOptions } from '../../test/createTestPhone';
+
+import { getChatSession } from './chatSession';
+import { POLL_INTERVAL_MS } from './createConversation';
+import { STORED_MESSAGE_COUNT } from './createHistoryStore';
+
+const THREAD_ID = 'member-1';
+const PHOTO = { uri: 'file:///photo.jpg', width: 800, height: 600 };
+
+const flushTasks = () => jest.advanceTimersByTimeAsync(0);
+
+async function openConversation(profile: PhoneOptions['profile'] = { tier: 'premium' }) {
+  const phone = createTestPhone({ profile });
+  const chat = createFakeChat(phone, THREAD_ID);
+  const getConversation = () => getChatSession(phone.getAccount()).getConversation(THREAD_ID);
+  await phone.signIn();
+  const { history, outbox, followThread } = getConversation();
+  followThread();
+  phone.socket.open();
+  await flushTasks();
+
+  return {
+    ...phone,
+    chat,
+    history,
+    outbox,
+    listSequences: () => history.state.getState().messages.map(({ sequence }) => sequence),
+    listOutgoing: () => outbox.state.getState().outgoingMessages,
+    storeMessages: (count: number) => Array.from({ length: count }, () => chat.storeMessage()),
+    async sendText(text: string) {
+      outbox.updateDraft({ text });
+      await outbox.sendDraft();
+    },
+    async reconnectSocket() {
+      phone.socket.close();
+      phone.socket.open();
+      await flushTasks();
+    },
+    async restartApp() {
+      await flushTasks();
+      await phone.restartSession();
+      return getConversation();
+    },
+  };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+describe('receiving', () => {
+  it('shows a repeated event once', async () => {
+    const { chat, socket, listSequences } = await openConversation();
+    chat.deliverMessage();
+
+    socket.receiveEvent('message:new', chat.messages[0]);
+
+    expect(listSequences()).toEqual([1]);
+  });
+
+  it('ignores an event of another thread', async () => {
+    const { chat, listSequences } = await openConversation();
+
+    chat.deliverMessage({ threadId: 'member-2' });
+
+    expect(listSequences()).toEqual([]);
+  });
+
+  it('fetches a message whose event was lost', async () => {
+    const { chat, listSequences } = await openConversation();
+    chat.storeMessage();
+
+    chat.deliverMessage();
+    await flushTasks();
+
+    expect(listSequences()).toEqual([1, 2]);
+  });
+
+  it('fetches by since after a reconnection', async () => {
+    const { chat, server, reconnectSocket, listSequences } = await openConversation();
+    chat.deliverMessage();
+    chat.storeMessage();
+
+    await reconnectSocket();
+
+    expect(server.requests.at(-1)?.query).toEqual({ since: '1' });
+    expect(listSequences()).toEqual([1, 2]);
+  });
+
+  it('polls while the socket is down', async () => {
+    const { chat, socket, listSequences } = await openConversation();
+    socket.close();
+    chat.storeMessage();
+
+    await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
+
+    expect(listSequences()).toEqual([1]);
+  });
+
+  it('downloads only the newest page after a long absence', async () => {
+    const { chat, storeMessages, reconnectSocket, listSequences } = await openConversation();
+    chat.deliverMessage();
+    storeMessages(999);
+
+    await reconnectSocket();
+
+    expect([listSequences()[0], listSequences().length]).toEqual([951, 50]);
+  });
+
+  it('adopts the thread of a restored database', async () => {
+    const { chat, history, reconnectSocket } = await openConversation();
+    chat.deliverMessage();
+    chat.deliverMessage();
+    chat.messages.length = 0;
+    chat.storeMessage({ text: 'Restored' });
+
+    await reconnectSocket();
+
+    expect(history.state.getState().messages).toMatchObject([{ text: 'Restored' }]);
+  });
+
+  it('prepends an older page', async () => {
+    const { history, storeMessages, listSequences } = await openConversation();
+    const expectedSequences = storeMessages(70).map(({ sequence }) => sequence);
+    await history.refreshMessages();
+
+    await history.loadOlderMessages();
+
+    expect(listSequences()).toEqual(expectedSequences);
+  });
+
+  it('reports a read mark made offline after reconnecting', async () => {
+    const { chat, history, socket, reconnectSocket } = await openConversation();
+    chat.deliverMessage();
+    socket.close();
+    history.markAllRead();
+
+    await reconnectSocket();
+
+    expect(chat.thread.memberReadSequence).toBe(1);
+  });
+});
+
+describe('sending', () => {
+  it('moves an acknowledged message from the outbox to the history', async () => {
+    const { sendText, listOutgoing, listSequences } = await openConversation();
+
+    await sendText('Hello');
+
+    expect([listOutgoing(), listSequences()]).toEqual([[], [1]]);
+  });
+
+  it('keeps an over-long draft and sends nothing', async () => {
+    const { chat, outbox, sendText } = await openConversation();
+
+    await sendText('a'.repeat(2001));
+
+    expect([chat.messages.length, outbox.state.getState().draft.text.length]).toEqual([0, 2001]);
+  });
+
+  it('sends messages written offline in order', async () => {
+    const { chat, socket, sendText, reconnectSocket } = await openConversation();
+    socket.close();
+    await sendText('First');
+    await sendText('Second');
+
+    await reconnectSocket();
+
+    expect(chat.messages.map(({ text }) => text)).toEqual(['First', 'Second']);
+  });
+
+  it('repeats nothing when the server stops between storing and acknowledging', async () => {
+    const { chat, socket, sendText, reconnectSocket, listOutgoing, listSequences } =
+      await openConversation();
+    socket.handleEvent = async (event, payload) => {
+      await chat.handleEvent(event, payload);
+      socket.handleEvent = chat.handleEvent;
+      socket.close();
+      throw new Error('socket has been disconnected');
+    };
+    await sendText('Hello');
+
+    await reconnectSocket();
+
+    expect([chat.messages.length, listSequences(), listOutgoing()]).toEqual([1, [1], []]);
+  });
+
+  it('sends later messages past a failed one', async () => {
+    const { chat, socket, sendText, listOutgoing } = await openConversation();
+    socket.handleEvent = () => Promise.reject(new Error('operation has timed out'));
+    await sendText('First');
+    socket.handleEvent = chat.handleEvent;
+
+    await sendText('Second');
+
+    expect(chat.messages).toMatchObject([{ text: 'Second' }]);
+    expect(listOutgoing()).toMatchObject([{ text: 'First', failureMessage: expect.any(String) }]);
+  });
+
+  it('uploads a photo once across retries', async () => {
+    const { chat, server, socket, outbox, sendText, listOutgoing } = await openConversation();
+    const handleUpload = jest.fn(() => ({ data: { url: '/uploads/1' } }));
+    server.handlers['POST /uploads'] = handleUpload;
+    socket.handleEvent = () => Promise.reject(new Error('operation has timed out'));
+    outbox.updateDraft({ image: PHOTO });
+    await sendText('');
+    socket.handleEvent = chat.handleEvent;
+
+    await outbox.retryMessage(listOutgoing()[0].clientId);
+
+    expect(chat.messages).toMatchObject([{ imageUrl: '/uploads/1' }]);
+    expect(handleUpload).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows why the server refused a photo', async () => {
+    const { server, outbox, sendText, listOutgoing } = await openConversation();
+    server.handlers['POST /uploads'] = () => createErrorReply(400, 'invalid_image', 'No photo.');
+    outbox.updateDraft({ image: PHOTO });
+
+    await sendText('');
+
+    expect(listOutgoing()).toMatchObject([{ failureMessage: 'No photo.' }]);
+  });
+});
+
+describe('storage', () => {
+  it('keeps the draft and unsent messages across a restart', async () => {
+    const { socket, outbox, sendText, restartApp } = await openConversation();
+    socket.close();
+    await sendText('Unsent');
+    outbox.updateDraft({ text: 'Draft' });
+
+    const restarted = await restartApp();
+
+    expect(restarted.outbox.state.getState()).toMatchObject({
+      draft: { text: 'Draft' },
+      outgoingMessages: [{ text: 'Unsent' }],
+    });
+  });
+
+  it('keeps the newest messages across a restart', async () => {
+    const { chat, restartApp } = await openConversation();
+    Array.from({ length: STORED_MESSAGE_COUNT + 1 }, () => chat.deliverMessage());
+
+    const restarted = await restartApp();
+
+    expect(restarted.history.state.getState().messages).toEqual(chat.messages.slice(1));
+  });
+
+  it('reports a failed write of the draft', async () => {
+    const { services, outbox } = await openConversation();
+    services.storage.setItem = () => Promise.reject(new Error('disk is full'));
+
+    outbox.updateDraft({ text: 'Draft' });
+    await flushTasks();
+
+    expect(outbox.state.getState().hasStorageError).toBe(true);
+  });
+
+  it("writes nothing to a coach's phone", async () => {
+    const { chat, history, outbox, storedValues, sendText } = await openConversation({
+      id: 'coach-1',
+      role: 'coach',
+    });
+    const expectedValues = new Map(storedValues);
+
+    chat.deliverMessage({ senderKind: 'member' });
+    history.markAllRead();
+    await sendText('Reply');
+    outbox.updateDraft({ text: 'Draft' });
+    await flushTasks();
+
+    expect([chat.messages.length, storedValues]).toEqual([2, expectedValues]);
+  });
+
+  it('drops the messages when a coach loses access', async () => {
+    const { chat, server, socket, history } = await openConversation({
+      id: 'coach-1',
+      role: 'coach',
+    });
+    chat.deliverMessage({ senderKind: 'member' });
+    delete server.handlers[`GET /threads/${THREAD_ID}/messages`];
+
+    socket.receiveEvent('thread:changed', { threadId: THREAD_ID });
+    await flushTasks();
+
+    expect(history.state.getState()).toMatchObject({ messages: [], refreshFailure: 'forbidden' });
+  });
+});
