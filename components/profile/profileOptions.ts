@@ -1,4 +1,5 @@
 import { COUNTRIES, OTHER_COUNTRY } from '../../lib/accounts/countries';
+import { REGION_LABELS } from '../../lib/nutrition/regions';
 
 export const CONDITION_OPTIONS = [
   {
@@ -53,12 +54,10 @@ export const HBA1C_UNIT_OPTIONS = [
   { value: 'mmolmol', label: 'mmol/mol' },
 ] as const;
 
-export const REGION_OPTIONS = [
-  { value: 'us', label: 'US' },
-  { value: 'intl', label: 'International' },
-  { value: 'south_asia', label: 'South Asia' },
-  { value: 'singapore', label: 'Singapore' },
-] as const;
+export const REGION_OPTIONS = Object.entries(REGION_LABELS).map(([value, label]) => ({
+  value,
+  label,
+}));
 
 export const DIET_OPTIONS = [
   { value: 'none', label: 'No restriction' },

@@ -1,0 +1,100 @@
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { createGlucoseReading } from '../../test/glucoseFactories';
+import { renderApp } from '../../test/renderApp';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('warns about five unsent records at sign-out', async () => {
+  const { getAccount } = await renderApp({ route: '/settings', isOnline: false });
+  const readings = [0, 1, 2, 3, 4].map((index) => createGlucoseReading(100, -index));
+  await act(() =>
+    Promise.all(readings.map((reading) => getAccount().store.saveRecord('glucose', reading))),
+  );
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('5 entries not synced yet')).toBeOnTheScreen();
+});
+
+it('returns to Welcome after deleting the account', async () => {
+  await renderApp({
+    route: '/settings/delete',
+    handlers: { 'DELETE /me': () => ({ status: 204 }) },
+  });
+
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('Your account is deleted')).toBeOnTheScreen();
+});
+
+it('sends only the profile field that changed', async () => {
+  const profile = {
+    weightUnit: 'lb',
+    heightUnit: 'ftin',
+    startWeightKg: 68.51,
+    heightCm: 171,
+  } as const;
+  const { server } = await renderApp({ route: '/settings/profile', profile });
+  fireEvent.changeText(await screen.findByLabelText('Your name (optional)'), ' Mei ');
+
+  await pressButton('Save changes');
+
+  await waitFor(() =>
+    expect(server.requests.find(({ method }) => method === 'PATCH')?.body).toEqual({
+      displayName: 'Mei',
+    }),
+  );
+});
+
+it('saves a target while offline', async () => {
+  const { getAccount } = await renderApp({ route: '/settings/targets', isOnline: false });
+  fireEvent.changeText(await screen.findByLabelText('Steps a day'), '9,000');
+
+  await pressButton('Save changes');
+
+  await waitFor(() => expect(getAccount().profileStore.getProfile().stepGoal).toBe(9000));
+});
+
+it('refuses a carb target under the minimum for pregnancy', async () => {
+  await renderApp({
+    route: '/settings/targets',
+    profile: { maternityStatus: 'pregnant', dailyCarbG: 175 },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Carbs a day'), '150');
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/from 175 to 400 g/)).toBeOnTheScreen();
+});
+
+it('shows a failed write', async () => {
+  const { services } = await renderApp({ route: '/settings/targets' });
+  fireEvent.changeText(await screen.findByLabelText('Steps a day'), '9000');
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('disk is full'));
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
+});
+
+it('gives the reason for a refused record', async () => {
+  await renderApp({
+    route: '/settings/sync',
+    prepare: ({ server, getAccount }) => {
+      server.table.getRefusal = () => 'That time is in the future.';
+      return getAccount().store.saveRecord('glucose', createGlucoseReading(100));
+    },
+  });
+
+  expect(await screen.findByText('That time is in the future.')).toBeOnTheScreen();
+});
+
+it('offers a retry when the devices cannot be loaded', async () => {
+  await renderApp({ route: '/settings/devices', isOnline: false });
+
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});

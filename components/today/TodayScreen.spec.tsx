@@ -1,0 +1,35 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { renderApp } from '../../test/renderApp';
+
+it('rolls over at local midnight while it is open', async () => {
+  const { services } = await renderApp({ now: '2027-01-12T15:59:00Z' });
+
+  act(() => services.clock.setNow('2027-01-12T16:00:00Z'));
+
+  expect(screen.getByText(/^Wednesday 13 January/)).toBeOnTheScreen();
+});
+
+it('offers activity instead of glucose to a member without a meter', async () => {
+  await renderApp({ profile: { hasMeter: false } });
+
+  expect(screen.getAllByRole('button', { name: 'Log activity' })).not.toHaveLength(0);
+  expect(screen.queryByText(/glucose/i)).toBeNull();
+});
+
+it('says that logging works offline', async () => {
+  await renderApp({ isOnline: false });
+
+  expect(screen.getByText('You are offline. You can still log.')).toBeOnTheScreen();
+});
+
+it('tells the member when stored data cannot be read', async () => {
+  await renderApp({
+    prepare: (phone) => {
+      phone.storedValues.set('v1/member-1/records/glucose/2027-01', 'corrupt');
+      return phone.restartSession();
+    },
+  });
+
+  expect(screen.getByText('Some saved data could not be read')).toBeOnTheScreen();
+});
