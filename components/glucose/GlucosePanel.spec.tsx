@@ -1,0 +1,125 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createGlucoseReading } from '../../test/glucoseFactories';
+import { pressButton } from '../../test/glucoseScreen';
+import { renderApp } from '../../test/renderApp';
+
+const DAY_MINUTES = 24 * 60;
+const READINGS = [
+  createGlucoseReading(100, -60),
+  createGlucoseReading(120, -DAY_MINUTES),
+  createGlucoseReading(200, -2 * DAY_MINUTES, { context: 'after_meal' }),
+];
+
+function renderPanel(glucose = READINGS) {
+  return renderApp({ route: '/vitals', records: { glucose } });
+}
+
+it('prompts for a first reading', async () => {
+  await renderPanel([]);
+
+  expect(await screen.findByText('No readings yet')).toBeOnTheScreen();
+});
+
+it('asks for more readings under two points', async () => {
+  await renderPanel([READINGS[0]]);
+
+  expect(await screen.findByText(/add more readings/i)).toBeOnTheScreen();
+});
+
+it('summarizes the chart for screen readers', async () => {
+  await renderPanel();
+
+  expect(
+    await screen.findByLabelText(
+      /3 readings from 100 to 200 mg\/dL, average 140. 0 low, 2 in range, 1 high/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('shows the detail of the touched point', async () => {
+  await renderPanel();
+  const chart = await screen.findByLabelText(/Glucose chart/);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 315, locationY: 150 } });
+
+  expect(screen.getByText('100 mg/dL · In range · Fasting · Today, 9:00 am')).toBeOnTheScreen();
+});
+
+it('includes older readings in a longer range', async () => {
+  await renderPanel([...READINGS, createGlucoseReading(140, -60 * DAY_MINUTES)]);
+
+  fireEvent.press(await screen.findByRole('tab', { name: '90 days' }));
+
+  expect(await screen.findByLabelText('4 readings')).toBeOnTheScreen();
+});
+
+it('filters by context', async () => {
+  await renderPanel();
+
+  fireEvent(await screen.findByLabelText('Show'), 'valueChange', 'fasting', 1);
+
+  expect(screen.getByLabelText('110 average')).toBeOnTheScreen();
+  expect(screen.queryByText('200 mg/dL')).toBeNull();
+});
+
+it('shows averages by context', async () => {
+  await renderPanel();
+
+  await pressButton('See patterns');
+
+  expect(screen.getByLabelText('Fasting, 110, 2 readings · 100% in range')).toBeOnTheScreen();
+});
+
+it('loads older readings across an empty year', async () => {
+  await renderPanel([createGlucoseReading(143, -400 * DAY_MINUTES)]);
+
+  await pressButton('Show older entries');
+
+  expect(await screen.findByText('143 mg/dL')).toBeOnTheScreen();
+});
+
+it('deletes a reading with the swipe action', async () => {
+  await renderPanel([READINGS[0]]);
+
+  fireEvent.press(await screen.findByText('Delete', { includeHiddenElements: true }));
+
+  expect(await screen.findByText('No readings yet')).toBeOnTheScreen();
+});
+
+it('restores a deleted reading under the same id', async () => {
+  const { getAccount } = await renderPanel([READINGS[0]]);
+  await pressButton(/^100 mg\/dL/);
+  await pressButton('Delete reading');
+
+  await pressButton('Undo');
+
+  expect(getAccount().store.getRecords('glucose')).toMatchObject([READINGS[0]]);
+});
+
+it('marks a reading that the server refused', async () => {
+  await renderApp({
+    route: '/vitals',
+    prepare: ({ server, getAccount }) => {
+      server.table.getRefusal = () => 'That time is in the future.';
+      return getAccount().store.saveRecord('glucose', READINGS[0]);
+    },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: /^100 mg.*Needs attention$/ }),
+  ).toBeOnTheScreen();
+});
+
+it('offers no edit or delete for a read-only account', async () => {
+  await renderApp({
+    route: '/vitals',
+    records: { glucose: READINGS },
+    prepare: ({ getAccount }) => Object.assign(getAccount(), { isReadOnly: true }),
+  });
+
+  expect(await screen.findByText('100 mg/dL')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^100 mg/ })).toBeNull();
+  expect(screen.queryByText('Delete', { includeHiddenElements: true })).toBeNull();
+});

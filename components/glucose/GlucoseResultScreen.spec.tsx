@@ -1,0 +1,154 @@
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import { createGlucoseReading, getTestInstant } from '../../test/glucoseFactories';
+import { pressButton, submitReading } from '../../test/glucoseScreen';
+import { createTestMedication } from '../../test/medicationFactories';
+import { pickDateTime, renderApp } from '../../test/renderApp';
+
+async function logReading(valueText, options = {}) {
+  const phone = await renderApp({ route: '/glucose/new', ...options });
+  await submitReading(valueText, 'Fasting');
+  return phone;
+}
+
+async function listRecheckTimes({ services }) {
+  const notifications = await services.notifier.listScheduledNotifications();
+  return notifications
+    .filter(({ channel }) => channel === 'recheck')
+    .map(({ deliverAt }) => new Date(deliverAt));
+}
+
+it('check 1: shows the low banner for a fasting 65 and schedules the recheck', async () => {
+  const phone = await logReading('65');
+
+  expect(screen.getByText('Your blood sugar is low')).toBeOnTheScreen();
+  await waitFor(async () => expect(await listRecheckTimes(phone)).toEqual([getTestInstant(15)]));
+});
+
+it('cancels the recheck notification after a newer reading', async () => {
+  const phone = await logReading('65', { isOnline: false });
+  await waitFor(async () => expect(await listRecheckTimes(phone)).toHaveLength(1));
+  act(() => phone.services.clock.setNow(getTestInstant(10)));
+  await pressButton('Log my recheck');
+
+  await submitReading('90');
+
+  await waitFor(async () => expect(await listRecheckTimes(phone)).toEqual([]));
+});
+
+it.each([
+  ['50', 'Your blood sugar is very low'],
+  ['110', 'Your blood sugar is in range'],
+  ['131', 'Your blood sugar is high'],
+  ['251', 'Your blood sugar is very high'],
+])('shows the feedback for a fasting %s', async (valueText, expectedHeadline) => {
+  await logReading(valueText);
+
+  expect(screen.getByRole('heading', { name: expectedHeadline })).toBeOnTheScreen();
+});
+
+it('words a low in the past tense once it is back-dated beyond its recheck', async () => {
+  const phone = await logReading('65');
+  await pressButton('Edit reading');
+  await pressButton('Taken at, time');
+  await pickDateTime('2027-01-12T09:30');
+
+  await pressButton('Save reading');
+
+  expect(screen.getByText('Your blood sugar was low')).toBeOnTheScreen();
+  await waitFor(async () => expect(await listRecheckTimes(phone)).toEqual([]));
+});
+
+it('warns of a late reminder on a phone with an exact-alarm setting', async () => {
+  await logReading('62', {
+    prepare: ({ services }) => Object.assign(services.notifier, { hasExactAlarmSetting: true }),
+  });
+
+  expect(await screen.findByText(/late/)).toBeOnTheScreen();
+});
+
+it('counts down to the recheck', async () => {
+  const { services } = await logReading('65');
+
+  act(() => services.clock.setNow(getTestInstant(1)));
+
+  expect(screen.getByText('14:00')).toBeOnTheScreen();
+});
+
+it('continues the countdown on Today', async () => {
+  await logReading('65');
+
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/');
+  expect(screen.getByText('Recheck at 10:15 am')).toBeOnTheScreen();
+});
+
+it('shows the emergency call after three rounds', async () => {
+  await logReading('66', {
+    records: { glucose: [-45, -30, -15].map((minute) => createGlucoseReading(62, minute)) },
+  });
+
+  expect(screen.getByRole('button', { name: 'Call 995' })).toBeOnTheScreen();
+});
+
+it('shows the bystander steps for a severe low', async () => {
+  await logReading('50');
+
+  expect(screen.getByText('Nothing by mouth')).toBeOnTheScreen();
+});
+
+it('says glucose and not table sugar with acarbose', async () => {
+  await logReading('65', {
+    records: { medications: [createTestMedication({ name: 'Acarbose' })] },
+  });
+
+  expect(screen.getByText(/not table sugar/)).toBeOnTheScreen();
+});
+
+it('stores the cause of a low on the first reading of its episode', async () => {
+  const low = createGlucoseReading(62, -15);
+  const { getAccount } = await logReading('95', { records: { glucose: [low] } });
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Alcohol' }));
+
+  await waitFor(() =>
+    expect(getAccount().store.getRecords('glucose')).toContainEqual(
+      expect.objectContaining({ id: low.id, lowCause: 'alcohol' }),
+    ),
+  );
+});
+
+it('words a low that arrived by sync in the past tense and schedules nothing', async () => {
+  const low = createGlucoseReading(62, -5);
+
+  const phone = await renderApp({
+    route: `/glucose/result?id=${low.id}`,
+    records: { glucose: [low] },
+  });
+
+  expect(await screen.findByText('Your blood sugar was low')).toBeOnTheScreen();
+  expect(await listRecheckTimes(phone)).toEqual([]);
+});
+
+it.each([
+  ['My meter says LO', 'Have 15 g of fast sugar'],
+  ['My meter says HI', 'Contact your doctor now'],
+])('opens guidance from "%s"', async (buttonName, expectedText) => {
+  await renderApp({ route: '/glucose/new' });
+
+  await pressButton(buttonName);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('announces the value, unit, status and time of the latest reading', async () => {
+  await renderApp({
+    profile: { glucoseUnit: 'mmol' },
+    records: { glucose: [createGlucoseReading(61, -170)] },
+  });
+
+  expect(
+    await screen.findByLabelText('Latest glucose, 3.4 mmol/L, Low, Fasting · 7:10 am'),
+  ).toBeOnTheScreen();
+});
