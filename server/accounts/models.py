@@ -82,12 +82,12 @@ class User(AbstractBaseUser, PermissionsMixin):
     country = models.CharField(
         max_length=2,
         blank=True,
-        validators=[RegexValidator(r"^([A-Z]{2})?$", "Enter a two-letter country code.")],
+        validators=[RegexValidator(r"^[A-Z]{2}$", "Enter a two-letter country code.")],
     )
     emergency_number = models.CharField(
         max_length=16,
         blank=True,
-        validators=[RegexValidator(r"^(\+?[0-9]{2,15})?$", "Enter a phone number in digits.")],
+        validators=[RegexValidator(r"^\+?[0-9]{2,15}$", "Enter a phone number in digits.")],
     )
     privacy_accepted = models.BooleanField(default=False)
 

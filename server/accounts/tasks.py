@@ -3,13 +3,14 @@ from datetime import timedelta
 from celery import shared_task
 from celery.schedules import crontab
 from django.core.management import call_command
+from django.db import OperationalError
 
 from accounts.services import deletion, login, sessions
 from common.jobs import register_periodic_task
 
 
 # SMTPException is an OSError.
-@shared_task(autoretry_for=(OSError,), max_retries=4, retry_backoff=True)
+@shared_task(autoretry_for=(OSError, OperationalError), max_retries=4, retry_backoff=True)
 def send_login_code(login_code_id: int) -> None:
     login.send_login_code(login_code_id=login_code_id)
 

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network, ip_address
 from time import time
 
 from django.conf import settings
@@ -37,7 +38,14 @@ class RateLimit:
 
 
 def get_client_address(request: Request) -> str:
-    return request.META["REMOTE_ADDR"]
+    """Return the client's IPv4 address, or its IPv6 /64 network, all of which one client holds."""
+    try:
+        address = ip_address(request.META.get("REMOTE_ADDR", ""))
+    except ValueError:  # A Unix socket has no peer address.
+        return "unknown"
+    if isinstance(address, IPv6Address):
+        return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+    return str(address)
 
 
 REQUEST_LIMIT = RateLimit("request", 600, timedelta(minutes=1))

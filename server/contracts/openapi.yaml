@@ -4513,14 +4513,14 @@ components:
         country:
           oneOf:
           - type: string
-            pattern: ^([A-Z]{2})?$
+            pattern: ^[A-Z]{2}$
             maxLength: 2
           - type: string
             maxLength: 0
         emergencyNumber:
           oneOf:
           - type: string
-            pattern: ^(\+?[0-9]{2,15})?$
+            pattern: ^\+?[0-9]{2,15}$
             maxLength: 16
           - type: string
             maxLength: 0
@@ -4676,14 +4676,14 @@ components:
         country:
           oneOf:
           - type: string
-            pattern: ^([A-Z]{2})?$
+            pattern: ^[A-Z]{2}$
             maxLength: 2
           - type: string
             maxLength: 0
         emergencyNumber:
           oneOf:
           - type: string
-            pattern: ^(\+?[0-9]{2,15})?$
+            pattern: ^\+?[0-9]{2,15}$
             maxLength: 16
           - type: string
             maxLength: 0

@@ -13,12 +13,12 @@ INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 
 def select_json_rows(model: Any, columns_by_wire_name: dict[str, str]) -> QuerySet[Any]:
-    """Select each row of model as the text of one JSON object."""
+    """Select each row of model as the text of one JSON object, in revision order."""
     arguments: list[Any] = []
     for wire_name, column in columns_by_wire_name.items():
         arguments += [Value(wire_name), _build_wire_expression(model._meta.get_field(column))]
     json_object = Func(*arguments, function="json_build_object", output_field=TextField())
-    return model.objects.values_list(Cast(json_object, TextField()), flat=True)
+    return model.objects.order_by("revision").values_list(Cast(json_object, TextField()), flat=True)
 
 
 def _build_wire_expression(field: Any) -> F | Func:

@@ -1,6 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from django.contrib.admin.models import LogEntry
 from django.db import transaction
 
 from accounts.models import DeletedAccountToken, LoginCode, User
@@ -44,4 +45,6 @@ def purge_account(*, user_id: UUID | str) -> None:
     )
     if user is not None:
         account_purge_started.send(User, user=user)
+        # The admin's log holds a copy of the object's name, with no foreign key to the object.
+        LogEntry.objects.filter(object_id=str(user.id)).delete()
         user.delete()

@@ -58,7 +58,8 @@ def verify_login_code(*, email: str, code: str, device_name: str = "") -> str:
             user, _ = User.objects.get_or_create(
                 email=email, defaults={"password": make_password(None)}
             )
-            if user.is_active:
+            # An operator needs a password and a second factor, which a code would bypass.
+            if user.is_active and not user.is_staff:
                 return create_session(user=user, device_name=device_name)
     raise InvalidCodeError
 

@@ -125,8 +125,9 @@ def test_new_request_voids_earlier_code(request_code, verify_code):
     assert verify_code(EMAIL, code).json()["code"] == "invalid_code"
 
 
-def test_verify_rejects_deactivated_user(request_code, verify_code, member):
-    User.objects.filter(id=member.id).update(is_active=False)
+@pytest.mark.parametrize("fields", [{"is_active": False}, {"is_staff": True}])
+def test_verify_rejects_deactivated_user_and_operator(request_code, verify_code, member, fields):
+    User.objects.filter(id=member.id).update(**fields)
 
     assert verify_code(member.email, request_code(member.email)).status_code == 400
 
