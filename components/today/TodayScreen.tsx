@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useMemberProfile } from '../../lib/accounts/useAccount';
+import { WEEK_COUNT } from '../../lib/lessons/programme';
 import { formatLocalDate } from '../../lib/time/formatTime';
+import { countDaysBetween } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
 import { useGreeting } from '../../lib/today/useGreeting';
 import { CoachNudgeCard } from '../chat/CoachNudgeCard';
@@ -25,10 +27,13 @@ import { QuickLogButtons } from './QuickLogButtons';
 /** Separate from the cards, so that the clock's tick re-renders none of them. */
 function TodayPage({ children }: { children: ReactNode }): ReactElement {
   const today = useToday();
+  const dayIndex = countDaysBetween(useMemberProfile().enrolment.startDate, today);
+  const week = Math.floor(Math.max(0, dayIndex) / 7) + 1;
+  const dateText = formatLocalDate(today, 'EEEE d MMMM');
   return (
     <PageContainer
       header="tab"
-      overline={formatLocalDate(today, 'EEEE d MMMM')}
+      overline={week > WEEK_COUNT ? dateText : `${dateText} · Week ${week}`}
       title={useGreeting()}
       rightAction={<LogMenuButton />}
     >

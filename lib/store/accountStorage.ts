@@ -13,7 +13,10 @@ type Envelope<Value> = { value: Value } | { chunkNames: string[] };
 
 /** One account's JSON values. A write is atomic, whatever the value's size. */
 export interface AccountStorage {
-  listNames(prefix: string): string[];
+  /** A name's directory is its text through the last slash, for example `records/glucose/`. */
+  listDirectories(): string[];
+  /** Returns the names in `directory` and below it. */
+  listNames(directory: string): string[];
   /** Resolves to undefined for a missing name and rejects for an unreadable value. */
   readValue<Value>(name: string): Promise<Value | undefined>;
   writeValue(name: string, value: unknown): Promise<void>;
@@ -49,11 +52,19 @@ export async function openAccountStorage(
   createId: () => string,
 ): Promise<AccountStorage> {
   const keyPrefix = getKeyPrefix(userId);
-  const valueNames = new Set<string>();
+  const namesByDirectory = new Map<string, Set<string>>();
   const chunkNames = new Set<string>();
+
+  function getSiblingNames(name: string): Set<string> {
+    const directory = name.slice(0, name.lastIndexOf('/') + 1);
+    if (!namesByDirectory.has(directory)) namesByDirectory.set(directory, new Set());
+    return namesByDirectory.get(directory)!;
+  }
+
   for (const key of await storage.getAllKeys()) {
     if (!key.startsWith(keyPrefix)) continue;
-    (key.includes(CHUNK_SEPARATOR) ? chunkNames : valueNames).add(key.slice(keyPrefix.length));
+    const name = key.slice(keyPrefix.length);
+    (name.includes(CHUNK_SEPARATOR) ? chunkNames : getSiblingNames(name)).add(name);
   }
   const enqueueTask = createTaskQueue();
   let isClosed = false;
@@ -91,11 +102,16 @@ export async function openAccountStorage(
   }
 
   return {
-    listNames: (prefix) => [...valueNames].filter((name) => name.startsWith(prefix)),
+    listDirectories: () => [...namesByDirectory.keys()],
+
+    listNames: (directory) =>
+      [...namesByDirectory].flatMap(([path, names]) =>
+        path.startsWith(directory) ? [...names] : [],
+      ),
 
     readValue: <Value>(name: string) =>
       enqueueTask(async () => {
-        if (!valueNames.has(name)) return undefined;
+        if (!getSiblingNames(name).has(name)) return undefined;
         const envelope: Envelope<Value> = JSON.parse(await readText(name));
         if ('value' in envelope) return envelope.value;
         const chunks = await Promise.all(envelope.chunkNames.map(readText));
@@ -110,14 +126,14 @@ export async function openAccountStorage(
           keyPrefix + name,
           writtenNames.length > 0 ? JSON.stringify({ chunkNames: writtenNames }) : text,
         );
-        valueNames.add(name);
+        getSiblingNames(name).add(name);
         await removeStaleChunks(name, writtenNames);
       }),
 
     removeValue: (name) =>
       enqueueWrite(async () => {
         await storage.removeItem(keyPrefix + name);
-        valueNames.delete(name);
+        getSiblingNames(name).delete(name);
         await removeStaleChunks(name, []);
       }),
 

@@ -25,8 +25,8 @@ export interface PartitionCache {
 }
 
 export function listStoredCollections(storage: AccountStorage): CollectionName[] {
-  const collections = storage.listNames(NAME_PREFIX).map((name) => name.split('/')[1]);
-  return [...new Set(collections)] as CollectionName[];
+  const directories = storage.listDirectories().filter((name) => name.startsWith(NAME_PREFIX));
+  return directories.map((name) => name.slice(NAME_PREFIX.length, -1) as CollectionName);
 }
 
 export function groupChangesByCollection(
@@ -58,13 +58,28 @@ export function createPartitionCache(
   const loadedPartitions = new Map<string, Partition>();
   const unreadableNames = new Set<string>();
   let earliestRequestedMonth = '9999-12';
+  let namesBySeries: Map<string, string[]> | undefined;
   let mergedRecords: Map<string, ConfirmedRecord> | undefined;
 
-  function listDatedNames(): string[] {
-    return storage
-      .listNames(storagePrefix)
-      .map((name) => name.slice(storagePrefix.length))
-      .filter((name) => name !== UNDATED_PARTITION);
+  /** Returns each series' stored partition names, newest first. */
+  function getNamesBySeries(): Map<string, string[]> {
+    if (namesBySeries) return namesBySeries;
+    namesBySeries = new Map();
+    for (const storageName of storage.listNames(storagePrefix).sort().reverse()) {
+      const name = storageName.slice(storagePrefix.length);
+      if (name === UNDATED_PARTITION) continue;
+      const names = namesBySeries.get(getSeries(name)) ?? [];
+      names.push(name);
+      namesBySeries.set(getSeries(name), names);
+    }
+    return namesBySeries;
+  }
+
+  function listNamesSince(month: string): string[] {
+    return [...getNamesBySeries().values()].flatMap((names) => {
+      const olderIndex = names.findIndex((name) => getMonth(name) < month);
+      return olderIndex === -1 ? names : names.slice(0, olderIndex);
+    });
   }
 
   function setPartition(name: string, partition: Partition): void {
@@ -93,6 +108,7 @@ export function createPartitionCache(
     if (partition.size === 0) await storage.removeValue(storagePrefix + name);
     else await storage.writeValue(storagePrefix + name, [...partition.values()]);
     setPartition(name, partition);
+    namesBySeries = undefined;
   }
 
   function getRecords(): ReadonlyMap<string, ConfirmedRecord> {
@@ -112,24 +128,22 @@ export function createPartitionCache(
   return {
     getRecords,
 
-    getOldestMonth: () => listDatedNames().map(getMonth).sort()[0],
+    getOldestMonth: () => listNamesSince('').map(getMonth).sort()[0],
 
     async loadSince(month) {
-      const names = listDatedNames().filter((name) => getMonth(name) >= month);
-      await loadPartitions([UNDATED_PARTITION, ...names]);
+      await loadPartitions([UNDATED_PARTITION, ...listNamesSince(month)]);
       if (month < earliestRequestedMonth) earliestRequestedMonth = month;
     },
 
     loadMonth: (month) =>
-      loadPartitions(listDatedNames().filter((name) => getMonth(name) === month)),
+      loadPartitions(listNamesSince(month).filter((name) => getMonth(name) === month)),
 
     async loadLatest(isVisible) {
-      const completedSeries = new Set<string>();
-      for (const name of listDatedNames().sort().reverse()) {
-        if (completedSeries.has(getSeries(name))) continue;
-        await loadPartitions([name]);
-        const records = [...(loadedPartitions.get(name)?.values() ?? [])];
-        if (records.some(isVisible)) completedSeries.add(getSeries(name));
+      for (const names of getNamesBySeries().values()) {
+        for (const name of names) {
+          await loadPartitions([name]);
+          if ([...(loadedPartitions.get(name)?.values() ?? [])].some(isVisible)) break;
+        }
       }
     },
 
