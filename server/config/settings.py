@@ -187,6 +187,7 @@ LOGGING: dict[str, Any] = {
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
+        "accounts": {"level": "INFO"},
         "django": {"handlers": [], "level": "WARNING"},
         "uvicorn": {"handlers": ["console"], "level": "INFO", "propagate": False},
         # These two log request paths, which hold record ids and signed file tokens.

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 import pytest
 from django.contrib.admin.models import CHANGE, LogEntry
+from django.core.management import call_command
 from django.db import models
 
 from accounts import tasks
@@ -163,3 +164,15 @@ def test_purge_ignores_account_without_deletion_request(member):
     tasks.purge_account(str(member.id))
 
     assert User.objects.filter(id=member.id).exists()
+
+
+def test_deletion_is_logged_by_id(member, delete_account, caplog):
+    delete_account(member)
+
+    assert f"Account deleted: {member.id}" in caplog.messages
+
+
+def test_command_deletes_named_account_only(member):
+    call_command("delete_accounts", str(member.id))
+
+    assert list(User.objects.all()) == [member.coach]

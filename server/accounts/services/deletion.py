@@ -1,4 +1,6 @@
+import logging
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from django.contrib.admin.models import LogEntry
@@ -8,6 +10,8 @@ from accounts.models import DeletedAccountToken, LoginCode, User
 from accounts.services.sessions import revoke_sessions
 from accounts.signals import account_deletion_requested, account_purge_started
 from common.clock import get_current_time
+
+logger = logging.getLogger(__name__)
 
 DELETED_TOKEN_LIFETIME = timedelta(days=2 * 365)
 
@@ -29,6 +33,8 @@ def request_account_deletion(*, user: User) -> None:
     user.deletion_requested_at = now
     user.save(update_fields=["email", "is_active", "deletion_requested_at"])
     account_deletion_requested.send(User, user=user)
+    # The only trace outside the database, from which a deletion is repeated after a restore.
+    transaction.on_commit(partial(logger.info, "Account deleted: %s", user.id))
 
 
 def list_deleted_user_ids() -> list[UUID]:
