@@ -51,10 +51,8 @@ function AdherenceSummary({ data, dayCount }: { data: DoseData; dayCount: number
         if (percent === null) return null;
         return (
           <Stack key={medication.id} gap="xs">
-            <Row justify="between">
-              <StyledText flex isBold>
-                {medication.name}
-              </StyledText>
+            <Row wraps justify="between" gap="xs">
+              <StyledText isBold>{medication.name}</StyledText>
               <StyledText isBold color="medication">{`${percent}%`}</StyledText>
             </Row>
             <ProgressBar
@@ -62,7 +60,7 @@ function AdherenceSummary({ data, dayCount }: { data: DoseData; dayCount: number
               progress={percent / 100}
               label={`${medication.name} doses taken`}
             />
-            <StyledText variant="caption">{`${takenCount} taken · ${skippedCount} skipped · ${missedCount} missed`}</StyledText>
+            <StyledText variant="caption">{`${takenCount}\u00a0taken · ${skippedCount}\u00a0skipped · ${missedCount}\u00a0missed`}</StyledText>
           </Stack>
         );
       })}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useRecordSyncState } from '../../lib/accounts/useRecords';
-import { describeDoseItem } from '../../lib/medications/describeDose';
+import { describeDoseItem, type Viewpoint } from '../../lib/medications/describeDose';
 import type { DoseItem } from '../../lib/medications/doseHistory';
 import { SYNC_STATE_LABELS, SyncStateLabel } from '../records/SyncStateLabel';
 import { ListItem } from '../ui/ListItem';
@@ -11,16 +11,16 @@ import { DOSE_BADGES, getKindIcon } from './doseAppearance';
 
 interface DoseListItemProps {
   item: DoseItem;
-  /** Replaces the schedule's wall-clock time. */
-  timeText?: string;
+  /** Shows times on the phone's current clock, not as they were logged. */
+  viewpoint?: Viewpoint;
   onPress?: () => void;
 }
 
-export function DoseListItem({ item, timeText, onPress }: DoseListItemProps): ReactElement {
+export function DoseListItem({ item, viewpoint, onPress }: DoseListItemProps): ReactElement {
   const syncState = useRecordSyncState('doseLogs', item.log?.id ?? item.key);
-  const dose = describeDoseItem(item);
+  const dose = describeDoseItem(item, viewpoint);
   const badge = DOSE_BADGES[item.status];
-  const details = [dose.amountText, timeText ?? dose.timeText].filter(Boolean);
+  const details = [dose.amountText, dose.timeText].filter(Boolean);
   return (
     <ListItem
       icon={getKindIcon(dose.kind)}

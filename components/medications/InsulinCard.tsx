@@ -52,7 +52,7 @@ export function InsulinCard({ insulins, data, onLogDose }: InsulinCardProps): Re
             <ActionButton
               isCompact
               variant="secondary"
-              label="Log dose"
+              label="Log"
               aria-label={`Log dose: ${insulin.name}`}
               onPress={() => onLogDose(insulin)}
             />

@@ -33,6 +33,7 @@ export function LogDoseScreen(): ReactElement {
         items={listTodayDoseItems(data.medications, data.doseLogs, data.now, data.timeZone)}
         data={data}
         onOpenDose={openDose}
+        hasMarkAllButton
       />
       <SectionLabel>Took an unscheduled dose?</SectionLabel>
       <ListCard>

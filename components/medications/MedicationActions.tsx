@@ -35,13 +35,13 @@ export function MedicationActions({ medication, onDone }: MedicationActionsProps
     });
     if (
       isConfirmed &&
-      (await saveMedication(stopMedication(medication, clock.getNow()), `${name} stopped`))
+      (await saveMedication([stopMedication(medication, clock.getNow())], `${name} stopped`))
     )
       onDone();
   }
 
   async function handleResume(): Promise<void> {
-    if (await saveMedication(resumeMedication(medication, clock.getNow()), `${name} restarted`))
+    if (await saveMedication([resumeMedication(medication, clock.getNow())], `${name} restarted`))
       onDone();
   }
 
@@ -56,7 +56,7 @@ export function MedicationActions({ medication, onDone }: MedicationActionsProps
     if (!isConfirmed) return;
     const context = { now: clock.getNow(), doseLogs: store.getRecords('doseLogs') };
     const isDeleted = hasDoseHistory(medication, context)
-      ? await saveMedication(archiveMedication(medication, context.now), `${name} deleted`)
+      ? await saveMedication([archiveMedication(medication, context.now)], `${name} deleted`)
       : await deleteMedication(medication);
     if (isDeleted) onDone();
   }

@@ -81,6 +81,7 @@ export function MedicationsScreen(): ReactElement {
             items={listTodayDoseItems(medications, doseLogs, now, timeZone)}
             data={data}
             onOpenDose={openDose}
+            hasMarkAllButton
           />
           {hasSchedule && doseRemindersEnabled && (
             <ReminderDelayWarning advice="Check your doses here each day." />

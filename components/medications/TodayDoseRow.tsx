@@ -8,9 +8,9 @@ import { findRecentDose } from '../../lib/medications/doseSafety';
 import { isInsulinKind } from '../../lib/medications/drugClasses';
 import { formatDoseAmount } from '../../lib/medications/formatMedication';
 import type { DoseData } from '../../lib/medications/useDoseData';
-import { useServices } from '../../lib/services/ServicesContext';
+
 import { spacing } from '../../lib/theme/tokens';
-import { formatRelativeDate } from '../../lib/time/formatTime';
+import { formatLocalDate } from '../../lib/time/formatTime';
 import { HOUR_MS } from '../../lib/time/localDate';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
@@ -20,7 +20,7 @@ import { StyledText } from '../ui/StyledText';
 import { MISSED_DOSE_ADVICE } from './doseAppearance';
 import { DoseListItem } from './DoseListItem';
 import { LastTakenText } from './LastTakenText';
-import { useDoseActions } from './useDoseActions';
+import type { OneTapMarking } from './useOneTapMarking';
 
 /** An upcoming dose gets its buttons this early. Before that, only its sheet can mark it. */
 const EARLY_MARKING_MS = HOUR_MS;
@@ -28,6 +28,7 @@ const EARLY_MARKING_MS = HOUR_MS;
 interface TodayDoseRowProps {
   item: DoseItem;
   data: DoseData;
+  marking: OneTapMarking;
   onOpen: () => void;
 }
 
@@ -35,10 +36,9 @@ function UnmarkedDoseControls({
   item,
   occurrence,
   data,
+  marking,
   onOpen,
 }: TodayDoseRowProps & { occurrence: DoseOccurrence }): ReactElement | null {
-  const { clock } = useServices();
-  const { markTaken, markSkipped } = useDoseActions();
   const { medication, schedule, scheduledAtMs } = occurrence;
   const nowMs = data.now.getTime();
   const isMissed = item.status === 'missed';
@@ -59,20 +59,13 @@ function UnmarkedDoseControls({
   if (!hasButtons && !recentDose && !showsLastTaken && !hasPendingAmount) return null;
 
   const doseLabel = `${medication.name}, ${formatDueTime(occurrence, data)}`;
-  const markTakenNow = (): void =>
-    void markTaken({
-      medication,
-      occurrence,
-      amount: schedule.doseAmount,
-      takenAtMs: clock.getNow().getTime(),
-    });
 
   return (
     <Stack style={styles.controls}>
       {showsLastTaken && <LastTakenText medication={medication} data={data} />}
       {hasPendingAmount && (
         <StyledText variant="caption">
-          {`Your change to ${formatDoseAmount(medication.doseAmount, medication.doseUnit)} starts: ${formatRelativeDate(medication.startDate, data.today)}`}
+          {`Your change to ${formatDoseAmount(medication.doseAmount, medication.doseUnit)} starts on ${formatLocalDate(medication.startDate, 'EEEE')}.`}
         </StyledText>
       )}
       {recentDose && (
@@ -90,14 +83,16 @@ function UnmarkedDoseControls({
             label="Skip"
             aria-label={`Skip: ${doseLabel}`}
             variant="secondary"
-            onPress={() => void markSkipped(occurrence)}
+            isDisabled={marking.isDisabled}
+            onPress={() => marking.markSkipped(occurrence)}
           />
           <ActionButton
             flex
             label="Mark taken"
             aria-label={`Mark taken: ${doseLabel}`}
             variant={isMissed || recentDose ? 'secondary' : 'primary'}
-            onPress={isMissed ? onOpen : markTakenNow}
+            isDisabled={marking.isDisabled}
+            onPress={isMissed ? onOpen : () => marking.markTakenNow([occurrence])}
           />
         </Row>
       )}
@@ -110,11 +105,7 @@ export function TodayDoseRow(props: TodayDoseRowProps): ReactElement {
   const { occurrence, log } = item;
   return (
     <View>
-      <DoseListItem
-        item={item}
-        timeText={occurrence && formatDueTime(occurrence, data)}
-        onPress={onOpen}
-      />
+      <DoseListItem item={item} viewpoint={data} onPress={onOpen} />
       {occurrence && !log && <UnmarkedDoseControls {...props} occurrence={occurrence} />}
     </View>
   );

@@ -8,13 +8,16 @@ import { TodayDoseList } from './TodayDoseList';
 import { TravelQuestion } from './TravelQuestion';
 import { useDoseSheet } from './useDoseSheet';
 
-/** Returns the due and missed doses, and the upcoming ones that share the next time. */
+const MAX_ROW_COUNT = 3;
+
+/** Returns the due doses, then the missed ones, then the upcoming ones that share the next time. */
 function selectOpenDoses(items: readonly DoseItem[]): DoseItem[] {
   const nextAtMs = items.find(({ status }) => status === 'upcoming')?.atMs;
-  return items.filter(
-    ({ status, atMs }) =>
-      status === 'due' || status === 'missed' || (status === 'upcoming' && atMs === nextAtMs),
-  );
+  return [
+    ...items.filter(({ status }) => status === 'due'),
+    ...items.filter(({ status }) => status === 'missed'),
+    ...items.filter(({ status, atMs }) => status === 'upcoming' && atMs === nextAtMs),
+  ];
 }
 
 function summarizeDoses(
@@ -37,6 +40,7 @@ export function TodayDosesCard(): ReactElement {
   const { openDose, doseSheet } = useDoseSheet(data);
   const items = listTodayDoseItems(data.medications, data.doseLogs, data.now, data.timeZone);
   const openItems = selectOpenDoses(items);
+  const hiddenCount = openItems.length - MAX_ROW_COUNT;
   const summary = summarizeDoses(
     items,
     data.medications.some(({ active }) => active),
@@ -45,12 +49,13 @@ export function TodayDosesCard(): ReactElement {
     <>
       <TravelQuestion data={data} />
       <TodayDoseList
-        items={openItems}
+        items={openItems.slice(0, MAX_ROW_COUNT)}
         data={data}
         onOpenDose={openDose}
         footer={
           <ListItem
             {...summary}
+            {...(hiddenCount > 0 && { title: `${hiddenCount} more to mark` })}
             icon={openItems.length === 0 ? 'medkit' : undefined}
             tone="medication"
             onPress={() => router.push('/medications')}

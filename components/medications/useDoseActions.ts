@@ -1,5 +1,3 @@
-import { useRef } from 'react';
-
 import { useAccount } from '../../lib/accounts/useAccount';
 import { describeDoseWarning } from '../../lib/medications/describeDose';
 import { createSkippedLog, createTakenLog } from '../../lib/medications/doseLogs';
@@ -13,9 +11,9 @@ import type { DoseLog } from '../../lib/medications/types';
 import { useConfirm } from '../ui/ConfirmDialog';
 import { useSaveWithUndo } from './useSaveWithUndo';
 
-/** Each function resolves to true once the log is on disk. */
+/** Each function resolves to true once its logs are on disk. */
 interface DoseActions {
-  markTaken: (entry: DoseEntry, injectionSite?: DoseLog['injectionSite']) => Promise<boolean>;
+  markTaken: (entries: DoseEntry[], injectionSite?: DoseLog['injectionSite']) => Promise<boolean>;
   markSkipped: (occurrence: DoseOccurrence, existingLog?: DoseLog) => Promise<boolean>;
 }
 
@@ -23,23 +21,14 @@ export function useDoseActions(): DoseActions {
   const { store, services } = useAccount();
   const { clock, createId } = services;
   const confirm = useConfirm();
-  const saveDoseLog = useSaveWithUndo('doseLogs');
-  const isBusy = useRef(false);
+  const saveDoseLogs = useSaveWithUndo('doseLogs');
 
-  /** Ignores a second tap while the first is being confirmed or saved. */
-  async function runExclusively(action: () => Promise<boolean>): Promise<boolean> {
-    if (isBusy.current) return false;
-    isBusy.current = true;
-    return action().finally(() => {
-      isBusy.current = false;
-    });
-  }
-
-  async function confirmWarnings(entry: DoseEntry): Promise<boolean> {
+  /** `pendingLogs` are about to be saved with `entry`, and count as taken. */
+  async function confirmWarnings(entry: DoseEntry, pendingLogs: DoseLog[]): Promise<boolean> {
     const { existingLog, amount, takenAtMs } = entry;
     if (existingLog?.amount === amount && Date.parse(existingLog.takenAt ?? '') === takenAtMs)
       return true;
-    const takenDoseIndex = indexTakenDoses(store.getRecords('doseLogs'));
+    const takenDoseIndex = indexTakenDoses([...store.getRecords('doseLogs'), ...pendingLogs]);
     const viewpoint = { now: clock.getNow(), timeZone: clock.getTimeZone() };
     for (const warning of listDoseWarnings(
       entry,
@@ -57,23 +46,24 @@ export function useDoseActions(): DoseActions {
   }
 
   return {
-    markTaken: (entry, injectionSite = '') =>
-      runExclusively(async () => {
-        if (!(await confirmWarnings(entry))) return false;
-        const log = createTakenLog(entry, injectionSite, {
-          timeZone: clock.getTimeZone(),
-          createId,
-        });
-        return saveDoseLog(log, `${log.medicationName} marked taken`);
-      }),
-
-    markSkipped: (occurrence, existingLog) =>
-      runExclusively(() => {
-        const log = createSkippedLog(occurrence, clock.getTimeZone());
-        return saveDoseLog(
-          { ...log, id: existingLog?.id ?? log.id },
-          `${log.medicationName} skipped`,
+    async markTaken(entries, injectionSite = '') {
+      const logs: DoseLog[] = [];
+      for (const entry of entries) {
+        if (!(await confirmWarnings(entry, logs))) return false;
+        logs.push(
+          createTakenLog(entry, injectionSite, { timeZone: clock.getTimeZone(), createId }),
         );
-      }),
+      }
+      const subject = logs.length === 1 ? logs[0].medicationName : `${logs.length} doses`;
+      return saveDoseLogs(logs, `${subject} marked taken`);
+    },
+
+    markSkipped(occurrence, existingLog) {
+      const log = createSkippedLog(occurrence, clock.getTimeZone());
+      return saveDoseLogs(
+        [{ ...log, id: existingLog?.id ?? log.id }],
+        `${log.medicationName} skipped`,
+      );
+    },
   };
 }

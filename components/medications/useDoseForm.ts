@@ -5,6 +5,7 @@ import { listDoseItems } from '../../lib/medications/doseHistory';
 import { getScheduleInForce } from '../../lib/medications/doseLogs';
 import type { DoseOccurrence } from '../../lib/medications/doseOccurrences';
 import { findNearbyOccurrence, type DoseEntry } from '../../lib/medications/doseSafety';
+import { isInsulinKind } from '../../lib/medications/drugClasses';
 import { parseDoseAmount, validateTakenAt } from '../../lib/medications/medicationRules';
 import type { DoseLog, DoseUnit } from '../../lib/medications/types';
 import type { DoseData } from '../../lib/medications/useDoseData';
@@ -54,7 +55,9 @@ export function useDoseForm(
   const storedAmount = existingLog?.amount ?? schedule.doseAmount;
   const { control, handleSubmit, formState } = useForm<DoseFormValues>({
     defaultValues: {
-      amountText: String(storedAmount),
+      // Unscheduled insulin starts empty, because a prefilled number would read as a suggestion.
+      amountText:
+        occurrence || existingLog || !isInsulinKind(medication.kind) ? String(storedAmount) : '',
       timeChoice: existingLog?.takenAt ? 'other' : isLate ? null : 'now',
       otherTime: new Date(
         existingLog?.takenAt ?? Math.min(occurrence?.scheduledAtMs ?? Infinity, data.now.getTime()),
@@ -94,7 +97,7 @@ export function useDoseForm(
       amount: getParsedValue(parseAmount(values.amountText)),
       takenAtMs: getTakenAtMs(clock.getNow()),
     };
-    if (await markTaken(entry, values.injectionSite)) onSaved();
+    if (await markTaken([entry], values.injectionSite)) onSaved();
   }
 
   return {

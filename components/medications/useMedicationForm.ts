@@ -84,7 +84,7 @@ export function useMedicationForm(
       ? editMedication(original, input, { now, doseLogs: store.getRecords('doseLogs') })
       : createMedication(id, input, now, services.clock.getTimeZone());
     if (
-      await saveMedication(record, `${record.name} ${original ? 'saved' : 'added'}`, {
+      await saveMedication([record], `${record.name} ${original ? 'saved' : 'added'}`, {
         baseVersion,
       })
     )

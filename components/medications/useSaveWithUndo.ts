@@ -2,33 +2,32 @@ import { useAccount } from '../../lib/accounts/useAccount';
 import type { StoredRecord } from '../../lib/store/records';
 import { useToast } from '../ui/ToastHost';
 
-interface SaveOptions {
-  baseVersion?: string;
-}
+type SavedRecord<Name extends 'medications' | 'doseLogs'> = StoredRecord<Name> & { id: string };
 
 /**
- * Returns a function that saves a record and shows `message` with an undo, which restores the
- * previous version. It resolves to false, after showing an error, if the write fails.
+ * Returns a function that saves records and shows `message` with an undo, which restores their
+ * previous versions. It resolves to false, after showing an error, if a write fails.
  */
 export function useSaveWithUndo<Name extends 'medications' | 'doseLogs'>(
   collection: Name,
 ): (
-  record: StoredRecord<Name> & { id: string },
+  records: SavedRecord<Name>[],
   message: string,
-  options?: SaveOptions,
+  options?: { baseVersion?: string },
 ) => Promise<boolean> {
   const { store } = useAccount();
   const showToast = useToast();
 
-  return async (record, message, options) => {
-    const previousRecord = store
-      .getRecords(collection)
-      .find((candidate) => (candidate as typeof record).id === record.id);
-    function undoSave(): void {
-      const undo = previousRecord
+  return async (records, message, options) => {
+    const previousRecords = store.getRecords(collection) as readonly SavedRecord<Name>[];
+    function restoreRecord({ id }: SavedRecord<Name>): Promise<void> {
+      const previousRecord = previousRecords.find((candidate) => candidate.id === id);
+      return previousRecord
         ? store.saveRecord(collection, previousRecord)
-        : store.deleteRecord(collection, record.id);
-      undo.catch(() =>
+        : store.deleteRecord(collection, id);
+    }
+    function undoSave(): void {
+      Promise.all(records.map(restoreRecord)).catch(() =>
         showToast({
           kind: 'error',
           message: 'We could not undo that. Try again.',
@@ -38,7 +37,7 @@ export function useSaveWithUndo<Name extends 'medications' | 'doseLogs'>(
     }
 
     try {
-      await store.saveRecord(collection, record, options);
+      for (const record of records) await store.saveRecord(collection, record, options);
     } catch {
       showToast({ kind: 'error', message: 'We could not save that. Please try again.' });
       return false;

@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useAccount } from '../../lib/accounts/useAccount';
+import { filterDueDoseKeys } from '../../lib/reminders/snoozes';
 import { watchReminders } from '../../lib/reminders/watchReminders';
 import { useToast } from '../ui/ToastHost';
 import { useSnooze } from './useSnooze';
@@ -26,7 +27,8 @@ export function RemindersHost(): null {
   useEffect(
     () =>
       account.services.notifier.subscribeToResponses(({ action, notification }) => {
-        if (action === 'snooze') void snoozeDoses(notification.doseKeys ?? []);
+        const dueKeys = filterDueDoseKeys(account, notification.doseKeys ?? []);
+        if (action === 'snooze' && dueKeys.length > 0) void snoozeDoses(dueKeys);
         else router.navigate(notification.route as Href);
       }),
     [account, snoozeDoses],

@@ -1,6 +1,6 @@
 import { formatClockTime, formatRelativeDate, formatTimeOfDay } from '../time/formatTime';
 import type { LocalDate } from '../time/localDate';
-import { getLocalStamp, getTimeOfDay } from '../time/timeZone';
+import { getLocalStamp, getTimeOfDay, getUtcOffsetMinutes } from '../time/timeZone';
 import type { DoseItem } from './doseHistory';
 import type { DoseOccurrence } from './doseOccurrences';
 import type { DoseWarning, DoseEntry, TakenDose } from './doseSafety';
@@ -39,14 +39,29 @@ export interface DoseDescription {
   takenText: string;
 }
 
-/** A log's own copy of the name and amount wins, so later edits never change a marked dose. */
-export function describeDoseItem({ occurrence, log }: DoseItem): DoseDescription {
+/**
+ * A log's own copy of the name and amount wins, so later edits never change a marked dose. Times
+ * are on the clock of `viewpoint`, or without one as they were logged.
+ */
+export function describeDoseItem(
+  { occurrence, log }: DoseItem,
+  viewpoint?: Viewpoint,
+): DoseDescription {
   const scheduledAmountText = occurrence
     ? formatDoseAmount(occurrence.schedule.doseAmount, occurrence.schedule.doseUnit)
     : '';
   const scheduleTime = occurrence?.time ?? log?.scheduleTime;
-  const scheduleText = scheduleTime ? formatTimeOfDay(scheduleTime) : '';
-  const takenAtText = log?.takenAt ? formatClockTime(log.takenAt, log.utcOffsetMinutes) : '';
+  const loggedScheduleText = scheduleTime ? formatTimeOfDay(scheduleTime) : '';
+  const scheduleText =
+    occurrence && viewpoint ? formatDueTime(occurrence, viewpoint) : loggedScheduleText;
+  const takenAtText = log?.takenAt
+    ? formatClockTime(
+        log.takenAt,
+        viewpoint
+          ? getUtcOffsetMinutes(new Date(log.takenAt), viewpoint.timeZone)
+          : log.utcOffsetMinutes,
+      )
+    : '';
   return {
     name: log?.medicationName ?? occurrence?.medication.name ?? '',
     kind: log?.kind ?? occurrence?.medication.kind ?? 'other',

@@ -100,6 +100,26 @@ describe('listDoseWarnings', () => {
     expect(listWarningTypes(logs, '12:00', 6)).toEqual(['large_amount']);
   });
 
+  it('accepts a breakfast amount that is usual for breakfast', () => {
+    const logs = ['09', '10', '11'].flatMap((day) =>
+      [
+        ['08', 14],
+        ['13', 4],
+        ['19', 4],
+      ].map(([hour, amount]) =>
+        createUnscheduledLog(bolus, `2027-01-${day}T${hour}:00:00Z`, amount),
+      ),
+    );
+    expect(listWarningTypes(logs, '08:30', 14)).toEqual([]);
+  });
+
+  it('flags an unscheduled dose within half the interval of a daily insulin', () => {
+    const basal = createTestInsulin();
+    const index = indexTakenDoses([createUnscheduledLog(basal, '2027-01-11T21:00:00Z')]);
+    const entry = { medication: basal, amount: 10, takenAtMs: Date.parse('2027-01-12T07:00:00Z') };
+    expect(listDoseWarnings(entry, index, [basal])).toMatchObject([{ type: 'recent_dose' }]);
+  });
+
   it('does not compare a corrected entry with itself', () => {
     expect(listWarningTypes([noonLog], '12:05', 6, noonLog)).toEqual([]);
   });

@@ -9,6 +9,7 @@ export const DOSE_LOOKBACK_DAY_COUNT = 30;
 const WEEK_MS = 7 * DAY_MS;
 /** A closer dose in another entry of the same drug is a duplicate entry, not a split regimen. */
 const MIN_SPLIT_REGIMEN_GAP_MS = 3 * HOUR_MS;
+const SIMILAR_TIME_OF_DAY_MS = 2 * HOUR_MS;
 const USUAL_AMOUNT_SAMPLE_SIZE = 7;
 const MIN_USUAL_AMOUNT_SAMPLE_SIZE = 3;
 
@@ -16,7 +17,7 @@ const MIN_USUAL_AMOUNT_SAMPLE_SIZE = 3;
 const DUPLICATE_WINDOW_MS: Record<MedicationKind, number> = {
   insulin_bolus: 2 * HOUR_MS,
   insulin_premixed: 4 * HOUR_MS,
-  insulin_basal: 6 * HOUR_MS,
+  insulin_basal: 3 * HOUR_MS,
   oral: HOUR_MS,
   other: HOUR_MS,
 };
@@ -104,20 +105,42 @@ export function findRecentDose(
   return elapsedMs < getDosingIntervalMs(occurrence, medications) / 2 ? lastDose : undefined;
 }
 
-/** Returns the median of the latest doses, or the amount on the medication until there are three. */
-export function getUsualAmount(medication: Medication, takenDoses: readonly TakenDose[]): number {
-  const amounts = takenDoses
-    .flatMap(({ log }) =>
-      log.medicationId === medication.id &&
-      log.doseUnit === medication.doseUnit &&
-      log.amount !== null
-        ? [log.amount]
-        : [],
-    )
-    .slice(0, USUAL_AMOUNT_SAMPLE_SIZE)
-    .sort((first, second) => first - second);
-  if (amounts.length < MIN_USUAL_AMOUNT_SAMPLE_SIZE) return medication.doseAmount;
-  return amounts[Math.floor(amounts.length / 2)];
+function getMedianOfLatest(amounts: readonly number[]): number | undefined {
+  if (amounts.length < MIN_USUAL_AMOUNT_SAMPLE_SIZE) return undefined;
+  const sample = amounts.slice(0, USUAL_AMOUNT_SAMPLE_SIZE).sort((first, second) => first - second);
+  return sample[Math.floor(sample.length / 2)];
+}
+
+/**
+ * Returns the median of the latest doses at a similar time of day, because breakfast and bedtime
+ * amounts often differ. With too few of those it uses any time, then the medication's amount.
+ */
+function getUsualAmount(
+  { medication, takenAtMs }: DoseEntry,
+  takenDoses: readonly TakenDose[],
+): number {
+  const ownDoses = takenDoses.filter(
+    ({ log }) => log.medicationId === medication.id && log.doseUnit === medication.doseUnit,
+  );
+  const similarTimeDoses = ownDoses.filter((dose) => {
+    const offsetMs = Math.abs(takenAtMs - dose.takenAtMs) % DAY_MS;
+    return Math.min(offsetMs, DAY_MS - offsetMs) <= SIMILAR_TIME_OF_DAY_MS;
+  });
+  const listAmounts = (doses: TakenDose[]): number[] =>
+    doses.flatMap(({ log }) => log.amount ?? []);
+  return (
+    getMedianOfLatest(listAmounts(similarTimeDoses)) ??
+    getMedianOfLatest(listAmounts(ownDoses)) ??
+    medication.doseAmount
+  );
+}
+
+/** Returns the shortest time between two doses of `schedule`, or 0 if it is as-needed. */
+function getShortestIntervalMs(schedule: Schedule): number {
+  const gapsMs = schedule.weekdays.flatMap((weekday) =>
+    schedule.times.flatMap((time) => listGapsMs(schedule, getWeekOffsetMs(weekday, time))),
+  );
+  return gapsMs.length > 0 ? Math.min(...gapsMs) : 0;
 }
 
 export type DoseWarning =
@@ -143,7 +166,10 @@ export function listDoseWarnings(
   const otherDoses = listTakenDoses(takenDoseIndex, medication).filter(
     ({ log }) => log.id !== (existingLog?.id ?? occurrence?.key),
   );
-  const halfIntervalMs = occurrence ? getDosingIntervalMs(occurrence, medications) / 2 : 0;
+  const halfIntervalMs =
+    (occurrence
+      ? getDosingIntervalMs(occurrence, medications)
+      : getShortestIntervalMs(medication)) / 2;
   const warnings: DoseWarning[] = [];
 
   const nearbyDose = otherDoses.find((dose) => {
@@ -155,7 +181,7 @@ export function listDoseWarnings(
   });
   if (nearbyDose) warnings.push({ type: 'recent_dose', dose: nearbyDose });
 
-  const usualAmount = getUsualAmount(medication, otherDoses);
+  const usualAmount = getUsualAmount(entry, otherDoses);
   if (isInsulinKind(medication.kind) && amount >= 2 * usualAmount)
     warnings.push({ type: 'large_amount', usualAmount });
   return warnings;

@@ -23,6 +23,7 @@ export function parseDoseAmount(
   doseUnit: DoseUnit,
   storedAmount?: number,
 ): ParseResult {
+  if (text.trim() === '') return { isValid: false, message: 'Enter the amount.' };
   const limits = isInsulinKind(kind) ? INSULIN_LIMITS : AMOUNT_LIMITS[doseUnit];
   if (
     storedAmount !== undefined &&

@@ -1,7 +1,7 @@
 import { isDateInRange, type DateRange, type LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/timeZone';
 import { listSchedules } from './doseOccurrences';
-import { formatRegimen, formatZoneName } from './formatMedication';
+import { formatDoseAmount, formatRegimen, formatTiming, formatZoneName } from './formatMedication';
 import { isSameRegimen } from './scheduleEdits';
 import type { Medication, Schedule } from './types';
 
@@ -33,6 +33,12 @@ function describeStart(
     return { type: 'resumed', description: `Restarted: ${regimenText}` };
   if (isSameRegimen(previous, schedule)) {
     return { type: 'moved', description: `Moved to ${formatZoneName(schedule.timeZone)} time` };
+  }
+  if (formatTiming(previous) === formatTiming(schedule)) {
+    const [before, after] = [previous, schedule].map(({ doseAmount, doseUnit }) =>
+      formatDoseAmount(doseAmount, doseUnit),
+    );
+    return { type: 'changed', description: `Changed from ${before} to ${after}` };
   }
   return {
     type: 'changed',

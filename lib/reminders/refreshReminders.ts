@@ -1,6 +1,7 @@
 import type { Account } from '../accounts/Account';
 import { STARTED_LOW_IDS } from '../glucose/glucoseActions';
 import { findActiveLow } from '../glucose/lowFlow';
+import { loadTipLookup } from '../lessons/dailyTip';
 import { indexDoseLogs } from '../medications/doseOccurrences';
 import { createTaskQueue } from '../store/createTaskQueue';
 import { addLocalDays } from '../time/localDate';
@@ -18,6 +19,7 @@ const enqueueTask = createTaskQueue();
 
 async function loadReminderInput(account: Account): Promise<ReminderInput> {
   const { store, localState, profileStore, services } = account;
+  const getTip = await loadTipLookup(account);
   const now = services.clock.getNow();
   const startDate = addLocalDays(getToday(services.clock), -DOSE_LOG_DAY_COUNT);
   const activeLow = findActiveLow(
@@ -33,7 +35,7 @@ async function loadReminderInput(account: Account): Promise<ReminderInput> {
     snoozes: localState.getValue(SNOOZES),
     settings: profileStore.getProfile(),
     recheckAt: activeLow?.recheckAt ?? null,
-    getTipText: () => null,
+    getTipText: (date) => getTip(date)?.text ?? null,
   };
 }
 

@@ -1,0 +1,50 @@
+import * as Notifications from 'expo-notifications';
+
+import { createDeviceNotifier } from './createDeviceNotifier';
+
+jest.mock('react-native', () => ({ Platform: { OS: 'android', Version: 34 } }));
+jest.mock('expo-constants', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const reminder = { id: 'dose:1', deliverAt: '2027-01-12T08:00:00.000Z', title: 'Your reminder', body: 'Tap to mark.', channel: 'doses', route: '/medications/log', doseKeys: ['metformin:2027-01-12:08:00'] };
+
+async function scheduleReminder() {
+  const notifier = createDeviceNotifier();
+  await notifier.scheduleNotification(reminder);
+  return { notifier, request: Notifications.scheduleNotificationAsync.mock.lastCall[0] };
+}
+
+it('schedules a dose at its instant, on its channel, with the Snooze category', async () => {
+  const { request } = await scheduleReminder();
+
+  expect(request).toMatchObject({ identifier: 'dose:1', content: { categoryIdentifier: 'dose' }, trigger: { type: 'date', date: new Date(reminder.deliverAt), channelId: 'doses' } });
+});
+
+it('lists a scheduled notification as it was given', async () => {
+  const { notifier, request } = await scheduleReminder();
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]);
+
+  expect(await notifier.listScheduledNotifications()).toEqual([reminder]);
+});
+
+it('reports the Snooze action that launched the app', async () => {
+  const { notifier, request } = await scheduleReminder();
+  Notifications.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'snooze', notification: { request } });
+  const listener = jest.fn();
+
+  notifier.subscribeToResponses(listener);
+
+  expect(listener.mock.calls).toEqual([[{ action: 'snooze', notification: reminder }]]);
+});
