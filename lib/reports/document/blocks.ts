@@ -32,14 +32,13 @@ export interface Cell {
 }
 
 /** Bold glyphs are wider than the regular ones that `estimateLineCount` assumes. */
-const BOLD_WIDTH_RATIO = 1.05;
+const BOLD_WIDTH_RATIO = 1.06;
 
-function countCellLines({ text, widthPx, className }: Cell): number {
-  const textWidthPx = widthPx - 2 * CELL_PADDING_PX;
-  return estimateLineCount(
-    text,
-    className === 'strong' ? textWidthPx / BOLD_WIDTH_RATIO : textWidthPx,
-  );
+/** Times and numbers never wrap. */
+function countCellLines({ text, widthPx, className = '' }: Cell): number {
+  if (className === 'time' || className.includes('number')) return 1;
+  const widthRatio = className.includes('strong') ? BOLD_WIDTH_RATIO : 1;
+  return estimateLineCount(text, (widthPx - 2 * CELL_PADDING_PX) / widthRatio);
 }
 
 export function createRow(cells: Cell[], className = ''): Block {
@@ -69,7 +68,7 @@ export function createRowFactory(
 }
 
 export function createParagraph(text: string, className = ''): Block {
-  return createRow([{ text, widthPx: CONTENT_WIDTH_PX }], `plain ${className}`);
+  return createRow([{ text, widthPx: CONTENT_WIDTH_PX, className }], 'plain');
 }
 
 export function createHeading(title: string, detail = ''): Block {

@@ -25,7 +25,9 @@ export function renderPages({
 }: DocumentOptions): string {
   const pageHeightPx =
     paperSize.height * CSS_PIXELS_PER_POINT - 2 * PAGE_MARGIN_PX - PAGE_HEADER_HEIGHT_PX;
-  const pages = parts.flatMap((sections) => paginateSections(sections, pageHeightPx));
+  const pages = parts
+    .flatMap((sections) => paginateSections(sections, pageHeightPx))
+    .filter((blocks) => blocks.length > 0);
   const pageMarkup = pages.map(
     (blocks, index) => markup`<section class="page">
 <header><b>${memberName}</b><span>${periodLabel}</span><span>Page ${index + 1} of ${pages.length}</span></header>

@@ -30,9 +30,12 @@ h2 span { margin-left: 6px; font-size: ${FONT_SIZE_PX}px; font-weight: normal; c
 .labels { color: #444; border-bottom-color: #888; }
 .day { background: #e4eeed; border-bottom-color: #e4eeed; }
 .strong { font-weight: bold; }
-.number { text-align: right; }
+.number, .time { text-align: right; white-space: nowrap; }
+.time { color: #444; }
+.opening { border-bottom: 0; border-top: 1px solid #ddd; }
+h2 + .opening { border-top-color: transparent; }
 .muted { color: #444; }
-.alert { font-weight: bold; background: #111; color: #fff; }
+.alert { align-self: flex-start; font-weight: bold; background: #111; color: #fff; }
 .columns { display: flex; justify-content: space-between; }
 .figures { display: flex; height: ${FIGURES_HEIGHT_PX}px; padding: 6px ${CELL_PADDING_PX}px 0; white-space: nowrap; }
 .figures div { flex: auto; color: #444; }

@@ -1,0 +1,228 @@
+import type { GlucoseUnit } from '../../api/generated';
+import { getChartTime } from '../../charts/chartData';
+import { classifyGlucose, isLowGlucose } from '../../glucose/classifyGlucose';
+import {
+  GLUCOSE_CONTEXT_LABELS,
+  GLUCOSE_FEEDBACK_LABELS,
+  sortReadings,
+  type GlucoseReading,
+} from '../../glucose/glucoseReading';
+import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../glucose/glucoseUnits';
+import { sumInsulinByDate, type InsulinTotals } from '../../medications/doseHistory';
+import { isMarked } from '../../medications/doseOccurrences';
+import { isInsulinKind } from '../../medications/drugClasses';
+import { formatDoseAmount } from '../../medications/formatMedication';
+import type { DoseLog } from '../../medications/types';
+import type { FoodLogRecord } from '../../nutrition/foodLogs';
+import { formatGrams } from '../../nutrition/formatFood';
+import { MEAL_LABELS } from '../../nutrition/meals';
+import { sumFoodLogs } from '../../nutrition/totals';
+import { formatClockTime, formatLocalDate } from '../../time/formatTime';
+import { addLocalDays, DAY_MS, HOUR_MS, type LocalDate } from '../../time/localDate';
+import {
+  createHeading,
+  createRow,
+  createRowFactory,
+  type Block,
+  type BlockGroup,
+  type Cell,
+  type Section,
+} from '../document/blocks';
+import type { ReportSummary } from '../summarizeReport';
+
+const TIME_WIDTH_PX = 60;
+const VALUE_WIDTH_PX = 36;
+const GLUCOSE_WIDTH_PX = 252;
+const CARBS_WIDTH_PX = 180;
+const INSULIN_WIDTH_PX = 240;
+
+interface LogbookEntry {
+  instantMs: number;
+  time: string;
+  value: string;
+  text: string;
+  isAlert?: boolean;
+}
+
+const createSpanningRow = createRowFactory([
+  { widthPx: GLUCOSE_WIDTH_PX, className: 'strong' },
+  { widthPx: CARBS_WIDTH_PX },
+  { widthPx: INSULIN_WIDTH_PX },
+]);
+
+function groupByDate<Item extends { localDate: LocalDate }>(
+  items: readonly Item[],
+): Map<LocalDate, Item[]> {
+  const itemsByDate = new Map<LocalDate, Item[]>();
+  for (const item of items) {
+    const dayItems = itemsByDate.get(item.localDate) ?? [];
+    dayItems.push(item);
+    itemsByDate.set(item.localDate, dayItems);
+  }
+  return itemsByDate;
+}
+
+function createGlucoseEntry(reading: GlucoseReading, unit: GlucoseUnit): LogbookEntry {
+  const { valueMgdl, context, takenAt, utcOffsetMinutes, note } = reading;
+  const feedback = classifyGlucose(valueMgdl, context);
+  const status = feedback === 'in_range' ? '' : ` · ${GLUCOSE_FEEDBACK_LABELS[feedback]}`;
+  return {
+    instantMs: Date.parse(takenAt),
+    time: formatClockTime(takenAt, utcOffsetMinutes),
+    value: formatGlucoseValue(valueMgdl, unit),
+    text: `${GLUCOSE_CONTEXT_LABELS[context]}${status}${note ? ` “${note}”` : ''}`,
+    isAlert: isLowGlucose(valueMgdl),
+  };
+}
+
+/** Foods of one meal slot that were logged within an hour of the first make one entry. */
+function listCarbEntries(foodLogs: FoodLogRecord[]): LogbookEntry[] {
+  const getLabel = (log: FoodLogRecord): string =>
+    log.isLowTreatment ? 'To treat a low' : MEAL_LABELS[log.meal];
+  const meals: FoodLogRecord[][] = [];
+  for (const log of [...foodLogs].sort(
+    (first, second) => Date.parse(first.loggedAt) - Date.parse(second.loggedAt),
+  )) {
+    const meal = meals.find(
+      ([first]) =>
+        getLabel(first) === getLabel(log) &&
+        Date.parse(log.loggedAt) - Date.parse(first.loggedAt) <= HOUR_MS,
+    );
+    if (meal) meal.push(log);
+    else meals.push([log]);
+  }
+  return meals.map((logs) => {
+    const { carbsG, lowTreatmentCarbsG } = sumFoodLogs(logs);
+    return {
+      instantMs: Date.parse(logs[0].loggedAt),
+      time: formatClockTime(logs[0].loggedAt, logs[0].utcOffsetMinutes),
+      value: String(Math.round(carbsG + lowTreatmentCarbsG)),
+      text: getLabel(logs[0]),
+    };
+  });
+}
+
+/** A dose is listed under its schedule date, with a remark if it was taken on another date. */
+function createInsulinEntry(log: DoseLog): LogbookEntry {
+  const { status, medicationName, amount, localDate, utcOffsetMinutes } = log;
+  const instant = log.takenAt ?? log.scheduledAt ?? localDate;
+  const timeFields = {
+    instantMs: Date.parse(instant),
+    time: formatClockTime(instant, utcOffsetMinutes),
+  };
+  if (status === 'skipped')
+    return { ...timeFields, value: '–', text: `${medicationName}, skipped` };
+
+  const dayOffset = Math.floor(
+    (getChartTime(instant, utcOffsetMinutes) - Date.parse(localDate)) / DAY_MS,
+  );
+  const remark =
+    dayOffset === 0
+      ? ''
+      : ` (taken on ${formatLocalDate(addLocalDays(localDate, dayOffset), 'd MMM')})`;
+  return { ...timeFields, value: String(amount ?? '–'), text: medicationName + remark };
+}
+
+/** Returns rows in time order. Entries of different columns share a row only within an hour. */
+function alignEntries(columns: LogbookEntry[][]): LogbookEntry[][] {
+  const timeline = columns
+    .flatMap((entries, columnIndex) => entries.map((entry) => ({ entry, columnIndex })))
+    .sort((first, second) => first.entry.instantMs - second.entry.instantMs);
+  const rows: LogbookEntry[][] = [];
+  let rowStartMs = -Infinity;
+  for (const { entry, columnIndex } of timeline) {
+    if (entry.instantMs - rowStartMs > HOUR_MS || rows[rows.length - 1][columnIndex]) {
+      rows.push([]);
+      rowStartMs = entry.instantMs;
+    }
+    rows[rows.length - 1][columnIndex] = entry;
+  }
+  return rows;
+}
+
+function createEntryCells(entry: LogbookEntry | undefined, widthPx: number): Cell[] {
+  if (!entry) return [{ text: '', widthPx }];
+  return [
+    { text: entry.time, widthPx: TIME_WIDTH_PX, className: 'time' },
+    {
+      text: entry.value,
+      widthPx: VALUE_WIDTH_PX,
+      className: entry.isAlert ? 'alert number' : 'strong number',
+    },
+    { text: entry.text, widthPx: widthPx - TIME_WIDTH_PX - VALUE_WIDTH_PX },
+  ];
+}
+
+function createEntryRow([reading, carbs, insulin]: LogbookEntry[]): Block {
+  return createRow(
+    [
+      ...createEntryCells(reading, GLUCOSE_WIDTH_PX),
+      ...createEntryCells(carbs, CARBS_WIDTH_PX),
+      ...createEntryCells(insulin, INSULIN_WIDTH_PX),
+    ],
+    'plain',
+  );
+}
+
+function describeInsulinTotal(totals: InsulinTotals | undefined): string {
+  if (!totals) return '';
+  const units = Number(
+    (totals.basalUnits + totals.mealtimeUnits + totals.premixedUnits).toFixed(2),
+  );
+  return `${formatDoseAmount(units, 'units')} in all`;
+}
+
+function describeCarbTotal(foodLogs: FoodLogRecord[]): string {
+  if (foodLogs.length === 0) return '';
+  const { carbsG, lowTreatmentCarbsG } = sumFoodLogs(foodLogs);
+  return `${formatGrams(carbsG)}${lowTreatmentCarbsG > 0 ? ` + ${formatGrams(lowTreatmentCarbsG)} for lows` : ' in all'}`;
+}
+
+/** Has no groups when the range holds no reading, food or insulin. */
+export function createLogbookSection({ records, profile }: ReportSummary): Section {
+  const unit = profile.glucoseUnit;
+  const insulinLogs = records.doseLogs.filter((log) => isInsulinKind(log.kind) && isMarked(log));
+  const readingsByDate = groupByDate(sortReadings(records.glucose));
+  const foodLogsByDate = groupByDate(records.foodLogs);
+  const insulinLogsByDate = groupByDate(insulinLogs);
+  const insulinTotalsByDate = sumInsulinByDate(insulinLogs);
+
+  function createDayGroup(date: LocalDate): BlockGroup {
+    const foodLogs = foodLogsByDate.get(date) ?? [];
+    const rows = alignEntries([
+      (readingsByDate.get(date) ?? []).map((reading) => createGlucoseEntry(reading, unit)),
+      listCarbEntries(foodLogs),
+      (insulinLogsByDate.get(date) ?? []).map(createInsulinEntry),
+    ]);
+    return {
+      heading: createSpanningRow(
+        [
+          formatLocalDate(date, 'EEEE d MMM yyyy'),
+          describeCarbTotal(foodLogs),
+          describeInsulinTotal(insulinTotalsByDate.get(date)),
+        ],
+        'day',
+      ),
+      blocks: rows.map(createEntryRow),
+    };
+  }
+
+  const dates = new Set([
+    ...readingsByDate.keys(),
+    ...foodLogsByDate.keys(),
+    ...insulinLogsByDate.keys(),
+  ]);
+  return {
+    heading: [
+      createHeading(
+        'Logbook',
+        'Oldest first. Lows are on black. Days without entries are left out',
+      ),
+      createSpanningRow(
+        [`Glucose, ${GLUCOSE_UNIT_LABELS[unit]}`, 'Carbohydrate, g', 'Insulin, units'],
+        'labels strong',
+      ),
+    ],
+    groups: [...dates].sort().map(createDayGroup),
+  };
+}

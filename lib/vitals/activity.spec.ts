@@ -1,0 +1,35 @@
+import { createActivity } from '../../test/vitalFactories';
+import { getTrailingRange } from '../time/localDate';
+import { calculateWeeklyMeanMinutes, summarizeActivityWeek } from './activity';
+
+const TUESDAY = '2027-01-12';
+
+describe('summarizeActivityWeek', () => {
+  it('counts from Monday', () => {
+    const activities = [createActivity(30), createActivity(20, 1), createActivity(60, 2)];
+
+    expect(summarizeActivityWeek(activities, TUESDAY, 150)).toMatchObject({
+      totalMinutes: 50,
+      remainingMinutes: 100,
+    });
+  });
+
+  it.each([
+    [299, 99],
+    [300, 100],
+    [400, 100],
+  ])('reports %d of 300 minutes as %d%%', (minutes, expectedPercent) => {
+    expect(summarizeActivityWeek([createActivity(minutes)], TUESDAY, 300).percent).toBe(
+      expectedPercent,
+    );
+  });
+});
+
+it('averages minutes over the weeks of a range', () => {
+  expect(
+    calculateWeeklyMeanMinutes(
+      [createActivity(300), createActivity(300, 29)],
+      getTrailingRange(TUESDAY, 30),
+    ),
+  ).toBe(140);
+});
