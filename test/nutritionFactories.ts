@@ -82,3 +82,9 @@ export function createRecipeBook(): Recipe[] {
     createRecipe({ title: 'Pork soup', diets: [] }),
   ];
 }
+
+/** A repeatable stand-in for `Math.random` (Park and Miller's generator). */
+export function createSeededRandom(): () => number {
+  let state = 1;
+  return () => (state = (state * 16807) % 2147483647) / 2147483647;
+}

@@ -28,7 +28,9 @@ export function formatServingCount(servingLabel: string, servings: number): stri
   if (servings === 1) return servingLabel;
   const quantity = formatQuantity(servings);
   const [, noun, remainder] = COUNTED_LABEL_PATTERN.exec(servingLabel) ?? [];
-  if (!noun) return `${quantity} × ${servingLabel.replace(/^1 (?=[a-z])/i, '')}`;
+  // A remainder with a number describes one serving, so `1 bowl (7 pieces)` is not pluralised.
+  if (!noun || /\d/.test(remainder))
+    return `${quantity} × ${servingLabel.replace(/^1 (?=[a-z])/i, '')}`;
   const pluralSuffix = /(ss|ch)$/.test(noun) ? 'es' : 's';
   return `${quantity} ${noun}${servings > 1 ? pluralSuffix : ''}${remainder}`;
 }
@@ -41,7 +43,9 @@ export function formatServing(
   if (servingG === null) return '';
   const weight = formatGrams(servingG * servings);
   const isLabelledByWeight = /^[\d.]* ?g?$/.test(servingLabel);
-  return isLabelledByWeight ? weight : `${formatServingCount(servingLabel, servings)} (${weight})`;
+  if (isLabelledByWeight) return weight;
+  const count = formatServingCount(servingLabel, servings);
+  return count.endsWith(')') ? `${count}, ${weight}` : `${count} (${weight})`;
 }
 
 /** Joins the parts that are present with a middle dot. */

@@ -1,4 +1,4 @@
-import { createRecipe, createRecipeBook } from '../../test/nutritionFactories';
+import { createRecipe, createRecipeBook, createSeededRandom } from '../../test/nutritionFactories';
 import { listDatesInRange } from '../time/localDate';
 
 import { listMealAlternatives, planMeals, sumPlannedCarbs } from './mealPlanner';
@@ -9,9 +9,7 @@ const RECIPES = createRecipeBook();
 const PREFERENCES = { region: 'singapore', diet: 'vegan', dailyCarbG: 160 };
 
 function planWeek(preferences = {}) {
-  let seed = 1;
-  const getRandom = () => (seed = (seed * 16807) % 2147483647) / 2147483647;
-  return planMeals(RECIPES, { ...PREFERENCES, ...preferences }, DATES, getRandom);
+  return planMeals(RECIPES, { ...PREFERENCES, ...preferences }, DATES, createSeededRandom());
 }
 
 function getDay(plan, date) {

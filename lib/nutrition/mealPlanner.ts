@@ -21,6 +21,10 @@ const SERVING_STEP = 0.25;
 const MIN_SERVINGS = 0.5;
 const MAX_SERVINGS = 2.5;
 const CANDIDATE_DAY_COUNT = 80;
+const PREFERRED_MIN_KCAL = 1300;
+const PREFERRED_MAX_KCAL = 1800;
+/** A high carb target raises the preferred maximum: at 8 kcal/g, carbs are half of the energy. */
+const KCAL_PER_TARGET_CARB_G = 8;
 
 const COST_WEIGHTS = {
   missedTarget: 1000,
@@ -29,7 +33,8 @@ const COST_WEIGHTS = {
   weekRepeat: 2,
   unevenCarbs: 3,
   unusualServings: 1,
-  missing100Kcal: 8,
+  carbError: 20,
+  per100KcalOutsideRange: 6,
 };
 
 export function sumPlannedCarbs(meals: readonly PlannedMeal[]): number {
@@ -83,8 +88,12 @@ function calculateDayCost(
   dailyCarbG: number,
 ): number {
   const previousDay = earlierMeals.slice(-MEALS.length);
+  const kcal = sumPlannedKcal(day);
+  const maxKcal = Math.max(PREFERRED_MAX_KCAL, KCAL_PER_TARGET_CARB_G * dailyCarbG);
+  const kcalOutsideRange = Math.max(PREFERRED_MIN_KCAL - kcal, kcal - maxKcal, 0);
   let cost = meetsCarbTarget(day, dailyCarbG) ? 0 : COST_WEIGHTS.missedTarget;
-  cost += (COST_WEIGHTS.missing100Kcal * Math.max(MIN_DAILY_KCAL - sumPlannedKcal(day), 0)) / 100;
+  cost += COST_WEIGHTS.carbError * getCarbErrorRatio(day, dailyCarbG);
+  cost += (COST_WEIGHTS.per100KcalOutsideRange * kcalOutsideRange) / 100;
   for (const { meal, recipe, servings } of day) {
     const countUses = (meals: PlannedMeal[]): number =>
       meals.filter((other) => other.recipe.id === recipe.id).length;

@@ -22,3 +22,8 @@ it.each([
   const now = new Date('2027-01-12T12:20:00Z');
   expect(suggestMealTime(meal, localDate, now, 'UTC').toISOString()).toBe(expectedInstant);
 });
+
+it('keeps the present time for a meal whose slot has just ended', () => {
+  const now = new Date('2027-01-12T11:02:00Z');
+  expect(suggestMealTime('breakfast', '2027-01-12', now, 'UTC')).toEqual(now);
+});

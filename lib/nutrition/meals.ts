@@ -1,5 +1,5 @@
 import type { Meal } from '../api/generated';
-import type { LocalDate, TimeOfDay } from '../time/localDate';
+import { HOUR_MS, type LocalDate, type TimeOfDay } from '../time/localDate';
 import { getLocalDate, getZonedInstant, getZonedTimeOfDay } from '../time/timeZone';
 
 /** In the order of a day. */
@@ -44,7 +44,11 @@ export function suggestMealTime(
   timeZone: string,
 ): Date {
   const isToday = localDate === getLocalDate(now, timeZone);
-  if (isToday && (meal === 'snack' || meal === suggestMeal(now, timeZone))) return now;
+  // The hour's grace keeps a breakfast begun at 10:59 from jumping back to 08:00 at 11:00.
+  const currentMeals = [now, new Date(now.getTime() - HOUR_MS)].map((instant) =>
+    suggestMeal(instant, timeZone),
+  );
+  if (isToday && (meal === 'snack' || currentMeals.includes(meal))) return now;
   const usualTime = getZonedInstant(localDate, USUAL_MEAL_TIMES[meal], timeZone);
   return usualTime < now ? usualTime : now;
 }

@@ -57,6 +57,7 @@ it.each([
   ['1 glass', 200, 1.5, '1½ glasses (300\u00a0g)'],
   ['1 cup, sliced', 150, 0.5, '½ cup, sliced (75\u00a0g)'],
   ['1 tbsp', 15, 2, '2 × tbsp (30\u00a0g)'],
+  ['1 bowl (7 pieces)', 500, 2, '2 × bowl (7 pieces), 1,000\u00a0g'],
   ['3 oz', 85, 2, '2 × 3 oz (170\u00a0g)'],
   ['100 g', 100, 1.5, '150\u00a0g'],
   ['', null, 1, ''],

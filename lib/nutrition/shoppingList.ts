@@ -10,7 +10,8 @@ export interface ShoppingSection {
 
 /** In the order of a walk through a shop. */
 const AISLE_TITLES: Record<RecipeIngredient['aisle'], string> = {
-  produce: 'Fruit and vegetables',
+  produce: 'Vegetables and herbs',
+  fruit: 'Fruit',
   bakery: 'Bread',
   meat: 'Meat',
   fish: 'Fish',

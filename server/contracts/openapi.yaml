@@ -2389,6 +2389,7 @@ components:
     Aisle:
       enum:
       - produce
+      - fruit
       - bakery
       - meat
       - fish

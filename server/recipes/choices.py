@@ -3,6 +3,7 @@ from django.db import models
 
 class Aisle(models.TextChoices):
     PRODUCE = "produce"
+    FRUIT = "fruit"
     BAKERY = "bakery"
     MEAT = "meat"
     FISH = "fish"

@@ -7,10 +7,12 @@ from typing import Any
 from accounts.choices import Diet, Region
 from nutrition.ingredients import compute_nutrients, get_ingredient, list_suitable_diets
 from nutrition.models import Meal
-from recipes.choices import RecipeTag
+from recipes.choices import Aisle, RecipeTag
 from recipes.models import Recipe
 
 CONTENT_DIRECTORY = Path(__file__).parent / "content"
+
+USDA_FRUIT_GROUP = "09"
 
 MAX_QUICK_MINUTES = 15
 MIN_HIGH_FIBRE_G_PER_100_KCAL = 3
@@ -52,7 +54,7 @@ def build_recipe(
             {
                 "key": key,
                 "name": get_ingredient(key).label,
-                "aisle": get_ingredient(key).aisle,
+                "aisle": _get_aisle(key),
                 "grams": grams,
                 "measure": measures.get(key),
             }
@@ -67,6 +69,13 @@ def build_recipe(
 
 def _read_toml(path: Path) -> dict[str, Any]:
     return tomllib.loads(path.read_text(encoding="utf-8"))
+
+
+def _get_aisle(key: str) -> str:
+    ingredient = get_ingredient(key)
+    if ingredient.aisle == Aisle.PRODUCE and ingredient.usda_id.startswith(USDA_FRUIT_GROUP):
+        return Aisle.FRUIT.value
+    return ingredient.aisle
 
 
 def _list_diets(keys: list[str], region: str) -> list[str]:

@@ -40,10 +40,6 @@ function ResponseList(): ReactElement {
   const scaleMgdl = Math.max(responses[0].medianRiseMgdl, MIN_BAR_SCALE_MGDL);
   return (
     <>
-      <Notice
-        icon="information-circle"
-        message="This is what you measured, not a prediction. Portions, other foods, medicine and activity all play a part. Never use it to work out a dose."
-      />
       <SectionLabel>{`Last ${MEAL_RESPONSE_DAY_COUNT} days, largest rise first`}</SectionLabel>
       <ListCard>
         {responses.map(({ foodId, name, medianRiseMgdl, pairCount }) => (
@@ -63,6 +59,10 @@ function ResponseList(): ReactElement {
           />
         ))}
       </ListCard>
+      <Notice
+        icon="information-circle"
+        message="This is what you measured, not a prediction. Portions, other foods, medicine and activity all play a part. Never use it to work out a dose."
+      />
       <StyledText variant="caption">{HOW_TO_TEXT}</StyledText>
     </>
   );

@@ -10,7 +10,7 @@ interface SwapRowProps extends Pick<ListItemProps, 'overline' | 'onPress'> {
 }
 
 export function SwapRow({ swap, ...itemProps }: SwapRowProps): ReactElement {
-  const { food, replacement, savedCarbsG } = swap;
+  const { replacement, savedCarbsG } = swap;
   return (
     <ListItem
       title={replacement.name}
@@ -20,7 +20,7 @@ export function SwapRow({ swap, ...itemProps }: SwapRowProps): ReactElement {
             {formatServing(replacement)} · {formatGrams(replacement.carbsG)} carbs
           </StyledText>
           <StyledText variant="caption" isBold color="success">
-            {formatGrams(savedCarbsG)} fewer carbs than {food.servingLabel}
+            {formatGrams(savedCarbsG)} fewer carbs a serving
           </StyledText>
         </>
       }

@@ -9,6 +9,7 @@ import {
 } from '../../../lib/nutrition/formatFood';
 import { isWeighed, type Portion } from '../../../lib/nutrition/portions';
 import type { FoodAmountState } from '../../../lib/nutrition/useFoodAmount';
+import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { NumberInput } from '../../ui/NumberInput';
 import { Row } from '../../ui/Row';
 import { SelectInput } from '../../ui/SelectInput';
@@ -29,6 +30,7 @@ interface AmountFieldsProps {
 
 export function AmountFields({ amount, isSubmitted }: AmountFieldsProps): ReactElement {
   const { serving, servings } = amount;
+  const { isNarrow } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isByWeight = isWeighed(serving);
   const weight = servings.isValid && formatGrams((serving.servingG ?? 0) * servings.value);
@@ -51,7 +53,7 @@ export function AmountFields({ amount, isSubmitted }: AmountFieldsProps): ReactE
         onIncrement={() => amount.changeAmount(1)}
       />
       <Row stacksWhenNarrow align="start">
-        <Stack flex={1}>
+        <Stack flex={!isNarrow}>
           <NumberInput
             label={isByWeight ? 'Grams' : 'Servings'}
             value={amount.amountText}
@@ -61,7 +63,7 @@ export function AmountFields({ amount, isSubmitted }: AmountFieldsProps): ReactE
             onBlur={() => setIsFocused(false)}
           />
         </Stack>
-        <Stack flex={2}>
+        <Stack flex={!isNarrow && 2}>
           <SelectInput
             label="Serving size"
             options={amount.portions.map((portion, index) => ({

@@ -10,7 +10,7 @@ import { useFoodLookup } from '../../../lib/nutrition/useFoodLookup';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ListCard } from '../../ui/ListCard';
-import { OptionChips } from '../../ui/OptionChips';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { FoodRow } from '../FoodRow';
 
 import type { FoodSelection } from './FoodSheet';
@@ -73,10 +73,8 @@ export function SavedFoods({
 
   return (
     <>
-      <OptionChips
+      <SegmentedControl
         label="Saved foods"
-        isLabelHidden
-        layout="scroll"
         options={LIST_OPTIONS}
         value={listName}
         onChange={onListChange}

@@ -19,12 +19,14 @@ import {
 import { MEAL_LABELS, MEALS } from '../../../lib/nutrition/meals';
 import { useDayLogs } from '../../../lib/nutrition/useDayLogs';
 import type { MealPlan } from '../../../lib/nutrition/useMealPlan';
+import { useTheme } from '../../../lib/theme/ThemeProvider';
 import type { LocalDate } from '../../../lib/time/localDate';
 import { useToday } from '../../../lib/time/useClock';
 import { IconButton } from '../../ui/IconButton';
 import { ListCard } from '../../ui/ListCard';
 import { ListItem } from '../../ui/ListItem';
 import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { StyledText } from '../../ui/StyledText';
@@ -71,6 +73,7 @@ function DaySummary({ day }: { day: PlannedMeal[] }): ReactElement {
 export function PlannedDay({ date, plan, recipes }: PlannedDayProps): ReactElement {
   const profile = useMemberProfile();
   const today = useToday();
+  const { isNarrow } = useTheme();
   const logs = useDayLogs(date);
   const { savePlan } = useSavePlan(plan);
   const [swappedSlot, setSwappedSlot] = useState<Meal>();
@@ -96,8 +99,8 @@ export function PlannedDay({ date, plan, recipes }: PlannedDayProps): ReactEleme
     const isLogged = logs.some(
       (log) => log.meal === meal && log.foodId === RECIPE_ID_PREFIX + recipe.id,
     );
-    const actions = (
-      <Stack gap="none">
+    const actions = !isLogged && (
+      <>
         <IconButton
           icon="swap-horizontal"
           label={`Swap ${meal}`}
@@ -110,7 +113,7 @@ export function PlannedDay({ date, plan, recipes }: PlannedDayProps): ReactEleme
             onPress={() => setMealToLog(plannedMeal)}
           />
         )}
-      </Stack>
+      </>
     );
     return (
       <RecipeCard key={meal}>
@@ -125,9 +128,10 @@ export function PlannedDay({ date, plan, recipes }: PlannedDayProps): ReactEleme
               </Stack>
             )
           }
-          action={!isLogged && actions}
+          action={!isNarrow && <Stack gap="none">{actions}</Stack>}
           onPress={() => openPlannedMeal(plannedMeal)}
         />
+        {isNarrow && <Row justify="end">{actions}</Row>}
       </RecipeCard>
     );
   }

@@ -52,7 +52,7 @@ export function RecipeBrowser({ recipes }: { recipes: Recipe[] }): ReactElement 
           <RecipeRow
             recipe={recipe}
             overline={joinDetails(
-              MEAL_LABELS[meal ?? recipe.meals[0]],
+              [MEAL_LABELS[recipe.meals[0]], ...recipe.meals.slice(1)].join(' or '),
               recipe.tags.length > 0 && RECIPE_TAG_LABELS[recipe.tags[0]],
             )}
             onPress={() => router.push(`/nutrition/recipes/${recipe.id}`)}

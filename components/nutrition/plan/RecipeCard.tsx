@@ -6,9 +6,13 @@ import { SurfaceCard } from '../../ui/SurfaceCard';
 
 /** Frames one `RecipeRow`, with the plate an even distance from the card's edges. */
 export function RecipeCard({ children }: { children: ReactNode }): ReactElement {
-  return <SurfaceCard style={styles.card}>{children}</SurfaceCard>;
+  return (
+    <SurfaceCard padding="none" gap="none" style={styles.card}>
+      {children}
+    </SurfaceCard>
+  );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.none, paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  card: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
 });

@@ -16,6 +16,7 @@ import {
 import { stepAmount } from '../../../lib/nutrition/portions';
 import { RECIPE_TAG_LABELS } from '../../../lib/nutrition/recipes';
 import { formatCookingAmount, scaleIngredients } from '../../../lib/nutrition/shoppingList';
+import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { Divider } from '../../ui/Divider';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
@@ -38,6 +39,7 @@ interface RecipeDetailsProps {
 
 export function RecipeDetails({ recipe, plannedServings }: RecipeDetailsProps): ReactElement {
   const { diet } = useProfile();
+  const { isNarrow } = useTheme();
   const [servings, setServings] = useState(plannedServings ?? recipe.servings);
   const changeServings = (direction: 1 | -1): void =>
     setServings(stepAmount(servings, direction, convertRecipe(recipe)));
@@ -81,7 +83,7 @@ export function RecipeDetails({ recipe, plannedServings }: RecipeDetailsProps): 
         <Divider />
         {scaleIngredients(recipe, servings).map((ingredient) => (
           <Row key={ingredient.key} stacksWhenNarrow align="start" gap="xs" accessible>
-            <StyledText flex>{ingredient.name}</StyledText>
+            <StyledText flex={!isNarrow}>{ingredient.name}</StyledText>
             <StyledText color="textSecondary">{formatCookingAmount(ingredient)}</StyledText>
           </Row>
         ))}

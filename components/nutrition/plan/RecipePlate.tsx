@@ -13,10 +13,18 @@ const TILE_SIZE = sizes.largeTile + spacing.lg;
 
 const TILE_COLORS: ColorName[] = ['foodTint', 'activityTint', 'inRangeTint', 'weightTint'];
 
-const GROUP_COLORS: Record<PlateGroup, ColorName> = {
-  produce: 'inRangeFill',
-  starch: 'highFill',
-  protein: 'veryHighFill',
+const LEAF_PATH = 'M-4 0 Q0 -4.5 4 0 Q0 4.5 -4 0Z';
+const GRAIN_PATH = 'M-2.6 -1 H2.6 A1 1 0 0 1 2.6 1 H-2.6 A1 1 0 0 1 -2.6 -1Z';
+const CUBE_PATH = 'M-2.4 -2.4 H2.4 V2.4 H-2.4Z';
+const DOT_PATH = 'M-2.4 0 A2.4 2.4 0 0 1 2.4 0 A2.4 2.4 0 0 1 -2.4 0Z';
+
+const GROUP_STYLES: Record<PlateGroup, { color: ColorName; opacity: number; markPath: string }> = {
+  vegetables: { color: 'inRangeFill', opacity: 0.9, markPath: LEAF_PATH },
+  fruit: { color: 'lowFill', opacity: 0.7, markPath: DOT_PATH },
+  starch: { color: 'highFill', opacity: 0.8, markPath: GRAIN_PATH },
+  dairy: { color: 'highFill', opacity: 0.35, markPath: DOT_PATH },
+  plantProtein: { color: 'food', opacity: 0.6, markPath: CUBE_PATH },
+  meatAndFish: { color: 'veryHighFill', opacity: 0.8, markPath: CUBE_PATH },
 };
 
 /** The marks on a sector, as [fraction of its angle, distance from the centre]. */
@@ -26,12 +34,6 @@ const MARK_POSITIONS = [
   [0.75, 24],
   [0.5, 26],
 ];
-
-const MARK_PATHS: Record<PlateGroup, string> = {
-  produce: 'M-4 0 Q0 -4.5 4 0 Q0 4.5 -4 0Z',
-  starch: 'M-2.6 -1 H2.6 A1 1 0 0 1 2.6 1 H-2.6 A1 1 0 0 1 -2.6 -1Z',
-  protein: 'M-2.4 -2.4 H2.4 V2.4 H-2.4Z',
-};
 
 /** `turn` runs clockwise from 0 at the bottom to 1. */
 function getPoint(turn: number, distance: number): string {
@@ -71,7 +73,8 @@ export function RecipePlate({ recipe, isBanner = false }: RecipePlateProps): Rea
           <G key={group}>
             <Path
               d={getSectorPath(startTurn, endTurn)}
-              fill={colors[GROUP_COLORS[group]]}
+              fill={colors[GROUP_STYLES[group].color]}
+              fillOpacity={GROUP_STYLES[group].opacity}
               stroke={colors.raised}
               strokeWidth={3}
               strokeLinejoin="round"
@@ -80,7 +83,7 @@ export function RecipePlate({ recipe, isBanner = false }: RecipePlateProps): Rea
               ([fraction, distance], index) => (
                 <Path
                   key={index}
-                  d={MARK_PATHS[group]}
+                  d={GROUP_STYLES[group].markPath}
                   transform={`translate(${getPoint(startTurn + fraction * (endTurn - startTurn), distance)}) rotate(${50 * index + recipe.minutes})`}
                   fill={colors.raised}
                   opacity={0.5}

@@ -36,13 +36,30 @@ function addTypoMatches(matches: WordMatches, word: string, vocabulary: Vocabula
   }
 }
 
-/** Matches `word` whole and as a prefix; with typos too if it is unknown or `allowsTypos` is set. */
-export function matchWord(word: string, vocabulary: Vocabulary, allowsTypos: boolean): WordMatches {
+function matchSpelling(word: string, vocabulary: Vocabulary): WordMatches {
   const matches: WordMatches = new Map();
   for (const term of vocabulary.atPrefix(word).values()) matches.set(term, PREFIX_QUALITY);
   addMatch(matches, vocabulary.get(stemWord(word)), EXACT_QUALITY);
-  if (allowsTypos || matches.size === 0) addTypoMatches(matches, word, vocabulary);
   return matches;
+}
+
+/**
+ * Returns a function that matches a word whole and as a prefix, and with typos too if the word is
+ * unknown or `allowsTypos` is set. It runs the costly fuzzy lookup at most once for each word.
+ */
+export function createWordMatcher(
+  vocabulary: Vocabulary,
+): (word: string, allowsTypos: boolean) => WordMatches {
+  const typoMatchesByWord = new Map<string, WordMatches>();
+  return (word, allowsTypos) => {
+    const matches = matchSpelling(word, vocabulary);
+    if (matches.size > 0 && !allowsTypos) return matches;
+    const cachedMatches = typoMatchesByWord.get(word);
+    if (cachedMatches) return cachedMatches;
+    addTypoMatches(matches, word, vocabulary);
+    typoMatchesByWord.set(word, matches);
+    return matches;
+  };
 }
 
 /** Returns `words` with one pair joined (`corn flakes`) or one word split (`beehoon`). */

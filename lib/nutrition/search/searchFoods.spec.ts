@@ -16,6 +16,7 @@ const FOODS = [
   createFood({ name: 'Chapati', region: 'south_asia', aliases: ['roti', 'phulka'] }),
   createFood({ name: 'Steamed chicken rice', aliases: ['鸡饭'] }),
   createFood({ name: 'Fried bee hoon' }),
+  createFood({ name: '100 Plus' }),
 ];
 
 function searchNames(query, region = 'singapore') {
@@ -38,6 +39,9 @@ it.each([
   ['half-typed words', 'choc chip cook', 'Chocolate chip cookies'],
   ['a missing space', 'fried beehoon', 'Fried bee hoon'],
   ['an extra space', 'corn flakes', 'Cornflakes'],
+  ['a leading count', '2 roti', 'Chapati'],
+  ['a leading measure', '1/2 cup of blueberries', 'Blueberries, raw'],
+  ['a name that starts like an amount', '100 plus', '100 Plus'],
   ['a connecting word', 'chicken with rice', 'Steamed chicken rice'],
 ])('ranks the right food first despite %s', (_variation, query, expectedName) => {
   expect(searchNames(query)[0]).toBe(expectedName);

@@ -1,5 +1,10 @@
 import type { FoodIndex, IndexedName, IndexEntry, SearchableFood } from './foodIndex';
-import { EXACT_QUALITY, listCompoundVariants, matchWord, type WordMatches } from './matchWords';
+import {
+  createWordMatcher,
+  EXACT_QUALITY,
+  listCompoundVariants,
+  type WordMatches,
+} from './matchWords';
 import { isStopWord, splitWords } from './searchTerms';
 
 export interface FoodSearchSection<Item> {
@@ -28,35 +33,54 @@ const MAX_SECTION_FOOD_COUNT = 25;
 const MAX_EXACT_CANDIDATE_COUNT = 200;
 const MAX_INEXACT_CANDIDATE_COUNT = 80;
 
+/** Once a word is dropped, a lone prefix or typo is too weak a match to show. */
+const MIN_PARTIAL_QUALITY = 0.8;
+
 const SCORE_WEIGHTS = {
-  quality: 5,
+  quality: 10,
   headCoverage: 2,
+  /** The last word of the head: `white rice` is rice, and `rice noodles` is not. */
+  headNoun: 0.5,
   nameCoverage: 1,
   queryCoverage: 2,
-  aliasPenalty: 0.2,
-  everydayRankPenalty: 0.8,
 };
+/** An alias counts almost like the name if the query covers it, and for less if not. */
+const WHOLE_ALIAS_PENALTY = 0.2;
+const PARTIAL_ALIAS_PENALTY = 0.8;
+const PENALTY_BY_EVERYDAY_RANK = [0, 0.6, 2.4, 3];
+
+/** A leading amount, as in `2 eggs`, `1/2 cup oats` or `a small slice of bread`. */
+const AMOUNT_PATTERN =
+  /^\s*(([\d./½]+|an?|one|two|three|half|small|medium|large)\s+|\d+\s*(g|ml|oz)\s+|(cup|slice|piece|bowl|plate|katori|tbsp|tsp|glass)(e?s)?\s+)+/i;
 
 function parseQuery(query: string): string[] {
-  const words = splitWords(query.slice(0, MAX_QUERY_LENGTH));
+  const words = splitWords(query);
   const keywords = words.filter((word) => !isStopWord(word));
   return (keywords.length > 0 ? keywords : words).slice(0, MAX_WORD_COUNT);
 }
 
 /** Favours a name that the query covers whole, so `banana` ranks the fruit above banana bread. */
-function scoreName(name: IndexedName, matches: WordMatches, wordCount: number): number {
+function scoreName(
+  { terms, headTermCount }: IndexedName,
+  isAlias: boolean,
+  matches: WordMatches,
+  wordCount: number,
+): number {
   let matchCount = 0;
   let headMatchCount = 0;
-  for (let index = 0; index < name.terms.length; index += 1) {
-    if (!matches.has(name.terms[index])) continue;
+  for (let index = 0; index < terms.length; index += 1) {
+    if (!matches.has(terms[index])) continue;
     matchCount += 1;
-    if (index < name.headTermCount) headMatchCount += 1;
+    if (index < headTermCount) headMatchCount += 1;
   }
   if (matchCount === 0) return 0;
+  const aliasPenalty = matchCount === terms.length ? WHOLE_ALIAS_PENALTY : PARTIAL_ALIAS_PENALTY;
   return (
-    SCORE_WEIGHTS.headCoverage * (headMatchCount / Math.max(name.headTermCount, 1)) ** 2 +
-    SCORE_WEIGHTS.nameCoverage * (matchCount / name.terms.length) +
-    SCORE_WEIGHTS.queryCoverage * Math.min(matchCount / wordCount, 1)
+    SCORE_WEIGHTS.headCoverage * (headMatchCount / Math.max(headTermCount, 1)) ** 2 +
+    SCORE_WEIGHTS.headNoun * Number(matches.has(terms[headTermCount - 1])) +
+    SCORE_WEIGHTS.nameCoverage * (matchCount / terms.length) +
+    SCORE_WEIGHTS.queryCoverage * Math.min(matchCount / wordCount, 1) -
+    (isAlias ? aliasPenalty : 0)
   );
 }
 
@@ -67,10 +91,9 @@ function scoreEntry(
 ): number {
   let bestScore = 0;
   for (let index = 0; index < names.length; index += 1) {
-    const penalty = index === 0 ? 0 : SCORE_WEIGHTS.aliasPenalty;
-    bestScore = Math.max(bestScore, scoreName(names[index], matches, wordCount) - penalty);
+    bestScore = Math.max(bestScore, scoreName(names[index], index > 0, matches, wordCount));
   }
-  return bestScore - SCORE_WEIGHTS.everydayRankPenalty * (food.everydayRank ?? 0);
+  return bestScore - PENALTY_BY_EVERYDAY_RANK[food.everydayRank ?? 0];
 }
 
 /** Returns each entry's mean match quality, or 0 for an entry that lacks one of the words. */
@@ -139,28 +162,35 @@ export function searchFoods<Item extends SearchableFood>(
   index: FoodIndex<Item>,
   query: string,
 ): FoodSearchResult<Item> {
-  const words = parseQuery(query);
+  const text = query.slice(0, MAX_QUERY_LENGTH);
+  const typedWords = parseQuery(text);
+  const words = parseQuery(text.replace(AMOUNT_PATTERN, '') || text);
   if (words.length === 0) return { sections: [], isApproximate: false };
-  const matchWords = (variant: string[], allowsTypos: boolean): WordMatches[] =>
-    variant.map((word) => matchWord(word, index.vocabulary, allowsTypos));
+  const matchWord = createWordMatcher(index.vocabulary);
+  const findVariantHits = (variant: string[], allowsTypos = false): Hit<Item>[] =>
+    findHits(
+      index,
+      variant.map((word) => matchWord(word, allowsTypos)),
+    );
 
-  const matchesByWord = matchWords(words, false);
-  const hits = [
-    matchesByWord,
-    ...listCompoundVariants(words, index.vocabulary).map((variant) => matchWords(variant, false)),
-  ].flatMap((matches) => findHits(index, matches));
+  // What looks like an amount may be part of a name, as in `100 plus` or `cup noodles`.
+  const variants = [
+    ...(typedWords.length > words.length ? [typedWords] : []),
+    words,
+    ...listCompoundVariants(words, index.vocabulary),
+  ];
+  const hits = variants.flatMap((variant) => findVariantHits(variant));
   if (hits.length > 0 || words.length === 1) {
     return { sections: groupHits(hits), isApproximate: false };
   }
 
-  const typoHits = findHits(index, matchWords(words, true));
+  const typoHits = findVariantHits(words, true);
   if (typoHits.length > 0) return { sections: groupHits(typoHits), isApproximate: false };
 
-  const partialHits = matchesByWord.flatMap((droppedMatches) =>
-    findHits(
-      index,
-      matchesByWord.filter((matches) => matches !== droppedMatches),
-    ),
-  );
+  const partialHits = words
+    .flatMap((_droppedWord, droppedIndex) =>
+      findVariantHits(words.filter((_word, wordIndex) => wordIndex !== droppedIndex)),
+    )
+    .filter((hit) => hit.quality >= MIN_PARTIAL_QUALITY);
   return { sections: groupHits(partialHits), isApproximate: partialHits.length > 0 };
 }

@@ -1,0 +1,244 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createGlucoseReading } from '../../../test/glucoseFactories';
+import { createTestInsulin } from '../../../test/medicationFactories';
+import { createLog } from '../../../test/nutritionFactories';
+import { pickDateTime } from '../../../test/renderApp';
+import {
+  pressButton,
+  renderNutrition,
+  selectOption,
+  typeText,
+} from '../../../test/renderNutrition';
+
+const route = '/nutrition/log';
+
+const yesterdaysBreakfast = ['Kaya toast', 'Kopi'].map((name) =>
+  createLog({
+    foodId: name.slice(0, 4),
+    name,
+    meal: 'breakfast',
+    localDate: '2027-01-11',
+    loggedAt: '2027-01-11T00:00:00.000Z',
+  }),
+);
+
+async function openChickenRice() {
+  await typeText('Search foods', 'chicken rice');
+  await pressButton(/^Steamed chicken rice/);
+}
+
+describe('search', () => {
+  it("check 8: lists the region's dish first, with its serving, energy and carbs", async () => {
+    await renderNutrition({ route });
+    await typeText('Search foods', 'chicken rice');
+    const results = await screen.findAllByRole('button', { name: /kcal/ });
+    expect(results[0]).toHaveAccessibleName(
+      'Steamed chicken rice, 68 g carbs, 1 plate (380 g) · 560 kcal',
+    );
+  });
+
+  it('offers a custom food named after a query with no result', async () => {
+    await renderNutrition({ route });
+    await typeText('Search foods', 'zyxquv');
+    await screen.findByText('No match');
+    await pressButton('Add my own food');
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('zyxquv');
+  });
+
+  it('says to connect once when the phone has no catalog', async () => {
+    await renderNutrition({ route, isOnline: false });
+    await typeText('Search foods', 'rice');
+    expect(await screen.findByText(/Connect once to download the food list/)).toBeOnTheScreen();
+  });
+
+  it('leaves the catalog unloaded on Today', async () => {
+    const { getAccount } = await renderNutrition({ route: '/' });
+    await screen.findByText('Nothing logged yet today');
+    expect(getAccount().content.state.getState().foods).toBeUndefined();
+  });
+});
+
+describe('adding a food', () => {
+  it("check 8: adds double the carbs of one serving to today's total", async () => {
+    await renderNutrition({ route });
+    await openChickenRice();
+    await typeText('Servings', '2');
+    await pressButton('Add to breakfast');
+    expect(await screen.findByText('136 of 160 g carbs')).toBeOnTheScreen();
+  });
+
+  it('logs a weight in grams', async () => {
+    await renderNutrition({ route });
+    await openChickenRice();
+    await selectOption('Serving size', 1, 1);
+    await typeText('Grams', '190');
+    await pressButton('Add to breakfast');
+    expect(await screen.findByText('34 of 160 g carbs')).toBeOnTheScreen();
+  });
+
+  it.each(['0', '-1'])('saves nothing for %s servings', async (text) => {
+    const { store } = await renderNutrition({ route });
+    await openChickenRice();
+    await typeText('Servings', text);
+    await pressButton('Add to breakfast');
+    expect(screen.getByText(/too low. Enter a number from 0.1 to 50/)).toBeOnTheScreen();
+    expect(store.getRecords('foodLogs')).toEqual([]);
+  });
+
+  it('logs to the slot that the member picks', async () => {
+    const { store } = await renderNutrition({ route });
+    await openChickenRice();
+    await pressButton('Change meal or time');
+    await selectOption('Meal', 'snack', 2);
+    await pressButton('Add to snack');
+    expect(store.getRecords('foodLogs')).toMatchObject([{ meal: 'snack' }]);
+  });
+
+  it('saves nothing for a future time', async () => {
+    const { store } = await renderNutrition({ route });
+    await openChickenRice();
+    await pressButton('Change meal or time');
+    await pressButton(/^When you ate, time/);
+    await pickDateTime('2027-01-12T18:00');
+    await pressButton('Add to breakfast');
+    expect(screen.getByText(/That time has not come yet/)).toBeOnTheScreen();
+    expect(store.getRecords('foodLogs')).toEqual([]);
+  });
+
+  it('takes several foods in one visit', async () => {
+    await renderNutrition({ route });
+    await openChickenRice();
+    await pressButton('Add to breakfast');
+    await typeText('Search foods', 'fish');
+    await pressButton(/^Sliced fish soup/);
+    await pressButton('Add to breakfast');
+    expect(await screen.findByText('76 of 160 g carbs')).toBeOnTheScreen();
+  });
+
+  it('removes the food on undo', async () => {
+    const { store } = await renderNutrition({ route });
+    await openChickenRice();
+    await pressButton('Add to breakfast');
+    await pressButton('Undo');
+    expect(store.getRecords('foodLogs')).toEqual([]);
+  });
+
+  it('keeps the amount when the phone cannot save', async () => {
+    const { store } = await renderNutrition({ route });
+    await openChickenRice();
+    await typeText('Servings', '2');
+    jest.spyOn(store, 'saveRecord').mockRejectedValue(new Error('Disk full'));
+    await pressButton('Add to breakfast');
+    expect(screen.getByText(/We could not save that/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Servings')).toHaveDisplayValue('2');
+  });
+});
+
+describe('shortcuts', () => {
+  it("repeats yesterday's breakfast in three taps from Today, even in the evening", async () => {
+    const { store } = await renderNutrition({
+      route: '/',
+      now: '2027-01-12T11:00:00.000Z',
+      records: { foodLogs: yesterdaysBreakfast },
+    });
+    await pressButton('Log food');
+    await pressButton(/^Yesterday’s breakfast/);
+    await pressButton('Add to breakfast');
+    const todaysLogs = store.getRecords('foodLogs').filter((log) => log.localDate === '2027-01-12');
+    expect(todaysLogs.map((log) => log.name).sort()).toEqual(['Kaya toast', 'Kopi']);
+  });
+
+  it('opens a recent food at its last amount', async () => {
+    const foodLogs = [createLog({ servings: 1.5, localDate: '2027-01-11' })];
+    await renderNutrition({ route, records: { foodLogs } });
+    await pressButton(/^Steamed chicken rice, 102/);
+    expect(screen.getByLabelText('Servings')).toHaveDisplayValue('1.5');
+  });
+
+  it('lists a favourite', async () => {
+    await renderNutrition({ route });
+    await openChickenRice();
+    await pressButton('Add to favourites');
+    await pressButton('Close');
+    await pressButton('Clear search');
+    await pressButton('Favourites', 'radio');
+    expect(screen.getByRole('button', { name: /^Steamed chicken rice/ })).toBeOnTheScreen();
+  });
+
+  it('keeps quick carbs for a low out of the total', async () => {
+    await renderNutrition({ route });
+    await pressButton('Quick carbs');
+    await typeText('Carbs', '15');
+    await pressButton('I had this to treat a low', 'checkbox');
+    await pressButton('Add to breakfast');
+    expect(screen.getByText('0 of 160 g carbs')).toBeOnTheScreen();
+    expect(screen.getByText(/Plus 15 g to treat a low/)).toBeOnTheScreen();
+  });
+});
+
+describe('custom foods', () => {
+  async function enterCustomFood(carbsText: string) {
+    await pressButton('New food');
+    await typeText('Name', 'Oat bar');
+    await typeText('Serving weight', '40');
+    await typeText('Total carbs', carbsText);
+    await pressButton('Save food');
+  }
+
+  it('finds a saved food by search', async () => {
+    await renderNutrition({ route });
+    await enterCustomFood('22');
+    await typeText('Search foods', 'oat');
+    expect(await screen.findByRole('button', { name: /^Oat bar, 22/ })).toBeOnTheScreen();
+  });
+
+  it('saves nothing when the nutrients cannot fit the weight', async () => {
+    const { store } = await renderNutrition({ route });
+    await enterCustomFood('55');
+    expect(screen.getByText(/cannot fit in a 40 g serving/)).toBeOnTheScreen();
+    expect(store.getRecords('customFoods')).toEqual([]);
+  });
+});
+
+describe('insights', () => {
+  it("shows the member's own response to the dish, in their unit", async () => {
+    const mealMinutes = [-1440, -2880, -4320];
+    const glucose = mealMinutes.flatMap((minute) => [
+      createGlucoseReading(100, minute),
+      createGlucoseReading(154, minute + 120),
+    ]);
+    const foodLogs = mealMinutes.map((minute) => {
+      const { takenAt, localDate } = createGlucoseReading(100, minute);
+      return createLog({ loggedAt: takenAt, localDate });
+    });
+    await renderNutrition({
+      route,
+      profile: { glucoseUnit: 'mmol' },
+      records: { foodLogs, glucose },
+    });
+    await openChickenRice();
+    expect(await screen.findByText(/rose about 3.0 mmol\/L \(3 times\)/)).toBeOnTheScreen();
+  });
+
+  it('logs a lower-carb swap in place of the dish', async () => {
+    const { store } = await renderNutrition({ route });
+    await openChickenRice();
+    await pressButton(/60 g fewer carbs/);
+    await pressButton('Add to breakfast');
+    expect(store.getRecords('foodLogs')).toMatchObject([{ name: 'Sliced fish soup' }]);
+  });
+
+  it('warns a member on insulin about lows beside a swap', async () => {
+    await renderNutrition({ route, records: { medications: [createTestInsulin()] } });
+    await openChickenRice();
+    expect(screen.getByText(/can cause a low/)).toBeOnTheScreen();
+  });
+
+  it('suggests no swap for a food that treats a low', async () => {
+    await renderNutrition({ route });
+    await openChickenRice();
+    await pressButton('I had this to treat a low', 'checkbox');
+    expect(screen.queryByText('Lower-carb swaps')).toBeNull();
+  });
+});

@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+
+import { listFoods } from '../../lib/api/generated';
+import { convertCatalogFood } from '../../lib/nutrition/loggableFoods';
+import { addLocalDays } from '../../lib/time/localDate';
+import { getLocalDate, getZonedInstant } from '../../lib/time/timeZone';
+import { addRecords, createMember, expect, navigateTo, openApp, test } from '../support/fixtures';
+import { captureScreen } from '../support/screenshots';
+
+const TIME_ZONE = 'Asia/Singapore';
+/** The phone's "today" is the server's yesterday, so that every record is in the server's past. */
+const TODAY = addLocalDays(getLocalDate(new Date(), TIME_ZONE), -1);
+
+function getInstant(daysAgo: number, timeOfDay: string) {
+  return getZonedInstant(addLocalDays(TODAY, -daysAgo), timeOfDay, TIME_ZONE);
+}
+
+async function createMemberWithMeals() {
+  const user = await createMember({ dailyCarbG: 150 });
+  const { foods } = (await listFoods({ client: user.api, query: { region: 'singapore' } })).data;
+  const createLog = (name: string, meal: string, daysAgo: number, timeOfDay: string) => ({
+    ...convertCatalogFood(foods.find((food) => food.name.startsWith(name))!),
+    servings: 1,
+    meal,
+    loggedAt: getInstant(daysAgo, timeOfDay),
+  });
+  const createReading = (daysAgo: number, timeOfDay: string, valueMgdl: number) => ({
+    valueMgdl,
+    context: 'random',
+    takenAt: getInstant(daysAgo, timeOfDay),
+  });
+  await addRecords(user, {
+    foodLogs: [
+      ...[0, 1, 2, 3].flatMap((daysAgo) => [
+        createLog('Kaya toast', 'breakfast', daysAgo, '07:40'),
+        createLog('Kopi C kosong', 'breakfast', daysAgo, '07:45'),
+      ]),
+      ...[1, 2, 3].flatMap((daysAgo) => [
+        createLog('Chicken rice, steamed', 'lunch', daysAgo, '12:30'),
+        createLog('Sliced fish soup', 'dinner', daysAgo, '19:00'),
+      ]),
+    ],
+    glucose: [1, 2, 3].flatMap((daysAgo) => [
+      createReading(daysAgo, '12:20', 110),
+      createReading(daysAgo, '14:30', 160 + 6 * daysAgo),
+      createReading(daysAgo, '18:50', 112),
+      createReading(daysAgo, '21:00', 122 + daysAgo),
+    ]),
+  });
+  return user;
+}
+
+async function tap(page: Page, name: string | RegExp, role: 'button' | 'tab' = 'button') {
+  await page.getByRole(role, { name }).first().click();
+}
+
+test('logging food', async ({ page }) => {
+  const user = await createMemberWithMeals();
+  await openApp(page, { user, route: '/nutrition/log', now: getInstant(0, '12:40') });
+  await expect(page.getByText('Repeat a meal')).toBeVisible();
+  await captureScreen(page, 'nutrition/log');
+
+  await tap(page, /^Yesterday’s breakfast/);
+  await captureScreen(page, 'nutrition/repeat');
+  await tap(page, 'Close');
+  await tap(page, 'Quick carbs');
+  await tap(page, 'Add to lunch');
+  await captureScreen(page, 'nutrition/quick-carbs-error');
+  await tap(page, 'Close');
+
+  await page.getByLabel('Search foods').fill('chicken rice steamed');
+  await expect(page.getByRole('button', { name: /^Chicken rice, steamed/ }).first()).toBeVisible();
+  await captureScreen(page, 'nutrition/results');
+  await tap(page, /^Chicken rice, steamed, \d/);
+  await captureScreen(page, 'nutrition/portion');
+  await tap(page, 'Close');
+
+  await page.getByLabel('Search foods').fill('zyxquv');
+  await expect(page.getByText('No match')).toBeVisible();
+  await captureScreen(page, 'nutrition/no-match');
+  await tap(page, 'Add my own food');
+  await page.getByLabel('Serving weight').fill('30');
+  await page.getByLabel('Total carbs').fill('45');
+  await tap(page, 'Save food');
+  await captureScreen(page, 'nutrition/custom-food-error');
+});
+
+test('diary and insights', async ({ page }) => {
+  const user = await createMemberWithMeals();
+  await openApp(page, { user, route: '/nutrition/diary', now: getInstant(0, '12:40') });
+  await expect(page.getByRole('button', { name: /^Kaya toast/ })).toBeVisible();
+  await captureScreen(page, 'nutrition/diary');
+  await tap(page, /^Kaya toast/);
+  await captureScreen(page, 'nutrition/edit');
+  await tap(page, 'Back');
+  await tap(page, /^Meals and my glucose/);
+  await expect(page.getByText(/rose about 62/)).toBeVisible();
+  await captureScreen(page, 'nutrition/responses');
+  await navigateTo(page, '/nutrition/swaps');
+  await expect(page.getByText(/^Instead of/).first()).toBeVisible();
+  await captureScreen(page, 'nutrition/swaps');
+  await navigateTo(page, '/');
+  await captureScreen(page, 'nutrition/today');
+});
+
+test('meals and recipes', async ({ page }) => {
+  await openApp(page, { user: await createMember(), route: '/nutrition/meals' });
+  await expect(page.getByRole('button', { name: 'Plan my week' })).toBeVisible();
+  await captureScreen(page, 'nutrition/plan-empty');
+  await tap(page, 'Plan my week');
+  await expect(page.getByText('The whole week')).toBeVisible();
+  await captureScreen(page, 'nutrition/plan');
+  await tap(page, 'Swap lunch');
+  await captureScreen(page, 'nutrition/plan-swap');
+  await tap(page, 'Close');
+  await tap(page, 'Shopping', 'tab');
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'nutrition/shopping');
+  await tap(page, 'Recipes', 'tab');
+  await captureScreen(page, 'nutrition/recipes');
+  await tap(page, /Thunder tea rice/);
+  await captureScreen(page, 'nutrition/recipe');
+});
+
+test('empty and failed states', async ({ page }) => {
+  await page.route('**/foods?*', (route) => route.abort());
+  await openApp(page, { user: await createMember(), route: '/nutrition/diary' });
+  await expect(page.getByText('Nothing is logged for this day.')).toBeVisible();
+  await captureScreen(page, 'nutrition/diary-empty');
+  await tap(page, /^Meals and my glucose/);
+  await captureScreen(page, 'nutrition/responses-empty');
+  await tap(page, 'Log a meal');
+  await captureScreen(page, 'nutrition/log-empty');
+  await page.getByLabel('Search foods').fill('laksa');
+  await expect(page.getByText('We could not download the food list.')).toBeVisible();
+  await captureScreen(page, 'nutrition/catalog-error');
+});
