@@ -20,8 +20,9 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--disable-background-networking'] },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 900_000 },
   ],
   webServer: {
     command: 'tsx e2e/support/startServers.ts',

@@ -78,8 +78,9 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     >
       <Stack align="center" padding="sm">
         <IconTile icon="mail" size="lg" />
-        <StyledText align="center">
-          We sent a code to <StyledText isBold>{email}</StyledText>. It works for 10 minutes.
+        <StyledText align="center">We sent a code that works for 10 minutes to</StyledText>
+        <StyledText isBold align="center">
+          {email}
         </StyledText>
       </Stack>
       <Controller

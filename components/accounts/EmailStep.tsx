@@ -112,7 +112,7 @@ export function EmailStep({
         name="email"
         rules={{ validate: validateEmail }}
         label="Your e-mail"
-        hint="No password needed. New here? This makes your account."
+        hint="New or returning: no password needed."
         placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"

@@ -17,6 +17,7 @@ import { FormOptionCards } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { ProgressBar } from '../ui/ProgressBar';
+import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
 import { ConditionStep } from './ConditionStep';
@@ -129,7 +130,7 @@ export function OnboardingSteps(): ReactElement {
       >
         <ProgressBar label={progressLabel} progress={(stepIndex + 1) / STEPS.length} />
         <StyledText color="textSecondary">{introduction}</StyledText>
-        {content}
+        <Stack gap="md">{content}</Stack>
       </PageContainer>
     </FormProvider>
   );

@@ -8,6 +8,7 @@ import { useToday } from '../../lib/time/useClock';
 import { parseWeight } from '../../lib/vitals/weightUnits';
 import { FormNumberInput, FormOptionChips } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
+import { SegmentedControl } from '../ui/SegmentedControl';
 
 import {
   HEIGHT_UNIT_OPTIONS,
@@ -62,10 +63,10 @@ function HeightFields(): ReactElement {
 
 /** `isOnboarding` adds the unit choices, which otherwise are in Settings. */
 export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean }): ReactElement {
-  const { control } = useFormContext<ProfileFormValues>();
-  const [weightUnit, sex, maternityStatus] = useWatch({
+  const { control, setValue } = useFormContext<ProfileFormValues>();
+  const [heightUnit, weightUnit, sex, maternityStatus] = useWatch({
     control,
-    name: ['weightUnit', 'sex', 'maternityStatus'],
+    name: ['heightUnit', 'weightUnit', 'sex', 'maternityStatus'],
   });
   const currentYear = Number(useToday().slice(0, 4));
   const canBePregnant = sex === 'female' || sex === 'other';
@@ -73,13 +74,11 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
     <>
       <HeightFields />
       {isOnboarding && (
-        <FormOptionChips
-          control={control}
-          name="heightUnit"
+        <SegmentedControl
           label="Height unit"
-          isLabelHidden
-          layout="fill"
           options={HEIGHT_UNIT_OPTIONS}
+          value={heightUnit}
+          onChange={(unit) => setValue('heightUnit', unit)}
         />
       )}
       <FormNumberInput
@@ -93,13 +92,11 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
         unit={weightUnit}
       />
       {isOnboarding && (
-        <FormOptionChips
-          control={control}
-          name="weightUnit"
+        <SegmentedControl
           label="Weight unit"
-          isLabelHidden
-          layout="fill"
           options={WEIGHT_UNIT_OPTIONS}
+          value={weightUnit}
+          onChange={(unit) => setValue('weightUnit', unit)}
         />
       )}
       <FormNumberInput
@@ -107,7 +104,6 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
         name="birthYear"
         rules={{ validate: (text) => getValidationResult(parseBirthYear(text, currentYear)) }}
         label="Year of birth"
-        autoComplete="birthdate-year"
         isInteger
       />
       <FormOptionChips
@@ -123,6 +119,7 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
           control={control}
           name="maternityStatus"
           label="Pregnant or breastfeeding?"
+          layout="fill"
           options={MATERNITY_OPTIONS}
         />
       )}

@@ -6,6 +6,7 @@ import type { ProfilePatch } from '../../lib/store/openProfileStore';
 import { ActionButton } from '../ui/ActionButton';
 import { PageContainer } from '../ui/PageContainer';
 import { navigateBack } from '../ui/PageHeader';
+import { Stack } from '../ui/Stack';
 import { useToast } from '../ui/ToastHost';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 
@@ -51,7 +52,7 @@ export function SettingsForm<Values extends FieldValues>(
           />
         }
       >
-        {children}
+        <Stack gap="md">{children}</Stack>
       </PageContainer>
     </FormProvider>
   );

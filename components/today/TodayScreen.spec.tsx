@@ -1,6 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createTestMedication } from '../../test/medicationFactories';
 import { renderApp } from '../../test/renderApp';
+
+const renderText = jest.spyOn(jest.requireActual('../ui/StyledText'), 'StyledText');
 
 it('rolls over at local midnight while it is open', async () => {
   const { services } = await renderApp({ now: '2027-01-12T15:59:00Z' });
@@ -32,4 +36,17 @@ it('tells the member when stored data cannot be read', async () => {
   });
 
   expect(screen.getByText('Some saved data could not be read')).toBeOnTheScreen();
+});
+
+it('re-renders only the glucose card when a reading is saved', async () => {
+  const { getAccount } = await renderApp({ records: { medications: [createTestMedication()] } });
+  renderText.mockClear();
+
+  await act(() => getAccount().store.saveRecord('glucose', createGlucoseReading(112)));
+
+  const renderedText = renderText.mock.calls.flatMap(([props]: any[]) => props.children).join('|');
+  expect(renderedText).toContain('112');
+  expect(renderedText).not.toMatch(
+    /Good morning|Metformin|carbs|steps|meal|active minutes|lesson|Weight/i,
+  );
 });
