@@ -69,7 +69,7 @@ it('shows averages by context', async () => {
 
   await pressButton('See patterns');
 
-  expect(screen.getByLabelText('Fasting, 110, 2 readings · 100% in range')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Fasting, 110 mg/dL, 2 readings · 100% in range')).toBeOnTheScreen();
 });
 
 it('loads older readings across an empty year', async () => {

@@ -12,12 +12,9 @@ import {
   type DayPeriod,
   type GlucoseStatistics,
 } from '../../lib/glucose/glucoseStatistics';
-import {
-  formatGlucose,
-  formatGlucoseValue,
-  GLUCOSE_UNIT_LABELS,
-} from '../../lib/glucose/glucoseUnits';
+import { formatGlucose, formatGlucoseValue } from '../../lib/glucose/glucoseUnits';
 import { listLowEpisodes } from '../../lib/glucose/lowEpisodes';
+import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Stack } from '../ui/Stack';
@@ -45,7 +42,7 @@ function FigureRow({
       subtitle={subtitle}
       aria-label={[title, value, subtitle].filter(Boolean).join(', ')}
       trailing={
-        <StyledText variant="subtitle" color="brand">
+        <StyledText isBold color="brand">
           {value}
         </StyledText>
       }
@@ -75,57 +72,64 @@ export function GlucosePatterns({
         key={title}
         title={title}
         subtitle={subtitle}
-        value={formatGlucoseValue(meanMgdl, unit)}
+        value={formatGlucose(meanMgdl, unit)}
       />
     );
   }
 
   return (
-    <Stack gap="none">
+    <Stack>
       <SectionLabel>Average around meals</SectionLabel>
-      <StyledText variant="caption">In {GLUCOSE_UNIT_LABELS[unit]}</StyledText>
-      {calculateStatisticsByContext(readings).map(({ key, statistics }) =>
-        renderGroup(GLUCOSE_CONTEXT_LABELS[key], statistics),
-      )}
+      <ListCard tone="neutral">
+        {calculateStatisticsByContext(readings).map(({ key, statistics }) =>
+          renderGroup(GLUCOSE_CONTEXT_LABELS[key], statistics),
+        )}
+      </ListCard>
       <SectionLabel>Average by time of day</SectionLabel>
-      {calculateStatisticsByDayPeriod(readings).map(({ key, statistics }) =>
-        renderGroup(DAY_PERIOD_LABELS[key], statistics),
-      )}
+      <ListCard tone="neutral">
+        {calculateStatisticsByDayPeriod(readings).map(({ key, statistics }) =>
+          renderGroup(DAY_PERIOD_LABELS[key], statistics),
+        )}
+      </ListCard>
       <SectionLabel>All readings</SectionLabel>
-      <FigureRow
-        title="Low episodes"
-        subtitle="A low and its rechecks count once"
-        value={String(listLowEpisodes(readings).length)}
-      />
-      <FigureRow
-        title="Middle reading"
-        subtitle="The median"
-        value={formatGlucoseValue(medianMgdl, unit)}
-      />
-      <FigureRow
-        title={`From ${formatGlucoseValue(LOW_THRESHOLD_MGDL, unit)} to ${formatGlucose(GENERAL_MAXIMUM_MGDL, unit)}`}
-        subtitle="One flat range, whatever the meal"
-        value={formatReadingPercent(flatBandPercents.from70To180)}
-      />
-      {standardDeviationMgdl !== null && cvPercent !== null ? (
-        <>
-          <FigureRow
-            title="Typical swing"
-            subtitle="Standard deviation"
-            value={formatGlucoseValue(standardDeviationMgdl, unit)}
-          />
-          <FigureRow
-            title="Variability"
-            subtitle="Swing as a share of your average (CV)"
-            value={`${Math.round(cvPercent)}%`}
-          />
-        </>
-      ) : (
-        <ListItem
-          title="Variability"
-          subtitle={`Shown once these days have ${MINIMUM_VARIABILITY_COUNT} readings`}
+      <ListCard tone="neutral">
+        <FigureRow
+          title="Low episodes"
+          subtitle="A low and its rechecks count once"
+          value={String(listLowEpisodes(readings).length)}
         />
-      )}
+        <FigureRow
+          title="Middle reading"
+          subtitle="The median"
+          value={formatGlucose(medianMgdl, unit)}
+        />
+        <FigureRow
+          title={`From ${formatGlucoseValue(LOW_THRESHOLD_MGDL, unit)} to ${formatGlucose(GENERAL_MAXIMUM_MGDL, unit)}`}
+          subtitle="One flat range, whatever the meal"
+          value={formatReadingPercent(flatBandPercents.from70To180)}
+        />
+        {standardDeviationMgdl !== null && cvPercent !== null ? (
+          [
+            <FigureRow
+              key="deviation"
+              title="Typical swing"
+              subtitle="Standard deviation"
+              value={formatGlucose(standardDeviationMgdl, unit)}
+            />,
+            <FigureRow
+              key="variation"
+              title="Variability"
+              subtitle="Swing as a share of your average (CV)"
+              value={`${Math.round(cvPercent)}%`}
+            />,
+          ]
+        ) : (
+          <ListItem
+            title="Variability"
+            subtitle={`Shown once these days have ${MINIMUM_VARIABILITY_COUNT} readings`}
+          />
+        )}
+      </ListCard>
     </Stack>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useGuidance } from '../../lib/glucose/useGlucose';
-import { useActiveDrugClasses } from '../../lib/medications/useActiveDrugClasses';
 import { EmergencyCallButton } from '../ui/EmergencyCallButton';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StyledText } from '../ui/StyledText';
@@ -18,9 +17,8 @@ interface LowTreatmentProps {
 
 /** The 15-15 steps. An emergency adds the call before them and the bystander steps after. */
 export function LowTreatment({ emergency, children }: LowTreatmentProps): ReactElement {
-  const { text, emergencyNumber } = useGuidance();
-  const needsPureGlucose = useActiveDrugClasses().has('alpha_glucosidase_inhibitor');
-  const { sugar, glucoseOnly, rest, recheck } = text.lowSteps;
+  const { text, emergencyNumber, treatment } = useGuidance();
+  const { rest, recheck } = text.lowSteps;
   return (
     <>
       {emergency && (
@@ -29,12 +27,11 @@ export function LowTreatment({ emergency, children }: LowTreatmentProps): ReactE
             {text.emergency[emergency].title}
           </StyledText>
           <StyledText>{text.emergency[emergency].text}</StyledText>
-          {needsPureGlucose && <StyledText isBold>{text.emergency.glucoseOnly}</StyledText>}
           <EmergencyCallButton emergencyNumber={emergencyNumber} variant="danger" />
         </SurfaceCard>
       )}
       <SectionLabel>Do this now</SectionLabel>
-      <GuidanceList items={[needsPureGlucose ? glucoseOnly : sugar, rest, recheck]} />
+      <GuidanceList items={[text.lowSteps[treatment], rest, recheck]} />
       {children}
       {emergency ? (
         <>

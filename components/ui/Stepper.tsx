@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useTheme } from '../../lib/theme/ThemeProvider';
+
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -25,32 +27,39 @@ export function Stepper({
   canDecrement = true,
   canIncrement = true,
 }: StepperProps): ReactElement {
-  return (
-    <Row>
-      <IconButton
-        icon="remove"
-        variant="tinted"
-        label={`Decrease ${label}`}
-        isDisabled={!canDecrement}
-        onPress={onDecrement}
-      />
-      <Stack flex gap="none" accessible aria-live="polite">
-        <StyledText variant="title" align="center">
-          {valueText}
+  const { isNarrow } = useTheme();
+  const value = (
+    <Stack flex={!isNarrow} gap="none" accessible aria-live="polite">
+      <StyledText variant="title" align="center">
+        {valueText}
+      </StyledText>
+      {caption ? (
+        <StyledText variant="caption" align="center">
+          {caption}
         </StyledText>
-        {caption ? (
-          <StyledText variant="caption" align="center">
-            {caption}
-          </StyledText>
-        ) : null}
-      </Stack>
-      <IconButton
-        icon="add"
-        variant="tinted"
-        label={`Increase ${label}`}
-        isDisabled={!canIncrement}
-        onPress={onIncrement}
-      />
-    </Row>
+      ) : null}
+    </Stack>
+  );
+  return (
+    <Stack>
+      {isNarrow && value}
+      <Row justify="around">
+        <IconButton
+          icon="remove"
+          variant="tinted"
+          label={`Decrease ${label}`}
+          isDisabled={!canDecrement}
+          onPress={onDecrement}
+        />
+        {!isNarrow && value}
+        <IconButton
+          icon="add"
+          variant="tinted"
+          label={`Increase ${label}`}
+          isDisabled={!canIncrement}
+          onPress={onIncrement}
+        />
+      </Row>
+    </Stack>
   );
 }

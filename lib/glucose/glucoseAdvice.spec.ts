@@ -114,10 +114,14 @@ it('replaces praise with the pregnancy notice', () => {
 });
 
 describe('guidance text', () => {
-  const text = buildGuidanceText('mmol', '995');
+  const text = buildGuidanceText('mmol', '995', 'glucoseOnly');
 
   it('states thresholds in the unit of the member', () => {
     expect(text.lowSteps.recheck.text).toContain('3.9 mmol/L');
+  });
+
+  it('names glucose in the advice for a refused entry with an alpha-glucosidase inhibitor', () => {
+    expect(text.entry.belowRange.text).toContain('not table sugar');
   });
 
   it('fills every placeholder', () => {

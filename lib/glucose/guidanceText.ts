@@ -7,15 +7,23 @@ import { formatGlucose, GLUCOSE_UNIT_LABELS } from './glucoseUnits';
 
 export type GuidanceText = typeof guidanceTemplates;
 
+/** `glucoseOnly` applies with an alpha-glucosidase inhibitor, which delays the absorption of table sugar. */
+export type LowTreatmentKind = keyof GuidanceText['treatment'];
+
 export interface GuidanceMessage {
   title: string;
   text: string;
 }
 
 /** Returns `content/guidance.json` with its `{placeholders}` filled for one member. */
-export function buildGuidanceText(unit: GlucoseUnit, emergencyNumber: string): GuidanceText {
+export function buildGuidanceText(
+  unit: GlucoseUnit,
+  emergencyNumber: string,
+  treatment: LowTreatmentKind,
+): GuidanceText {
   const values: Record<string, string> = {
     emergencyNumber,
+    treatment: guidanceTemplates.treatment[treatment],
     lowThreshold: formatGlucose(LOW_THRESHOLD_MGDL, unit),
     bedtimeThreshold: formatGlucose(BEDTIME_CAUTION_MGDL, unit),
     labTestThreshold: formatGlucose(LAB_TEST_THRESHOLD_MGDL, unit),

@@ -4,13 +4,14 @@ import { getEmergencyNumber } from '../accounts/countries';
 import { useLocalValue, useProfile } from '../accounts/useAccount';
 import { useRecords } from '../accounts/useRecords';
 import type { GlucoseContext } from '../api/generated';
+import { useActiveDrugClasses } from '../medications/useActiveDrugClasses';
 import { getLocalDate, getZonedTimeOfDay } from '../time/timeZone';
 import { useNow, useTimeZone } from '../time/useClock';
 
 import { STARTED_LOW_IDS } from './glucoseActions';
 import { suggestContext } from './glucoseEntry';
 import type { GlucoseReading } from './glucoseReading';
-import { buildGuidanceText, type GuidanceText } from './guidanceText';
+import { buildGuidanceText, type GuidanceText, type LowTreatmentKind } from './guidanceText';
 import { findActiveLow, type ActiveLow } from './lowFlow';
 
 export function useActiveLow(): ActiveLow<GlucoseReading> | null {
@@ -20,13 +21,21 @@ export function useActiveLow(): ActiveLow<GlucoseReading> | null {
   return useMemo(() => findActiveLow(readings, startedLowIds, now), [now, readings, startedLowIds]);
 }
 
-export function useGuidance(): { text: GuidanceText; emergencyNumber: string } {
+export function useGuidance(): {
+  text: GuidanceText;
+  emergencyNumber: string;
+  treatment: LowTreatmentKind;
+} {
   const profile = useProfile();
   const emergencyNumber = getEmergencyNumber(profile);
-  return useMemo(
-    () => ({ text: buildGuidanceText(profile.glucoseUnit, emergencyNumber), emergencyNumber }),
-    [emergencyNumber, profile.glucoseUnit],
+  const treatment = useActiveDrugClasses().has('alpha_glucosidase_inhibitor')
+    ? 'glucoseOnly'
+    : 'sugar';
+  const text = useMemo(
+    () => buildGuidanceText(profile.glucoseUnit, emergencyNumber, treatment),
+    [emergencyNumber, profile.glucoseUnit, treatment],
   );
+  return { text, emergencyNumber, treatment };
 }
 
 export function useSuggestedContext(): GlucoseContext {
