@@ -162,7 +162,7 @@ describe('shortcuts', () => {
     await pressButton('Add to favourites');
     await pressButton('Close');
     await pressButton('Clear search');
-    await pressButton('Favourites', 'radio');
+    await pressButton('Favourites', 'tab');
     expect(screen.getByRole('button', { name: /^Steamed chicken rice/ })).toBeOnTheScreen();
   });
 
