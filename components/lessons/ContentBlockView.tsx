@@ -57,7 +57,7 @@ function EmergencyNotice({ message }: { message: string }): ReactElement {
       <Row gap="xs">
         <Icon name="alert-circle" color="danger" />
         <StyledText isBold color="danger">
-          Get help now
+          When to call
         </StyledText>
       </Row>
       <StyledText>{message}</StyledText>

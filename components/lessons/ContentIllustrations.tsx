@@ -10,15 +10,16 @@ import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
 export function FigureTiles({ figures }: { figures: ContentFigure[] }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   return (
-    <Row wraps align="stretch">
+    <Row stacksWhenNarrow align="stretch">
       {figures.map(({ value, caption }) => (
         <Stack
           key={caption}
           accessible
           gap="xxs"
-          style={[styles.tile, styles.figure, { backgroundColor: colors.brandTint }]}
+          flex={!isNarrow}
+          style={[styles.tile, { backgroundColor: colors.brandTint }]}
         >
           <StyledText variant="subtitle" color="brand" align="center">
             {value}
@@ -63,14 +64,11 @@ export function ComparisonBars({ bars, unit }: { bars: ContentBar[]; unit: strin
   const maximumValue = Math.max(...bars.map(({ value }) => value));
   return (
     <Stack style={[styles.tile, { backgroundColor: colors.foodTint }]}>
+      <StyledText variant="overline" color="food">
+        {unit}
+      </StyledText>
       {bars.map(({ caption, value }) => (
-        <Stack
-          key={caption}
-          accessible
-          role="img"
-          aria-label={`${caption}: ${value} ${unit}`}
-          gap="xxs"
-        >
+        <Stack key={caption} accessible role="img" aria-label={`${caption}: ${value}`} gap="xxs">
           <Row justify="between" align="end">
             <StyledText variant="caption" color="textPrimary">
               {caption}
@@ -89,15 +87,11 @@ export function ComparisonBars({ bars, unit }: { bars: ContentBar[]; unit: strin
           />
         </Stack>
       ))}
-      <StyledText variant="caption" isBold color="food" align="right" aria-hidden>
-        {unit}
-      </StyledText>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   tile: { borderRadius: radius.input, padding: spacing.sm },
-  figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   bar: { height: sizes.bar, minWidth: sizes.bar / 2, borderRadius: radius.full },
 });

@@ -5,7 +5,8 @@ import { useAccount } from '../../lib/accounts/useAccount';
 import { describeApiError } from '../../lib/api/apiFailure';
 import { getVideoLink } from '../../lib/api/generated';
 import { useIsOnline, useServices } from '../../lib/services/ServicesContext';
-import { radius } from '../../lib/theme/tokens';
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { borderWidths, radius } from '../../lib/theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 
@@ -18,6 +19,7 @@ type VideoState =
 export function LessonVideo({ week, title }: { week: number; title: string }): ReactElement {
   const { api } = useAccount();
   const { apiUrl, VideoView } = useServices();
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [state, setState] = useState<VideoState>({ status: 'idle' });
 
@@ -33,7 +35,7 @@ export function LessonVideo({ week, title }: { week: number; title: string }): R
 
   if (state.status === 'playing') {
     return (
-      <View style={styles.player}>
+      <View style={[styles.player, { borderColor: colors.outline }]}>
         <VideoView
           url={state.url}
           title={`Video: ${title}`}
@@ -75,5 +77,11 @@ export function LessonVideo({ week, title }: { week: number; title: string }): R
 }
 
 const styles = StyleSheet.create({
-  player: { width: '100%', aspectRatio: 16 / 9, borderRadius: radius.card, overflow: 'hidden' },
+  player: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    borderRadius: radius.card,
+    borderWidth: borderWidths.thin,
+    overflow: 'hidden',
+  },
 });

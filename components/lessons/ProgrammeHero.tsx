@@ -75,7 +75,7 @@ function useHeroContent(weekStates: WeekState[]): HeroContent | null {
     };
   }
   return {
-    overline: `Week ${next.week} of ${WEEK_COUNT} · ${estimateReadingMinutes(lesson)} min`,
+    overline: `Week ${next.week} of ${WEEK_COUNT} · ${estimateReadingMinutes(lesson)}\u00a0min`,
     title: lesson.title,
     message: lesson.summary,
     action: { label: next.progress ? 'Continue lesson' : 'Start lesson', onPress: openLesson },

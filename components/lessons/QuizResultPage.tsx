@@ -99,7 +99,7 @@ export function QuizResultPage({
           <StyledText color="textSecondary" align="center">
             {best?.status === 'completed'
               ? 'This lesson is still complete.'
-              : `${calculatePassingScore(quiz.length)} right answers complete the lesson. Look through these, then have another go.`}
+              : `${calculatePassingScore(quiz.length)} right answers complete the lesson. Have another go when you are ready.`}
           </StyledText>
         </Stack>
       )}

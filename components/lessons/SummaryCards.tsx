@@ -7,6 +7,7 @@ import { formatNumber } from '../../lib/input/parseNumber';
 import { getLastProgrammeDate } from '../../lib/lessons/programme';
 import type { GlucoseSummary, ProgrammeSummary } from '../../lib/lessons/programmeSummary';
 import type { Tone } from '../../lib/theme/palettes';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { addLocalDays, DAY_MS } from '../../lib/time/localDate';
 import { formatHba1cValue, HBA1C_UNIT_LABELS } from '../../lib/vitals/hba1c';
 import { calculateWeightProgress, resolveWeightGoal } from '../../lib/vitals/weightGoal';
@@ -49,10 +50,11 @@ interface ComparisonProps {
 }
 
 function Comparison({ values, labels, unit }: ComparisonProps): ReactElement {
+  const { isNarrow } = useTheme();
   return (
-    <Row wraps justify="around">
+    <Row stacksWhenNarrow justify="around">
       <StatValue value={values[0]} unit={unit} label={labels[0]} />
-      <Icon name="arrow-forward" color="textSecondary" />
+      {!isNarrow && <Icon name="arrow-forward" color="textSecondary" />}
       <StatValue value={values[1]} unit={unit} label={labels[1]} />
     </Row>
   );
@@ -159,7 +161,7 @@ export function ActivitySummaryCard({
         <TimeChart data={chartData} summary={chartSummary} />
       )}
       {goalWeekCount > 0 && (
-        <StyledText color="textSecondary">{`You reached ${goalMinutes} minutes in ${goalWeekCount === 1 ? '1 week' : `${goalWeekCount} weeks`}.`}</StyledText>
+        <StyledText color="textSecondary">{`Weeks with ${goalMinutes} minutes or more: ${goalWeekCount}.`}</StyledText>
       )}
     </SummaryCard>
   );

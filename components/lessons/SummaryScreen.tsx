@@ -79,7 +79,7 @@ export function SummaryScreen(): ReactElement {
   const isFinished = completedCount === WEEK_COUNT || today > getLastProgrammeDate(startDate);
   return (
     <PageContainer title="Your 16 weeks">
-      {isFinished && (
+      {isFinished && completedCount > 0 && (
         <Celebration
           title="Look how far you came"
           message="Your lessons, logs and daily tips all carry on from here."

@@ -2,13 +2,13 @@ import { getEmergencyNumber } from '../accounts/countries';
 import type { MemberProfile } from '../accounts/useAccount';
 import { formatGlucose, formatGlucoseValue } from '../glucose/glucoseUnits';
 import { formatNumber } from '../input/parseNumber';
+import { getMealCarbTarget } from '../nutrition/recipes';
 import { formatHba1c } from '../vitals/hba1c';
 import { resolveWeightGoal } from '../vitals/weightGoal';
 import { convertWeightFromKg, formatWeight } from '../vitals/weightUnits';
 
 /** Matches `<name>`, `<name 7>` and `<name 70-130>`. */
 const PLACEHOLDER_PATTERN = /<([a-z][a-z1 ]*?)(?: ([\d.]+)(?:-([\d.]+))?)?>/g;
-const MAIN_MEAL_CARB_SHARE = 0.3;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** `amount` and `upperAmount` are in the stored unit: mg/dL, kg or percent. */
@@ -34,7 +34,8 @@ const FORMATTERS: Record<string, Formatter | undefined> = {
   'weight to lose': (profile) =>
     formatWeight(profile.startWeightKg - getGoalWeightKg(profile), profile.weightUnit),
   'daily carbs': ({ dailyCarbG }) => `${dailyCarbG} g`,
-  'meal carbs': ({ dailyCarbG }) => `${Math.round((dailyCarbG * MAIN_MEAL_CARB_SHARE) / 5) * 5} g`,
+  'meal carbs': ({ dailyCarbG }) =>
+    `${Math.round(getMealCarbTarget('lunch', dailyCarbG) / 5) * 5} g`,
   'step goal': ({ stepGoal }) => `${formatNumber(stepGoal)} steps`,
   'activity goal': ({ weeklyActivityMinutes }) => `${weeklyActivityMinutes} minutes`,
   'emergency number': getEmergencyNumber,

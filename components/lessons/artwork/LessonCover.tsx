@@ -8,6 +8,7 @@ import { radius, sizes } from '../../../lib/theme/tokens';
 import { COVER_MOTIFS } from './coverMotifs';
 
 const COVER_ASPECT_RATIO = 340 / 160;
+const CLOUD_PATH = 'M0 0a9 9 0 0 1 3-17 13 13 0 0 1 25 0 8.5 8.5 0 0 1 2 17Z';
 const SPRIG_PATH =
   'M0 0V-30M0-10C-12-10-16-18-16-25-6-25 0-19 0-10M0-20C11-20 15-28 15-36 5-36 0-29 0-20';
 
@@ -36,12 +37,10 @@ export function LessonCover({ week }: { week: number }): ReactElement {
     <View aria-hidden style={[styles.cover, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Svg width="100%" height="100%" viewBox="0 0 340 160" preserveAspectRatio="xMidYMid slice">
         <Circle cx={170} cy={82} r={72} fill={colors.card} opacity={0.55} />
-        <Circle cx={292} cy={38} r={15} fill={colors.highFill} opacity={0.55} />
-        <Path
-          d="M30 50a9 9 0 0 1 3-17 13 13 0 0 1 25 0 8.5 8.5 0 0 1 2 17Z"
-          fill={colors.card}
-          opacity={0.8}
-        />
+        <G fill={colors.card} opacity={0.8}>
+          <Path d={CLOUD_PATH} transform="translate(30 50)" />
+          <Path d={CLOUD_PATH} transform="translate(312 64) scale(-1.25 1.25)" />
+        </G>
         <Path d="M0 118q60-26 140 4t200-14v52H0Z" fill={ink} opacity={0.1} />
         <Path d="M0 142q90-14 170-6t170-6v30H0Z" fill={ink} opacity={0.12} />
         <G

@@ -4,6 +4,8 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import type { DiagramName } from '../../../lib/api/generated';
 import type { Palette, Tone } from '../../../lib/theme/palettes';
 
+import { GOLD } from './coverMotifs';
+
 export interface DiagramMarker {
   tone: Tone;
   x: number;
@@ -37,14 +39,14 @@ export const DIAGRAM_DEFINITIONS: Record<DiagramName, DiagramDefinition> = {
   'two-curves': {
     markers: [
       { tone: 'high', x: 168, y: 30 },
-      { tone: 'inRange', x: 124, y: 108 },
+      { tone: 'inRange', x: 116, y: 88 },
     ],
     renderShapes: (colors) => (
       <>
         <Path d="M14 120C64 120 72 22 114 22s70 92 174 96v19H14Z" fill={colors.highTint} />
-        <Path d="M14 120c54 0 66-42 108-42s74 42 166 42v17H14Z" fill={colors.inRangeTint} />
+        <Path d="M14 120c54 0 62-66 102-66s74 66 172 66v17H14Z" fill={colors.inRangeTint} />
         <Path d="M14 120C64 120 72 22 114 22s70 92 174 96" stroke={colors.highFill} />
-        <Path d="M14 120c54 0 66-42 108-42s74 42 166 42" stroke={colors.inRangeFill} />
+        <Path d="M14 120c54 0 62-66 102-66s74 66 172 66" stroke={colors.inRangeFill} />
         {renderAxes(colors)}
       </>
     ),
@@ -88,7 +90,7 @@ export const DIAGRAM_DEFINITIONS: Record<DiagramName, DiagramDefinition> = {
         />
         <Path d="M147 16a59 59 0 0 0 0 118Z" fill={colors.inRangeFill} />
         <Path d="M153 16a59 59 0 0 1 56 56h-56Z" fill={colors.veryHighFill} />
-        <Path d="M153 134a59 59 0 0 0 56-56h-56Z" fill={colors.highFill} />
+        <Path d="M153 134a59 59 0 0 0 56-56h-56Z" fill={GOLD} />
         <G fill={colors.card} opacity={0.85}>
           <Path d="M116 58c-2-14 8-24 22-24 1 15-8 25-22 24ZM138 116c-14 1-23-8-23-21 14-1 24 7 23 21Z" />
           <Circle cx={106} cy={76} r={7} />

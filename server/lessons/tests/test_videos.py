@@ -5,6 +5,7 @@ from django.contrib import admin
 from django.core.exceptions import ValidationError
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
+from django.core.files.uploadedfile import SimpleUploadedFile
 
 from lessons.byte_ranges import MAX_OPEN_RANGE_BYTES, parse_byte_range
 from lessons.models import LessonVideo
@@ -114,3 +115,29 @@ def test_admin_deletion_removes_file(django_capture_on_commit_callbacks):
         admin.site.get_model_admin(LessonVideo).delete_model(None, video)
 
     assert not default_storage.exists(video.file.name)
+
+
+def submit_admin_form(video, content):
+    model_admin = admin.site.get_model_admin(LessonVideo)
+    files = {"file": SimpleUploadedFile("clip.mp4", content)}
+    form = model_admin.get_form(None, video)({"week": 1}, files, instance=video)
+    model_admin.save_model(None, form.save(commit=False), form, change=video is not None)
+
+
+def test_admin_upload_is_served(member_client, anonymous_client):
+    submit_admin_form(None, VIDEO_BYTES)
+
+    path = member_client.get("/lessons/1/video").json()["path"]
+
+    assert anonymous_client.get(path).getvalue() == VIDEO_BYTES
+
+
+@pytest.mark.django_db
+def test_admin_replacement_removes_previous_file(django_capture_on_commit_callbacks):
+    video = create_video(1)
+    previous_name = video.file.name
+
+    with django_capture_on_commit_callbacks(execute=True):
+        submit_admin_form(video, VIDEO_BYTES + b"edited")
+
+    assert not default_storage.exists(previous_name)

@@ -8,12 +8,11 @@ sections:
     blocks:
       - A low is a reading under <glucose 70>, or LO on your meter. If you feel low and cannot check, treat it anyway.
       - steps:
-          - Have 15 g of fast sugar. That is half a glass of juice or regular soda, 4 glucose tablets, or 1 tablespoon of sugar or honey.
+          - Have 15 g of fast sugar. That is half a glass of juice or regular soda, 4 glucose tablets, or 1 tablespoon of sugar. On acarbose, voglibose or miglitol, it must be glucose.
           - Sit and rest for 15 minutes. Do not drive or exercise.
           - Check again. If you are still under <glucose 70>, go back to step 1.
       - emergency: Call <emergency number> if you are still low after three rounds, feel confused or very drowsy, or are getting worse. Under <glucose 54> is serious. Take sugar at once, get someone to stay with you, and call if you are alone or unsure.
-      - warning: If you take acarbose, voglibose or miglitol, use glucose tablets or gel. These medicines stop table sugar from working quickly.
-      - Diet drinks will not work. Chocolate and biscuits are too slow.
+      - Diet drinks will not work. Chocolate and biscuits are too slow. Acarbose, voglibose and miglitol slow down table sugar, so carry glucose tablets or gel if you take one.
   - heading: If you are helping someone
     icon: people
     blocks:

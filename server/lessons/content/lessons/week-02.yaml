@@ -37,6 +37,8 @@ sections:
           - {value: <glucose 70-130>, caption: in range before a meal}
           - {value: <glucose 70-180>, caption: in range after a meal}
       - These are the ranges that this app uses. Your doctor may give you different ones, and theirs come first.
+      - warning: These are not the ranges for pregnancy, which are lower. Use the ones from your maternity team.
+        audience: [pregnant]
   - heading: Your body leaves clues too
     icon: body
     audience: [no_meter]

@@ -16,7 +16,7 @@ sections:
           - Vegetables fill half. Think greens, cabbage, okra, peppers, tomatoes, mushrooms and cauliflower. Frozen ones count too.
           - Protein takes a quarter, about the size of your palm. Choose from beans, lentils, tofu, fish, eggs or chicken.
           - Starchy food takes the last quarter, about the size of your fist. That means rice, bread, noodles or pasta.
-      - Potatoes, corn and yams grow in the ground or the field, but your body treats them much like rice. They belong in the starchy quarter. Beans and lentils bring some starch along with their protein, so they need a little less rice beside them.
+      - Potatoes, corn and yams may look like vegetables, but your body treats them much like rice. They belong in the starchy quarter. Beans and lentils bring some starch along with their protein, so they need a little less rice beside them.
       - Add water or an unsweetened drink. For something sweet, have a piece of whole fruit.
       - Not fond of vegetables? It may be the cooking. Roast them until the edges brown, or stir-fry them fast with garlic. Start with the two or three that you already like.
   - heading: Why it works
@@ -24,7 +24,7 @@ sections:
     blocks:
       - Starchy food raises blood sugar the most, so a smaller share means a smaller rise. Fibre and protein slow the meal down on its way through you. The rise is gentler, and you stay full for longer.
       - diagram: two-curves
-        legend: [A plate of mostly starch, A balanced plate]
+        legend: [Blood sugar after a plate of mostly starch, After a balanced plate]
       - Even the order may help. In small studies, people who ate their vegetables and protein first had a lower rise than when they began with the starch. It was the very same meal.
   - heading: When dinner is not on a plate
     icon: people

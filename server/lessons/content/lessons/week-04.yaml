@@ -13,7 +13,7 @@ sections:
           - {caption: A medium banana, value: 27}
           - {caption: A slice of bread, value: 14}
           - {caption: A cup of raw broccoli, value: 6}
-        unit: g of carbs
+        unit: Grams of carbs
   - heading: Spread them through the day
     icon: time
     blocks:

@@ -8,7 +8,7 @@ sections:
       - Blood sugar is usually at its highest about an hour after you start eating. If your muscles are working then, they use some of that glucose as it arrives.
       - In one study, people with type 2 diabetes tried two plans. One was a 30-minute walk at any time of day. The other was ten minutes after each meal. The short walks did more for their after-meal blood sugar, above all after dinner.
       - diagram: two-curves
-        legend: [Dinner and then the sofa, Dinner and then a ten-minute walk]
+        legend: [Blood sugar after dinner and the sofa, After dinner and a ten-minute walk]
   - heading: How hard is hard enough?
     icon: speedometer
     blocks:

@@ -14,7 +14,7 @@ sections:
           - {caption: Cooked lentils, value: 85}
           - {caption: Potato crisps, value: 19}
           - {caption: Cooking oil, value: 11}
-        unit: g for 100 calories
+        unit: Grams of food for 100 calories
   - heading: A small gap is enough
     icon: trending-down
     audience: [weight_loss]
@@ -29,6 +29,7 @@ sections:
       - Eat regular meals, and add a snack if you are hungry between them. If your appetite is poor, or your clothes are getting loose, tell your doctor.
   - heading: Where calories hide
     icon: search
+    audience: [weight_loss]
     blocks:
       - Fat has more than twice the calories of carbs or protein, gram for gram. One tablespoon of any oil has about 120. That is true of olive oil too, though it is kinder to your heart than butter or ghee.
       - swaps:
@@ -36,6 +37,16 @@ sections:
           - {before: Deep-fried, after: "Grilled, steamed or baked"}
           - {before: A creamy sauce, after: "Tomato, herbs and spices"}
       - Packaged snacks and ready meals are made to go down quickly. In one careful study, people ate about 500 more calories a day on those foods than on simple meals. They did not report enjoying them any more. You need not cook everything from scratch. Tinned beans, frozen vegetables and plain oats are just as quick, and they keep you going.
+  - heading: Let good fats work for you
+    icon: nutrition
+    audience: [keep_steady]
+    blocks:
+      - Fat has more than twice the calories of carbs or protein, gram for gram. One tablespoon of any oil has about 120. That makes it a handy way to get enough energy without raising your blood sugar. Olive oil and other plant oils are kinder to your heart than butter or ghee.
+      - swaps:
+          - {before: Toast with jam, after: Toast with nut butter}
+          - {before: A glass of juice, after: Fruit and a handful of nuts}
+          - {before: Plain crackers, after: Lentil soup with a swirl of olive oil}
+      - Packaged snacks go down quickly and leave little behind. Simple foods bring protein, iron and fibre along with their energy. Tinned beans, frozen vegetables and plain oats are just as quick, and they keep you going.
   - heading: Give fullness time to arrive
     icon: time
     blocks:
@@ -45,7 +56,7 @@ sections:
           - Before you eat, ask how hungry you are, from one to ten.
           - Include some protein. It keeps you satisfied the longest.
           - Halfway through, put down your spoon and ask again.
-          - Finish when you feel comfortable.
+          - Finish when you feel comfortable. If you are still hungry, have more.
       - warning: Smaller or later meals can cause a low with insulin or a sulfonylurea. Do not skip meals, and tell your care team if you are eating less than before.
         audience: [low_risk]
       - warning: Avoid crash diets and very low-carb eating while you take an SGLT2 inhibitor. They raise the risk of ketoacidosis, a dangerous build-up of acid.
@@ -56,9 +67,9 @@ examples:
   intl:
     - A pastry and a sweet latte can hold 500 calories and leave you hungry within two hours. For about the same energy, you could have a big bowl of lentil soup, seeded bread and a pear.
   south_asia:
-    - Two samosas can hold 500 calories and still feel like a snack. For about the same energy, you could have two phulkas, dal, sabzi and salad. A tadka made with one teaspoon of oil still carries all the spice.
+    - Two samosas can hold 500 calories and still feel like a snack. For about the same energy, you could have two phulkas, dal, sabzi and salad. That meal brings protein and fibre too, so it will carry you for hours.
   singapore:
-    - A plate of char kway teow can hold over 700 calories, much of it from oil. Sliced fish or tofu soup with bee hoon and greens has about half that. It fills a bigger bowl, and takes longer to eat.
+    - A plate of char kway teow can hold over 700 calories, much of it from oil. For about the same energy, you could have sliced fish or tofu soup with bee hoon and greens, then fruit and nuts later on.
 conditions:
   prediabetes:
     - No single diet is best for preventing diabetes. The ones that work have a lot in common. They use plenty of vegetables, beans and whole grains, and few sweet drinks. Choose the version that tastes like home.
