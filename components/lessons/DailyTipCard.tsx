@@ -35,10 +35,10 @@ export function DailyTipCard(): ReactElement {
   const { tip, isLoading } = useDailyTip();
   if (isLoading) return <Skeleton count={1} />;
   return (
-    <SurfaceCard tone="high" gap="xs">
+    <SurfaceCard tone="activity" gap="xs">
       <Row gap="xs">
-        <Icon name="bulb" size="sm" color="high" />
-        <StyledText variant="overline" role="heading" color="high">
+        <Icon name="bulb" size="sm" color="activity" />
+        <StyledText variant="overline" role="heading" color="activity">
           Daily tip
         </StyledText>
       </Row>

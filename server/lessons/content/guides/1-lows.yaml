@@ -11,7 +11,7 @@ sections:
           - Have 15 g of fast sugar. That is half a glass of juice or regular soda, 4 glucose tablets, or 1 tablespoon of sugar. On acarbose, voglibose or miglitol, it must be glucose.
           - Sit and rest for 15 minutes. Do not drive or exercise.
           - Check again. If you are still under <glucose 70>, go back to step 1.
-      - emergency: Call <emergency number> if you are still low after three rounds, feel confused or very drowsy, or are getting worse. Under <glucose 54> is serious. Take sugar at once, get someone to stay with you, and call if you are alone or unsure.
+      - emergency: Call <emergency number> if you are still low after three rounds, feel confused or very drowsy, or are getting worse. Under <glucose 54>, or LO, is serious. If you can swallow, take sugar at once and tell someone near you. Call if you are alone or not getting better.
       - Diet drinks will not work. Chocolate and biscuits are too slow. Acarbose, voglibose and miglitol slow down table sugar, so carry glucose tablets or gel if you take one.
   - heading: If you are helping someone
     icon: people
