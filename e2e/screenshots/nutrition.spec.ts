@@ -73,7 +73,14 @@ test('logging food', async ({ page }) => {
   await captureScreen(page, 'nutrition/results');
   await tap(page, /^Chicken rice, steamed, \d/);
   await captureScreen(page, 'nutrition/portion');
-  await tap(page, 'Close');
+  await page.getByLabel('Serving size').selectOption({ label: 'Grams' });
+  await page.getByLabel('Grams', { exact: true }).fill('0');
+  await tap(page, 'Add to lunch');
+  await captureScreen(page, 'nutrition/portion-error');
+  await page.getByLabel('Grams', { exact: true }).fill('250');
+  await tap(page, 'Add to lunch');
+  await expect(page.getByText('In this lunch')).toBeVisible();
+  await captureScreen(page, 'nutrition/log-added');
 
   await page.getByLabel('Search foods').fill('zyxquv');
   await expect(page.getByText('No match')).toBeVisible();
@@ -109,6 +116,9 @@ test('meals and recipes', async ({ page }) => {
   await captureScreen(page, 'nutrition/plan-empty');
   await tap(page, 'Plan my week');
   await expect(page.getByText('The whole week')).toBeVisible();
+  await tap(page, 'Log breakfast');
+  await tap(page, 'Add to breakfast');
+  await expect(page.getByText('Logged', { exact: true })).toBeVisible();
   await captureScreen(page, 'nutrition/plan');
   await tap(page, 'Swap lunch');
   await captureScreen(page, 'nutrition/plan-swap');

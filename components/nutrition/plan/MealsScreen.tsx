@@ -59,19 +59,19 @@ function MealsTab({ tabName, recipes, onOpenPlan }: MealsTabProps): ReactElement
 }
 
 export function MealsScreen(): ReactElement {
-  const { content, hasError, retry } = useContent(RECIPE_SOURCE);
+  const { content, isLoading, retry } = useContent(RECIPE_SOURCE);
   const [tabName, setTabName] = useState<TabName>('week');
   return (
     <PageContainer title="Meals & recipes">
       <SegmentedControl label="View" options={TAB_OPTIONS} value={tabName} onChange={setTabName} />
-      {content ? (
+      {content && content.recipes.length > 0 ? (
         <MealsTab
           tabName={tabName}
           recipes={content.recipes}
           onOpenPlan={() => setTabName('week')}
         />
       ) : (
-        <ContentStatus contentName="recipes" hasError={hasError} retry={retry} />
+        <ContentStatus contentName="recipes" hasError={!isLoading} retry={retry} />
       )}
     </PageContainer>
   );

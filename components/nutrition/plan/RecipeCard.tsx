@@ -7,12 +7,12 @@ import { SurfaceCard } from '../../ui/SurfaceCard';
 /** Frames one `RecipeRow`, with the plate an even distance from the card's edges. */
 export function RecipeCard({ children }: { children: ReactNode }): ReactElement {
   return (
-    <SurfaceCard padding="none" gap="none" style={styles.card}>
+    <SurfaceCard padding="sm" gap="none" style={styles.card}>
       {children}
     </SurfaceCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  card: { paddingVertical: spacing.none },
 });
