@@ -6,6 +6,7 @@ import { useDeleteRecord } from '../records/useDeleteRecord';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomSheet } from '../ui/BottomSheet';
 import { useConfirm, type ConfirmOptions } from '../ui/ConfirmDialog';
+import { EmptyState } from '../ui/EmptyState';
 import { MedicationFields } from './MedicationFields';
 import { MedicationList } from './MedicationList';
 import { useMedicationForm } from './useMedicationForm';
@@ -72,6 +73,12 @@ export function MedicationSetupList(): ReactElement {
   const [editor, setEditor] = useState<{ medication?: Medication } | null>(null);
   return (
     <>
+      {medications.length === 0 && (
+        <EmptyState
+          drawing="medication"
+          message="Add each tablet, injection or insulin, with the amount from its label."
+        />
+      )}
       {medications.length > 0 && (
         <MedicationList
           medications={medications}

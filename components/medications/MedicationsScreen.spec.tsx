@@ -6,6 +6,7 @@ import {
   createTestInsulin,
   createTestMedication,
   createUnscheduledLog,
+  listOccurrencesOn,
 } from '../../test/medicationFactories';
 import { pressControl } from '../../test/pressControl';
 import { pickDateTime, renderApp } from '../../test/renderApp';
@@ -149,6 +150,18 @@ describe('marking a dose', () => {
     await pressControl('Mark taken');
 
     expect(listLogs()).toMatchObject(expectedLogs);
+  });
+
+  it('closes the sheet when another phone marks the dose', async () => {
+    const { server, getAccount } = await renderMedications('11:00', [metformin]);
+    await pressControl(/^Mark taken:/);
+    server.table.addRecords({
+      doseLogs: [createScheduledLog(listOccurrencesOn(metformin, '2027-01-12')[0])],
+    });
+
+    await act(() => getAccount().sync.syncNow());
+
+    expect(screen.queryByText('When did you take it?')).toBeNull();
   });
 
   it('corrects an earlier day from the history', async () => {

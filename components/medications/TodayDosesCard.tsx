@@ -42,7 +42,7 @@ export function TodayDosesCard(): ReactElement {
   const openItems = selectOpenDoses(items);
   const hiddenCount = openItems.length - MAX_ROW_COUNT;
   const summary = summarizeDoses(
-    items,
+    items.filter(({ occurrence }) => occurrence),
     data.medications.some(({ active }) => active),
   );
   return (

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useAccount } from '../../lib/accounts/useAccount';
 import type { DoseItem } from '../../lib/medications/doseHistory';
 import type { Medication } from '../../lib/medications/types';
 import type { DoseData } from '../../lib/medications/useDoseData';
@@ -15,14 +16,21 @@ interface DoseSheetControls {
 }
 
 export function useDoseSheet(data: DoseData): DoseSheetControls {
-  const [target, setTarget] = useState<DoseTarget | null>(null);
+  const { store } = useAccount();
+  const [opened, setOpened] = useState<{ target: DoseTarget; version?: string } | null>(null);
+  const getLogVersion = ({ existingLog, occurrence }: DoseTarget): string | undefined =>
+    store.getRecordVersion('doseLogs', existingLog?.id ?? occurrence?.key ?? '');
+  const openSheet = (target: DoseTarget): void =>
+    setOpened({ target, version: getLogVersion(target) });
+  // A log that arrives from another phone closes the sheet, so that it is not overwritten unseen.
+  const target = opened && getLogVersion(opened.target) === opened.version ? opened.target : null;
   const confirm = useConfirm();
   const deleteDoseLog = useDeleteRecord('doseLogs', 'Entry removed');
 
   async function openDose({ occurrence, log }: DoseItem): Promise<void> {
     const medication =
       occurrence?.medication ?? data.medications.find(({ id }) => id === log?.medicationId);
-    if (medication) return setTarget({ medication, occurrence, existingLog: log });
+    if (medication) return openSheet({ medication, occurrence, existingLog: log });
     const shouldRemove = await confirm({
       title: 'Remove this entry?',
       message: 'Its medication is no longer on your list, so it cannot be edited.',
@@ -34,7 +42,7 @@ export function useDoseSheet(data: DoseData): DoseSheetControls {
 
   return {
     openDose,
-    openUnscheduledDose: (medication) => setTarget({ medication }),
-    doseSheet: target && <DoseSheet target={target} data={data} onClose={() => setTarget(null)} />,
+    openUnscheduledDose: (medication) => openSheet({ medication }),
+    doseSheet: target && <DoseSheet target={target} data={data} onClose={() => setOpened(null)} />,
   };
 }

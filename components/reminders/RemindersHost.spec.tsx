@@ -38,6 +38,19 @@ it('opens the doses to mark when a reminder is tapped', async () => {
   expect(screen).toHavePathname('/medications/log');
 });
 
+it('opens the doses to mark when a tap launched the app', async () => {
+  const subscribeToResponses = jest
+    .fn(() => () => undefined)
+    .mockImplementationOnce((listener) => {
+      listener({ action: 'open', notification: { route: '/medications/log' } });
+      return () => undefined;
+    });
+
+  await renderWithMetformin('/', { subscribeToResponses });
+
+  expect(screen).toHavePathname('/medications/log');
+});
+
 it('reminds again 15 minutes after Snooze', async () => {
   const { notifier, clock, listReminderTimes } = await renderWithMetformin('/');
   await act(async () => clock.setNow('2027-01-12T08:02:00Z'));
