@@ -3,7 +3,6 @@ from typing import IO
 from uuid import UUID
 
 from django.core.files.base import ContentFile
-from django.db import transaction
 
 from accounts.models import User
 from chat.errors import OversizedImageError, UnreadableImageError
@@ -38,13 +37,12 @@ def create_upload(*, uploader: User, thread_id: UUID, file: IO[bytes]) -> Upload
 
 
 def delete_upload_files(*, upload: Upload) -> None:
-    """Delete the files once the deletion of upload's row has committed."""
+    """Delete the files, inside the transaction that deletes upload's row.
 
-    def delete_files() -> None:
-        upload.image.delete(save=False)
-        upload.thumbnail.delete(save=False)
-
-    transaction.on_commit(delete_files, robust=True)
+    A storage error thus keeps the row, and the next sweep tries again.
+    """
+    upload.image.delete(save=False)
+    upload.thumbnail.delete(save=False)
 
 
 def delete_unsent_uploads() -> None:

@@ -1,7 +1,9 @@
 from datetime import timedelta
 from io import BytesIO
+from unittest.mock import patch
 
 import pytest
+from django.core.files.storage import FileSystemStorage
 from PIL import ExifTags, Image
 
 from accounts.services.deletion import purge_account, request_account_deletion
@@ -126,14 +128,24 @@ def test_sweep_deletes_only_unsent_uploads(time_machine, member_client):
     assert [upload.url for upload in Upload.objects.all()] == [sent_url]
 
 
-def test_account_purge_deletes_the_files(
-    member, member_client, settings, django_capture_on_commit_callbacks
-):
+def test_account_purge_deletes_the_files(member, member_client, settings):
     member_client.post("/messages", {"imageUrl": post_upload(member_client).json()["url"]})
     assert len(list_stored_files(settings)) == 2
+    request_account_deletion(user=member)
 
-    with django_capture_on_commit_callbacks(execute=True):
-        request_account_deletion(user=member)
-        purge_account(user_id=member.id)
+    purge_account(user_id=member.id)
 
     assert list_stored_files(settings) == []
+
+
+def test_storage_error_leaves_the_purge_for_the_next_sweep(member, member_client):
+    post_upload(member_client)
+    request_account_deletion(user=member)
+
+    with (
+        patch.object(FileSystemStorage, "delete", side_effect=PermissionError),
+        pytest.raises(PermissionError),
+    ):
+        purge_account(user_id=member.id)
+
+    assert Upload.objects.count() == 1
