@@ -85,6 +85,10 @@ export function createFakeChat({ server, socket }: TestPhone, threadId = server.
       data: { thread, results: messages.slice(start, end), next: start ? start + 1 : null },
     };
   };
+  server.handlers['POST /messages'] = async ({ body }) => {
+    const { message, error } = await handleEvent('message:send', body);
+    return error ? { status: 403, data: error } : { status: 201, data: message };
+  };
   socket.isReachable = true;
   socket.handleEvent = handleEvent;
 

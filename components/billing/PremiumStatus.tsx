@@ -11,9 +11,9 @@ import { Celebration } from '../ui/Celebration';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { PageContainer } from '../ui/PageContainer';
-import { StyledText } from '../ui/StyledText';
 
 import { PremiumBenefits } from './PremiumBenefits';
+import { PremiumTerms } from './PremiumTerms';
 
 interface PremiumStatusProps {
   subscription: Subscription;
@@ -32,7 +32,9 @@ export function PremiumStatus({ subscription, isNew }: PremiumStatusProps): Reac
         <ActionButton label="Message your coach" onPress={() => router.dismissTo('/coach')} />
       }
     >
-      {isNew && <Celebration title="Welcome to Premium" message="Your chat is open." />}
+      {isNew && (
+        <Celebration icon="chatbubbles" title="Welcome to Premium" message="Your chat is open." />
+      )}
       <ListCard>
         {coach ? (
           <ListItem
@@ -62,10 +64,7 @@ export function PremiumStatus({ subscription, isNew }: PremiumStatusProps): Reac
         )}
       </ListCard>
       {!isNew && <PremiumBenefits />}
-      <StyledText variant="caption" align="center">
-        Your coach can read your logs while you have Premium. Coaches do not change medicines or
-        doses.
-      </StyledText>
+      <PremiumTerms />
     </PageContainer>
   );
 }

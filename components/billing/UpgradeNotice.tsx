@@ -9,12 +9,7 @@ export function UpgradeNotice({ outcome }: { outcome: UpgradeOutcome }): ReactEl
     case 'cancelled':
       return <Notice tone="neutral" message="You cancelled the payment. Nothing has changed." />;
     case 'payment_failed':
-      return (
-        <Notice
-          tone="danger"
-          message="The payment did not go through. Check your payment method, then try again."
-        />
-      );
+      return <Notice tone="danger" message="The payment did not go through. Please try again." />;
     case 'nothing_to_restore':
       return <Notice tone="neutral" message="We found no active purchase to restore." />;
     case 'error':

@@ -39,11 +39,11 @@ async function pressButton(name: string) {
 
 it('buys the selected plan', async () => {
   const { billing } = await renderUpgrade();
-  fireEvent.press(await screen.findByRole('radio', { name: '$29.99 a month' }));
+  fireEvent.press(await screen.findByRole('radio', { name: '$239.99 a year' }));
 
   await pressButton('Continue to payment');
 
-  expect(billing.purchasedPlanIds).toEqual(['premium_monthly']);
+  expect(billing.purchasedPlanIds).toEqual(['premium_yearly']);
 });
 
 it('introduces the coach after a payment', async () => {

@@ -16,6 +16,7 @@ import { StyledText } from '../ui/StyledText';
 
 import { PremiumBenefits } from './PremiumBenefits';
 import { PremiumStatus } from './PremiumStatus';
+import { PremiumTerms } from './PremiumTerms';
 import { UpgradeNotice } from './UpgradeNotice';
 
 function createPlanOption(plan: BillingPlan): {
@@ -57,7 +58,7 @@ export function UpgradeScreen(): ReactElement {
 
   const plans = offer?.plans ?? [];
   const plan = plans.find(({ id }) => id === chosenPlanId) ?? plans.at(0);
-  const isUnconfirmed = hasPendingReceipt && (!runningAction || outcome !== undefined);
+  const isUnconfirmed = hasPendingReceipt && (!runningAction || runningAction === 'confirm');
 
   /** Returns the reason why the member cannot buy, if there is one. */
   function renderBlocker(): ReactNode {
@@ -108,18 +109,20 @@ export function UpgradeScreen(): ReactElement {
   }
 
   const blocker = renderBlocker();
-  const hasPurchaseButton = plan && (!blocker || isUnconfirmed);
-  const footer = (outcome || hasPurchaseButton) && (
+  const canRestore = plan !== undefined && isOnline;
+  const outcomeNotice = canRestore && outcome && <UpgradeNotice outcome={outcome} />;
+  const purchaseButton = plan && (!blocker || isUnconfirmed) && (
+    <ActionButton
+      label={isUnconfirmed ? 'Try again' : 'Continue to payment'}
+      isLoading={runningAction === 'purchase' || runningAction === 'confirm'}
+      isDisabled={runningAction === 'restore' || !isOnline}
+      onPress={() => upgrade.purchasePlan(plan.id)}
+    />
+  );
+  const footer = (outcomeNotice || purchaseButton) && (
     <>
-      {outcome && <UpgradeNotice outcome={outcome} />}
-      {hasPurchaseButton && (
-        <ActionButton
-          label={isUnconfirmed ? 'Try again' : 'Continue to payment'}
-          isLoading={runningAction === 'purchase'}
-          isDisabled={runningAction === 'restore' || !isOnline}
-          onPress={() => upgrade.purchasePlan(plan.id)}
-        />
-      )}
+      {outcomeNotice}
+      {purchaseButton}
     </>
   );
 
@@ -145,17 +148,13 @@ export function UpgradeScreen(): ReactElement {
         />
       )}
       <PremiumBenefits />
-      <StyledText variant="caption" align="center">
-        {plan && 'Your plan renews until you cancel it in your app store. '}
-        Your coach can read your logs while you have Premium. Coaches do not change medicines or
-        doses.
-      </StyledText>
-      {plan && isOnline && (
+      <PremiumTerms hasRenewal={plan !== undefined} />
+      {canRestore && (
         <ActionButton
           variant="text"
           label="Restore a purchase"
           isLoading={runningAction === 'restore'}
-          isDisabled={runningAction === 'purchase'}
+          isDisabled={runningAction !== undefined && runningAction !== 'restore'}
           onPress={upgrade.restorePurchase}
         />
       )}

@@ -6,10 +6,11 @@ import type { Message } from '../../lib/api/generated';
 import type { Tone } from '../../lib/theme/palettes';
 import { spacing } from '../../lib/theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
-import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
+
+import { MessageCardTitle } from './MessageCardTitle';
 
 interface AutomaticMessageCardProps {
   message: Message;
@@ -24,7 +25,6 @@ export const AutomaticMessageCard = memo(function AutomaticMessageCard({
   hasAction,
   tone,
 }: AutomaticMessageCardProps): ReactElement {
-  const color = isSafety ? 'danger' : 'brand';
   const visibleAction = hasAction ? action : null;
   return (
     <SurfaceCard
@@ -32,12 +32,11 @@ export const AutomaticMessageCard = memo(function AutomaticMessageCard({
       tone={isSafety ? 'danger' : tone}
       style={visibleAction && styles.withAction}
     >
-      <Row gap="xs">
-        <Icon name={isSafety ? 'alert-circle' : 'sparkles'} size="sm" color={color} />
-        <StyledText flex variant="overline" color={color}>
-          Automatic · {title}
-        </StyledText>
-      </Row>
+      <MessageCardTitle
+        icon={isSafety ? 'alert-circle' : 'sparkles'}
+        color={isSafety ? 'danger' : 'brand'}
+        title={`Automatic · ${title}`}
+      />
       <StyledText selectable>{text}</StyledText>
       {visibleAction && (
         <Row style={styles.action}>

@@ -9,7 +9,7 @@ import { useIsOnline } from '../../lib/services/ServicesContext';
 export function ChatHost(): null {
   const account = useAccount();
   const { role } = useProfile();
-  const { socket, getConversation } = useChatSession();
+  const { socket, getConversation, flushOverHttp } = useChatSession();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
 
@@ -22,6 +22,11 @@ export function ChatHost(): null {
     socket.open();
     return socket.close;
   }, [socket, isOnline, isForeground]);
+
+  // A message sent just before the user leaves the app must not wait for their return.
+  useEffect(() => {
+    if (isOnline && !isForeground) void flushOverHttp();
+  }, [flushOverHttp, isOnline, isForeground]);
 
   useSocketEvent('profile:changed', account.sync.syncNow);
 

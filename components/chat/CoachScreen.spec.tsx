@@ -156,6 +156,14 @@ it('counts unread messages on the tab from Today', async () => {
   expect(await screen.findByRole('tab', { name: /Coach.*2/ })).toBeOnTheScreen();
 });
 
+it('opens an unread reply from Today', async () => {
+  await renderChat('premium', [{ text: 'Well done' }], '/');
+
+  await pressButton('Priya Nair replied. Well done');
+
+  expect(screen).toHavePathname('/coach');
+});
+
 it('shows the newest automatic message on Today', async () => {
   await renderChat('free', [WEEKLY_REVIEW], '/');
 

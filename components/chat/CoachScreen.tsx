@@ -1,25 +1,31 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { useProfile } from '../../lib/accounts/useAccount';
 import { REPLY_NOTIFICATION_ID } from '../../lib/chat/checkReplies';
 import { useOwnConversation } from '../../lib/chat/useChat';
 import { useServices } from '../../lib/services/ServicesContext';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { UpgradeCard } from '../billing/UpgradeCard';
 import { Avatar } from '../ui/Avatar';
 import { EmptyState } from '../ui/EmptyState';
 import { PageContainer } from '../ui/PageContainer';
 import type { PageHeaderProps } from '../ui/PageHeader';
+import { StyledText } from '../ui/StyledText';
 
 import { EmergencyNotice } from './EmergencyNotice';
 import { ThreadView } from './ThreadView';
 
 const REPLY_TIME_NOTE = 'Expect a reply within hours';
+const MAX_DETAILS_SCALE = 1.3;
 
 export function CoachScreen(): ReactElement {
   const { tier } = useProfile();
   const { notifier } = useServices();
+  const { isNarrow } = useTheme();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const conversation = useOwnConversation();
   const isFocused = useIsFocused();
   const thread = useStore(conversation.history.state, (state) => state.thread);
@@ -29,19 +35,30 @@ export function CoachScreen(): ReactElement {
     if (isFocused) void notifier.dismissNotification(REPLY_NOTIFICATION_ID);
   }, [isFocused, notifier]);
 
-  function getHeaderProps(): PageHeaderProps {
-    if (!isPremium) return { title: 'Coach' };
-    if (!thread?.coach) {
-      const subtitle = thread ? 'We are finding your coach. You can write now.' : REPLY_TIME_NOTE;
-      return { title: 'Your coach', subtitle, leading: <Avatar name="" /> };
-    }
-    const { name, credentials } = thread.coach;
-    const subtitle = `${credentials}\n${REPLY_TIME_NOTE}`;
-    return { title: name, subtitle, leading: <Avatar name={name} /> };
+  const coach = thread?.coach;
+  const statusNote = thread && !coach ? 'We are finding your coach' : REPLY_TIME_NOTE;
+  const coachDetails = coach ? `${coach.credentials}\n${statusNote}` : statusNote;
+  const headerProps: PageHeaderProps = isPremium
+    ? {
+        title: coach?.name ?? 'Your coach',
+        leading: <Avatar name={coach?.name ?? ''} />,
+        // The header is pinned, so it gives up its details when the messages need the space.
+        subtitle: isNarrow || isKeyboardVisible ? undefined : coachDetails,
+      }
+    : { title: 'Coach' };
+
+  function renderListFooter(): ReactNode {
+    if (!isPremium) return <UpgradeCard hasLapsed={thread?.hasLapsed ?? false} />;
+    if (!isNarrow) return null;
+    return (
+      <StyledText variant="caption" align="center" maxScale={MAX_DETAILS_SCALE}>
+        {coachDetails}
+      </StyledText>
+    );
   }
 
   return (
-    <PageContainer header="tab" mode="list" {...getHeaderProps()}>
+    <PageContainer header="tab" mode="list" {...headerProps}>
       <EmergencyNotice />
       <ThreadView
         conversation={conversation}
@@ -56,7 +73,7 @@ export function CoachScreen(): ReactElement {
             }
           />
         }
-        listFooter={isPremium ? null : <UpgradeCard hasLapsed={thread?.hasLapsed ?? false} />}
+        listFooter={renderListFooter()}
       />
     </PageContainer>
   );

@@ -14,12 +14,17 @@ import { StyledText } from '../ui/StyledText';
 const MAX_TEXT_SCALE = 1.2;
 
 export function EmergencyNotice(): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const emergencyNumber = getEmergencyNumber(useProfile());
   return (
     <View style={[pageStyles.column, styles.frame]}>
-      <Row gap="xs" style={[styles.notice, { backgroundColor: colors.cardMuted }]}>
-        <StyledText flex variant="caption" maxScale={MAX_TEXT_SCALE}>
+      <Row stacksWhenNarrow gap="xs" style={[styles.notice, { backgroundColor: colors.cardMuted }]}>
+        <StyledText
+          flex={!isNarrow}
+          variant="caption"
+          maxScale={MAX_TEXT_SCALE}
+          style={isNarrow ? styles.stackedText : styles.inlineText}
+        >
           Chat is not for emergencies.
         </StyledText>
         <EmergencyCallButton isCompact emergencyNumber={emergencyNumber} />
@@ -30,5 +35,7 @@ export function EmergencyNotice(): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { paddingVertical: spacing.xs },
-  notice: { borderRadius: radius.card, padding: spacing.xs, paddingLeft: spacing.md },
+  notice: { borderRadius: radius.card, padding: spacing.xs },
+  inlineText: { paddingLeft: spacing.sm },
+  stackedText: { textAlign: 'center' },
 });

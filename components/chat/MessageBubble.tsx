@@ -21,7 +21,7 @@ export function MessageBubble({ text, author, isOwn, photo }: MessageBubbleProps
         styles.bubble,
         isOwn ? styles.own : styles.incoming,
         isNarrow && styles.wide,
-        photo ? styles.withPhoto : null,
+        photo ? (isNarrow ? styles.fullWidth : styles.withPhoto) : null,
         { backgroundColor: isOwn ? colors.brand : colors.card },
       ]}
     >
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
   own: { alignSelf: 'flex-end', borderBottomRightRadius: spacing.xs },
   incoming: { alignSelf: 'flex-start', borderBottomLeftRadius: spacing.xs },
   wide: { maxWidth: '94%' },
+  fullWidth: { width: '100%' },
   withPhoto: { width: '74%' },
   text: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
 });

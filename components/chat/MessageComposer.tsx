@@ -22,6 +22,9 @@ import { useToast } from '../ui/ToastHost';
 
 import { MessageInput } from './MessageInput';
 
+/** The composer is pinned, so an unlimited text scale would leave no room for the messages. */
+const MAX_TEXT_SCALE = 1.3;
+
 export interface MessageComposerProps {
   conversation: Conversation;
   /** Renders a control above the input. `insertText` appends to the draft, as for a saved reply. */
@@ -88,7 +91,7 @@ export function MessageComposer({
       {draft.image && (
         <Row style={styles.tray}>
           <Image source={{ uri: draft.image.uri }} style={styles.preview} />
-          <StyledText flex variant="caption">
+          <StyledText flex variant="caption" maxScale={MAX_TEXT_SCALE}>
             Photo ready to send
           </StyledText>
           <IconButton
@@ -100,13 +103,13 @@ export function MessageComposer({
         </Row>
       )}
       {isTooLong && (
-        <StyledText isBold role="alert" variant="caption" color="danger">
+        <StyledText isBold role="alert" variant="caption" color="danger" maxScale={MAX_TEXT_SCALE}>
           That is a little long. Remove {countMessageCharacters(draft.text) - MAX_MESSAGE_LENGTH} of
           its characters, or send it in two parts.
         </StyledText>
       )}
       {hasStorageError && (
-        <StyledText isBold role="alert" variant="caption" color="danger">
+        <StyledText isBold role="alert" variant="caption" color="danger" maxScale={MAX_TEXT_SCALE}>
           We could not save your message on this phone. Keep the app open until it is sent.
         </StyledText>
       )}

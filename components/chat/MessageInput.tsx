@@ -8,6 +8,7 @@ import { StyledText } from '../ui/StyledText';
 import { useInputBoxStyle } from '../ui/useInputBoxStyle';
 
 const MAX_LINE_COUNT = 4;
+const MAX_NARROW_LINE_COUNT = 2;
 const MAX_TEXT_SCALE = 1.5;
 
 interface MessageInputProps {
@@ -18,7 +19,7 @@ interface MessageInputProps {
 
 /** A pill that grows with its text. A hidden copy of the text sets the height. */
 export function MessageInput({ value, hasError, onChangeText }: MessageInputProps): ReactElement {
-  const { colors, appTextScale, isDark } = useTheme();
+  const { colors, appTextScale, isDark, isNarrow } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ hasError, isFocused });
   const { font, lineHeight, maxFontSizeMultiplier } = getTextMetrics('body', appTextScale, {
@@ -27,7 +28,10 @@ export function MessageInput({ value, hasError, onChangeText }: MessageInputProp
   return (
     <View style={[boxStyle, styles.box]}>
       <View aria-hidden style={styles.sizer}>
-        <StyledText maxScale={MAX_TEXT_SCALE} numberOfLines={MAX_LINE_COUNT}>
+        <StyledText
+          maxScale={MAX_TEXT_SCALE}
+          numberOfLines={isNarrow ? MAX_NARROW_LINE_COUNT : MAX_LINE_COUNT}
+        >
           {`${value}\u200b`}
         </StyledText>
       </View>

@@ -50,7 +50,7 @@ export function MessageList({ conversation, canSend, footer }: MessageListProps)
     if (newestClientId) listRef.current?.scrollToOffset({ offset: 0 });
   }, [newestClientId]);
 
-  function renderRow({ item: row }: { item: ThreadRow }): ReactElement {
+  function renderRow(row: ThreadRow): ReactElement {
     if (row.kind === 'day') {
       return (
         <StyledText variant="caption" role="heading" align="center">
@@ -102,9 +102,10 @@ export function MessageList({ conversation, canSend, footer }: MessageListProps)
       <FlatList
         ref={listRef}
         inverted
+        tabIndex={0}
         data={rows}
-        renderItem={renderRow}
-        ListHeaderComponent={footer ? <View>{footer}</View> : null}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        ListHeaderComponent={footer ? <View style={styles.row}>{footer}</View> : null}
         ListFooterComponent={renderOlderPageStatus()}
         onEndReached={handleEndReached}
         onScroll={(event) =>
@@ -131,11 +132,8 @@ export function MessageList({ conversation, canSend, footer }: MessageListProps)
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   // The list is inverted, so `flex-end` starts a short thread at the top of the screen.
-  content: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-  },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: spacing.xs },
+  // The list measures rows to place its window, and would not count a `gap` between them.
+  row: { paddingVertical: spacing.xs },
   jumpButton: { position: 'absolute', right: spacing.md, bottom: spacing.sm },
 });

@@ -29,6 +29,7 @@ export function PhotoViewer({ imageUrl, thumbnailUri, onClose }: PhotoViewerProp
 
   return (
     <Modal
+      aria-label="Photo"
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"

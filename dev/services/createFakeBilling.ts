@@ -13,8 +13,8 @@ export interface FakeBilling extends Billing {
 }
 
 const PLANS: BillingPlan[] = [
-  { id: 'premium_yearly', period: 'year', priceLabel: '$239.99', monthlyPriceLabel: '$20.00' },
   { id: 'premium_monthly', period: 'month', priceLabel: '$29.99' },
+  { id: 'premium_yearly', period: 'year', priceLabel: '$239.99', monthlyPriceLabel: '$20.00' },
 ];
 
 /** Issues receipts in the format that server/dev/billing.py verifies. */

@@ -8,7 +8,7 @@ import {
   sendChatText,
   sendCoachReply,
 } from '../support/chat';
-import { createMember, navigateTo, openApp, test } from '../support/fixtures';
+import { createMember, expect, navigateTo, openApp, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 const AUTOMATIC_MESSAGES: Partial<Message>[] = [
@@ -127,4 +127,21 @@ test('upgrade', async ({ page }) => {
   await page.reload();
   await page.getByText('Active until').waitFor();
   await captureScreen(page, 'billing/active');
+});
+
+test('long thread on a small phone with large text', async ({ page }) => {
+  const user = await createPremiumMember();
+  for (let index = 1; index <= 55; index += 1) await sendCoachReply(user, `Reply ${index}`);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { user, route: '/coach', fontScale: 2 });
+  await page.getByText('Reply 55').waitFor();
+  await page.screenshot({ path: '.screenshots/chat/small-phone.png' });
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(page.getByText('is now your coach').last()).toBeInViewport({ timeout: 200 });
+  }).toPass({ timeout: 30_000 });
+  await page.screenshot({ path: '.screenshots/chat/oldest-page.png' });
 });

@@ -13,7 +13,7 @@ import {
   type UpgradeOutcome,
 } from './upgrade';
 
-type UpgradeAction = 'purchase' | 'restore';
+type UpgradeAction = 'purchase' | 'confirm' | 'restore';
 
 export interface Upgrade {
   offer: UpgradeOffer | undefined;
@@ -68,9 +68,9 @@ export function useUpgrade(): Upgrade {
       loadOffer();
     },
     purchasePlan: (planId) =>
-      runAction('purchase', () =>
-        pendingReceipt ? confirmReceipt(account, pendingReceipt) : purchasePremium(account, planId),
-      ),
+      pendingReceipt
+        ? runAction('confirm', () => confirmReceipt(account, pendingReceipt))
+        : runAction('purchase', () => purchasePremium(account, planId)),
     restorePurchase: () => runAction('restore', () => restorePremium(account)),
   };
 }

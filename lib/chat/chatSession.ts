@@ -9,6 +9,8 @@ export interface ChatSession {
   photos: PhotoCache;
   /** A thread's id is its member's id. Only the user's own thread is stored on the phone. */
   getConversation(threadId: string): Conversation;
+  /** Sends every thread's waiting messages without the socket. */
+  flushOverHttp(): Promise<void>;
 }
 
 const sessionsByAccount = new WeakMap<Account, ChatSession>();
@@ -34,6 +36,9 @@ function createChatSession({ userId, token, api, services, localState }: Account
         });
       conversationsById.set(threadId, conversation);
       return conversation;
+    },
+    async flushOverHttp() {
+      for (const { outbox } of conversationsById.values()) await outbox.flushMessages('http');
     },
   };
 }

@@ -1,6 +1,7 @@
 import { createFakeChat } from '../../test/createFakeChat';
 import { createTestPhone, type PhoneOptions } from '../../test/createTestPhone';
 
+import { getChatSession } from './chatSession';
 import { checkReplies } from './checkReplies';
 
 async function openPhone(profile: PhoneOptions['profile'] = {}) {
@@ -54,4 +55,15 @@ it.each([
   await checkReplies(account);
 
   expect(await notifier.listDeliveredNotifications()).toEqual([]);
+});
+
+it('sends a message that was written offline', async () => {
+  const { chat, account } = await openPhone();
+  const { outbox } = getChatSession(account).getConversation(account.userId);
+  outbox.updateDraft({ text: 'Hello' });
+  await outbox.sendDraft();
+
+  await checkReplies(account);
+
+  expect(chat.messages).toMatchObject([{ text: 'Hello' }]);
 });

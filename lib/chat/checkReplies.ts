@@ -8,13 +8,14 @@ export const REPLY_NOTIFICATION_ID = 'chat:reply';
 
 const NOTIFIED_MESSAGE_ID: LocalValue<string> = { name: 'notifiedReplyId', defaultValue: '' };
 
-/** The background job: raises one local notification for the newest unread reply of the coach. */
+/** The background job: sends waiting messages, and notifies once of the newest unread reply. */
 export async function checkReplies(account: Account): Promise<void> {
   const { userId, localState, profileStore, services } = account;
   const profile = profileStore.getProfile();
   if (profile.role !== 'member') return;
 
-  const { history } = getChatSession(account).getConversation(userId);
+  const { history, outbox } = getChatSession(account).getConversation(userId);
+  await outbox.flushMessages('http');
   await history.refreshMessages();
   const reply = listUnreadMessages(history.state.getState(), 'member')
     .filter(({ senderKind }) => senderKind === 'coach')

@@ -80,12 +80,13 @@ describe('receiving', () => {
   it('fetches by since after a reconnection', async () => {
     const { chat, server, reconnectSocket, listSequences } = await openConversation();
     chat.deliverMessage();
+    chat.deliverMessage();
     chat.storeMessage();
 
     await reconnectSocket();
 
     expect(server.requests.at(-1)?.query).toEqual({ since: '1' });
-    expect(listSequences()).toEqual([1, 2]);
+    expect(listSequences()).toEqual([1, 2, 3]);
   });
 
   it('polls while the socket is down', async () => {
@@ -118,6 +119,17 @@ describe('receiving', () => {
     await reconnectSocket();
 
     expect(history.state.getState().messages).toMatchObject([{ text: 'Restored' }]);
+  });
+
+  it('adopts a restored thread that has reused a sequence', async () => {
+    const { chat, history, reconnectSocket } = await openConversation();
+    chat.deliverMessage();
+    chat.messages.length = 0;
+    chat.storeMessage({ id: 'written-after-restore' });
+
+    await reconnectSocket();
+
+    expect(history.state.getState().messages).toMatchObject([{ id: 'written-after-restore' }]);
   });
 
   it('prepends an older page', async () => {
@@ -184,6 +196,17 @@ describe('sending', () => {
     await reconnectSocket();
 
     expect([chat.messages.length, listSequences(), listOutgoing()]).toEqual([1, [1], []]);
+  });
+
+  it('keeps a message queued when the background request fails', async () => {
+    const { services, socket, outbox, sendText, listOutgoing } = await openConversation();
+    socket.close();
+    services.connectivity.setOnline(false);
+    await sendText('Hello');
+
+    await outbox.flushMessages('http');
+
+    expect(listOutgoing().map(({ failureMessage }) => failureMessage)).toEqual([undefined]);
   });
 
   it('sends later messages past a failed one', async () => {

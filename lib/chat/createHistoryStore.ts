@@ -89,11 +89,13 @@ export function createHistoryStore(dependencies: HistoryDependencies): HistorySt
   }
 
   async function downloadNewMessages(): Promise<void> {
-    const since = getLastSequence(state.getState().messages);
-    if (since > 0) {
-      const page = await fetchPage({ since });
-      const isContinuous = page.thread.lastSequence >= since && page.next === null;
-      if (isContinuous) return applyPage(page, state.getState());
+    const newestMessage = state.getState().messages.at(-1);
+    if (newestMessage) {
+      // The page overlaps by one message, because a restored database reuses sequences.
+      const page = await fetchPage({ since: newestMessage.sequence - 1 });
+      if (page.results[0]?.id === newestMessage.id && page.next === null) {
+        return applyPage({ ...page, results: page.results.slice(1) }, state.getState());
+      }
     }
     // After a long absence or a database restore, the newest page replaces what the phone holds.
     applyPage(await fetchPage({}), EMPTY_HISTORY);

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { describeApiError, getErrorCode } from '../api/apiFailure';
-import type { Message } from '../api/generated';
+import { sendMessage, type Message, type NewMessageRequest } from '../api/generated';
 import type { PickedImage } from '../services/ImageSource';
 import type { Services } from '../services/Services';
 import { createTaskQueue } from '../store/createTaskQueue';
@@ -29,6 +29,9 @@ export interface OutgoingMessage extends MessageDraft {
   failureMessage?: string;
 }
 
+/** `http` is for the background, where the socket is closed. */
+type Transport = 'socket' | 'http';
+
 export interface OutboxState {
   draft: MessageDraft;
   outgoingMessages: OutgoingMessage[];
@@ -43,8 +46,8 @@ export interface OutboxStore {
   sendDraft(): Promise<void>;
   retryMessage(clientId: string): Promise<void>;
   discardMessage(clientId: string): void;
-  /** Sends the waiting messages in order, for as long as the socket is connected. */
-  flushMessages(): Promise<void>;
+  /** Sends the waiting messages in order, until the connection fails. */
+  flushMessages(transport?: Transport): Promise<void>;
 }
 
 export interface OutboxDependencies extends HistoryDependencies {
@@ -59,6 +62,10 @@ const STORED_OUTBOX: LocalValue<StoredOutbox> = {
   name: 'chatOutbox',
   defaultValue: { draft: EMPTY_DRAFT, outgoingMessages: [] },
 };
+
+function getRefusalCode(error: unknown): string | undefined {
+  return error instanceof SocketRefusal ? error.code : getErrorCode(error);
+}
 
 function describeSendError(error: unknown): string {
   if (error instanceof SocketRefusal) return error.message;
@@ -115,36 +122,46 @@ export function createOutboxStore(
     );
   }
 
-  async function sendMessage({ clientId, text, image, imageUrl }: OutgoingMessage): Promise<void> {
+  async function postMessage(body: NewMessageRequest, transport: Transport): Promise<Message> {
+    if (transport === 'http') return (await sendMessage({ client: api, body })).data;
+    return (await sendSocketRequest<{ message: Message }>(socket, 'message:send', body)).message;
+  }
+
+  async function deliverMessage(outgoing: OutgoingMessage, transport: Transport): Promise<void> {
+    const { clientId, text, image } = outgoing;
+    let { imageUrl } = outgoing;
     if (image && !imageUrl) {
       imageUrl = await uploadPhoto(api, threadId, await services.imageSource.createFormPart(image));
       updateMessage(clientId, { imageUrl });
     }
-    const payload = { threadId, clientId, text, imageUrl };
-    const reply = await sendSocketRequest<{ message: Message }>(socket, 'message:send', payload);
-    updateMessage(clientId, { sequence: reply.message.sequence });
-    history.receiveMessage(reply.message);
+    const message = await postMessage({ threadId, clientId, text, imageUrl }, transport);
+    updateMessage(clientId, { sequence: message.sequence });
+    history.receiveMessage(message);
     removeDeliveredMessages();
   }
 
-  function handleSendError(clientId: string, error: unknown): void {
-    const code = error instanceof SocketRefusal ? error.code : getErrorCode(error);
-    // A message that lost its connection stays queued. Its client id makes the resend safe.
-    if (!code && !socket.isConnected()) return;
+  function markFailed(clientId: string, error: unknown): void {
+    const code = getRefusalCode(error);
     updateMessage(clientId, { failureMessage: describeSendError(error) });
     // The server deletes a photo that no message refers to after a day.
     if (code === 'invalid_image_url') updateMessage(clientId, { imageUrl: undefined });
     if (code === 'not_premium' || code === 'not_found') void history.refreshMessages();
   }
 
-  function flushMessages(): Promise<void> {
+  function flushMessages(transport: Transport = 'socket'): Promise<void> {
     return enqueueTask(async () => {
-      while (socket.isConnected()) {
+      while (transport === 'http' || socket.isConnected()) {
         const message = state
           .getState()
           .outgoingMessages.find(({ sequence, failureMessage }) => !sequence && !failureMessage);
         if (!message) return;
-        await sendMessage(message).catch((error) => handleSendError(message.clientId, error));
+        try {
+          await deliverMessage(message, transport);
+        } catch (error) {
+          // A message that lost its connection stays queued. Its client id makes the resend safe.
+          if (!getRefusalCode(error) && !socket.isConnected()) return;
+          markFailed(message.clientId, error);
+        }
       }
     });
   }
