@@ -4,6 +4,7 @@ import gzip
 import hashlib
 from collections.abc import Callable
 from dataclasses import dataclass
+from threading import Lock
 from typing import Any
 
 from django.core.cache import cache
@@ -15,6 +16,8 @@ from common.json import encode_json
 
 # A running process serves the result of `manage.py load_content` after at most this delay.
 CONTENT_CACHE_SECONDS = 300
+
+_build_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -31,11 +34,7 @@ def build_content_response(
     The encoded body is cached per process under cache_key, which must be built from validated
     parameters only.
     """
-    content = cache.get(f"content:{cache_key}")
-    if content is None:
-        content = _encode_content(build_data())
-        cache.set(f"content:{cache_key}", content, CONTENT_CACHE_SECONDS)
-
+    content = _get_content(f"content:{cache_key}", build_data)
     headers = {
         "ETag": content.etag,
         "Cache-Control": "private, no-cache",
@@ -49,6 +48,17 @@ def build_content_response(
     else:
         body = gzip.decompress(content.gzip_body)
     return HttpResponse(body, content_type="application/json", headers=headers)
+
+
+def _get_content(cache_key: str, build_data: Callable[[], Any]) -> EncodedContent:
+    if content := cache.get(cache_key):
+        return content
+    # One build at a time: concurrent builds of the food catalog would multiply its peak memory.
+    with _build_lock:
+        if (content := cache.get(cache_key)) is None:
+            content = _encode_content(build_data())
+            cache.set(cache_key, content, CONTENT_CACHE_SECONDS)
+        return content
 
 
 def _encode_content(data: Any) -> EncodedContent:

@@ -20,6 +20,8 @@ from sync.registry import get_record_type
 from sync.selectors import TOMBSTONE_COLUMNS_BY_WIRE_NAME, get_changes, get_recent_records
 from sync.services import BatchResult, apply_operations
 
+# Shared by all threads, like RecordType.serializer.
+_push_serializer = serializers.PushSerializer()
 _operation_serializer = serializers.OperationSerializer()
 
 
@@ -44,7 +46,7 @@ class SyncView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Apply up to 500 operations in order, and return one result for each."""
-        push = validate_input(serializers.PushSerializer, request.data)
+        push = _push_serializer.run_validation(request.data)
         items = [_parse_operation(item) for item in push.pop("operations")]
         operations = [item for item in items if isinstance(item, Operation)]
         batch = apply_operations(member=get_request_user(request), operations=operations, **push)
