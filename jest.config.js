@@ -10,6 +10,11 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.spec.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Metro follows this directory's `react-native` field to the source, whose worklets Babel compiles.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.ts'],
   };
 }
