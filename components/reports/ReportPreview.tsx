@@ -27,6 +27,7 @@ function listFigures(summary: ReportSummary): [string, string][] {
     adherence,
   } = summary;
   const figures: ([string, string] | null | undefined)[] = [
+    glucose && ['Glucose readings', formatNumber(glucose.readingCount)],
     glucose && ['Low episodes', String(lowEpisodes.length)],
     latestHba1c && [
       `HbA1c, ${formatReportDate(latestHba1c.localDate)}`,
@@ -61,14 +62,13 @@ export function ReportPreview({ summary }: { summary: ReportSummary }): ReactEle
       )}
       {glucose && (
         <Row wraps justify="around" align="start">
-          <StatValue value={formatReadingPercent(glucose.percentInRange)} label="in range" />
+          <StatValue
+            value={formatReadingPercent(glucose.percentInRange)}
+            label="of readings in range"
+          />
           <StatValue
             value={formatGlucoseValue(glucose.meanMgdl, profile.glucoseUnit)}
             label={`${GLUCOSE_UNIT_LABELS[profile.glucoseUnit]} average`}
-          />
-          <StatValue
-            value={formatNumber(glucose.readingCount)}
-            label={glucose.readingCount === 1 ? 'reading' : 'readings'}
           />
         </Row>
       )}

@@ -1,15 +1,11 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createGlucoseReading } from '../../test/glucoseFactories';
+import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
 import { createDenseHistory } from '../../test/reportFactories';
 
 const route = '/reports';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 it('check 11: creates a PDF of 30 days and opens the share sheet', async () => {
   const { services } = await renderApp({

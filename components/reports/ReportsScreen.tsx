@@ -17,6 +17,7 @@ import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
+import { SectionLabel } from '../ui/SectionLabel';
 
 import { IncompleteHistoryNotice } from './IncompleteHistoryNotice';
 import { PastReports } from './PastReports';
@@ -65,6 +66,7 @@ export function ReportsScreen(): ReactElement {
       <ReportPreviewCard range={range} dayCount={dayCount} onDayCountChange={setDayCount} />
       <ReportFields />
       <PastReports onShare={sharePastReport} />
+      <SectionLabel>Your data</SectionLabel>
       <ListCard>
         <ListItem
           icon="download"

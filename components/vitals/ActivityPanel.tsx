@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { useAccount } from '../../lib/accounts/useAccount';
+import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import { useRecordsInRange } from '../../lib/accounts/useRecords';
 import { formatClockTime } from '../../lib/time/formatTime';
 import { getTrailingRange } from '../../lib/time/localDate';
@@ -52,11 +52,15 @@ function describeRow({
 
 export function ActivityPanel(): ReactElement {
   const { isReadOnly } = useAccount();
+  const enrolmentDate = useProfile().enrolment?.startDate;
   const today = useToday();
   const [dayCount, setDayCount] = useState(7);
   const range = useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]);
   const { records, isLoading } = useRecordsInRange('activities', range);
-  const chart = useMemo(() => prepareActivityChart(records, range), [records, range]);
+  const chart = useMemo(
+    () => prepareActivityChart(records, range, enrolmentDate),
+    [records, range, enrolmentDate],
+  );
   const weekCard = (
     <SurfaceCard>
       <ActivityWeekSummary />

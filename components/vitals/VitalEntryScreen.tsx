@@ -58,6 +58,14 @@ export function VitalEntryScreen({ type, original }: VitalEntryScreenProps): Rea
   return (
     <PageContainer title="Saved" footer={<ActionButton label="Done" onPress={navigateBack} />}>
       {result}
+      {type === 'bp' && !original && (
+        <ActionButton
+          label="Log my repeat reading"
+          icon="heart"
+          variant="secondary"
+          onPress={() => setResult(null)}
+        />
+      )}
     </PageContainer>
   );
 }

@@ -20,6 +20,8 @@ import {
 import { FormDateTimeInput, FormNumberInput } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
 
+import { LastWeightCard } from './LastWeightCard';
+
 interface FieldsProps {
   control: Control<VitalFormValues>;
   context: VitalFormContext;
@@ -135,6 +137,7 @@ export function VitalFields(props: FieldsProps): ReactElement {
             hint={guidance.hints.weight}
           />
           <TimeField control={control} label="When" />
+          {!context.original && <LastWeightCard />}
         </>
       );
     case 'hba1c':

@@ -2,15 +2,11 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import type { TestPhone } from '../../test/createTestPhone';
 import { createGlucoseReading } from '../../test/glucoseFactories';
+import { pressButton } from '../../test/pressButton';
 import { pickDateTime, renderApp } from '../../test/renderApp';
 import { createVital } from '../../test/vitalFactories';
 
 const WEIGHT_FORM = '/vitals/new?type=weight';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function saveFields(textsByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textsByLabel)) {
@@ -160,6 +156,16 @@ describe('blood pressure', () => {
 
     expect(await screen.findByText('Your blood pressure is very high')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Call 995' })).toBeOnTheScreen();
+  });
+
+  it('saves the repeat reading as a second record', async () => {
+    const phone = await renderApp({ route });
+    await savePressure('184', '95');
+    await pressButton('Log my repeat reading');
+
+    await savePressure('150', '90');
+
+    expect(listVitals(phone).map(({ value1 }) => value1)).toEqual([184, 150]);
   });
 
   it('advises getting help for a value above the input limit', async () => {

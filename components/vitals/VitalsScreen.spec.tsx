@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { HOUR_MS } from '../../lib/time/localDate';
 import { createGlucoseReading } from '../../test/glucoseFactories';
 import { createTestInsulin } from '../../test/medicationFactories';
+import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
 import { createActivity, createVital } from '../../test/vitalFactories';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe('tabs', () => {
   it('opens on weight for a member without a meter', async () => {

@@ -19,6 +19,8 @@ async function captureTabs(page: Page, stateName: string, rangeName?: string) {
   for (const [tab, label] of Object.entries(TABS)) {
     await page.getByRole('radio', { name: label }).click();
     if (rangeName && tab !== 'hba1c') await page.getByRole('tab', { name: rangeName }).click();
+    if (stateName !== 'empty')
+      await expect(page.getByRole('img', { name: `${label} chart` })).toBeVisible();
     await captureScreen(page, `vitals/${tab}-${stateName}`);
   }
 }
@@ -50,7 +52,9 @@ test('charts at their fullest', async ({ page }) => {
 });
 
 test('forms', async ({ page }) => {
-  await openApp(page, { user: await createMember() });
+  await openApp(page, {
+    user: await createMember({}, { vitals: [createVital('weight', 97.2, 3, {}, today)] }),
+  });
   await expect(page.getByText('Steps off')).toBeVisible();
   for (const type of ['weight', 'hba1c', 'bp', 'steps']) {
     await navigateTo(page, `/vitals/new?type=${type}`);

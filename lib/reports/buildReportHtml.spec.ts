@@ -123,7 +123,7 @@ describe('page one', () => {
     const medications = [archiveMedication(edited, new Date('2027-01-06T09:00:00Z'))];
 
     expect(buildPages({ medications })[0]).toMatch(
-      /4 Jan 2027 Changed from 10 units .* to 12 units .*\n 6 Jan 2027 Stopped/,
+      /4 Jan 2027 Changed from 10 units to 12 units \n 6 Jan 2027 Stopped/,
     );
   });
 

@@ -84,7 +84,9 @@ export function summarizeReport(allRecords: ReportRecords, scope: ReportScope): 
     bloodPressure: calculateBloodPressureStatistics(selectVitals(vitals, 'bp')),
     steps: calculateStepStatistics(selectVitals(vitals, 'steps'), profile.stepGoal, today),
     weeklyActivityMinutes:
-      activities.length > 0 ? calculateWeeklyMeanMinutes(activities, range) : null,
+      activities.length > 0
+        ? calculateWeeklyMeanMinutes(activities, range, profile.enrolment?.startDate)
+        : null,
     adherence: calculateAdherence(medications, doseLogs, range, now),
   };
 }

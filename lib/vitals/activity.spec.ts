@@ -33,3 +33,15 @@ it('averages minutes over the weeks of a range', () => {
     ),
   ).toBe(140);
 });
+
+it('averages from the enrolment date of a member who joined during the range', () => {
+  expect(
+    calculateWeeklyMeanMinutes([createActivity(300)], getTrailingRange(TUESDAY, 90), '2026-12-30'),
+  ).toBe(150);
+});
+
+it('does not extrapolate a first day to a week', () => {
+  expect(
+    calculateWeeklyMeanMinutes([createActivity(30)], getTrailingRange(TUESDAY, 90), TUESDAY),
+  ).toBe(30);
+});

@@ -53,11 +53,15 @@ export function sumMinutesByDate(activities: readonly Activity[]): Map<LocalDate
   return minutesByDate;
 }
 
+/** Days before both `enrolmentDate` and the first activity are not counted. The period is at least a week. */
 export function calculateWeeklyMeanMinutes(
   activities: readonly Activity[],
   range: DateRange,
+  enrolmentDate: LocalDate = range.startDate,
 ): number {
-  const weekCount = (countDaysBetween(range.startDate, range.endDate) + 1) / 7;
+  const [firstDate] = [enrolmentDate, ...activities.map(({ localDate }) => localDate)].sort();
+  const startDate = firstDate > range.startDate ? firstDate : range.startDate;
+  const weekCount = Math.max(1, (countDaysBetween(startDate, range.endDate) + 1) / 7);
   return Math.round(sumActivityMinutes(activities, range) / weekCount);
 }
 

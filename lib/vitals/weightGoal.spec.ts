@@ -2,6 +2,7 @@ import cases from '../../server/contracts/weight_goal_cases.json';
 import {
   calculateGoalWeightKg,
   calculateWeightProgress,
+  findNewMilestone,
   listWeightMilestones,
   resolveWeightGoal,
   type LossGoal,
@@ -85,4 +86,19 @@ describe('listWeightMilestones', () => {
 
     expect(milestones.map(({ lossPercent }) => lossPercent)).toEqual([1, 3]);
   });
+});
+
+describe('findNewMilestone', () => {
+  it.each([
+    [94, 99.5, 5],
+    [93, 94, 7],
+    [96.8, 96.9, undefined],
+  ])(
+    'at %d kg after a lowest weight of %d kg finds %s%%',
+    (weightKg, lowestWeightKg, expectedPercent) => {
+      expect(findNewMilestone(createLossGoal(100, 93), weightKg, lowestWeightKg)?.lossPercent).toBe(
+        expectedPercent,
+      );
+    },
+  );
 });

@@ -1,7 +1,7 @@
 import { getChartDayTime } from '../../charts/chartData';
 import { formatNumber } from '../../input/parseNumber';
 import { formatLocalDate } from '../../time/formatTime';
-import { isDateInRange, type DateRange } from '../../time/localDate';
+import { isDateInRange, type DateRange, type LocalDate } from '../../time/localDate';
 import {
   calculateWeeklyMeanMinutes,
   sumActivityMinutes,
@@ -16,6 +16,7 @@ const MINIMUM_SPAN_MINUTES = 30;
 export function prepareActivityChart(
   activities: readonly Activity[],
   range: DateRange,
+  enrolmentDate?: LocalDate,
 ): PreparedChart {
   const days = [...sumMinutesByDate(activities)].filter(([date]) => isDateInRange(date, range));
   const points = days.map(([localDate, minutes]) => ({
@@ -32,7 +33,7 @@ export function prepareActivityChart(
   if (days.length === 0) return { data, figures: [], summary: '' };
 
   const totalMinutes = sumActivityMinutes(activities, range);
-  const weeklyMinutes = calculateWeeklyMeanMinutes(activities, range);
+  const weeklyMinutes = calculateWeeklyMeanMinutes(activities, range, enrolmentDate);
   return {
     data,
     figures: [
