@@ -7,6 +7,7 @@ const FOUNDATION_MODULES = ['api', 'input', 'services', 'store', 'sync', 'theme'
 module.exports = defineConfig([
   { ignores: ['lib/api/generated/', 'server/', '.cache/', '**/.expo/', '**/dist/'] },
   expoConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     ignores: TEST_FILES,

@@ -51,7 +51,7 @@ export function DevMenuContent({ services, onClose }: DevMenuContentProps): Reac
 
   async function setClockOffset(offsetMs: number): Promise<void> {
     await setServerClock(apiUrl, offsetMs);
-    clock.setNow(new Date(Date.now() + offsetMs));
+    clock.setOffsetMs(offsetMs);
   }
 
   async function runCoaching(): Promise<void> {

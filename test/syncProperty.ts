@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { AxiosError } from 'axios';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createApiClient, type ApiClient } from '../lib/api/createApiClient';
 import type { KeyValueStorage } from '../lib/services/KeyValueStorage';

@@ -4,6 +4,7 @@ import type { Clock } from '../../lib/services/Clock';
 
 export interface FakeClock extends Clock {
   getOffsetMs(): number;
+  setOffsetMs(offsetMs: number): void;
   /** Jumps to `now`, and runs on from there as `baseClock` does. */
   setNow(now: Date | string): void;
   setTimeZone(timeZone: string): void;
@@ -21,6 +22,7 @@ export function createFakeClock(baseClock: Clock, initialOffsetMs = 0): FakeCloc
     getTimeZone: () => state.getState().timeZone ?? baseClock.getTimeZone(),
     subscribe: (listener) => state.subscribe(() => listener()),
     getOffsetMs: () => state.getState().offsetMs,
+    setOffsetMs: (offsetMs) => state.setState({ offsetMs }),
     setNow: (now) =>
       state.setState({ offsetMs: new Date(now).getTime() - baseClock.getNow().getTime() }),
     setTimeZone: (timeZone) => state.setState({ timeZone }),
