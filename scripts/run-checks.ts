@@ -1,4 +1,4 @@
-import { getServerCommand, runCommand } from './runCommand';
+import { getDatabaseUrl, getServerCommand, runCommand } from './runCommand';
 
 /** `git diff --no-index` compares two paths, tracked or not, and exits with 1 if they differ. */
 function assertEqualPaths(committedPath: string, generatedPath: string): void {
@@ -18,7 +18,8 @@ for (const command of [
   'python manage.py makemigrations --check --dry-run',
   'python manage.py spectacular --validate --fail-on-warn --file ../.cache/openapi.yaml',
 ]) {
-  runCommand(getServerCommand(command));
+  // `makemigrations` connects, and the project's database may not exist yet.
+  runCommand(getServerCommand(command), { DATABASE_URL: getDatabaseUrl(() => 'postgres') });
 }
 
 // On a difference, run `npm run generate:api`.

@@ -26,3 +26,10 @@ export function runCommand(command: string, environment: Record<string, string> 
 export function getServerCommand(command: string): string {
   return `poetry -C server run ${command}`;
 }
+
+/** Returns `DATABASE_URL`, or its development default, with another database name. */
+export function getDatabaseUrl(getName: (currentName: string) => string): string {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/steadyleaf');
+  url.pathname = `/${getName(url.pathname.slice(1))}`;
+  return url.href;
+}

@@ -6,6 +6,7 @@ import serveHandler from 'serve-handler';
 
 import {
   COMMAND_ENVIRONMENT,
+  getDatabaseUrl,
   getServerCommand,
   ROOT_DIRECTORY,
   runCommand,
@@ -16,13 +17,7 @@ import { API_PORT, API_URL, APP_PORT } from './environment';
 const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev', 'dist');
 
 /** Redis keys are named after the database, so a test run leaves `npm run dev` and its data alone. */
-function getServerEnvironment() {
-  const databaseUrl = new URL(
-    process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432/steadyleaf',
-  );
-  databaseUrl.pathname += '_e2e';
-  return { DATABASE_URL: databaseUrl.href };
-}
+const SERVER_ENVIRONMENT = { DATABASE_URL: getDatabaseUrl((name) => `${name}_e2e`) };
 
 async function waitUntilApiResponds() {
   while (!(await fetch(`${API_URL}/health`).catch(() => null))?.ok) {
@@ -35,15 +30,14 @@ async function startServers() {
   if (!process.env.E2E_SKIP_EXPORT) {
     runCommand('cd dev && expo export --platform web --no-minify', { EXPO_OFFLINE: '1' });
   }
-  const serverEnvironment = getServerEnvironment();
-  runCommand(getServerCommand('python manage.py prepare_database --reset'), serverEnvironment);
+  runCommand(getServerCommand('python manage.py prepare_database --reset'), SERVER_ENVIRONMENT);
   const { result } = concurrently(
     [
       `uvicorn config.asgi:application --port ${API_PORT} --log-level warning`,
       'celery --quiet --app config worker',
     ].map((command) => ({
       command: getServerCommand(command),
-      env: { ...COMMAND_ENVIRONMENT, ...serverEnvironment },
+      env: { ...COMMAND_ENVIRONMENT, ...SERVER_ENVIRONMENT },
     })),
     { cwd: ROOT_DIRECTORY, killOthersOn: ['failure'], raw: true },
   );
