@@ -1514,6 +1514,264 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /members:
+    get:
+      operationId: listMembers
+      description: Return the coach's members, with the oldest unanswered message
+        first.
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /members/{id}:
+    get:
+      operationId: getMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MemberDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /members/{id}/changes:
+    get:
+      operationId: pullMemberChanges
+      description: Return what GET /sync returns to the member.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          default: ''
+          maxLength: 64
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /members/{id}/notes:
+    get:
+      operationId: listNotes
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCoachNoteList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /members/{id}/notes/{note}:
+    put:
+      operationId: saveNote
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: note
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CoachNoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CoachNote'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteNote
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: note
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /members/{id}/records:
+    get:
+      operationId: getMemberRecords
+      description: Return what GET /sync/recent returns to the member.
+      parameters:
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 120
+          minimum: 1
+          default: 35
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecentRecords'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /members/{id}/targets:
+    patch:
+      operationId: setMemberTargets
+      description: Set the given targets. A null coachGoalWeightKg restores the programme's
+        goal.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTargetsRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /messages:
     get:
       operationId: listMessages
@@ -1864,6 +2122,94 @@ paths:
         required: true
       tags:
       - reports
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /saved-replies:
+    get:
+      operationId: listSavedReplies
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - saved-replies
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSavedReplyList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /saved-replies/{id}:
+    put:
+      operationId: saveReply
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SavedReplyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedReply'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteSavedReply
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-replies
       security:
       - tokenAuth: []
       responses:
@@ -2470,6 +2816,33 @@ components:
       - hasMore
       - records
       - tombstones
+    CoachNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        text:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - id
+      - text
+    CoachNoteRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
     Collection:
       enum:
       - glucose
@@ -4109,6 +4482,108 @@ components:
       - kind
       - name
       - times
+    MemberDetail:
+      type: object
+      properties:
+        profile:
+          $ref: '#/components/schemas/Profile'
+        targetChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/TargetChange'
+      required:
+      - profile
+      - targetChanges
+    MemberList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberRow'
+        next:
+          type:
+          - string
+          - 'null'
+          description: 'Always null: the list is one page.'
+      required:
+      - next
+      - results
+    MemberRisk:
+      enum:
+      - lows
+      - very_highs
+      - silence
+      type: string
+    MemberRow:
+      type: object
+      description: Glucose counts cover the member's last 7 local dates.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+          format: email
+        condition:
+          oneOf:
+          - $ref: '#/components/schemas/Condition'
+          - $ref: '#/components/schemas/Null'
+        currentWeek:
+          type:
+          - integer
+          - 'null'
+        waitingSince:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        hasUnread:
+          type: boolean
+        lastMessage:
+          oneOf:
+          - $ref: '#/components/schemas/MessagePreview'
+          - type: 'null'
+        readingCount:
+          type: integer
+        inRangeCount:
+          type: integer
+        lowEpisodeCount:
+          type: integer
+        hasSevereLow:
+          type: boolean
+        veryHighCount:
+          type: integer
+        silentDayCount:
+          type: integer
+        weightLossPercent:
+          type:
+          - number
+          - 'null'
+          format: double
+        risks:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberRisk'
+      required:
+      - condition
+      - currentWeek
+      - displayName
+      - email
+      - hasSevereLow
+      - hasUnread
+      - id
+      - inRangeCount
+      - lastMessage
+      - lowEpisodeCount
+      - readingCount
+      - risks
+      - silentDayCount
+      - veryHighCount
+      - waitingSince
+      - weightLossPercent
     Message:
       type: object
       properties:
@@ -4215,6 +4690,17 @@ components:
       - next
       - results
       - thread
+    MessagePreview:
+      type: object
+      properties:
+        text:
+          type: string
+          description: Empty for a photo without text.
+        senderKind:
+          $ref: '#/components/schemas/SenderKind'
+      required:
+      - senderKind
+      - text
     NewMessageRequest:
       type: object
       properties:
@@ -4299,6 +4785,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Activity'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedCoachNoteList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoachNote'
         next:
           type:
           - string
@@ -4443,6 +4943,20 @@ components:
           type:
           - string
           - 'null'
+    PaginatedSavedReplyList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SavedReply'
+        next:
+          type:
+          - string
+          - 'null'
     PaginatedVitalReadingList:
       type: object
       required:
@@ -4552,6 +5066,28 @@ components:
           type: boolean
         largeText:
           type: boolean
+    PatchedTargetsRequest:
+      type: object
+      properties:
+        stepGoal:
+          type: integer
+          maximum: 30000
+          minimum: 1000
+        dailyCarbG:
+          type: integer
+          maximum: 400
+          minimum: 50
+        weeklyActivityMinutes:
+          type: integer
+          maximum: 900
+          minimum: 30
+        coachGoalWeightKg:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 300
+          minimum: 30
     PhotoRequest:
       type: object
       properties:
@@ -5117,6 +5653,33 @@ components:
       - member
       - coach
       type: string
+    SavedReply:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        text:
+          type: string
+          maxLength: 2000
+      required:
+      - createdAt
+      - id
+      - text
+    SavedReplyRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - text
     Schedule:
       type: object
       description: An amount and its timing, in force from startDate until the next
@@ -5268,6 +5831,26 @@ components:
       - past_due
       - canceled
       type: string
+    TargetChange:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        coachName:
+          type: string
+          maxLength: 80
+        description:
+          type: string
+          readOnly: true
+        changedAt:
+          type: string
+          format: date-time
+      required:
+      - changedAt
+      - coachName
+      - description
+      - id
     Thread:
       type: object
       properties:

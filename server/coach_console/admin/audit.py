@@ -1,0 +1,33 @@
+from typing import Any
+
+from django.contrib import admin
+from django.http import HttpRequest
+
+from coach_console.admin.base import AccountAdmin
+from coach_console.models import AuditEvent
+
+
+class AuditEventAdmin(AccountAdmin):
+    allowed_lookups = ("action__exact", "created_at__gte", "created_at__lt", "member__id__exact")
+    fields = ["created_at", "actor_email", "action", "get_member_email"]
+    list_display = ["created_at", "actor_email", "action", "get_member_email"]
+    list_display_links = None
+    list_filter = ["action", "created_at"]
+    list_select_related = ["member"]
+    ordering = ["-created_at"]
+    search_fields = ["actor_email", "member__email"]
+    search_help_text = "Search by the e-mail address of a coach, an operator or a member."
+    show_full_result_count = False
+
+    @admin.display(description="Member")
+    def get_member_email(self, event: AuditEvent) -> str:
+        return event.member.email if event.member else "Deleted account"
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        return super().changelist_view(request, {"title": "Who opened which member"})
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
+        return False

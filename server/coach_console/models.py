@@ -1,0 +1,88 @@
+from django.db import models
+
+from accounts.models import User
+from billing.models import CoachProfile
+from chat.models import MAX_MESSAGE_LENGTH
+from coach_console.limits import MAX_NOTE_LENGTH
+from common.clock import get_current_time
+
+
+class CoachText(models.Model):
+    """Text that only its author can read. The phone chooses `id`, so a retry adds no row."""
+
+    row_id = models.BigAutoField(primary_key=True)
+    id = models.UUIDField()
+    coach = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
+    created_at = models.DateTimeField(default=get_current_time)
+
+    class Meta:
+        abstract = True
+
+
+class CoachNote(CoachText):
+    member = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    text = models.CharField(max_length=MAX_NOTE_LENGTH)
+
+    class Meta:
+        unique_together = [("coach", "member", "id")]
+
+
+class SavedReply(CoachText):
+    text = models.CharField(max_length=MAX_MESSAGE_LENGTH)
+
+    class Meta:
+        unique_together = [("coach", "id")]
+
+
+class TargetChange(models.Model):
+    member = models.ForeignKey(User, on_delete=models.CASCADE, related_name="target_changes")
+    coach = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+    # A copy, so that a change keeps its author after the coach's account is deleted.
+    coach_name = models.CharField(max_length=80)
+    # The name of the `User` field.
+    target = models.CharField(max_length=32)
+    # Null for a goal weight that the programme sets.
+    previous_value = models.FloatField(null=True)
+    value = models.FloatField(null=True)
+    changed_at = models.DateTimeField(default=get_current_time)
+
+
+class AuditAction(models.TextChoices):
+    OPENED_MEMBER = "opened_member", "Coach opened the member"
+    CHANGED_TARGETS = "changed_targets", "Coach changed targets"
+    OPENED_ACCOUNT = "opened_account", "Operator opened the account"
+    GRANTED_PREMIUM = "granted_premium", "Operator granted premium"
+    ENDED_PREMIUM = "ended_premium", "Operator ended premium"
+    ASSIGNED_COACH = "assigned_coach", "Operator assigned a coach"
+
+
+class AuditEvent(models.Model):
+    """Who opened or changed which member. It holds no health values and outlives both accounts."""
+
+    actor_email = models.EmailField("who")
+    member = models.ForeignKey(
+        User, null=True, on_delete=models.SET_NULL, related_name="+", db_index=False
+    )
+    action = models.CharField(max_length=32, choices=AuditAction)
+    created_at = models.DateTimeField("time (UTC)", default=get_current_time, db_index=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["member", "created_at"])]
+        verbose_name_plural = "audit log"
+
+
+class Member(User):
+    """A member's account as the operator's admin lists it."""
+
+    class Meta:
+        proxy = True
+
+    def __str__(self) -> str:
+        # The admin's own history stores this string and keeps it after the account is deleted.
+        return f"Member {str(self.id)[:8]}"
+
+
+class Coach(CoachProfile):
+    class Meta:
+        proxy = True
+        verbose_name_plural = "coaches"

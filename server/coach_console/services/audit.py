@@ -1,0 +1,20 @@
+from accounts.models import User
+from coach_console.limits import AUDIT_READ_WINDOW
+from coach_console.models import AuditAction, AuditEvent
+from common.clock import get_current_time
+
+
+def record_event(*, actor: User, member: User, action: AuditAction) -> None:
+    AuditEvent.objects.create(actor_email=actor.email, member_id=member.id, action=action)
+
+
+def record_read(*, actor: User, member: User, action: AuditAction) -> None:
+    """Record a read, unless the same one was recorded within AUDIT_READ_WINDOW."""
+    recent_events = AuditEvent.objects.filter(
+        actor_email=actor.email,
+        member_id=member.id,
+        action=action,
+        created_at__gt=get_current_time() - AUDIT_READ_WINDOW,
+    )
+    if not recent_events.exists():
+        record_event(actor=actor, member=member, action=action)
