@@ -25,6 +25,9 @@ function RootStack({ area }: { area: AppArea }): ReactElement {
       <Stack.Protected guard={area === 'member'}>
         <Stack.Screen name="(member)" />
       </Stack.Protected>
+      <Stack.Protected guard={area === 'coach'}>
+        <Stack.Screen name="(coach)" />
+      </Stack.Protected>
       <Stack.Protected guard={area === 'onboarding'}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>

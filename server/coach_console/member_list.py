@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import Exists, F, OuterRef, QuerySet, Subquery
+from django.db.models import F, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Greatest, JSONObject, Left
 
 from accounts.models import User
@@ -60,9 +60,6 @@ def _select_annotated_members(coach: User) -> QuerySet[Any]:
             waiting_since=F("thread__waiting_since"),
             last_message=Subquery(previews[:1]),
             last_written_at=Subquery(member_messages.values("sent_at")[:1]),
-            has_unread=Exists(
-                member_messages.filter(sequence__gt=OuterRef("thread__coach_read_sequence"))
-            ),
             last_log_date=Greatest(*(_select_last_date(logs) for logs in manual_logs)),
             weight_kg=Subquery(
                 weights.order_by("-local_date", "-recorded_at").values("value1")[:1]
@@ -104,7 +101,6 @@ def _build_row(member: Any, recent_readings: list[Reading]) -> dict[str, Any]:
         "condition": member.condition,
         "current_week": member.start_date and calculate_current_week(member.start_date, today),
         "waiting_since": member.waiting_since,
-        "has_unread": member.has_unread,
         "last_message": member.last_message,
         "reading_count": len(readings),
         "in_range_count": feedback_counts[GlucoseFeedback.IN_RANGE],

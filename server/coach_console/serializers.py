@@ -27,7 +27,6 @@ class MemberRowSerializer(Serializer):
     condition = serializers.ChoiceField(Condition.choices, allow_null=True)
     current_week = serializers.IntegerField(allow_null=True)
     waiting_since = InstantField(allow_null=True)
-    has_unread = serializers.BooleanField()
     last_message = MessagePreviewSerializer(allow_null=True)
     reading_count = serializers.IntegerField()
     in_range_count = serializers.IntegerField()

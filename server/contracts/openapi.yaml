@@ -4540,8 +4540,6 @@ components:
           - string
           - 'null'
           format: date-time
-        hasUnread:
-          type: boolean
         lastMessage:
           oneOf:
           - $ref: '#/components/schemas/MessagePreview'
@@ -4573,7 +4571,6 @@ components:
       - displayName
       - email
       - hasSevereLow
-      - hasUnread
       - id
       - inRangeCount
       - lastMessage

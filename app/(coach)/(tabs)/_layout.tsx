@@ -1,0 +1,1 @@
+export { CoachTabs as default } from '../../../components/coachConsole/CoachTabs';

@@ -1,0 +1,1 @@
+export { CoachSettingsScreen as default } from '../../../components/coachConsole/CoachSettingsScreen';

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useProfile } from '../../lib/accounts/useAccount';
+import { useSignOut } from '../accounts/useSignOut';
+import { LargeTextToggle } from '../settings/LargeTextToggle';
+import { ActionButton } from '../ui/ActionButton';
+import { Avatar } from '../ui/Avatar';
+import { ListCard } from '../ui/ListCard';
+import { ListItem } from '../ui/ListItem';
+import { PageContainer } from '../ui/PageContainer';
+import { SectionLabel } from '../ui/SectionLabel';
+import { StyledText } from '../ui/StyledText';
+
+export function CoachSettingsScreen(): ReactElement {
+  const { displayName, email } = useProfile();
+  const signOut = useSignOut();
+  return (
+    <PageContainer title="Settings" header="tab">
+      <ListCard>
+        <ListItem
+          title={displayName || 'Coach'}
+          subtitle={email}
+          leading={<Avatar name={displayName || email} />}
+        />
+      </ListCard>
+      <SectionLabel>This app</SectionLabel>
+      <ListCard>
+        <ListItem
+          icon="flash"
+          tone="food"
+          title="Saved replies"
+          subtitle="Answers you give often"
+          onPress={() => router.push('/account/replies')}
+        />
+        <LargeTextToggle />
+      </ListCard>
+      <SectionLabel>Security</SectionLabel>
+      <ListCard>
+        <ListItem
+          icon="phone-portrait"
+          tone="neutral"
+          title="Signed-in devices"
+          onPress={() => router.push('/account/devices')}
+        />
+        <ListItem
+          icon="shield-checkmark"
+          tone="brand"
+          title="Privacy and credits"
+          onPress={() => router.push('/account/privacy')}
+        />
+      </ListCard>
+      <StyledText variant="caption">
+        Members’ records are never stored on this phone. Opening a member is recorded in an audit
+        log.
+      </StyledText>
+      <ActionButton variant="secondary" label="Sign out" onPress={signOut} />
+    </PageContainer>
+  );
+}

@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeEnrolment, getMemberName } from '../../lib/coachConsole/memberRows';
+import { useMemberView } from '../../lib/coachConsole/useMembers';
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { spacing } from '../../lib/theme/tokens';
+import { MemberThreadView } from '../chat/MemberThreadView';
+import { Avatar } from '../ui/Avatar';
+import { EmptyState } from '../ui/EmptyState';
+import { OptionChips } from '../ui/OptionChips';
+import { PageContainer } from '../ui/PageContainer';
+import { pageStyles } from '../ui/pageStyles';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+import { MemberLogs, type LogName } from './MemberLogs';
+import { MemberScope } from './MemberScope';
+import { NotesPanel } from './NotesPanel';
+import { RemoteStatus } from './RemoteStatus';
+import { SavedReplyPicker } from './SavedReplyPicker';
+import { ScrollPanel } from './ScrollPanel';
+import { WeekSummary } from './WeekSummary';
+
+const SECTION_OPTIONS = [
+  { value: 'summary', label: 'Week' },
+  { value: 'logs', label: 'Logs' },
+  { value: 'chat', label: 'Chat' },
+  { value: 'notes', label: 'Notes' },
+] as const;
+
+type Section = (typeof SECTION_OPTIONS)[number]['value'];
+
+export function MemberScreen({ memberId }: { memberId: string }): ReactElement {
+  const result = useMemberView(memberId);
+  const { isNarrow } = useTheme();
+  const [section, setSection] = useState<Section>('summary');
+  const [logName, setLogName] = useState<LogName>('glucose');
+  const profile = result.data?.profile;
+  const hasAccess = result.failure !== 'not_found';
+  const sectionProps = { label: 'Section', options: SECTION_OPTIONS, value: section };
+
+  function openLog(name: LogName): void {
+    setLogName(name);
+    setSection('logs');
+  }
+
+  function renderSection(): ReactElement {
+    const status = <RemoteStatus result={result} />;
+    if (hasAccess && section === 'chat') {
+      return (
+        <MemberThreadView
+          memberId={memberId}
+          renderAccessory={(insertText) => <SavedReplyPicker onSelect={insertText} />}
+        />
+      );
+    }
+    if (hasAccess && section === 'notes') return <NotesPanel memberId={memberId} />;
+    if (!result.data) return <ScrollPanel>{status}</ScrollPanel>;
+    if (!result.data.profile.isOnboarded) {
+      return (
+        <ScrollPanel>
+          <EmptyState
+            drawing="lesson"
+            message="This member has not finished setting up, so there are no logs yet."
+            action={{ label: 'Say hello', onPress: () => setSection('chat') }}
+          />
+        </ScrollPanel>
+      );
+    }
+    return (
+      <MemberScope account={result.data.account}>
+        {section === 'logs' ? (
+          <MemberLogs logName={logName} onLogChange={setLogName} />
+        ) : (
+          <ScrollPanel>
+            {status}
+            <WeekSummary onOpenLog={openLog} />
+          </ScrollPanel>
+        )}
+      </MemberScope>
+    );
+  }
+
+  return (
+    <PageContainer
+      mode="list"
+      title={profile ? getMemberName(profile) : 'Member'}
+      subtitle={profile && describeEnrolment(profile.condition, profile.enrolment?.currentWeek)}
+      leading={profile && !isNarrow && <Avatar name={getMemberName(profile)} />}
+    >
+      {hasAccess && (
+        <View style={[pageStyles.column, styles.sections]}>
+          {isNarrow ? (
+            <OptionChips {...sectionProps} isLabelHidden layout="scroll" onChange={setSection} />
+          ) : (
+            <SegmentedControl {...sectionProps} onChange={setSection} />
+          )}
+        </View>
+      )}
+      {renderSection()}
+    </PageContainer>
+  );
+}
+
+const styles = StyleSheet.create({ sections: { paddingVertical: spacing.xs } });

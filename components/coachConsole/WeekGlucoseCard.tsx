@@ -1,0 +1,61 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { useProfile } from '../../lib/accounts/useAccount';
+import { useWeekRange, useWeekRecords, WEEK_DAY_COUNT } from '../../lib/coachConsole/useMemberWeek';
+import { buildGlucoseChart, describeGlucoseChart } from '../../lib/glucose/glucoseChart';
+import {
+  calculateGlucoseStatistics,
+  formatReadingPercent,
+} from '../../lib/glucose/glucoseStatistics';
+import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
+import { formatCount } from '../../lib/vitals/formatVital';
+import { TimeChart } from '../charts/TimeChart';
+import { FeedbackDistribution } from '../glucose/FeedbackDistribution';
+import { ListCard } from '../ui/ListCard';
+import { ListItem } from '../ui/ListItem';
+import { Row } from '../ui/Row';
+import { StatValue } from '../ui/StatValue';
+import { SurfaceCard } from '../ui/SurfaceCard';
+
+export function WeekGlucoseCard(): ReactElement {
+  const { glucoseUnit: unit, hasMeter } = useProfile();
+  const range = useWeekRange();
+  const readings = useWeekRecords('glucose');
+  const statistics = calculateGlucoseStatistics(readings);
+  const chartData = useMemo(
+    () => buildGlucoseChart(readings, range, unit, null),
+    [readings, range, unit],
+  );
+
+  if (!statistics) {
+    const title = hasMeter ? 'No readings this week' : 'Has no meter';
+    return (
+      <ListCard>
+        <ListItem icon="water" tone="neutral" overline="Glucose" title={title} />
+      </ListCard>
+    );
+  }
+  return (
+    <SurfaceCard>
+      <Row wraps justify="between" align="end">
+        <StatValue
+          variant="display"
+          align="start"
+          value={formatReadingPercent(statistics.percentInRange)}
+          label={`of ${formatCount(statistics.readingCount, 'reading')} in range`}
+        />
+        <StatValue
+          align="start"
+          value={formatGlucoseValue(statistics.meanMgdl, unit)}
+          unit={GLUCOSE_UNIT_LABELS[unit]}
+          label="average"
+        />
+      </Row>
+      <FeedbackDistribution counts={statistics.feedbackCounts} />
+      <TimeChart
+        data={chartData}
+        summary={describeGlucoseChart(statistics, WEEK_DAY_COUNT, unit)}
+      />
+    </SurfaceCard>
+  );
+}

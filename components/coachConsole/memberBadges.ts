@@ -1,0 +1,39 @@
+import type { MemberRisk, MemberRow } from '../../lib/api/generated';
+import { classifyWait, type WaitLevel } from '../../lib/coachConsole/memberRows';
+import { formatDuration } from '../../lib/time/formatTime';
+import { formatCount } from '../../lib/vitals/formatVital';
+import type { StatusBadgeProps } from '../ui/StatusBadge';
+
+const WAIT_APPEARANCES: Record<WaitLevel, Omit<StatusBadgeProps, 'label'>> = {
+  on_time: { icon: 'time', tone: 'brand' },
+  late: { icon: 'hourglass', tone: 'warning' },
+  overdue: { icon: 'flag', tone: 'danger' },
+};
+
+export function getWaitBadge(
+  waitingSince: string,
+  now: Date,
+): StatusBadgeProps & { description: string } {
+  const durationMs = now.getTime() - Date.parse(waitingSince);
+  const level = classifyWait(durationMs);
+  const label = formatDuration(durationMs);
+  const description = `${level === 'overdue' ? 'Overdue, waiting' : 'Waiting'} ${label}`;
+  return { ...WAIT_APPEARANCES[level], label, description };
+}
+
+export function getRiskBadge(risk: MemberRisk, member: MemberRow): StatusBadgeProps {
+  switch (risk) {
+    case 'lows': {
+      const lows = `${formatCount(member.lowEpisodeCount, 'low')} this week`;
+      return member.hasSevereLow
+        ? { icon: 'alert-circle', tone: 'severeLow', label: `${lows}, went very low` }
+        : { icon: 'arrow-down-circle', tone: 'low', label: lows };
+    }
+    case 'very_highs': {
+      const label = `${formatCount(member.veryHighCount, 'very high')} this week`;
+      return { icon: 'warning', tone: 'veryHigh', label };
+    }
+    case 'silence':
+      return { icon: 'moon', tone: 'neutral', label: `Quiet for ${member.silentDayCount} days` };
+  }
+}
