@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { filterMembers, searchMembers, type MemberFilter } from '../../lib/coachConsole/memberRows';
 import { useMemberList } from '../../lib/coachConsole/useMembers';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { spacing } from '../../lib/theme/tokens';
 import { useNow } from '../../lib/time/useClock';
 import { formatCount } from '../../lib/vitals/formatVital';
@@ -33,6 +34,7 @@ const EMPTY_STATES = {
 export function MembersScreen(): ReactElement {
   const result = useMemberList();
   const now = useNow();
+  const { isNarrow } = useTheme();
   const [query, setQuery] = useState('');
   const [chosenFilter, setChosenFilter] = useState<MemberFilter>('waiting');
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -77,7 +79,7 @@ export function MembersScreen(): ReactElement {
           <Stack>
             {(members.length > 0 || isSearching) && (
               <SearchInput
-                label={`Search ${formatCount(members.length, 'member')}`}
+                label={isNarrow ? 'Search' : `Search ${formatCount(members.length, 'member')}`}
                 value={query}
                 onChangeText={setQuery}
               />

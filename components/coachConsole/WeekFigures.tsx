@@ -22,7 +22,7 @@ import type { LogName } from './MemberLogs';
 const ROWS = [
   { name: 'weight', label: 'Weight', icon: 'scale', tone: 'weight' },
   { name: 'food', label: 'Carbs', icon: 'restaurant', tone: 'food' },
-  { name: 'doses', label: 'Scheduled doses', icon: 'medkit', tone: 'medication' },
+  { name: 'doses', label: 'Doses, self-reported', icon: 'medkit', tone: 'medication' },
   { name: 'steps', label: 'Steps', icon: 'footsteps', tone: 'activity' },
   { name: 'activity', label: 'Activity', icon: 'walk', tone: 'activity' },
   { name: 'bp', label: 'Blood pressure', icon: 'heart', tone: 'weight' },

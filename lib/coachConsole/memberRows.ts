@@ -60,9 +60,10 @@ export function describeEnrolment(condition: Condition | null, week?: number | n
 
 function describeHeadlineFigure(member: MemberRow): string | null {
   const { condition, readingCount, inRangeCount, weightLossPercent } = member;
+  // A risk badge takes the figure's place, so weight loss never reads as progress beside very highs.
+  if (member.risks.length > 0) return null;
   const prefersWeight = condition === 'prediabetes' || readingCount === 0;
-  // Weight loss beside very high readings can be a symptom, so it is not presented as progress.
-  if (prefersWeight && weightLossPercent && weightLossPercent > 0 && member.veryHighCount === 0) {
+  if (prefersWeight && weightLossPercent && weightLossPercent > 0) {
     return `${formatNumber(weightLossPercent, 1)}% weight lost`;
   }
   if (readingCount === 0) return null;

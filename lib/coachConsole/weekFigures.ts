@@ -30,7 +30,7 @@ export function describeWeekWeight(vitals: readonly Vital[], profile: Profile): 
     statistics.change !== null && `${formatChange(statistics.change)} this week`,
     startWeightKg !== null && `${formatChange(weightKg - startWeightKg)} since the start`,
   ];
-  return { value: formatWeight(weightKg, weightUnit), detail: changes.filter(Boolean).join(' · ') };
+  return { value: formatWeight(weightKg, weightUnit), detail: changes.filter(Boolean).join('\n') };
 }
 
 /** Today is unfinished, so it counts only when it is the only logged day. */
@@ -57,7 +57,7 @@ export function describeWeekDoses(adherence: Adherence): WeekFigure | null {
   if (totalCount === 0) return null;
   return {
     value: `${takenCount} of ${totalCount} taken`,
-    detail: `${skippedCount} skipped · ${missedCount} missed · self-reported`,
+    detail: `${skippedCount} skipped · ${missedCount} missed`,
   };
 }
 

@@ -59,7 +59,9 @@ class AuditAction(models.TextChoices):
 class AuditEvent(models.Model):
     """Who opened or changed which member. It holds no health values and outlives both accounts."""
 
-    actor_email = models.EmailField("who")
+    actor = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+    # A copy, so that a coach who deletes their account stays identifiable.
+    actor_name = models.CharField("who", max_length=80)
     member = models.ForeignKey(
         User, null=True, on_delete=models.SET_NULL, related_name="+", db_index=False
     )

@@ -27,6 +27,7 @@ MODELS_WITHOUT_OWNER = {
     "auth.Group": "operator permissions",
     "auth.Group_permissions": "operator permissions",
     "auth.Permission": "operator permissions",
+    "coach_console.AuditEvent": "kept for the operator, with its links to both accounts cleared",
     "contenttypes.ContentType": "the model registry",
     "lessons.LessonVideo": "content",
     "nutrition.Food": "content",

@@ -9,15 +9,19 @@ from coach_console.models import AuditEvent
 
 class AuditEventAdmin(AccountAdmin):
     allowed_lookups = ("action__exact", "created_at__gte", "created_at__lt", "member__id__exact")
-    fields = ["created_at", "actor_email", "action", "get_member_email"]
-    list_display = ["created_at", "actor_email", "action", "get_member_email"]
+    fields = ["created_at", "actor_name", "get_actor_email", "action", "get_member_email"]
+    list_display = ["created_at", "actor_name", "get_actor_email", "action", "get_member_email"]
     list_display_links = None
     list_filter = ["action", "created_at"]
-    list_select_related = ["member"]
+    list_select_related = ["actor", "member"]
     ordering = ["-created_at"]
-    search_fields = ["actor_email", "member__email"]
-    search_help_text = "Search by the e-mail address of a coach, an operator or a member."
+    search_fields = ["actor_name", "actor__email", "member__email"]
+    search_help_text = "Search by a coach's name, or by anyone's e-mail address."
     show_full_result_count = False
+
+    @admin.display(description="Their email")
+    def get_actor_email(self, event: AuditEvent) -> str:
+        return event.actor.email if event.actor else "Deleted account"
 
     @admin.display(description="Member")
     def get_member_email(self, event: AuditEvent) -> str:

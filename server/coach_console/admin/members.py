@@ -1,5 +1,6 @@
 from datetime import date
 from typing import Any
+from uuid import UUID
 
 from django import forms
 from django.contrib import admin, messages
@@ -18,6 +19,7 @@ from coach_console.services.audit import record_read
 from coach_console.services.operations import end_membership, update_membership
 
 MAX_PREMIUM_YEAR_COUNT = 10
+LIST_FIELDS = ("email", "display_name", "tier", "get_premium_end", "get_coach_name")
 
 
 class MembershipForm(forms.ModelForm):
@@ -67,7 +69,7 @@ class CoachFilter(admin.SimpleListFilter):
         if self.value() == "none":
             return queryset.filter(tier=Tier.PREMIUM, coach=None)
         if self.value() in dict(self.lookup_choices):
-            return queryset.filter(coach=self.value())
+            return queryset.filter(coach=UUID(self.value()))
         return queryset
 
 
@@ -75,10 +77,10 @@ class MemberAdmin(AccountAdmin):
     form = MembershipForm
     actions = ["end_premium"]
     allowed_lookups = ("tier__exact", "coach")
-    list_display = ["email", "display_name", "tier", "get_premium_end", "get_coach_name"]
+    list_display = LIST_FIELDS
     list_filter = ["tier", CoachFilter]
     ordering = ["email"]
-    readonly_fields = [*list_display, "created_at", "get_audit_link"]
+    readonly_fields = [*LIST_FIELDS, "created_at", "get_audit_link"]
     search_fields = ["email", "display_name"]
     fieldsets = [
         (None, {"fields": ["email", "display_name", "created_at", "get_audit_link"]}),

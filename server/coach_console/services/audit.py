@@ -5,13 +5,16 @@ from common.clock import get_current_time
 
 
 def record_event(*, actor: User, member: User, action: AuditAction) -> None:
-    AuditEvent.objects.create(actor_email=actor.email, member_id=member.id, action=action)
+    actor_name = "Operator" if actor.is_staff else actor.coach_profile.name
+    AuditEvent.objects.create(
+        actor_id=actor.id, actor_name=actor_name, member_id=member.id, action=action
+    )
 
 
 def record_read(*, actor: User, member: User, action: AuditAction) -> None:
     """Record a read, unless the same one was recorded within AUDIT_READ_WINDOW."""
     recent_events = AuditEvent.objects.filter(
-        actor_email=actor.email,
+        actor_id=actor.id,
         member_id=member.id,
         action=action,
         created_at__gt=get_current_time() - AUDIT_READ_WINDOW,

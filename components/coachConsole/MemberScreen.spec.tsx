@@ -1,0 +1,167 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import type { Profile } from '../../lib/api/generated';
+import { COACH_PROFILE, createCoachedMember, MEMBER_ID } from '../../test/coachFactories';
+import { createFakeChat } from '../../test/createFakeChat';
+import { createErrorReply } from '../../test/createFakeServer';
+import type { TestPhone } from '../../test/createTestPhone';
+import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createTestInsulin } from '../../test/medicationFactories';
+import { renderApp } from '../../test/renderApp';
+
+const MEMBER_PATH = `/members/${MEMBER_ID}`;
+const RECORDS = {
+  glucose: [createGlucoseReading(63, -24 * 60, { note: 'Shaky at the bus stop' })],
+  medications: [createTestInsulin()],
+};
+
+async function renderMember(profile: Partial<Profile> = {}) {
+  let initialValues = new Map<string, string>();
+  const phone = await renderApp({
+    route: MEMBER_PATH,
+    profile: COACH_PROFILE,
+    handlers: createCoachedMember(profile, RECORDS).handlers,
+    prepare: (preparedPhone) => {
+      createFakeChat(preparedPhone, MEMBER_ID).storeMessage({ text: 'Hi', senderKind: 'member' });
+      initialValues = new Map(preparedPhone.storedValues);
+    },
+  });
+  await screen.findByRole('heading', { name: 'Marcus Bell' });
+  return { ...phone, initialValues };
+}
+
+async function pressControl(role: 'button' | 'tab' | 'radio', name: string | RegExp) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+function listWrites({ server }: TestPhone) {
+  return server.requests.filter(
+    ({ method, path }) => method !== 'GET' && path.startsWith('/members'),
+  );
+}
+
+it("summarises the week in the member's unit", async () => {
+  await renderMember({ glucoseUnit: 'mmol' });
+
+  expect(screen.getByText(/^Lowest 3.5 mmol\/L/)).toBeVisible();
+});
+
+it("summarises the week in the member's time zone", async () => {
+  await renderMember({ timeZone: 'America/Chicago' });
+
+  expect(screen.getByText('Their time: 8:00 pm')).toBeVisible();
+  expect(screen.getByText('5 Jan to 11 Jan')).toBeVisible();
+});
+
+it("writes nothing of the member to the coach's storage", async () => {
+  const { storedValues, initialValues } = await renderMember();
+
+  await pressControl('tab', 'Logs');
+  await screen.findByText('Shaky at the bus stop');
+  for (const log of ['Food', 'Doses', 'Weight', 'Steps', 'Activity', 'Blood pressure', 'HbA1c']) {
+    await pressControl('radio', log);
+  }
+  await pressControl('tab', 'Chat');
+  await screen.findByText('Hi');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'A draft for Marcus');
+  await pressControl('tab', 'Notes');
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(storedValues).toEqual(initialValues);
+});
+
+it('offers no control on a dose', async () => {
+  await renderMember();
+
+  await pressControl('tab', 'Logs');
+  await pressControl('radio', 'Doses');
+
+  expect(screen.getAllByText(/Insulin glargine/).length).toBeGreaterThan(1);
+  expect(screen.queryByRole('button', { name: /glargine|taken|skip/i })).toBeNull();
+});
+
+it('clears the member when access ends', async () => {
+  const { server, socket } = await renderMember();
+  server.handlers[`GET ${MEMBER_PATH}`] = () => createErrorReply(404, 'not_found');
+
+  await act(async () => socket.receiveEvent('members:changed', { memberId: MEMBER_ID }));
+
+  expect(await screen.findByText('No longer your member')).toBeVisible();
+  expect(screen.queryByText(/^Lowest/)).toBeNull();
+});
+
+it('opens a member who has not onboarded', async () => {
+  await renderMember({ isOnboarded: false, condition: null, enrolment: null });
+
+  expect(screen.getByText(/has not finished setting up/)).toBeVisible();
+});
+
+it('shows a saved target in the summary', async () => {
+  await renderMember();
+  await pressControl('button', 'Edit targets');
+
+  fireEvent.changeText(await screen.findByLabelText('Steps a day'), '8500');
+  await pressControl('button', 'Save targets');
+
+  expect(await screen.findByText('8,500')).toBeVisible();
+});
+
+it('warns of lows before a target change for a member on insulin', async () => {
+  await renderMember();
+
+  await pressControl('button', 'Edit targets');
+
+  expect(await screen.findByText(/can cause lows/)).toBeVisible();
+});
+
+it('sends no carb target under the minimum for pregnancy', async () => {
+  const phone = await renderMember({ maternityStatus: 'pregnant', dailyCarbG: 175 });
+  await pressControl('button', 'Edit targets');
+
+  fireEvent.changeText(await screen.findByLabelText('Carbs a day'), '174');
+  await pressControl('button', 'Save targets');
+
+  expect(screen.getByText(/175 to 400/)).toBeVisible();
+  expect(listWrites(phone)).toEqual([]);
+});
+
+it('puts a saved reply in the draft', async () => {
+  const { server } = await renderMember();
+  const results = [{ id: 'reply-1', text: 'Ask your doctor.', createdAt: '2027-01-01T00:00:00Z' }];
+  server.handlers['GET /saved-replies'] = () => ({ data: { results, next: null } });
+  await pressControl('tab', 'Chat');
+
+  await pressControl('button', 'Saved replies');
+  await pressControl('button', 'Ask your doctor.');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Ask your doctor.');
+});
+
+async function typeNote(text: string) {
+  await pressControl('tab', 'Notes');
+  await pressControl('button', 'Add a note');
+  fireEvent.changeText(screen.getByLabelText('Your note'), text);
+}
+
+it('retries a failed note with the same id and text', async () => {
+  const phone = await renderMember();
+  await typeNote('Prefers evenings');
+
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Save');
+
+  const [firstRequest, secondRequest] = listWrites(phone);
+  expect(firstRequest.body).toEqual({ text: 'Prefers evenings' });
+  expect(secondRequest).toEqual(firstRequest);
+});
+
+it('keeps an unsaved note after Keep editing', async () => {
+  await renderMember();
+  await typeNote('Prefers evenings');
+
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Keep editing');
+
+  expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Prefers evenings');
+});

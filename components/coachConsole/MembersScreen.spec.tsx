@@ -1,0 +1,102 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import type { MemberRow } from '../../lib/api/generated';
+import { COACH_PROFILE, createMemberRow } from '../../test/coachFactories';
+import { createErrorReply } from '../../test/createFakeServer';
+import { getTestInstant } from '../../test/glucoseFactories';
+import { renderApp } from '../../test/renderApp';
+
+const WAITING = createMemberRow({
+  displayName: 'Anita',
+  waitingSince: getTestInstant(-24 * 60).toISOString(),
+});
+const AT_RISK = createMemberRow({ displayName: 'Omar', risks: ['lows'], lowEpisodeCount: 2 });
+
+function renderList(results: MemberRow[], options: Parameters<typeof renderApp>[0] = {}) {
+  const handlers = { 'GET /members': () => ({ data: { results, next: null } }) };
+  return renderApp({ profile: COACH_PROFILE, handlers, ...options });
+}
+
+it('opens on the members who are waiting', async () => {
+  await renderList([WAITING, AT_RISK]);
+
+  expect(await screen.findByText('Anita')).toBeVisible();
+  expect(screen.queryByText('Omar')).toBeNull();
+});
+
+it('flags a member once the wait passes 24 hours', async () => {
+  const { services } = await renderList([WAITING]);
+  await screen.findByLabelText(/^Anita. Waiting 24 h/);
+
+  await act(async () => services.clock.setNow(getTestInstant(1)));
+
+  expect(screen.getByLabelText(/^Anita. Overdue, waiting 24 h/)).toBeVisible();
+});
+
+it('names the risk under the at-risk filter', async () => {
+  await renderList([WAITING, AT_RISK]);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'At risk 1' }));
+
+  expect(screen.getByText('2 lows this week')).toBeVisible();
+});
+
+it('searches all members, whatever the filter', async () => {
+  await renderList([WAITING, AT_RISK]);
+
+  fireEvent.changeText(await screen.findByLabelText('Search 2 members'), 'om');
+
+  expect(screen.getByText('Omar')).toBeVisible();
+});
+
+it('adds a waiting member on a socket event', async () => {
+  const results = [AT_RISK];
+  const { socket } = await renderList(results);
+  await screen.findByText('All caught up');
+
+  results.push(WAITING);
+  await act(async () => socket.receiveEvent('members:changed', { memberId: WAITING.id }));
+
+  expect(await screen.findByText('Anita')).toBeVisible();
+});
+
+it('tells a new coach that members will appear', async () => {
+  await renderList([]);
+
+  expect(await screen.findByText('No members yet')).toBeVisible();
+});
+
+it('loads the list on reconnection', async () => {
+  const { services } = await renderList([WAITING], { isOnline: false });
+  await screen.findByText('You are offline');
+
+  await act(async () => services.connectivity.setOnline(true));
+
+  expect(await screen.findByText('Anita')).toBeVisible();
+});
+
+it('retries after a server error', async () => {
+  const handlers = { 'GET /members': () => createErrorReply(500, 'server_error') };
+  const { server } = await renderList([], { handlers });
+  server.handlers['GET /members'] = () => ({ data: { results: [WAITING], next: null } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Anita')).toBeVisible();
+});
+
+it('signs a coach out from Settings', async () => {
+  const { session } = await renderList([], { route: '/account' });
+
+  const button = await screen.findByRole('button', { name: 'Sign out' });
+  await act(async () => fireEvent.press(button));
+
+  expect(session.state.getState().account).toBeUndefined();
+});
+
+it('keeps a member out of the console', async () => {
+  const { server } = await renderApp({ route: '/members' });
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeVisible();
+  expect(server.requests.map(({ path }) => path)).not.toContain('/members');
+});
