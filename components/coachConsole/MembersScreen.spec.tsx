@@ -88,7 +88,9 @@ it('retries after a server error', async () => {
 it('signs a coach out from Settings', async () => {
   const { session } = await renderList([], { route: '/account' });
 
-  const button = await screen.findByRole('button', { name: 'Sign out' });
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await screen.findByText('Sign out?');
+  const button = screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!;
   await act(async () => fireEvent.press(button));
 
   expect(session.state.getState().account).toBeUndefined();

@@ -70,7 +70,6 @@ class AuditEvent(models.Model):
 
     class Meta:
         indexes = [models.Index(fields=["member", "created_at"])]
-        verbose_name_plural = "audit log"
 
 
 class Member(User):

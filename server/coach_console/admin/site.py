@@ -46,6 +46,7 @@ class OperatorLoginForm(AdminAuthenticationForm):
 
 
 class OperatorSite(OTPAdminSite):
+    enable_nav_sidebar = False
     login_form = OperatorLoginForm
     login_template = "coach_console/login.html"
     site_header = "Steadyleaf"
