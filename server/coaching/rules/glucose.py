@@ -1,0 +1,61 @@
+from datetime import timedelta
+from statistics import fmean
+
+from coaching.formats import format_glucose
+from coaching.rules.finding import Finding
+from coaching.snapshot import DailyValue, Snapshot
+from glucose.choices import GlucoseContext
+from glucose.rules import PRE_MEAL_MAX_MGDL
+
+MIN_GAP_DAY_COUNT = 3
+MAX_GAP_DAY_COUNT = 14
+MIN_FASTING_DAY_COUNT = 3
+# 0.5 mmol/L.
+MIN_FASTING_CHANGE_MGDL = 9
+NEAR_LOW_BELOW_MGDL = 90
+
+
+def find_glucose_gap(snapshot: Snapshot) -> Finding | None:
+    if not snapshot.member.has_meter:
+        return None
+    if snapshot.readings:
+        day_count = (snapshot.now - snapshot.readings[-1].taken_at) // timedelta(days=1)
+    else:
+        day_count = snapshot.programme_day
+    if not MIN_GAP_DAY_COUNT <= day_count <= MAX_GAP_DAY_COUNT:
+        return None
+    return Finding(
+        "glucose_gap" if snapshot.readings else "first_reading", {"day_count": day_count}
+    )
+
+
+def find_fasting_trend(snapshot: Snapshot) -> Finding | None:
+    # A safety rule covers these weeks, and a fall that includes a low is not good news.
+    has_safety_event = snapshot.list_recent_low_starts() or snapshot.list_very_high_readings()
+    if not snapshot.member.has_meter or has_safety_event:
+        return None
+    # The first fasting reading of each day, so that rechecks add no weight.
+    values_by_date = {
+        reading.local_date: reading.value_mgdl
+        for reading in reversed(snapshot.readings)
+        if reading.context == GlucoseContext.FASTING
+    }
+    series = [DailyValue(*item) for item in values_by_date.items()]
+    weeks = [snapshot.list_week_values(series, weeks_ago) for weeks_ago in (0, 1)]
+    if min(map(len, weeks)) < MIN_FASTING_DAY_COUNT:
+        return None
+    current_mgdl, previous_mgdl = (round(fmean(values)) for values in weeks)
+    if abs(current_mgdl - previous_mgdl) < MIN_FASTING_CHANGE_MGDL:
+        return None
+
+    values = {
+        "current": format_glucose(current_mgdl, snapshot.member),
+        "previous": format_glucose(previous_mgdl, snapshot.member),
+    }
+    if current_mgdl > previous_mgdl:
+        is_high = current_mgdl > PRE_MEAL_MAX_MGDL or snapshot.is_pregnant
+        return Finding("fasting_up", values, details=["tell_doctor"] if is_high else [])
+    if current_mgdl < NEAR_LOW_BELOW_MGDL and "low_risk" in snapshot.audience:
+        return Finding("fasting_near_low", values)
+    is_high = current_mgdl > PRE_MEAL_MAX_MGDL and not snapshot.is_pregnant
+    return Finding("fasting_down", values, details=["still_high"] if is_high else [])
