@@ -77,7 +77,7 @@ def load_snapshots(members: list[User], now: datetime) -> list[Snapshot]:
         snapshot.activity_minutes.append(DailyValue(*values))
 
     total_carbs_g = F("carbs_g") * F("servings")
-    food_columns = ("logged_at", "local_date", "meal", total_carbs_g, "is_low_treatment")
+    food_columns = ("local_date", "meal", total_carbs_g, "is_low_treatment")
     for snapshot, values in read_series(FoodLog, "logged_at", *food_columns):
         snapshot.food_entries.append(FoodEntry(*values))
 

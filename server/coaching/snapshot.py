@@ -29,7 +29,6 @@ class DailyValue(NamedTuple):
 
 
 class FoodEntry(NamedTuple):
-    logged_at: datetime
     local_date: date
     meal: str
     carbs_g: float
@@ -111,6 +110,11 @@ class Snapshot:
     @cached_property
     def low_episode_starts(self) -> list[datetime]:
         return list_low_episode_starts((row.taken_at, row.value_mgdl) for row in self.readings)
+
+    @cached_property
+    def has_safety_event(self) -> bool:
+        """Whether the last 7 days hold a low or a very high reading."""
+        return bool(self.list_recent_low_starts() or self.list_very_high_readings())
 
     def count_days_since(self, local_date: date) -> int:
         return (self.today - local_date).days

@@ -117,22 +117,38 @@ weekly_review:
   when: At the end of each programme week with entries on 2 or more days.
   title: Your week
   text: &review_text
-    - You logged on {day_count} of 7 days last week.
-    - Here is your week, with entries on {day_count} of 7 days.
-    - Another week done, and you kept track on {day_count} of its 7 days.
-    - Looking back, you made time to log on {day_count} of 7 days.
-    - Last week you checked in on {day_count} of 7 days.
+    - You logged on {days} last week.
+    - Here is your week, with entries on {days}.
+    - Another week done, and you kept track on {days}.
+    - Looking back, you made time to log on {days}.
+    - Last week you checked in on {days}.
   details: &review_details
     activity:
-      - You were active for {minutes} over {active_days}.
+      - You were active for {minutes}.
       - Your activity added up to {minutes}.
-      - You got moving on {active_days}, for {minutes} in all.
+      - You found {minutes} for moving.
+    activity_goal:
+      - You were active for {minutes}, a full week's worth.
+      - Your activity reached {minutes}, which meets your goal.
     steps:
       - You reached your step goal on {step_days}.
       - Your steps met your goal on {step_days}.
-    readings:
-      - Of your {reading_count} readings, you had {in_range_count} in range.
-      - You had {in_range_count} of {reading_count} readings in range.
+    in_range:
+      - You had {in_range} readings in range.
+      - On your meter, {in_range} readings were in range.
+    mean: Your readings averaged {mean}.
+    full_week:
+      - Showing up like this is how habits take root.
+      - What are you proudest of?
+      - None of it has to be perfect to count.
+      - Which day felt easiest, and why?
+      - That is time well spent on yourself.
+      - What is one thing you would like to keep doing?
+      - Steady weeks like this one add up.
+    quiet_week:
+      - Some weeks are busier than others, and every entry counts.
+      - A new week starts with a clean page.
+      - A little is a lot more than nothing.
     next_lesson:
       - Next up is “{lesson}”.
       - “{lesson}” is now open.
@@ -141,7 +157,7 @@ weekly_review:
   opens: /vitals
 
 weekly_review_with_lesson:
-  when: The weekly review, for a member who has completed that week's lesson.
+  when: The weekly review, for a member who is up to date with the lessons.
   title: Your week
   text: *review_text
   details: *review_details
@@ -168,6 +184,17 @@ glucose_gap:
     - No readings have come in for {day_count} days. If you have been checking, you can add them with their real dates. If your doctor suggested checking less often, follow that.
   button: Log a reading
   opens: /glucose/new
+
+persistent_highs:
+  when: In 14 days, three quarters of readings were above range, on 8 or more days.
+  title: Worth a conversation
+  text:
+    - Most of your readings in the last two weeks were above the app's range, averaging {mean}. That says nothing about your effort. If your doctor has not seen them yet, book a visit and take your report.
+    - Your readings have averaged {mean} over two weeks, and most were above the app's range. Your doctor may have set other targets for you. If not, it is worth going through them together soon.
+  cautions:
+    pregnant: Please tell your maternity team today.
+  button: Make a report for my doctor
+  opens: /reports
 
 fasting_down:
   when: The 7-day fasting average fell by 9 mg/dL (0.5 mmol/L) or more, with no low or very high reading.
@@ -223,7 +250,7 @@ weight_milestone_3:
 weight_milestone_5:
   when: Once, at 5% below the starting weight.
   title: 5% lighter
-  text: You have lost {loss}, which is at least 5% of your starting weight. A change of this size makes a real difference to health. Your goal is {goal}.
+  text: You have lost {loss} and reached the 5% milestone. A change of this size makes a real difference to health. Your goal is {goal}.
   cautions: &lighter_cautions
     low_risk: Lows can become more likely as you get lighter, so tell your doctor about your new weight.
   button: *weight_button
@@ -264,11 +291,11 @@ weight_up:
   opens: *weight_screen
 
 weight_at_goal:
-  when: A weekly change while at or below the goal weight.
+  when: A weekly change, with a weigh-in at or below the goal weight.
   title: Your weight
   text:
-    - Your weight averaged {weight} this week, so you are holding your goal.
-    - With an average of {weight}, you have kept your goal for another week.
+    - Your weight averaged {weight} this week, with your goal of {goal} reached.
+    - You averaged {weight} this week, and met your goal of {goal} again.
   details:
     down: That is {change} less than the week before. Keeping steady is enough now.
     up: That is {change} more than the week before, and small ups and downs are normal.
@@ -299,10 +326,11 @@ weight_unplanned_loss:
 meal_carbs:
   when: >-
     One meal was 15 g or more over its share of the daily carb target on 4 of 7 days. Food that
-    treats a low is left out. Never sent within 7 days of a low, in pregnancy or when breastfeeding.
+    treats a low is left out. Never sent within 7 days of a low or very high reading, in pregnancy
+    or when breastfeeding.
   title: A pattern in your meals
   text:
-    - On {day_count} of the last 7 days, {meal} came to about {carbs} g of carbs. Around {share} g would fit your {target} g day. One swap could close much of that gap.
+    - On {day_count} of the last 7 days, {meal} came to about {carbs} g of carbs. Around {share} g would fit your {target} g day. One swap is a good start.
     - Your {meal} has been about {carbs} g of carbs on {day_count} recent days, against a guide of {share} g. Try a little less of the starchy part, with vegetables or protein in its place.
     - If you would like one thing to work on, try {meal}. It averaged {carbs} g of carbs on {day_count} days this week, and your guide is {share} g. Keep the foods you love, and start with the portion.
   cautions: &carb_cautions
@@ -334,7 +362,7 @@ activity_goal_met:
 
 activity_behind:
   when: >-
-    By Friday, some minutes are logged but under half of the weekly goal. Never based on steps or
+    By Friday, some minutes are logged but under a third of the weekly goal. Never based on steps or
     on an empty log, and never sent in pregnancy or within 7 days of a low or very high reading.
   title: Room to move
   text:
@@ -350,8 +378,8 @@ unmarked_doses:
   when: A scheduled medicine has no mark on its last 3 scheduled days, or its last 2 if it is weekly.
   title: Your medicine log
   text:
-    - Nothing has been marked for {medication} from {date} onwards. If you took it, you can still record that. If you missed any, do not double up. Ask your pharmacist or doctor.
-    - Your log for {medication} is empty from {date}. If your routine has changed, you can update the list. If cost or side effects are in the way, your pharmacist or doctor can help. Do not double up on a missed dose.
+    - Nothing has been marked for {medication} from {date} onwards. You can still record the doses you took. If you missed any, do not double up. Ask your pharmacist or doctor.
+    - Your log shows nothing for {medication} from {date} on. If your routine has changed, you can update the list. If cost or side effects are in the way, your pharmacist or doctor can help. Do not double up on a missed dose.
     - There are no marks for {medication} from {date} on. Keeping them helps your doctor make sense of your results. If you missed any, do not double up. Ask your pharmacist or doctor.
   cautions:
     insulin: If you have been going without insulin, contact your doctor today.

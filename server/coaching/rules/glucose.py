@@ -3,9 +3,10 @@ from statistics import fmean
 
 from coaching.formats import format_glucose
 from coaching.rules.finding import Finding
+from coaching.rules.safety import find_repeated_very_highs
 from coaching.snapshot import DailyValue, Snapshot
-from glucose.choices import GlucoseContext
-from glucose.rules import PRE_MEAL_MAX_MGDL
+from glucose.choices import GlucoseContext, GlucoseFeedback
+from glucose.rules import PRE_MEAL_MAX_MGDL, classify_glucose
 
 MIN_GAP_DAY_COUNT = 3
 MAX_GAP_DAY_COUNT = 14
@@ -13,6 +14,9 @@ MIN_FASTING_DAY_COUNT = 3
 # 0.5 mmol/L.
 MIN_FASTING_CHANGE_MGDL = 9
 NEAR_LOW_BELOW_MGDL = 90
+MIN_HIGH_DAY_COUNT = 8
+MIN_HIGH_SHARE = 0.75
+HIGH_FEEDBACKS = (GlucoseFeedback.HIGH, GlucoseFeedback.VERY_HIGH)
 
 
 def find_glucose_gap(snapshot: Snapshot) -> Finding | None:
@@ -29,10 +33,25 @@ def find_glucose_gap(snapshot: Snapshot) -> Finding | None:
     )
 
 
+def find_persistent_highs(snapshot: Snapshot) -> Finding | None:
+    if not snapshot.member.has_meter or find_repeated_very_highs(snapshot):
+        return None
+    readings = [
+        reading for reading in snapshot.readings if snapshot.is_recent(reading.taken_at, 14)
+    ]
+    highs = [
+        row for row in readings if classify_glucose(row.value_mgdl, row.context) in HIGH_FEEDBACKS
+    ]
+    day_count = len({reading.local_date for reading in highs})
+    if day_count < MIN_HIGH_DAY_COUNT or len(highs) < MIN_HIGH_SHARE * len(readings):
+        return None
+    mean_mgdl = fmean(reading.value_mgdl for reading in readings)
+    return Finding("persistent_highs", {"mean": format_glucose(mean_mgdl, snapshot.member)})
+
+
 def find_fasting_trend(snapshot: Snapshot) -> Finding | None:
-    # A safety rule covers these weeks, and a fall that includes a low is not good news.
-    has_safety_event = snapshot.list_recent_low_starts() or snapshot.list_very_high_readings()
-    if not snapshot.member.has_meter or has_safety_event:
+    # One low or very high reading distorts the mean, and a fall into a low is not good news.
+    if not snapshot.member.has_meter or snapshot.has_safety_event:
         return None
     # The first fasting reading of each day, so that rechecks add no weight.
     values_by_date = {

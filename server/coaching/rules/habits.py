@@ -7,35 +7,35 @@ from statistics import fmean
 from accounts.choices import MaternityStatus
 from coaching.formats import format_count, format_date
 from coaching.rules.finding import Finding
-from coaching.snapshot import ActiveMedication, FoodEntry, Snapshot
-from glucose.rules import LOW_BELOW_MGDL
+from coaching.snapshot import ActiveMedication, Snapshot
 from nutrition.models import Meal
 
+# The shares that the app's meal plan uses.
 MEAL_CARB_SHARES: dict[str, float] = {
-    Meal.BREAKFAST: 0.25,
-    Meal.LUNCH: 0.3,
-    Meal.DINNER: 0.3,
-    Meal.SNACK: 0.15,
+    Meal.BREAKFAST: 0.26,
+    Meal.LUNCH: 0.31,
+    Meal.DINNER: 0.31,
+    Meal.SNACK: 0.12,
 }
 # Portions are estimates, so a meal counts only when it is this far over its share.
 CARB_MARGIN_G = 15
 MIN_OVER_DAY_COUNT = 4
-LOW_RECOVERY_WINDOW = timedelta(hours=2)
 # Friday and Saturday, as days since Monday.
 ACTIVITY_REMINDER_WEEKDAYS = (4, 5)
 MIN_STEP_GOAL_DAY_COUNT = 2
 MIN_UNMARKED_DAY_COUNT = 3
 MIN_UNMARKED_WEEK_COUNT = 2
+MAX_NAMED_MEDICATION_COUNT = 3
 
 
 def find_meal_carbs(snapshot: Snapshot) -> Finding | None:
     member = snapshot.member
-    if member.maternity_status != MaternityStatus.NONE or snapshot.list_recent_low_starts():
+    if member.maternity_status != MaternityStatus.NONE or snapshot.has_safety_event:
         return None
     totals_g: dict[str, dict[date, float]] = {meal: defaultdict(float) for meal in MEAL_CARB_SHARES}
     for entry in snapshot.food_entries:
         is_in_week = 1 <= snapshot.count_days_since(entry.local_date) <= 7
-        if is_in_week and not _is_low_treatment(snapshot, entry):
+        if is_in_week and not entry.is_low_treatment:
             totals_g[entry.meal][entry.local_date] += entry.carbs_g
 
     shares_g = {
@@ -60,15 +60,6 @@ def find_meal_carbs(snapshot: Snapshot) -> Finding | None:
     )
 
 
-def _is_low_treatment(snapshot: Snapshot, entry: FoodEntry) -> bool:
-    """Food soon after a low counts as treatment, whether or not the member marked it so."""
-    return entry.is_low_treatment or any(
-        timedelta() <= entry.logged_at - reading.taken_at <= LOW_RECOVERY_WINDOW
-        for reading in snapshot.readings
-        if reading.value_mgdl < LOW_BELOW_MGDL
-    )
-
-
 def find_activity_goal_met(snapshot: Snapshot) -> Finding | None:
     # Yesterday's week, so that a goal met on Sunday is noticed on Monday.
     monday = _get_monday(snapshot.today - timedelta(days=1))
@@ -85,7 +76,7 @@ def find_activity_behind(snapshot: Snapshot) -> Finding | None:
     member = snapshot.member
     if snapshot.today.weekday() not in ACTIVITY_REMINDER_WEEKDAYS or snapshot.is_pregnant:
         return None
-    if snapshot.list_recent_low_starts() or snapshot.list_very_high_readings():
+    if snapshot.has_safety_event:
         return None
     monday = _get_monday(snapshot.today)
     minutes = _sum_week_minutes(snapshot, monday)
@@ -95,7 +86,7 @@ def find_activity_behind(snapshot: Snapshot) -> Finding | None:
     )
     if monday < snapshot.start_date or step_goal_day_count >= MIN_STEP_GOAL_DAY_COUNT:
         return None
-    if not 0 < minutes < member.weekly_activity_minutes / 2:
+    if not 0 < minutes < member.weekly_activity_minutes / 3:
         return None
     values = {"minutes": format_count(minutes, "minute"), "goal": member.weekly_activity_minutes}
     return Finding("activity_behind", values)
@@ -110,13 +101,17 @@ def _sum_week_minutes(snapshot: Snapshot, monday: date) -> float:
 
 
 def find_unmarked_doses(snapshot: Snapshot) -> Finding | None:
+    first_dates = {}
     for medication in snapshot.medications:
         dates = _list_unmarked_dates(snapshot, medication)
         is_weekly = len(medication.weekdays) == 1
         if len(dates) >= (MIN_UNMARKED_WEEK_COUNT if is_weekly else MIN_UNMARKED_DAY_COUNT):
-            values = {"medication": medication.name, "date": format_date(dates[-1])}
-            return Finding("unmarked_doses", values)
-    return None
+            first_dates[medication.name] = dates[-1]
+    if not first_dates:
+        return None
+    names = list(first_dates)[:MAX_NAMED_MEDICATION_COUNT]
+    values = {"medication": " or ".join(names), "date": format_date(max(first_dates.values()))}
+    return Finding("unmarked_doses", values)
 
 
 def _list_unmarked_dates(snapshot: Snapshot, medication: ActiveMedication) -> list[date]:

@@ -2,7 +2,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from enum import Enum, auto
 
-from coaching.rules import glucose, habits, programme, safety, weight
+from coaching.rules import glucose, habits, programme, review, safety, weight
 from coaching.rules.finding import Finding
 from coaching.snapshot import Snapshot
 
@@ -44,8 +44,9 @@ RULES = [
     Rule("return_after_gap", UPDATE, programme.find_return, 7),
     Rule("programme_end", UPDATE, programme.find_programme_end, supersedes="weekly_review"),
     Rule("weight_milestone", UPDATE, weight.find_weight_milestone, supersedes="weight_change"),
-    Rule("weekly_review", UPDATE, programme.find_weekly_review, 4),
+    Rule("weekly_review", UPDATE, review.find_weekly_review, 4),
     Rule("unmarked_doses", REMINDER, habits.find_unmarked_doses, 7),
+    Rule("persistent_highs", REMINDER, glucose.find_persistent_highs, 28),
     Rule("glucose_gap", REMINDER, glucose.find_glucose_gap, 7),
     Rule("weight_change", UPDATE, weight.find_weight_change, 7),
     Rule("fasting_trend", UPDATE, glucose.find_fasting_trend, 14),

@@ -25,7 +25,8 @@ def find_weight_milestone(snapshot: Snapshot) -> Finding | None:
     reached_percents = [
         percent
         for percent in MILESTONE_LOSS_PERCENTS
-        if percent < goal_percent and round(weight_kg, 1) <= round(goal.start_weight_kg * (1 - percent / 100), 1)
+        if percent < goal_percent
+        and round(weight_kg, 1) <= round(goal.start_weight_kg * (1 - percent / 100), 1)
     ]
     event_ids = [str(percent) for percent in reached_percents]
     values = {
@@ -62,7 +63,8 @@ def find_weight_change(snapshot: Snapshot) -> Finding | None:
         return Finding("weight_rapid_loss", values)
     if -MIN_LOSS_KG < change_kg < MIN_GAIN_KG:
         return None
-    if _is_at_goal(goal, weight_kg):
+    if _is_at_goal(goal, min(snapshot.list_week_values(snapshot.weights_kg))):
+        values["goal"] = format_weight(goal.goal_weight_kg, snapshot.member)
         return Finding("weight_at_goal", values, details=["down" if change_kg < 0 else "up"])
     return Finding("weight_down" if change_kg < 0 else "weight_up", values)
 
