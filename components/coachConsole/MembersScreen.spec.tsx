@@ -102,3 +102,11 @@ it('keeps a member out of the console', async () => {
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeVisible();
   expect(server.requests.map(({ path }) => path)).not.toContain('/members');
 });
+
+it('takes a coach from sign-in to the list', async () => {
+  const { signIn } = await renderList([WAITING], { isSignedIn: false });
+
+  await act(signIn);
+
+  expect(await screen.findByText('Anita')).toBeVisible();
+});
