@@ -48,17 +48,17 @@ const config = {
       'android.permission.health.READ_STEPS',
       'android.permission.health.READ_HEALTH_DATA_IN_BACKGROUND',
     ],
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker refuses the camera without it on Android 8 and 9.
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     'expo-font',
     'expo-localization',

@@ -70,6 +70,7 @@ describe('AndroidManifest.xml', () => {
       'RECEIVE_BOOT_COMPLETED',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
       'health.READ_HEALTH_DATA_IN_BACKGROUND',
       'health.READ_STEPS',
     ]);

@@ -66,7 +66,7 @@ export function ChartCard<Range>({
         onChange={onRangeChange}
       />
       {isLoading ? (
-        <Skeleton variant="chart" />
+        <Skeleton variant="chart" isFlat />
       ) : (
         <>
           {figures.length > 0 && (

@@ -94,6 +94,7 @@ export function HistoryList<Name extends TimeSeriesName>({
 
   return (
     <SectionList<HistoryRecord<Name>, DaySection<Name>>
+      keyboardShouldPersistTaps="handled"
       sections={sections}
       keyExtractor={(record) => record.id}
       stickySectionHeadersEnabled={false}

@@ -12,6 +12,7 @@ import { Row } from './Row';
 import { Stack } from './Stack';
 import { StyledText } from './StyledText';
 import { ToastHost } from './ToastHost';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 interface BottomSheetProps {
   isOpen: boolean;
@@ -34,7 +35,9 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement | null {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!isOpen) return null;
+  // A Modal would stay above the screen that a notification opens.
+  const isScreenFocused = useIsScreenFocused();
+  if (!isOpen || !isScreenFocused) return null;
   return (
     <Modal
       aria-label={title}

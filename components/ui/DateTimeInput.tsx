@@ -2,11 +2,15 @@ import { useState, type ReactElement } from 'react';
 
 import { useServices } from '../../lib/services/ServicesContext';
 import { formatRelativeDate, formatTimeOfDay } from '../../lib/time/formatTime';
+import {
+  convertToPickerDate,
+  getPickerLocalDate,
+  getPickerTimeOfDay,
+} from '../../lib/time/pickerDate';
 import { getLocalDate, getZonedInstant, getZonedTimeOfDay } from '../../lib/time/timeZone';
 import { useTimeZone, useToday } from '../../lib/time/useClock';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { convertToPickerDate, getPickerLocalDate, getPickerTimeOfDay } from './pickerDate';
 import { PickerField } from './PickerField';
 import { Row } from './Row';
 

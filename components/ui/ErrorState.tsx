@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
   message?: string;
@@ -12,6 +13,7 @@ export function ErrorState({ message, isOffline = false, onRetry }: ErrorStatePr
   const defaultMessage = isOffline
     ? 'Connect to the internet, then try again.'
     : 'We could not load this. Please try again.';
+  useAnnouncement(message ?? defaultMessage);
   return (
     <EmptyState
       drawing={isOffline ? 'offline' : 'error'}

@@ -38,7 +38,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors, isNarrow } = useTheme();
   const isAlert = tone === 'danger';
-  useAnnouncement(isAlert ? (message ?? title) : undefined);
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Row
       stacksWhenNarrow

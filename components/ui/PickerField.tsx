@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { spacing } from '../../lib/theme/tokens';
 
@@ -26,11 +26,18 @@ export function PickerField({
   onPress,
 }: PickerFieldProps): ReactElement {
   const boxStyle = useInputBoxStyle({ hasError });
+
+  function openPicker(): void {
+    // iOS would otherwise restore the keyboard, and scroll to its field, when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Touchable
       aria-label={label}
       accessibilityValue={{ text: valueText }}
-      onPress={onPress}
+      onPress={openPicker}
       style={[boxStyle, styles.field]}
     >
       {icon && <Icon name={icon} />}

@@ -6,6 +6,7 @@ import { borderWidths, radius, sizes, spacing } from '../../lib/theme/tokens';
 
 import type { Option } from './option';
 import { StyledText } from './StyledText';
+import { TAB_LIST_PROPS } from './tabListProps';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -30,7 +31,7 @@ export function SegmentedControl<Value>({
   };
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.cardMuted }]}
     >

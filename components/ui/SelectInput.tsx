@@ -54,7 +54,9 @@ function NativePicker<Value extends string | number>({
   onValueChange,
 }: PlatformSelectProps<Value>): ReactElement {
   const { colors, appTextScale } = useTheme();
-  const textStyle = { ...getTextMetrics('body', appTextScale).font, color: colors.textPrimary };
+  // Android takes the font from each item's style, and iOS from `itemStyle`.
+  const { font } = getTextMetrics('body', appTextScale);
+  const textStyle = { ...font, color: colors.textPrimary };
   return (
     <Picker
       accessibilityLabel={label}
@@ -69,7 +71,7 @@ function NativePicker<Value extends string | number>({
       style={[styles.picker, textStyle, { backgroundColor: colors.card }]}
     >
       {options.map((option) => (
-        <Picker.Item key={option.value} label={option.label} value={option.value} />
+        <Picker.Item key={option.value} label={option.label} value={option.value} style={font} />
       ))}
     </Picker>
   );

@@ -12,6 +12,8 @@ interface SkeletonProps {
   variant?: 'list' | 'card' | 'chart';
   /** Number of rows for `list`, otherwise the number of cards. */
   count?: number;
+  /** Omits the card around a `card` or `chart`, for use inside another card. */
+  isFlat?: boolean;
 }
 
 function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }): ReactElement {
@@ -26,8 +28,10 @@ function SkeletonBlock({ width, height }: { width: DimensionValue; height: numbe
 export function Skeleton({
   variant = 'list',
   count = variant === 'list' ? 3 : 1,
+  isFlat = false,
 }: SkeletonProps): ReactElement {
   const indexes = Array.from({ length: count }, (_, index) => index);
+  const Frame = isFlat ? Stack : SurfaceCard;
   return (
     <Stack accessible role="progressbar" aria-label="Loading" aria-busy>
       {variant === 'list' ? (
@@ -44,14 +48,14 @@ export function Skeleton({
         </SurfaceCard>
       ) : (
         indexes.map((index) => (
-          <SurfaceCard key={index}>
+          <Frame key={index}>
             <SkeletonBlock width="45%" height={spacing.md} />
             <SkeletonBlock
               width="100%"
               height={variant === 'chart' ? sizes.chart : sizes.control}
             />
             <SkeletonBlock width="70%" height={spacing.sm} />
-          </SurfaceCard>
+          </Frame>
         ))
       )}
     </Stack>

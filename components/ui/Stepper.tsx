@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { StyledText } from './StyledText';
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 
 interface StepperProps {
   /** Names the buttons: "Decrease {label}" and "Increase {label}". */
@@ -28,8 +29,9 @@ export function Stepper({
   canIncrement = true,
 }: StepperProps): ReactElement {
   const { isNarrow } = useTheme();
+  useChangeAnnouncement(caption ? `${valueText}, ${caption}` : valueText);
   const value = (
-    <Stack flex={!isNarrow} gap="none" accessible aria-live="polite">
+    <Stack flex={!isNarrow} gap="none" accessible>
       <StyledText variant="title" align="center">
         {valueText}
       </StyledText>

@@ -7,6 +7,7 @@ import { borderWidths, iconSizes, radius, sizes, spacing } from '../../lib/theme
 
 import { Icon, type IconName } from './Icon';
 import { StyledText } from './StyledText';
+import { TAB_LIST_PROPS } from './tabListProps';
 import { Touchable } from './Touchable';
 
 type OutlinedIconName = {
@@ -32,7 +33,7 @@ export function TabBar({
   const { colors } = useTheme();
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       style={[
         styles.bar,
         {

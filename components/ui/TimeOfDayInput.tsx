@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useServices } from '../../lib/services/ServicesContext';
 import { formatTimeOfDay } from '../../lib/time/formatTime';
 import type { TimeOfDay } from '../../lib/time/localDate';
+import { createPickerDate, getPickerTimeOfDay } from '../../lib/time/pickerDate';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { createPickerDate, getPickerTimeOfDay } from './pickerDate';
 import { PickerField } from './PickerField';
 
 /** A date without a daylight-saving transition, so that every time of day exists. */

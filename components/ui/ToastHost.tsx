@@ -21,7 +21,7 @@ import { Icon } from './Icon';
 import { pageStyles } from './pageStyles';
 import { StyledText } from './StyledText';
 import { Touchable } from './Touchable';
-import { useAnnouncement } from './useAnnouncement';
+import { announceMessage } from './useAnnouncement';
 
 const SHORT_TIMEOUT_MS = 3500;
 const LONG_TIMEOUT_MS = 10_000;
@@ -56,6 +56,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     const { kind = 'success' } = nextToast;
     if (kind === 'success') playSuccessHaptic();
     if (kind === 'error') playErrorHaptic();
+    announceMessage(nextToast.message);
     setToast({ ...nextToast });
   }, []);
 
@@ -64,7 +65,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => setHostIds((ids) => ids.filter((id) => id !== hostId));
   }, []);
 
-  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
     const timeoutMs = toast.onUndo || toast.kind === 'error' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;

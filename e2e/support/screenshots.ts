@@ -1,10 +1,17 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+
+import { sizes } from '../../lib/theme/tokens';
 
 import { expect } from './fixtures';
 
 const MAX_HEIGHT = 4000;
 const SETTLE_DELAY_MS = 250;
+// A switch is absent: it keeps the platform's size, and ToggleRow makes its whole row the target.
+const CONTROL_SELECTOR =
+  'button, a, select, textarea, input:not([role=switch]), [role=button], [role=link], [role=tab], [role=radio], [role=checkbox]';
+// react-native-web removes the role, but not aria-modal, from a Modal that another one covers.
+const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
 const VARIANTS = [
   { suffix: 'light', colorScheme: 'light', width: 390, fontScale: 1 },
   { suffix: 'dark', colorScheme: 'dark', width: 390, fontScale: 1 },
@@ -36,19 +43,39 @@ async function fitViewportToContent(page: Page, width: number) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
 }
 
+/** Describes each visible control that is narrower or shorter than the minimum target. */
+function listSmallTargets(page: Page) {
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls, minimumSize) =>
+      controls
+        .filter((control) => !control.closest('[aria-hidden="true"]'))
+        .flatMap((control) => {
+          const { width, height } = control.getBoundingClientRect();
+          const shortSide = Math.round(Math.min(width, height));
+          if (shortSide === 0 || shortSide >= minimumSize) return [];
+          const name = control.getAttribute('aria-label') ?? control.textContent;
+          return [`${name}: ${Math.round(width)} x ${Math.round(height)}`];
+        }),
+    sizes.minimumTarget,
+  );
+}
+
 /**
  * Saves the current screen as `.screenshots/<name>.{light,dark,large}.png`, the last at 320 pt and
- * 200% text, and fails the test at its end on a serious accessibility violation.
+ * 200% text, and fails the test at its end on a serious accessibility violation or a small target.
  */
 export async function captureScreen(page: Page, name: string) {
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
     await fitViewportToContent(page, variant.width);
     await page.screenshot({ path: `.screenshots/${name}.${variant.suffix}.png` });
+    expect
+      .soft(await listSmallTargets(page), `Small targets in ${name}.${variant.suffix}`)
+      .toEqual([]);
   }
   await applyVariant(page, VARIANTS[0]);
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page }).exclude(COVERED_MODAL_SELECTOR).analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);

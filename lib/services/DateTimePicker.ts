@@ -1,4 +1,4 @@
-/** The picker is open while it is mounted. Dates are wall-clock times in the device's zone. */
+/** The picker is open while it is mounted. A Date's local fields hold the wall-clock time. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   value: Date;

@@ -1,10 +1,15 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
-import { Button, Modal, Platform, Pressable, StyleSheet, useColorScheme, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme/ThemeProvider';
+import { opacities, sizes, spacing } from '../../theme/tokens';
+import { getTextMetrics } from '../../theme/typography';
+import { convertFromPickerDate, convertToPickerDate } from '../../time/pickerDate';
 import type { DateTimePickerProps } from '../DateTimePicker';
+
+import { getDeviceTimeZone } from './createDeviceClock';
 
 /** Android's picker is a dialog of its own. It reopens if its props change, so they are fixed at mount. */
 function AndroidPicker(props: DateTimePickerProps): ReactElement {
@@ -15,25 +20,47 @@ function AndroidPicker(props: DateTimePickerProps): ReactElement {
   );
 }
 
+function ToolbarButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  const { colors, appTextScale } = useTheme();
+  const { font, maxFontSizeMultiplier } = getTextMetrics('body', appTextScale, { isBold: true });
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.button, pressed && { opacity: opacities.pressed }]}
+    >
+      <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={[font, { color: colors.brand }]}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
 /** The iOS picker is an inline wheel, so it needs a sheet and buttons. */
 function IosPicker({ onConfirm, onCancel, ...pickerProps }: DateTimePickerProps): ReactElement {
   const [value, setValue] = useState(pickerProps.value);
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
-      <Pressable aria-label="Cancel" role="button" style={styles.backdrop} onPress={onCancel} />
-      <View style={{ backgroundColor: colors.card, paddingBottom: bottom }}>
+      <Pressable
+        accessible={false}
+        style={[styles.backdrop, { backgroundColor: colors.scrim }]}
+        onPress={onCancel}
+      />
+      <View
+        onAccessibilityEscape={onCancel}
+        style={{ backgroundColor: colors.card, paddingBottom: bottom }}
+      >
         <View style={styles.toolbar}>
-          <Button title="Cancel" color={colors.brand} onPress={onCancel} />
-          <Button title="Done" color={colors.brand} onPress={() => onConfirm(value)} />
+          <ToolbarButton label="Cancel" onPress={onCancel} />
+          <ToolbarButton label="Done" onPress={() => onConfirm(value)} />
         </View>
         <NativeDateTimePicker
           {...pickerProps}
           value={value}
           display="spinner"
-          themeVariant={colorScheme}
+          themeVariant={isDark ? 'dark' : 'light'}
           style={styles.wheel}
           onValueChange={(_, date) => setValue(date)}
         />
@@ -42,10 +69,33 @@ function IosPicker({ onConfirm, onCancel, ...pickerProps }: DateTimePickerProps)
   );
 }
 
-export const DeviceDateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+/**
+ * The native pickers take instants and show them in the system's zone. Hermes keeps the zone in
+ * which the app started for a Date's local fields, so after travel the two need a conversion.
+ */
+export function DeviceDateTimePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  ...pickerProps
+}: DateTimePickerProps): ReactElement {
+  const PlatformPicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+  const timeZone = getDeviceTimeZone();
+  return (
+    <PlatformPicker
+      {...pickerProps}
+      value={convertFromPickerDate(value, timeZone)}
+      minimumDate={minimumDate && convertFromPickerDate(minimumDate, timeZone)}
+      maximumDate={maximumDate && convertFromPickerDate(maximumDate, timeZone)}
+      onConfirm={(instant) => onConfirm(convertToPickerDate(instant, timeZone))}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.4)' },
-  toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: 12 },
+  backdrop: { flex: 1 },
+  toolbar: { flexDirection: 'row', justifyContent: 'space-between' },
+  button: { minHeight: sizes.control, justifyContent: 'center', paddingHorizontal: spacing.md },
   wheel: { alignSelf: 'center' },
 });

@@ -4,11 +4,11 @@ import { WebView } from 'react-native-webview';
 import type { VideoViewProps } from '../VideoView';
 
 function buildPlayerHtml(url: string): string {
-  // encodeURI escapes quotes and angle brackets, so the address cannot end the attribute.
+  const escapedUrl = url.replaceAll('&', '&amp;').replaceAll('"', '&quot;');
   return `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <body style="margin:0;background:#000">
-<video src="${encodeURI(url)}" controls autoplay playsinline controlslist="nodownload"
+<video src="${escapedUrl}" controls autoplay playsinline controlslist="nodownload"
   style="display:block;width:100vw;height:100vh"
   onerror="window.ReactNativeWebView.postMessage('error')"></video>`;
 }

@@ -15,9 +15,10 @@ export function createDeviceBackgroundScheduler(): BackgroundScheduler {
           () => BackgroundTask.BackgroundTaskResult.Failed,
         ),
       );
-      void BackgroundTask.registerTaskAsync(TASK_NAME, {
+      // The same jobs run whenever the app opens, and the next launch registers again.
+      BackgroundTask.registerTaskAsync(TASK_NAME, {
         minimumInterval: MINIMUM_INTERVAL_MINUTES,
-      });
+      }).catch((error: unknown) => console.warn(`Could not register task ${TASK_NAME}`, error));
     },
   };
 }

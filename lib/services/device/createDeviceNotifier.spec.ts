@@ -7,6 +7,8 @@ jest.mock('expo-constants', () => ({}));
 jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  PermissionStatus: { GRANTED: 'granted' },
+  getPermissionsAsync: jest.fn(),
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -18,7 +20,17 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
-const reminder = { id: 'dose:1', deliverAt: '2027-01-12T08:00:00.000Z', title: 'Your reminder', body: 'Tap to mark.', channel: 'doses', route: '/medications/log', doseKeys: ['metformin:2027-01-12:08:00'] };
+const reminder = {
+  id: 'dose:1',
+  deliverAt: '2027-01-12T08:00:00.000Z',
+  title: 'Your reminder',
+  body: 'Tap to mark.',
+  channel: 'doses',
+  route: '/medications/log',
+  doseKeys: ['metformin:2027-01-12:08:00'],
+};
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T07:00:00.000Z') }));
 
 async function scheduleReminder() {
   const notifier = createDeviceNotifier();
@@ -29,7 +41,11 @@ async function scheduleReminder() {
 it('schedules a dose at its instant, on its channel, with the Snooze category', async () => {
   const { request } = await scheduleReminder();
 
-  expect(request).toMatchObject({ identifier: 'dose:1', content: { categoryIdentifier: 'dose' }, trigger: { type: 'date', date: new Date(reminder.deliverAt), channelId: 'doses' } });
+  expect(request).toMatchObject({
+    identifier: 'dose:1',
+    content: { categoryIdentifier: 'dose' },
+    trigger: { type: 'date', date: new Date(reminder.deliverAt), channelId: 'doses' },
+  });
 });
 
 it('lists a scheduled notification as it was given', async () => {
@@ -41,10 +57,32 @@ it('lists a scheduled notification as it was given', async () => {
 
 it('reports the Snooze action that launched the app', async () => {
   const { notifier, request } = await scheduleReminder();
-  Notifications.getLastNotificationResponse.mockReturnValue({ actionIdentifier: 'snooze', notification: { request } });
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    actionIdentifier: 'snooze',
+    notification: { request },
+  });
   const listener = jest.fn();
 
   notifier.subscribeToResponses(listener);
 
   expect(listener.mock.calls).toEqual([[{ action: 'snooze', notification: reminder }]]);
+});
+
+it('delays a notification that is due within the current second', async () => {
+  jest.setSystemTime(new Date('2027-01-12T07:59:59.900Z'));
+
+  const { request } = await scheduleReminder();
+
+  expect(request.trigger.date).toEqual(new Date('2027-01-12T08:00:01.900Z'));
+});
+
+it.each([
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'denied', granted: false, canAskAgain: true }, 'undetermined'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  [{ status: 'denied', granted: true, canAskAgain: true }, 'denied'],
+])('reports the permission %j as %s', async (permission, expectedStatus) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(permission);
+
+  expect(await createDeviceNotifier().getPermission()).toBe(expectedStatus);
 });

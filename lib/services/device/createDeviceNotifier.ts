@@ -9,6 +9,8 @@ import type { PermissionStatus } from '../PermissionStatus';
 const DOSE_CATEGORY_ID = 'dose';
 const SNOOZE_ACTION_ID = 'snooze';
 const ANDROID_12_API_LEVEL = 31;
+/** iOS truncates a trigger to whole seconds and rejects one in the past. Android drops it. */
+const MIN_TRIGGER_DELAY_MS = 2000;
 
 // Android fixes a channel's importance when it is created, so a change needs a new channel id.
 const CHANNELS: Record<NotificationChannel, Notifications.NotificationChannelInput> = {
@@ -47,9 +49,14 @@ function createTrigger({
   if (deliverAt === null) return { channelId: channel };
   return {
     type: Notifications.SchedulableTriggerInputTypes.DATE,
-    date: new Date(deliverAt),
+    date: new Date(Math.max(Date.parse(deliverAt), Date.now() + MIN_TRIGGER_DELAY_MS)),
     channelId: channel,
   };
+}
+
+/** On Android 13 and later, `granted` stays true when only `status` shows that notifications are off. */
+function isAllowed({ status }: Notifications.NotificationPermissionsStatus): boolean {
+  return status === Notifications.PermissionStatus.GRANTED;
 }
 
 export function createDeviceNotifier(): Notifier {
@@ -67,15 +74,15 @@ export function createDeviceNotifier(): Notifier {
     hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
 
     async getPermission(): Promise<PermissionStatus> {
-      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (granted) return 'granted';
-      return canAskAgain ? 'undetermined' : 'denied';
+      const permission = await Notifications.getPermissionsAsync();
+      if (isAllowed(permission)) return 'granted';
+      return permission.canAskAgain && !permission.granted ? 'undetermined' : 'denied';
     },
 
     async requestPermission(): Promise<PermissionStatus> {
       // Android 13 shows its prompt only after a channel exists.
       await registration;
-      return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+      return isAllowed(await Notifications.requestPermissionsAsync()) ? 'granted' : 'denied';
     },
 
     async scheduleNotification(notification) {

@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { LocalDate, TimeOfDay } from '../../lib/time/localDate';
-import { getLocalDate, getZonedTimeOfDay } from '../../lib/time/timeZone';
+import type { LocalDate, TimeOfDay } from './localDate';
+import { getLocalDate, getZonedInstant, getZonedTimeOfDay } from './timeZone';
 
-// The native picker exchanges wall-clock times through the local fields of a Date.
+// The DateTimePicker service exchanges wall-clock times through the local fields of a Date.
 
 export function createPickerDate(localDate: LocalDate, timeOfDay: TimeOfDay): Date {
   return parseISO(`${localDate}T${timeOfDay}`);
@@ -20,4 +20,8 @@ export function getPickerLocalDate(pickerDate: Date): LocalDate {
 
 export function getPickerTimeOfDay(pickerDate: Date): TimeOfDay {
   return format(pickerDate, 'HH:mm');
+}
+
+export function convertFromPickerDate(pickerDate: Date, timeZone: string): Date {
+  return getZonedInstant(getPickerLocalDate(pickerDate), getPickerTimeOfDay(pickerDate), timeZone);
 }
