@@ -13,6 +13,8 @@ import type { Option } from './option';
 import { PickerField } from './PickerField';
 import { useInputBoxStyle } from './useInputBoxStyle';
 
+const MAX_ANDROID_LINE_COUNT = 3;
+
 export interface SelectInputProps<Value extends string | number> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value;
@@ -61,6 +63,7 @@ function NativePicker<Value extends string | number>({
     <Picker
       accessibilityLabel={label}
       prompt={label}
+      numberOfLines={MAX_ANDROID_LINE_COUNT}
       selectedValue={value}
       onValueChange={(_value, index) => {
         const option = options[index];
