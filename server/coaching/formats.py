@@ -1,4 +1,4 @@
-"""Formats figures in the member's units, as the app displays them."""
+"""Formats figures in the member's units. A no-break space keeps each beside its unit."""
 
 from datetime import date
 
@@ -11,14 +11,14 @@ KG_PER_LB = 0.45359237
 
 def format_glucose(value_mgdl: float, member: User) -> str:
     if member.glucose_unit == GlucoseUnit.MMOL:
-        return f"{value_mgdl / MGDL_PER_MMOL:.1f} mmol/L"
-    return f"{value_mgdl:.0f} mg/dL"
+        return f"{value_mgdl / MGDL_PER_MMOL:.1f}\u00a0mmol/L"
+    return f"{value_mgdl:.0f}\u00a0mg/dL"
 
 
 def format_weight(weight_kg: float, member: User) -> str:
     if member.weight_unit == WeightUnit.LB:
-        return f"{weight_kg / KG_PER_LB:.1f} lb"
-    return f"{weight_kg:.1f} kg"
+        return f"{weight_kg / KG_PER_LB:.1f}\u00a0lb"
+    return f"{weight_kg:.1f}\u00a0kg"
 
 
 def format_count(count: float, singular_noun: str) -> str:

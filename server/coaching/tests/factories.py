@@ -53,7 +53,7 @@ def get_message_name(rule_name, **fields):
 
 def get_text(rule_name, **fields):
     rule, snapshot = RULES_BY_NAME[rule_name], build_snapshot(**fields)
-    return render_message(rule, rule.evaluate(snapshot), snapshot, 0).text
+    return render_message(rule, rule.evaluate(snapshot), snapshot, 0).text.replace("\u00a0", " ")
 
 
 def list_posts(snapshots):
