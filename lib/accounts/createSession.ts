@@ -36,6 +36,8 @@ export interface Session {
   state: StoreApi<SessionState>;
   /** Opens the stored account, without the network. Does nothing if an account is open. */
   restoreSession(): Promise<void>;
+  /** Waits for a sign-in or sign-out in progress, and resolves to the open account, if any. */
+  waitForAccount(): Promise<Account | undefined>;
   requestCode(email: string): Promise<void>;
   signIn(email: string, code: string): Promise<void>;
   /** Removes the account's data from the phone, unsent records included. */
@@ -48,6 +50,8 @@ export function createSession(services: Services): Session {
   const state = createStore<SessionState>(() => ({ status: 'loading' }));
   const anonymousClient = createApiClient(apiUrl);
   const enqueueTask = createTaskQueue();
+  /** A code is single-use, so a sign-in that fails after its verification retries with the token. */
+  let verifiedCode: { email: string; code: string; token: string } | undefined;
 
   async function loadStoredSession(): Promise<StoredSession | null> {
     try {
@@ -58,14 +62,18 @@ export function createSession(services: Services): Session {
     }
   }
 
+  async function clearRemindersAndFiles(): Promise<void> {
+    await notifier.cancelAllNotifications();
+    await services.documentExporter.deleteFiles();
+  }
+
   async function clearPhone(session: StoredSession): Promise<void> {
     await tokenStorage.deleteToken();
     // A full disk refuses this write, and must not prevent the removal.
     const clearingSession = JSON.stringify({ ...session, isClearing: true });
     await storage.setItem(SESSION_KEY, clearingSession).catch(() => undefined);
     await clearAccountStorage(storage, session.userId);
-    await notifier.cancelAllNotifications();
-    await services.documentExporter.deleteFiles();
+    await clearRemindersAndFiles();
     await storage.removeItem(SESSION_KEY);
   }
 
@@ -116,6 +124,14 @@ export function createSession(services: Services): Session {
     });
   }
 
+  async function exchangeCode(email: string, code: string): Promise<string> {
+    if (verifiedCode?.email === email && verifiedCode.code === code) return verifiedCode.token;
+    const body = { email, code, deviceName: services.deviceInfo.deviceName };
+    const { token } = (await verifyCode({ client: anonymousClient, body })).data;
+    verifiedCode = { email, code, token };
+    return token;
+  }
+
   function getOpenAccount(): Account {
     const { account, status } = state.getState();
     if (!account) throw new Error(`Expected session status signedIn, got ${status}`);
@@ -131,17 +147,19 @@ export function createSession(services: Services): Session {
         await openStoredSession().catch(() => state.setState({ status: 'failed' }, true));
       }),
 
+    waitForAccount: () => enqueueTask(async () => state.getState().account),
+
     async requestCode(email) {
       await requestCode({ client: anonymousClient, body: { email } });
     },
 
     signIn: (email, code) =>
       enqueueTask(async () => {
-        const body = { email, code, deviceName: services.deviceInfo.deviceName };
-        const { token } = (await verifyCode({ client: anonymousClient, body })).data;
+        const token = await exchangeCode(email, code);
         const profile = (await getProfile({ client: createApiClient(apiUrl, token) })).data;
-        if ((await loadStoredSession())?.userId !== profile.id)
-          await notifier.cancelAllNotifications();
+        const previousSession = await loadStoredSession();
+        if (previousSession?.isClearing) await clearPhone(previousSession);
+        else if (previousSession?.userId !== profile.id) await clearRemindersAndFiles();
         // The session is saved between the two token writes, so no crash can pair a token with
         // another user's data.
         await tokenStorage.deleteToken();
@@ -149,6 +167,7 @@ export function createSession(services: Services): Session {
         await storage.setItem(SESSION_KEY, JSON.stringify(session));
         await tokenStorage.saveToken(token);
         await startSession(profile.id, token, profile);
+        verifiedCode = undefined;
       }),
 
     async signOut() {

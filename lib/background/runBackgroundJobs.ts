@@ -22,6 +22,8 @@ export async function runBackgroundJobs(session: Session): Promise<void> {
   const errors: unknown[] = [];
   for (const runJob of MEMBER_JOBS) {
     await runJob(account).catch((error: unknown) => errors.push(error));
+    // A 401 ends the session. A later job would then bring back a deleted account's reminders.
+    if ((await session.waitForAccount()) !== account) return;
   }
   if (errors.length > 0) throw new Error('A background job failed', { cause: errors[0] });
 }
