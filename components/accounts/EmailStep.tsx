@@ -5,6 +5,8 @@ import type { SignOutReason } from '../../lib/accounts/createSession';
 import { normalizeEmail, validateEmail } from '../../lib/accounts/signInInput';
 import { useSession } from '../../lib/accounts/useSession';
 import { describeApiError } from '../../lib/api/apiFailure';
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { useSingleSubmit } from '../app/useSingleSubmit';
 import { ActionButton } from '../ui/ActionButton';
 import { BrandMark } from '../ui/BrandMark';
 import { FormTextInput } from '../ui/FormFields';
@@ -60,20 +62,32 @@ export function EmailStep({
   onCodeSent,
 }: EmailStepProps): ReactElement {
   const session = useSession();
+  const { isNarrow } = useTheme();
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { email: initialEmail },
   });
   const requestError = formState.errors.root?.message;
 
-  const submitEmail = handleSubmit(async (values) => {
-    const email = normalizeEmail(values.email);
-    try {
-      await session.requestCode(email);
-      onCodeSent(email);
-    } catch (error) {
-      setError('root', { message: describeApiError(error) });
-    }
-  });
+  const submitEmail = useSingleSubmit(
+    handleSubmit(async (values) => {
+      const email = normalizeEmail(values.email);
+      try {
+        await session.requestCode(email);
+        onCodeSent(email);
+      } catch (error) {
+        setError('root', { message: describeApiError(error) });
+      }
+    }),
+  );
+
+  // With large text the benefits fill two screens, so they follow the field.
+  const benefits = !signOutReason && (
+    <ListCard>
+      {BENEFITS.map((benefit) => (
+        <ListItem key={benefit.title} {...benefit} />
+      ))}
+    </ListCard>
+  );
 
   return (
     <PageContainer
@@ -98,22 +112,15 @@ export function EmailStep({
           Small steps to steadier blood sugar, with a coach at your side.
         </StyledText>
       </Stack>
-      {signOutReason ? (
-        <Notice {...SIGN_OUT_NOTICES[signOutReason]} />
-      ) : (
-        <ListCard>
-          {BENEFITS.map((benefit) => (
-            <ListItem key={benefit.title} {...benefit} />
-          ))}
-        </ListCard>
-      )}
+      {signOutReason && <Notice {...SIGN_OUT_NOTICES[signOutReason]} />}
+      {!isNarrow && benefits}
       <FormTextInput
         control={control}
         name="email"
         rules={{ validate: validateEmail }}
         label="Your e-mail"
         hint="New or returning: no password needed."
-        placeholder="name@example.com"
+        placeholder={isNarrow ? undefined : 'name@example.com'}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -121,6 +128,7 @@ export function EmailStep({
         returnKeyType="send"
         onSubmitEditing={submitEmail}
       />
+      {isNarrow && benefits}
     </PageContainer>
   );
 }

@@ -1,21 +1,38 @@
+import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import { useSession } from '../../lib/accounts/useSession';
 import { formatEntryCount, useSyncSummary } from '../../lib/accounts/useSyncSummary';
+import { countUnsentMessages } from '../../lib/chat/countUnsentMessages';
+import { formatCount } from '../../lib/vitals/formatVital';
 import { useConfirm } from '../ui/ConfirmDialog';
 import { useToast } from '../ui/ToastHost';
 
-/** Returns a function that confirms, warning about unsent entries, and then signs out. */
+const SIGN_OUT_MESSAGES = {
+  member: 'This clears this phone and stops its reminders. Your records stay safe in your account.',
+  coach: 'Your members, notes and saved replies stay in your account.',
+};
+
+function describeUnsent(entryCount: number, messageCount: number): string {
+  const [entries, messages] = [formatEntryCount(entryCount), formatCount(messageCount, 'message')];
+  if (messageCount === 0) return `${entries} not synced yet`;
+  return `${entryCount > 0 ? `${entries} and ` : ''}${messages} not sent yet`;
+}
+
+/** Returns a function that confirms, warning about unsent entries and messages, and then signs out. */
 export function useSignOut(): () => Promise<void> {
+  const account = useAccount();
+  const { role } = useProfile();
   const session = useSession();
   const confirm = useConfirm();
   const showToast = useToast();
   const { pendingCount, refusedCount } = useSyncSummary();
-  const unsentCount = pendingCount + refusedCount;
+  const entryCount = pendingCount + refusedCount;
 
   return async function signOut() {
+    const messageCount = countUnsentMessages(account);
     const isConfirmed = await confirm(
-      unsentCount > 0
+      entryCount + messageCount > 0
         ? {
-            title: `${formatEntryCount(unsentCount)} not synced yet`,
+            title: describeUnsent(entryCount, messageCount),
             message:
               'Signing out now loses what has not synced. Connect to the internet first to keep it.',
             confirmLabel: 'Sign out anyway',
@@ -24,8 +41,7 @@ export function useSignOut(): () => Promise<void> {
           }
         : {
             title: 'Sign out?',
-            message:
-              'This clears this phone and stops its reminders. Your records stay safe in your account.',
+            message: SIGN_OUT_MESSAGES[role],
             confirmLabel: 'Sign out',
           },
     );

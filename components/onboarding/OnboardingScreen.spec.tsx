@@ -1,6 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createProfile } from '../../test/createProfile';
+import { pressButton } from '../../test/pressButton';
 import { renderApp, renderPhone } from '../../test/renderApp';
 
 const NEW_MEMBER = {
@@ -25,10 +26,6 @@ function renderOnboarding(countryCode = 'SG') {
       });
     },
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function continueToStep(stepNumber: number) {
@@ -144,7 +141,7 @@ it('resumes the draft after a restart', async () => {
   const phone = await renderOnboarding();
   await answerConditionStep();
   fillBodyStep({ 'Weight today': '88,5' });
-  await jest.advanceTimersByTimeAsync(0);
+  await act(() => jest.advanceTimersByTimeAsync(0));
   screen.unmount();
 
   await phone.restartSession();

@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { parseHeightCm, parseHeightFeet, parseInches } from '../../lib/accounts/height';
 import { parseBirthYear, type ProfileFormValues } from '../../lib/accounts/profileForm';
+import { useProfile } from '../../lib/accounts/useAccount';
 import { getValidationResult } from '../../lib/input/parseNumber';
 import { useToday } from '../../lib/time/useClock';
 import { parseWeight } from '../../lib/vitals/weightUnits';
@@ -19,6 +20,7 @@ import {
 
 function HeightFields(): ReactElement {
   const { control } = useFormContext<ProfileFormValues>();
+  const { heightCm } = useProfile();
   if (useWatch({ control, name: 'heightUnit' }) === 'cm') {
     return (
       <FormNumberInput
@@ -41,7 +43,8 @@ function HeightFields(): ReactElement {
         name="heightFeet"
         rules={{
           validate: (text, { heightUnit, heightInches }) =>
-            heightUnit === 'cm' || getValidationResult(parseHeightFeet(text, heightInches)),
+            heightUnit === 'cm' ||
+            getValidationResult(parseHeightFeet(text, heightInches, heightCm)),
         }}
         label="Height in feet"
         unit="ft"
@@ -68,6 +71,7 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
     control,
     name: ['heightUnit', 'weightUnit', 'sex', 'maternityStatus'],
   });
+  const { startWeightKg } = useProfile();
   const currentYear = Number(useToday().slice(0, 4));
   const canBePregnant = sex === 'female' || sex === 'other';
   return (
@@ -85,7 +89,8 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
         control={control}
         name="startWeight"
         rules={{
-          validate: (text, values) => getValidationResult(parseWeight(text, values.weightUnit)),
+          validate: (text, values) =>
+            getValidationResult(parseWeight(text, values.weightUnit, startWeightKg)),
         }}
         label={isOnboarding ? 'Weight today' : 'Starting weight'}
         hint={isOnboarding ? undefined : 'Your goal is worked out from this.'}

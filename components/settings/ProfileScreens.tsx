@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { getProfileFormValues, getProfilePatch } from '../../lib/accounts/profileForm';
 import { useProfile } from '../../lib/accounts/useAccount';
@@ -10,12 +10,13 @@ import { RegionFields } from '../profile/RegionFields';
 import { SettingsForm } from './SettingsForm';
 
 function ProfileForm({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  const [initialProfile] = useState(useProfile());
   const currentYear = Number(useToday().slice(0, 4));
   return (
     <SettingsForm
       title={title}
-      initialValues={getProfileFormValues(useProfile())}
-      getPatch={(values) => getProfilePatch(values, currentYear)}
+      initialValues={getProfileFormValues(initialProfile)}
+      getPatch={(values) => getProfilePatch(values, currentYear, initialProfile)}
     >
       {children}
     </SettingsForm>

@@ -3,6 +3,7 @@ import { FormProvider, useForm, type DefaultValues, type FieldValues } from 'rea
 
 import { getChangedFields } from '../../lib/accounts/profileForm';
 import type { ProfilePatch } from '../../lib/store/openProfileStore';
+import { useSingleSubmit } from '../app/useSingleSubmit';
 import { ActionButton } from '../ui/ActionButton';
 import { PageContainer } from '../ui/PageContainer';
 import { navigateBack } from '../ui/PageHeader';
@@ -31,25 +32,22 @@ export function SettingsForm<Values extends FieldValues>(
   const updateProfile = useUpdateProfile();
   const showToast = useToast();
 
-  const saveChanges = form.handleSubmit(async (values) => {
-    const patch = getChangedFields(getPatch(values), getPatch(defaultValues as Values));
-    if (!(await updateProfile(patch))) return;
-    showToast({ message: 'Changes saved' });
-    allowLeave();
-    navigateBack();
-  });
+  const saveChanges = useSingleSubmit(
+    form.handleSubmit(async (values) => {
+      const patch = getChangedFields(getPatch(values), getPatch(defaultValues as Values));
+      if (!(await updateProfile(patch))) return;
+      showToast({ message: 'Changes saved' });
+      allowLeave();
+      navigateBack();
+    }),
+  );
 
   return (
     <FormProvider {...form}>
       <PageContainer
         title={title}
         footer={
-          <ActionButton
-            icon="checkmark"
-            label="Save changes"
-            isLoading={isSubmitting}
-            onPress={saveChanges}
-          />
+          <ActionButton label="Save changes" isLoading={isSubmitting} onPress={saveChanges} />
         }
       >
         <Stack gap="md">{children}</Stack>

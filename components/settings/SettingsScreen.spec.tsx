@@ -1,11 +1,10 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { getChatSession } from '../../lib/chat/chatSession';
 import { createGlucoseReading } from '../../test/glucoseFactories';
+import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { createVital } from '../../test/vitalFactories';
 
 it('warns about five unsent records at sign-out', async () => {
   const { getAccount } = await renderApp({ route: '/settings', isOnline: false });
@@ -17,6 +16,22 @@ it('warns about five unsent records at sign-out', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText('5 entries not synced yet')).toBeOnTheScreen();
+});
+
+it('warns about an unsent chat message at sign-out', async () => {
+  await renderApp({
+    route: '/settings',
+    isOnline: false,
+    prepare: ({ getAccount }) => {
+      const { outbox } = getChatSession(getAccount()).getConversation('member-1');
+      outbox.updateDraft({ text: 'Is brown rice better?' });
+      return outbox.sendDraft();
+    },
+  });
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('1 message not sent yet')).toBeOnTheScreen();
 });
 
 it('returns to Welcome after deleting the account', async () => {
@@ -49,6 +64,36 @@ it('sends only the profile field that changed', async () => {
     }),
   );
 });
+
+it('saves a profile whose stored limits round out of range in the display units', async () => {
+  const { getAccount } = await renderApp({
+    route: '/settings/profile',
+    profile: { weightUnit: 'lb', heightUnit: 'ftin', startWeightKg: 300, heightCm: 100 },
+  });
+  fireEvent.changeText(await screen.findByLabelText('Your name (optional)'), 'Mei');
+
+  await pressButton('Save changes');
+
+  expect(getAccount().profileStore.getProfile().displayName).toBe('Mei');
+});
+
+it.each([
+  [6, 80],
+  [7, 100],
+])(
+  'leaves a first weigh-in of %d days ago at %d kg for a start weight of 80',
+  async (dayCount, expectedKg) => {
+    const { getAccount } = await renderApp({
+      route: '/settings/profile',
+      records: { vitals: [createVital('weight', 100, dayCount, { id: 'weight:start' })] },
+    });
+    fireEvent.changeText(await screen.findByLabelText('Starting weight'), '80');
+
+    await pressButton('Save changes');
+
+    expect(getAccount().store.getRecords('vitals')).toMatchObject([{ value1: expectedKg }]);
+  },
+);
 
 it('saves a target while offline', async () => {
   const { getAccount } = await renderApp({ route: '/settings/targets', isOnline: false });

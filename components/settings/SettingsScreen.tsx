@@ -6,6 +6,7 @@ import { useMemberProfile } from '../../lib/accounts/useAccount';
 import { describeSyncSummary, useSyncSummary } from '../../lib/accounts/useSyncSummary';
 import { GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
 import { formatNumber } from '../../lib/input/parseNumber';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { useSignOut } from '../accounts/useSignOut';
 import { DIET_OPTIONS, REGION_OPTIONS } from '../profile/profileOptions';
 import { ActionButton } from '../ui/ActionButton';
@@ -23,6 +24,7 @@ function LinkItem({ route, ...item }: ListItemProps & { route: string }): ReactE
 
 export function SettingsScreen(): ReactElement {
   const profile = useMemberProfile();
+  const { isNarrow } = useTheme();
   const syncSummary = useSyncSummary();
   const signOut = useSignOut();
   const region = REGION_OPTIONS.find(({ value }) => value === profile.region)?.label;
@@ -35,7 +37,7 @@ export function SettingsScreen(): ReactElement {
           route="/settings/profile"
           title={profile.displayName || 'Your profile'}
           subtitle={profile.email}
-          leading={<Avatar name={profile.displayName || profile.email} />}
+          leading={isNarrow ? undefined : <Avatar name={profile.displayName || profile.email} />}
         />
       </ListCard>
       <SectionLabel>Your plan</SectionLabel>

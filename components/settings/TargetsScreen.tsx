@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { getTargetFormValues, getTargetPatch } from '../../lib/accounts/targets';
 import { useMemberProfile } from '../../lib/accounts/useAccount';
+import { hasLowRisk } from '../../lib/medications/lowRisk';
 import { useActiveDrugClasses } from '../../lib/medications/useActiveDrugClasses';
 import { resolveWeightGoal } from '../../lib/vitals/weightGoal';
 import { formatWeight } from '../../lib/vitals/weightUnits';
@@ -16,9 +17,6 @@ export function TargetsScreen(): ReactElement {
   const profile = useMemberProfile();
   const drugClasses = useActiveDrugClasses();
   const goal = resolveWeightGoal(profile);
-  const hasLowRisk =
-    profile.condition === 'insulin_start' ||
-    (['insulin', 'sulfonylurea', 'meglitinide'] as const).some((name) => drugClasses.has(name));
 
   return (
     <SettingsForm
@@ -39,7 +37,7 @@ export function TargetsScreen(): ReactElement {
         )}
       </ListCard>
       <TargetFields />
-      {hasLowRisk && (
+      {hasLowRisk(profile, drugClasses) && (
         <Notice
           tone="warning"
           message="With your medicine, fewer carbs or more activity can cause lows. Ask your doctor before a big change."

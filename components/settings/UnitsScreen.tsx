@@ -11,6 +11,7 @@ import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { SelectInput } from '../ui/SelectInput';
 
+import { UnitsPreview } from './UnitsPreview';
 import { useUpdateProfile } from './useUpdateProfile';
 
 const UNIT_FIELDS = [
@@ -30,6 +31,7 @@ export function UnitsScreen(): ReactElement {
   const updateProfile = useUpdateProfile();
   return (
     <PageContainer title="Units">
+      <UnitsPreview />
       {UNIT_FIELDS.map(({ name, ...field }) => (
         <SelectInput<string>
           key={name}

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useAccount } from '../../lib/accounts/useAccount';
+import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import { getValidationResult } from '../../lib/input/parseNumber';
+import { hasLowRisk } from '../../lib/medications/lowRisk';
 import { useActiveDrugClasses } from '../../lib/medications/useActiveDrugClasses';
-import { useNow } from '../../lib/time/useClock';
 import {
   ACTIVITY_LABELS,
   parseActivityMinutes,
@@ -16,16 +16,16 @@ import {
   getInitialActivityValues,
   type ActivityFormValues,
 } from '../../lib/vitals/activityInput';
-import { validateEntryTime } from '../../lib/vitals/entryTime';
 import guidance from '../../lib/vitals/guidance.json';
 import { useDeleteRecord } from '../records/useDeleteRecord';
-import { FormDateTimeInput, FormNumberInput, FormOptionChips } from '../ui/FormFields';
+import { FormNumberInput, FormOptionChips } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
 import { OptionChips } from '../ui/OptionChips';
 import { navigateBack } from '../ui/PageHeader';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 
 import { EntryFormPage } from './EntryFormPage';
+import { EntryTimeField } from './EntryTimeField';
 
 const KIND_OPTIONS = Object.entries(ACTIVITY_LABELS).map(([kind, label]) => ({
   value: kind as ActivityKind,
@@ -35,7 +35,6 @@ const MINUTE_OPTIONS = ['10', '20', '30', '45'].map((minutes) => ({
   value: minutes,
   label: minutes,
 }));
-const LOW_RISK_DRUG_CLASSES = ['insulin', 'sulfonylurea', 'meglitinide'] as const;
 
 interface ActivityFormProps {
   original?: Activity;
@@ -44,11 +43,11 @@ interface ActivityFormProps {
 
 export function ActivityForm({ original, onSaved }: ActivityFormProps): ReactElement {
   const { store, services } = useAccount();
-  const now = useNow();
+  const profile = useProfile();
   const drugClasses = useActiveDrugClasses();
   const deleteRecord = useDeleteRecord('activities', 'Activity deleted');
   const [defaultValues] = useState(() =>
-    getInitialActivityValues(original, store.getRecords('activities'), now),
+    getInitialActivityValues(original, store.getRecords('activities'), services.clock.getNow()),
   );
   const { control, handleSubmit, setError, setValue, formState } = useForm({ defaultValues });
   const minutesText = useWatch({ control, name: 'minutes' });
@@ -105,14 +104,13 @@ export function ActivityForm({ original, onSaved }: ActivityFormProps): ReactEle
         label="What did you do?"
         options={KIND_OPTIONS}
       />
-      <FormDateTimeInput
+      <EntryTimeField
         control={control}
         name="performedAt"
         label="When"
-        maximumDate={now}
-        rules={{ validate: (instant) => validateEntryTime(instant, services.clock.getNow()) }}
+        original={original && { ...original, instant: original.performedAt }}
       />
-      {LOW_RISK_DRUG_CLASSES.some((drugClass) => drugClasses.has(drugClass)) && (
+      {hasLowRisk(profile, drugClasses) && (
         <Notice tone="warning" message={guidance.activityLowRisk} />
       )}
     </EntryFormPage>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useSingleSubmit } from '../app/useSingleSubmit';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
@@ -8,7 +9,7 @@ interface EntryFormPageProps {
   title: string;
   isSaving: boolean;
   hasSaveFailed: boolean;
-  onSave: () => void;
+  onSave: () => Promise<void>;
   /** Present when an existing record is edited. */
   onDelete?: () => void;
   children: ReactNode;
@@ -22,6 +23,7 @@ export function EntryFormPage({
   onDelete,
   children,
 }: EntryFormPageProps): ReactElement {
+  const saveOnce = useSingleSubmit(onSave);
   return (
     <PageContainer
       title={title}
@@ -33,7 +35,7 @@ export function EntryFormPage({
               message="We could not save that on this phone. Please try again."
             />
           )}
-          <ActionButton label="Save" icon="checkmark" isLoading={isSaving} onPress={onSave} />
+          <ActionButton label="Save" icon="checkmark" isLoading={isSaving} onPress={saveOnce} />
         </>
       }
     >

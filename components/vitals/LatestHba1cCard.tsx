@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useProfile } from '../../lib/accounts/useAccount';
+import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import { useRecords } from '../../lib/accounts/useRecords';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import guidance from '../../lib/vitals/guidance.json';
@@ -12,6 +12,7 @@ import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 
 export function LatestHba1cCard(): ReactElement | null {
+  const { isReadOnly } = useAccount();
   const { hba1cUnit } = useProfile();
   const latest = findLatestVital(useRecords('vitals'), 'hba1c');
   if (!latest) return null;
@@ -26,7 +27,7 @@ export function LatestHba1cCard(): ReactElement | null {
           unit={HBA1C_UNIT_LABELS[hba1cUnit]}
         />
       </Stack>
-      <StyledText variant="caption">{guidance.hints.hba1c}</StyledText>
+      {!isReadOnly && <StyledText variant="caption">{guidance.hints.hba1c}</StyledText>}
     </SurfaceCard>
   );
 }

@@ -3,12 +3,10 @@ import { useWatch, type Control } from 'react-hook-form';
 
 import { useRecordsInRange } from '../../lib/accounts/useRecords';
 import { getValidationResult } from '../../lib/input/parseNumber';
-import { useServices } from '../../lib/services/ServicesContext';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { getLocalDate } from '../../lib/time/timeZone';
-import { useNow, useTimeZone } from '../../lib/time/useClock';
+import { useTimeZone } from '../../lib/time/useClock';
 import { isAboveInputLimits, parseDiastolic } from '../../lib/vitals/bloodPressure';
-import { validateEntryTime } from '../../lib/vitals/entryTime';
 import { formatCount } from '../../lib/vitals/formatVital';
 import guidance from '../../lib/vitals/guidance.json';
 import { HBA1C_UNIT_LABELS } from '../../lib/vitals/hba1c';
@@ -17,9 +15,10 @@ import {
   type VitalFormContext,
   type VitalFormValues,
 } from '../../lib/vitals/vitalInput';
-import { FormDateTimeInput, FormNumberInput } from '../ui/FormFields';
+import { FormNumberInput } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
 
+import { EntryTimeField } from './EntryTimeField';
 import { LastWeightCard } from './LastWeightCard';
 
 interface FieldsProps {
@@ -47,16 +46,13 @@ function Value1Field({ control, context, ...inputProps }: Value1FieldProps): Rea
   );
 }
 
-type TimeFieldProps = Pick<FieldsProps, 'control'> & { label: string; mode?: 'date' };
+type TimeFieldProps = FieldsProps & { label: string; mode?: 'date' };
 
-function TimeField({ control, ...inputProps }: TimeFieldProps): ReactElement {
-  const { clock } = useServices();
+function TimeField({ context: { original }, ...inputProps }: TimeFieldProps): ReactElement {
   return (
-    <FormDateTimeInput
-      control={control}
+    <EntryTimeField
       name="recordedAt"
-      maximumDate={useNow()}
-      rules={{ validate: (instant) => validateEntryTime(instant, clock.getNow()) }}
+      original={original && { ...original, instant: original.recordedAt }}
       {...inputProps}
     />
   );
@@ -88,7 +84,7 @@ function BloodPressureFields({ control, context }: FieldsProps): ReactElement {
       {isAboveInputLimits(systolicText, diastolicText) && (
         <Notice tone="warning" message={guidance.bloodPressureCrisis.overLimitMessage} />
       )}
-      <TimeField control={control} label="When" />
+      <TimeField control={control} context={context} label="When" />
     </>
   );
 }
@@ -112,7 +108,9 @@ function StepFields({ control, context }: FieldsProps): ReactElement {
         hint="A number that you type is used in place of your phone’s count for that day."
         isInteger
       />
-      {!context.original && <TimeField control={control} label="Day" mode="date" />}
+      {!context.original && (
+        <TimeField control={control} context={context} label="Day" mode="date" />
+      )}
       {replacedRecord && (
         <Notice
           tone="activity"
@@ -136,7 +134,7 @@ export function VitalFields(props: FieldsProps): ReactElement {
             unit={weightUnit}
             hint={guidance.hints.weight}
           />
-          <TimeField control={control} label="When" />
+          <TimeField control={control} context={context} label="When" />
           {!context.original && <LastWeightCard />}
         </>
       );
@@ -150,7 +148,7 @@ export function VitalFields(props: FieldsProps): ReactElement {
             hint="If your lab uses the other unit, change it in Settings."
             isInteger={hba1cUnit === 'mmolmol'}
           />
-          <TimeField control={control} label="Day of the test" mode="date" />
+          <TimeField control={control} context={context} label="Day of the test" mode="date" />
         </>
       );
     case 'bp':

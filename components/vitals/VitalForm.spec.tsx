@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { syncSteps } from '../../lib/vitals/syncSteps';
 import type { TestPhone } from '../../test/createTestPhone';
 import { createGlucoseReading } from '../../test/glucoseFactories';
 import { pressButton } from '../../test/pressButton';
+import { pressButtonTwice } from '../../test/pressButtonTwice';
 import { pickDateTime, renderApp } from '../../test/renderApp';
 import { createVital } from '../../test/vitalFactories';
 
@@ -94,6 +96,42 @@ describe('weight', () => {
 
     expect(await screen.findByText('Saved 212.7 lb')).toBeOnTheScreen();
     expect(listVitals(phone)).toMatchObject([weight]);
+  });
+
+  it('keeps the date and offset when the time is corrected after travel', async () => {
+    const phone = await renderApp({
+      route: '/vitals/original',
+      timeZone: 'America/Los_Angeles',
+      records: { vitals: [createVital('weight', 96.5, 1, { id: 'original' })] },
+    });
+    await pressButton(/When, time/);
+    await pickDateTime('2027-01-11T07:30');
+
+    await saveFields({});
+
+    expect(listVitals(phone)).toMatchObject([
+      { recordedAt: '2027-01-10T23:30:00.000Z', localDate: '2027-01-11', utcOffsetMinutes: 480 },
+    ]);
+  });
+
+  it('saves one record on a double tap', async () => {
+    const phone = await renderApp({ route: WEIGHT_FORM });
+    fireEvent.changeText(await screen.findByLabelText('Your weight'), '99.5');
+
+    await pressButtonTwice('Save');
+
+    expect(listVitals(phone)).toHaveLength(1);
+  });
+
+  it('moves the start weight with a correction of the onboarding weigh-in', async () => {
+    const { getAccount } = await renderApp({
+      route: '/vitals/weight:start',
+      records: { vitals: [createVital('weight', 100, 1, { id: 'weight:start' })] },
+    });
+
+    await saveFields({ 'Your weight': '91' });
+
+    expect(getAccount().profileStore.getProfile().startWeightKg).toBe(91);
   });
 
   it('refuses a time in the future', async () => {
@@ -203,4 +241,40 @@ it('says that a missing record has been deleted', async () => {
   await renderApp({ route: '/vitals/missing' });
 
   expect(await screen.findByText('This entry has been deleted.')).toBeOnTheScreen();
+});
+
+describe('activity', () => {
+  const route = '/vitals/activity';
+
+  it('saves one record on a double tap', async () => {
+    const { getAccount } = await renderApp({ route });
+
+    await pressButtonTwice('Save');
+
+    expect(getAccount().store.getRecords('activities')).toHaveLength(1);
+  });
+
+  it('warns of lows for a member who is starting insulin and has listed none', async () => {
+    await renderApp({ route, profile: { condition: 'insulin_start' } });
+
+    expect(await screen.findByText(/can cause a low/)).toBeOnTheScreen();
+  });
+});
+
+it('restores the device count when a manual total is deleted before the next step sync', async () => {
+  const { getAccount } = await renderApp({
+    route: '/vitals/new?type=steps',
+    prepare: ({ services }) => {
+      services.stepCounter.setPermissionStatus('granted');
+      services.stepCounter.setStepCount(9000);
+    },
+  });
+  const account = getAccount();
+  await saveFields({ 'Total for the day': '300' });
+  await act(() => account.store.deleteRecord('vitals', 'steps:2027-01-12'));
+  await act(() => account.sync.syncNow());
+
+  await act(() => syncSteps(account));
+
+  expect(account.store.getRecords('vitals')).toMatchObject([{ value1: 9000 }]);
 });

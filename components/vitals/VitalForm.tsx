@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useAccount, useProfile } from '../../lib/accounts/useAccount';
+import { saveVital } from '../../lib/vitals/saveVital';
 import type { Vital, VitalType } from '../../lib/vitals/vitalRecords';
 import { buildVital, getInitialValues, type VitalFormValues } from '../../lib/vitals/vitalInput';
 import { useDeleteRecord } from '../records/useDeleteRecord';
@@ -20,7 +21,8 @@ interface VitalFormProps {
 }
 
 export function VitalForm({ type, original, onSaved }: VitalFormProps): ReactElement {
-  const { store, services } = useAccount();
+  const account = useAccount();
+  const { services } = account;
   const context = { type, original, units: useProfile() };
   const confirmWeight = useWeightConfirmation();
   const deleteRecord = useDeleteRecord('vitals', 'Entry deleted');
@@ -28,12 +30,12 @@ export function VitalForm({ type, original, onSaved }: VitalFormProps): ReactEle
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues });
   const { allowLeave } = useDiscardGuard(formState.isDirty);
 
-  async function saveVital(values: VitalFormValues): Promise<void> {
+  async function submitVital(values: VitalFormValues): Promise<void> {
     const vital = buildVital(values, context, services);
     const isNewWeight = type === 'weight' && vital.value1 !== original?.value1;
     if (isNewWeight && !(await confirmWeight(vital))) return;
     try {
-      await store.saveRecord('vitals', vital);
+      await saveVital(account, vital, original);
     } catch {
       setError('root', { type: 'storage' });
       return;
@@ -53,7 +55,7 @@ export function VitalForm({ type, original, onSaved }: VitalFormProps): ReactEle
       title={`${original ? 'Edit' : 'Log'} ${VITAL_APPEARANCES[type].noun}`}
       isSaving={formState.isSubmitting}
       hasSaveFailed={Boolean(formState.errors.root)}
-      onSave={handleSubmit(saveVital)}
+      onSave={handleSubmit(submitVital)}
       onDelete={original && (() => deleteVital(original))}
     >
       <VitalFields control={control} context={context} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useProfile } from '../../lib/accounts/useAccount';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import guidance from '../../lib/vitals/guidance.json';
 import { useHasRecentVeryHighGlucose, useWeightStatus } from '../../lib/vitals/useWeightStatus';
 import {
@@ -18,7 +19,6 @@ import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
-import { useTheme } from '../../lib/theme/ThemeProvider';
 
 import { WeightMilestones } from './WeightMilestones';
 
@@ -41,7 +41,8 @@ function LossGoalCard({ goal, currentWeightKg }: GoalProps<LossGoal>): ReactElem
   function describeProgress(): string {
     if (isReached) return 'Goal reached. Holding it is the next step.';
     if (percent === 0) return `${formatWeight(remainingKg, weightUnit)} to go, one week at a time.`;
-    return `${formatWeight(lostKg, weightUnit)} down, ${formatWeight(remainingKg, weightUnit)} to go`;
+    const separator = isNarrow ? '\n' : ', ';
+    return `${formatWeight(lostKg, weightUnit)} down${separator}${formatWeight(remainingKg, weightUnit)} to go`;
   }
 
   return (

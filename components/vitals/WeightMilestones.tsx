@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { WeightUnit } from '../../lib/api/generated';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import type { WeightMilestone } from '../../lib/vitals/weightGoal';
 import { formatWeight, formatWeightValue } from '../../lib/vitals/weightUnits';
 import { Icon } from '../ui/Icon';
@@ -14,6 +16,7 @@ interface WeightMilestonesProps {
 }
 
 export function WeightMilestones({ milestones, unit }: WeightMilestonesProps): ReactElement {
+  const { isNarrow } = useTheme();
   return (
     <Row wraps justify="around">
       {milestones.map(({ lossPercent, weightKg, isGoal, isReached }) => {
@@ -27,6 +30,7 @@ export function WeightMilestones({ milestones, unit }: WeightMilestonesProps): R
             aria-label={`${isGoal ? 'Goal' : `${lossPercent}% milestone`}, ${formatWeight(weightKg, unit)}, ${isReached ? 'reached' : 'still ahead'}`}
             align="center"
             gap="none"
+            style={isNarrow && styles.twoColumns}
           >
             <Icon
               name={isReached ? 'checkmark-circle' : pendingIcon}
@@ -43,3 +47,7 @@ export function WeightMilestones({ milestones, unit }: WeightMilestonesProps): R
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  twoColumns: { width: '45%' },
+});

@@ -9,6 +9,8 @@ import type { RecordStore } from '../store/RecordStore';
 import { createContentCache, type ContentCache } from '../sync/createContentCache';
 import { createSyncController, type SyncController } from '../sync/createSyncController';
 
+import { resolveProfile } from './resolveProfile';
+
 /** One user's hydrated data and connection. Screens get it from `useAccount`. */
 export interface Account {
   userId: string;
@@ -35,7 +37,7 @@ interface AccountParameters extends Pick<Account, 'userId' | 'token' | 'api' | '
 export async function openAccount(parameters: AccountParameters): Promise<Account> {
   const { userId, token, api, services, isReadOnly = false, fetchProfile } = parameters;
   const storage = await openAccountStorage(services.storage, userId, services.createId);
-  const profileStore = await openProfileStore(storage, fetchProfile);
+  const profileStore = await openProfileStore(storage, fetchProfile, resolveProfile);
   const store = await openRecordStore(storage, services);
   return {
     userId,

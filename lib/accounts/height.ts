@@ -29,8 +29,19 @@ export function parseInches(text: string): ParseResult {
   return parseNumber(text.trim() || '0', { minimum: 0, maximum: 11.9, unitLabel: 'in' });
 }
 
-/** Returns centimetres. Invalid inches count as 0 here, because their own field reports them. */
-export function parseHeightFeet(feetText: string, inchesText: string): ParseResult {
+/**
+ * Returns centimetres. Invalid inches count as 0 here, because their own field reports them. Text
+ * that equals the display of `storedHeightCm` returns that value, which can round out of range.
+ */
+export function parseHeightFeet(
+  feetText: string,
+  inchesText: string,
+  storedHeightCm: number | null = null,
+): ParseResult {
+  const { heightFeet, heightInches } = formatHeightText(storedHeightCm);
+  if (storedHeightCm !== null && feetText === heightFeet && inchesText === heightInches) {
+    return { isValid: true, value: storedHeightCm };
+  }
   const feet = parseNumber(feetText, { minimum: 3, maximum: 8, isInteger: true, unitLabel: 'ft' });
   if (!feet.isValid) return feet;
   const inches = parseInches(inchesText);

@@ -72,7 +72,11 @@ export function getProfileFormValues(profile: Profile): ProfileFormValues {
 }
 
 /** Converts values that have passed validation. */
-export function getProfilePatch(values: ProfileFormValues, currentYear: number): ProfilePatch {
+export function getProfilePatch(
+  values: ProfileFormValues,
+  currentYear: number,
+  stored?: Profile,
+): ProfilePatch {
   const { heightCm, heightFeet, heightInches, birthYear, startWeight, ...choices } = values;
   const emergencyNumber = values.emergencyNumber.replace(/\D/g, '');
   return {
@@ -82,11 +86,13 @@ export function getProfilePatch(values: ProfileFormValues, currentYear: number):
     emergencyNumber:
       emergencyNumber === getCountry(values.country).emergencyNumber ? '' : emergencyNumber,
     birthYear: getParsedValue(parseBirthYear(birthYear, currentYear)),
-    startWeightKg: getParsedValue(parseWeight(startWeight, values.weightUnit)),
+    startWeightKg: getParsedValue(
+      parseWeight(startWeight, values.weightUnit, stored?.startWeightKg),
+    ),
     heightCm: getParsedValue(
       values.heightUnit === 'cm'
         ? parseHeightCm(heightCm)
-        : parseHeightFeet(heightFeet, heightInches),
+        : parseHeightFeet(heightFeet, heightInches, stored?.heightCm),
     ),
   };
 }

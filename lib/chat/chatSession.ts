@@ -9,6 +9,7 @@ export interface ChatSession {
   photos: PhotoCache;
   /** A thread's id is its member's id. Only the user's own thread is stored on the phone. */
   getConversation(threadId: string): Conversation;
+  listConversations(): Conversation[];
   /** Sends every thread's waiting messages without the socket. */
   flushOverHttp(): Promise<void>;
 }
@@ -37,6 +38,7 @@ function createChatSession({ userId, token, api, services, localState }: Account
       conversationsById.set(threadId, conversation);
       return conversation;
     },
+    listConversations: () => [...conversationsById.values()],
     async flushOverHttp() {
       for (const { outbox } of conversationsById.values()) await outbox.flushMessages('http');
     },

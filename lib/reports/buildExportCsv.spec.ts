@@ -2,7 +2,12 @@ import { parse } from 'papaparse';
 
 import { createProfile } from '../../test/createProfile';
 import { createGlucoseReading } from '../../test/glucoseFactories';
-import { createTestMedication } from '../../test/medicationFactories';
+import {
+  createScheduledLog,
+  createTestInsulin,
+  createTestMedication,
+  listOccurrencesOn,
+} from '../../test/medicationFactories';
 import { createVital } from '../../test/vitalFactories';
 import type { Profile } from '../api/generated';
 import { buildExportCsv, type ExportRecords } from './buildExportCsv';
@@ -63,4 +68,15 @@ it('writes a nested field as JSON', () => {
 
 it('starts with a byte order mark', () => {
   expect(buildExportCsv(createProfile(), {}, [])).toMatch(/^\ufeffrecordType,/);
+});
+
+it('names the date of a dose that was taken after midnight', () => {
+  const [occurrence] = listOccurrencesOn(createTestInsulin({ times: ['23:00'] }), '2027-01-11');
+  const log = createScheduledLog(occurrence, '2027-01-12T00:20:00Z');
+
+  expect(buildRows({ doseLogs: [log] })[0]).toMatchObject({
+    localDate: '2027-01-11',
+    localTime: '00:20',
+    note: 'Taken on 2027-01-12',
+  });
 });

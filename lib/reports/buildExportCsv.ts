@@ -3,9 +3,10 @@ import { unparse } from 'papaparse';
 import type { Message, Profile } from '../api/generated';
 import { GLUCOSE_CONTEXT_LABELS } from '../glucose/glucoseReading';
 import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../glucose/glucoseUnits';
+import type { DoseLog } from '../medications/types';
 import { sumFoodLogs } from '../nutrition/totals';
 import type { CollectionName, StoredRecord } from '../store/records';
-import { getTimeOfDay } from '../time/timeZone';
+import { getDateAtOffset, getTimeOfDay } from '../time/timeZone';
 import { ACTIVITY_LABELS } from '../vitals/activity';
 import { formatBloodPressure } from '../vitals/bloodPressure';
 import { formatHba1cValue, HBA1C_UNIT_LABELS } from '../vitals/hba1c';
@@ -28,6 +29,7 @@ interface Summary {
   item: string;
   value: string | number | null;
   unit: string;
+  note?: string;
 }
 
 function summarizeVital(vital: Vital, { weightUnit, hba1cUnit }: Profile): Summary {
@@ -46,6 +48,13 @@ function summarizeVital(vital: Vital, { weightUnit, hba1cUnit }: Profile): Summa
     case 'steps':
       return { item: fields.item, value: vital.value1, unit: 'steps' };
   }
+}
+
+/** A dose keeps its schedule date, so `localDate` with `localTime` would misdate a late one. */
+function describeTakenDate({ takenAt, localDate, utcOffsetMinutes }: DoseLog): string | undefined {
+  if (takenAt === null) return undefined;
+  const takenDate = getDateAtOffset(takenAt, utcOffsetMinutes);
+  return takenDate === localDate ? undefined : `Taken on ${takenDate}`;
 }
 
 /** A collection without an entry here is still exported, with its stored fields only. */
@@ -75,6 +84,7 @@ const SUMMARIZERS: {
     item: `${log.medicationName} (${log.status})`,
     value: log.status === 'taken' ? log.amount : null,
     unit: log.doseUnit,
+    note: describeTakenDate(log),
   }),
   foodLogs: (log) => {
     const { carbsG, lowTreatmentCarbsG } = sumFoodLogs([log]);

@@ -33,10 +33,6 @@ export interface ProfileStore {
   dismissRefusal(): Promise<void>;
 }
 
-function getProfileState(stored: StoredProfile): ProfileState {
-  return { ...stored, profile: { ...stored.confirmedProfile, ...stored.pendingPatch } };
-}
-
 /** Keeps the fields that were not sent, or that changed again during the request. */
 function subtractPatch(pendingPatch: ProfilePatch, sentPatch: ProfilePatch): ProfilePatch {
   return Object.fromEntries(
@@ -50,7 +46,12 @@ function subtractPatch(pendingPatch: ProfilePatch, sentPatch: ProfilePatch): Pro
 export async function openProfileStore(
   storage: AccountStorage,
   fetchProfile: () => Promise<Profile>,
+  resolveProfile: (confirmedProfile: Profile, pendingPatch: ProfilePatch) => Profile,
 ): Promise<ProfileStore> {
+  function getProfileState(value: StoredProfile): ProfileState {
+    return { ...value, profile: resolveProfile(value.confirmedProfile, value.pendingPatch) };
+  }
+
   let stored = await storage.readValue<StoredProfile>(STORAGE_NAME).catch(() => undefined);
   if (!stored) {
     stored = { confirmedProfile: await fetchProfile(), pendingPatch: {}, refusalMessage: null };

@@ -49,3 +49,12 @@ it('reports an error when there is neither a copy nor a connection', async () =>
 
   expect(content.state.getState().guides).toEqual({ hasError: true });
 });
+
+it('makes no request for loadStoredContent without a copy', async () => {
+  const source = createSource({ status: 200, data: 'text' });
+  const { content } = await createTestPhone().signIn();
+
+  await content.loadStoredContent(source);
+
+  expect(source.fetchContent).not.toHaveBeenCalled();
+});

@@ -32,6 +32,8 @@ export interface ContentEntry<Content> {
 
 export interface ContentCache {
   state: StoreApi<Record<string, ContentEntry<unknown> | undefined>>;
+  /** Returns the stored content, if any, without the network. Never rejects. */
+  loadStoredContent<Content>(source: ContentSource<Content>): Promise<Content | undefined>;
   /** Returns the stored content, and downloads it only if there is none. Never rejects. */
   loadContent<Content>(source: ContentSource<Content>): Promise<Content | undefined>;
   /** Revalidates by ETag at most once an hour, without reading the stored content. Never rejects. */
@@ -82,6 +84,11 @@ export function createContentCache(
 
   return {
     state,
+
+    async loadStoredContent(source) {
+      await readStoredContent(source);
+      return getContent(source);
+    },
 
     async loadContent(source) {
       await readStoredContent(source);

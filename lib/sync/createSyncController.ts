@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getApiFailure, type ApiFailure } from '../api/apiFailure';
 import type { ApiClient } from '../api/createApiClient';
 import type { Services } from '../services/Services';
-import { createTaskQueue } from '../store/createTaskQueue';
+import { createTaskQueue, type TaskQueue } from '../store/createTaskQueue';
 import type { ProfileStore } from '../store/openProfileStore';
 import type { RecordStore } from '../store/RecordStore';
 
@@ -24,6 +24,8 @@ export interface SyncController {
   state: StoreApi<SyncStatus>;
   /** Syncs the profile and the records. Never rejects: a failure is in `state`. */
   syncNow(): Promise<void>;
+  /** Runs a task between two syncs, so that no older reply can replace what it stores. */
+  runExclusiveTask: TaskQueue;
   /** Syncs now, after each local change, on reconnection, on return to the foreground and periodically. */
   start(): void;
   stop(): void;
@@ -101,6 +103,7 @@ export function createSyncController(dependencies: SyncDependencies): SyncContro
   return {
     state,
     syncNow,
+    runExclusiveTask: enqueueTask,
 
     start() {
       if (unsubscribeFunctions.length > 0) return;

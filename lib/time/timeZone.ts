@@ -47,9 +47,13 @@ function formatWallClock(instant: Date | string, utcOffsetMinutes: number): stri
   return new Date(new Date(instant).getTime() + utcOffsetMinutes * MINUTE_MS).toISOString();
 }
 
+export function getDateAtOffset(instant: Date | string, utcOffsetMinutes: number): LocalDate {
+  return formatWallClock(instant, utcOffsetMinutes).slice(0, 10);
+}
+
 export function getLocalStamp(instant: Date, timeZone: string): LocalStamp {
   const utcOffsetMinutes = getUtcOffsetMinutes(instant, timeZone);
-  return { localDate: formatWallClock(instant, utcOffsetMinutes).slice(0, 10), utcOffsetMinutes };
+  return { localDate: getDateAtOffset(instant, utcOffsetMinutes), utcOffsetMinutes };
 }
 
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {

@@ -1,7 +1,7 @@
 import { getParsedValue } from '../input/parseNumber';
 import type { Services } from '../services/Services';
+import { getEntryStamp } from '../time/entryStamp';
 import { parseActivityMinutes, type Activity, type ActivityKind } from './activity';
-import { getEntryStamp } from './entryTime';
 
 const DEFAULT_ACTIVITY = { kind: 'walk', minutes: 30 } as const;
 

@@ -85,10 +85,31 @@ describe('syncSteps', () => {
     stepCounter.setStepCount(9000);
     await syncSteps(account);
     await account.store.deleteRecord('vitals', 'steps:2027-01-12');
+    await account.sync.syncNow();
 
     await syncSteps(account);
 
     expect(getCountsByDate()).toEqual({ '2027-01-12': 9000 });
+  });
+
+  it('keeps an unsent deletion, without which the server would keep the manual entry', async () => {
+    const vitals = [createVital('steps', 3000, 0, { source: 'manual' })];
+    const { account, stepCounter } = await createCountingPhone({ records: { vitals } });
+    stepCounter.setStepCount(9000);
+    await account.store.deleteRecord('vitals', 'steps:2027-01-12');
+
+    await syncSteps(account);
+
+    expect([...account.store.state.getState().outbox.values()]).toMatchObject([
+      { data: undefined },
+    ]);
+  });
+
+  it('resolves when the status cannot be stored', async () => {
+    const { account } = await createCountingPhone();
+    await account.storage.close();
+
+    await expect(syncSteps(account)).resolves.toBeUndefined();
   });
 
   it('does not restore a deleted device count', async () => {

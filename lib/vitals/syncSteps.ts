@@ -2,6 +2,7 @@ import type { Account } from '../accounts/Account';
 import type { PermissionStatus } from '../services/PermissionStatus';
 import { createTaskQueue } from '../store/createTaskQueue';
 import type { LocalValue } from '../store/openLocalState';
+import { getRecordKey } from '../store/records';
 import {
   addLocalDays,
   getTrailingRange,
@@ -52,7 +53,14 @@ async function importDeviceCounts({ services, store, localState }: Account): Pro
       getZonedInstant(addLocalDays(localDate, 1), '00:00', timeZone),
     );
     const stepCount = Math.min(MAX_DAILY_STEPS, deviceCount);
-    const stored = store.getRecords('vitals').find(({ id }) => id === getStepRecordId(localDate));
+    const recordId = getStepRecordId(localDate);
+    const pendingEntry = store.state.getState().outbox.get(getRecordKey('vitals', recordId));
+    if (pendingEntry && !pendingEntry.data) {
+      // A count would replace the unsent deletion, and the server would keep a manual entry.
+      importedCounts[localDate] = previousCounts[localDate] ?? 0;
+      continue;
+    }
+    const stored = store.getRecords('vitals').find(({ id }) => id === recordId);
     // A count hidden by a manual entry is not marked as imported, so deleting the entry restores it.
     if (stored?.source !== 'manual') importedCounts[localDate] = stepCount;
     // This also skips a count of zero, which means that the phone has no data for the day.
@@ -92,8 +100,19 @@ export function syncSteps(account: Account): Promise<void> {
     } catch {
       hasFailed = true;
     }
-    await localState.setValue(STEP_SYNC_STATUS, { permission, hasFailed });
+    // The status is visible before it is written, and the next sync writes it again.
+    await localState.setValue(STEP_SYNC_STATUS, { permission, hasFailed }).catch(() => undefined);
   });
+}
+
+/** Precedes a manual entry, so that deleting the entry brings the phone's count back. */
+export function clearImportedCount({ localState }: Account, localDate: LocalDate): Promise<void> {
+  return enqueueSync(() =>
+    localState.setValue(IMPORTED_STEP_COUNTS, {
+      ...localState.getValue(IMPORTED_STEP_COUNTS),
+      [localDate]: 0,
+    }),
+  );
 }
 
 /** Prompts for the permission, or opens the system settings once it has been denied. */

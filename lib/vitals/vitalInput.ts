@@ -1,8 +1,8 @@
 import { getParsedValue, type ParseResult } from '../input/parseNumber';
 import type { Services } from '../services/Services';
+import { getEntryStamp } from '../time/entryStamp';
 import { getLocalDate } from '../time/timeZone';
 import { parseDiastolic, parseSystolic } from './bloodPressure';
-import { getEntryStamp } from './entryTime';
 import type { VitalUnits } from './formatVital';
 import { formatHba1cValue, parseHba1c } from './hba1c';
 import { createStepRecord, parseSteps } from './steps';

@@ -7,8 +7,8 @@ import {
 } from '../input/parseNumber';
 import { formatSignedNumber } from './formatSignedNumber';
 
-export const MIN_WEIGHT_KG = 30;
-export const MAX_WEIGHT_KG = 300;
+const MIN_WEIGHT_KG = 30;
+const MAX_WEIGHT_KG = 300;
 const KG_PER_LB = 0.45359237;
 const LARGE_CHANGE_RATIO = 0.1;
 

@@ -1,5 +1,4 @@
 import type { GlucoseUnit } from '../../api/generated';
-import { getChartTime } from '../../charts/chartData';
 import { classifyGlucose, isLowGlucose } from '../../glucose/classifyGlucose';
 import {
   GLUCOSE_CONTEXT_LABELS,
@@ -18,7 +17,8 @@ import { formatGrams } from '../../nutrition/formatFood';
 import { MEAL_LABELS } from '../../nutrition/meals';
 import { sumFoodLogs } from '../../nutrition/totals';
 import { formatClockTime, formatLocalDate } from '../../time/formatTime';
-import { addLocalDays, DAY_MS, HOUR_MS, type LocalDate } from '../../time/localDate';
+import { HOUR_MS, type LocalDate } from '../../time/localDate';
+import { getDateAtOffset } from '../../time/timeZone';
 import {
   createHeading,
   createRow,
@@ -113,13 +113,9 @@ function createInsulinEntry(log: DoseLog): LogbookEntry {
   if (status === 'skipped')
     return { ...timeFields, value: '–', text: `${medicationName}, skipped` };
 
-  const dayOffset = Math.floor(
-    (getChartTime(instant, utcOffsetMinutes) - Date.parse(localDate)) / DAY_MS,
-  );
+  const takenDate = getDateAtOffset(instant, utcOffsetMinutes);
   const remark =
-    dayOffset === 0
-      ? ''
-      : ` (taken on ${formatLocalDate(addLocalDays(localDate, dayOffset), 'd MMM')})`;
+    takenDate === localDate ? '' : ` (taken on ${formatLocalDate(takenDate, 'd MMM')})`;
   return { ...timeFields, value: String(amount ?? '–'), text: medicationName + remark };
 }
 

@@ -1,0 +1,11 @@
+import type { Account } from '../accounts/Account';
+
+import { getChatSession } from './chatSession';
+
+/** Counts the messages that the server has not stored, in every thread opened since launch. */
+export function countUnsentMessages(account: Account): number {
+  return getChatSession(account)
+    .listConversations()
+    .flatMap(({ outbox }) => outbox.state.getState().outgoingMessages)
+    .filter(({ sequence }) => sequence === undefined).length;
+}
