@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { borderWidths, radius, sizes, spacing } from '../../lib/theme/tokens';
@@ -8,6 +8,10 @@ import type { Option } from './option';
 import { StyledText } from './StyledText';
 import { TAB_LIST_PROPS } from './tabListProps';
 import { Touchable } from './Touchable';
+
+const MAX_LABEL_SCALE = 1.5;
+/** Below this ratio of window width to font scale, four segments do not fit on one line. */
+const FOUR_SEGMENT_WIDTH = 350;
 
 interface SegmentedControlProps<Value> {
   /** Accessible name of the group. */
@@ -23,7 +27,9 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, fontScale } = useTheme();
+  const { width } = useWindowDimensions();
+  const hasTwoColumns = options.length === 4 && width / fontScale < FOUR_SEGMENT_WIDTH;
   const selectedStyle = {
     backgroundColor: colors.raised,
     borderColor: isLargeText ? colors.outline : colors.divider,
@@ -44,12 +50,13 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[styles.segment, hasTwoColumns && styles.halfWidth, isSelected && selectedStyle]}
           >
             <StyledText
               isBold={isSelected}
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               align="center"
+              maxScale={MAX_LABEL_SCALE}
             >
               {option.label}
             </StyledText>
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     padding: spacing.xxs,
     borderRadius: radius.card + spacing.xxs,
   },
+  halfWidth: { flexBasis: '50%' },
   segment: {
     flexGrow: 1,
     minHeight: sizes.minimumTarget,
