@@ -23,11 +23,6 @@ export async function renderNutrition(options: Parameters<typeof renderApp>[0]) 
   return { ...phone, store: phone.getAccount().store };
 }
 
-export async function pressButton(name: string | RegExp, role = 'button') {
-  const button = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(button));
-}
-
 export async function typeText(label: string, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import bundledGuides from '../../lib/lessons/bundledGuides.json';
+import { pressControl } from '../../test/pressControl';
 import { renderApp } from '../../test/renderApp';
 
 it.each(bundledGuides.guides)(
@@ -39,7 +40,7 @@ it('does not ask a member without a meter to log a reading', async () => {
 it('leads from an unknown slug to the list of guides', async () => {
   await renderApp({ route: '/guides/unknown' });
 
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'See all guides' })));
+  await pressControl('See all guides');
 
   expect(await screen.findByText('Sick days')).toBeOnTheScreen();
 });

@@ -80,7 +80,7 @@ export function LessonsScreen(): ReactElement {
           {hasProgrammeEnded && findNextWeek(weekStates) && (
             <Notice
               icon="ribbon"
-              title="Your 16 weeks are in"
+              title="You have reached the end of week 16"
               message="Every lesson stays open, so finish at your own pace."
               action={{ label: 'See my 16 weeks', onPress: openSummary }}
             />

@@ -43,6 +43,7 @@ interface QuizQuestionPageProps {
   questionNumber: number;
   questionCount: number;
   isSaving: boolean;
+  onCheck: (chosenIndex: number) => void;
   onContinue: (chosenIndex: number) => void;
 }
 
@@ -51,6 +52,7 @@ export function QuizQuestionPage({
   questionNumber,
   questionCount,
   isSaving,
+  onCheck,
   onContinue,
 }: QuizQuestionPageProps): ReactElement {
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
@@ -64,8 +66,10 @@ export function QuizQuestionPage({
   }
 
   function checkAnswer(): void {
+    if (chosenIndex === null) return;
     if (isCorrect) playSuccessHaptic();
     setIsChecked(true);
+    onCheck(chosenIndex);
   }
 
   const footer =

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { LessonProgress } from '../../lib/lessons/programme';
 import { createLessonHandlers, createProgress } from '../../test/lessonFactories';
+import { pressControl } from '../../test/pressControl';
 import { renderApp } from '../../test/renderApp';
 
 function renderQuiz(progress: LessonProgress[] = []) {
@@ -14,15 +15,13 @@ function renderQuiz(progress: LessonProgress[] = []) {
 
 async function checkAnswer(option: string) {
   fireEvent.press(await screen.findByRole('radio', { name: option }));
-  fireEvent.press(screen.getByRole('button', { name: 'Check answer' }));
+  await pressControl('Check answer');
 }
 
-async function answerQuiz(correctCount: number) {
-  for (let index = 0; index < 5; index += 1) {
+async function answerQuiz(correctCount: number, questionCount = 5) {
+  for (let index = 0; index < questionCount; index += 1) {
     await checkAnswer(index < correctCount ? 'Correct' : 'Wrong');
-    await act(async () =>
-      fireEvent.press(screen.getByRole('button', { name: /Next question|See my score/ })),
-    );
+    await pressControl(/Next question|See my score/);
   }
 }
 
@@ -48,6 +47,15 @@ it('check 6: completes the lesson at 3 of 5 on the retry', async () => {
   expect(getAccount().store.getRecords('progress')).toMatchObject([
     { quizScore: 3, status: 'completed' },
   ]);
+});
+
+it('stores the score when the last answer is checked', async () => {
+  const { getAccount } = await renderQuiz();
+  await answerQuiz(4, 4);
+
+  await checkAnswer('Correct');
+
+  expect(getAccount().store.getRecords('progress')).toMatchObject([{ quizScore: 5 }]);
 });
 
 it('marks the right answer and explains it after a wrong one', async () => {

@@ -24,14 +24,24 @@ function Quiz({
   const [isSaving, setIsSaving] = useState(false);
   const { week, quiz } = lesson;
 
+  function saveScore(allAnswers: number[]): Promise<void> {
+    const quizScore = countCorrectAnswers(quiz, allAnswers);
+    return saveQuizAttempt(account, { week, quizScore, questionCount: quiz.length });
+  }
+
+  /** A member can leave once the last answer is marked. `submitAnswer` reports a failed write. */
+  function checkAnswer(chosenIndex: number): void {
+    if (answers.length === quiz.length - 1)
+      saveScore([...answers, chosenIndex]).catch(() => undefined);
+  }
+
   /** The last answer leads to the result only once the score is stored. */
   async function submitAnswer(chosenIndex: number): Promise<void> {
     const nextAnswers = [...answers, chosenIndex];
     if (nextAnswers.length < quiz.length) return setAnswers(nextAnswers);
     setIsSaving(true);
     try {
-      const quizScore = countCorrectAnswers(quiz, nextAnswers);
-      await saveQuizAttempt(account, { week, quizScore, questionCount: quiz.length });
+      await saveScore(nextAnswers);
       setAnswers(nextAnswers);
     } catch (error) {
       showToast({ kind: 'error', message: describeApiError(error) });
@@ -56,6 +66,7 @@ function Quiz({
       questionNumber={answers.length + 1}
       questionCount={quiz.length}
       isSaving={isSaving}
+      onCheck={checkAnswer}
       onContinue={submitAnswer}
     />
   );

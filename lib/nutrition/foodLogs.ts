@@ -1,8 +1,8 @@
 import type { Meal } from '../api/generated';
 import { parseNumber, type ParseResult } from '../input/parseNumber';
 import type { StoredRecord } from '../store/records';
-import type { LocalDate } from '../time/localDate';
-import { getLocalStamp } from '../time/timeZone';
+import { MINUTE_MS, type LocalDate } from '../time/localDate';
+import { getLocalDate, getLocalStamp, getUtcOffsetMinutes } from '../time/timeZone';
 
 import { MEALS } from './meals';
 import { pickServing, type FoodServing } from './portions';
@@ -49,7 +49,12 @@ export function createFoodLog(
   };
 }
 
-/** An unchanged time keeps the log's date and offset, wherever the phone is now. */
+/** Returns how far the clock at which `log` was made is ahead of the clock of `timeZone`. */
+export function getClockShiftMs(log: FoodLogRecord, timeZone: string): number {
+  return (log.utcOffsetMinutes - getUtcOffsetMinutes(new Date(log.loggedAt), timeZone)) * MINUTE_MS;
+}
+
+/** A log made in another zone keeps its offset, so travel never moves it to another date. */
 export function editFoodLog(
   log: FoodLogRecord,
   entry: FoodEntry,
@@ -57,9 +62,14 @@ export function editFoodLog(
   timeZone: string,
 ): FoodLogRecord {
   const editedLog = createFoodLog(log.id, entry, mealTime, timeZone);
-  if (mealTime.eatenAt.getTime() !== Date.parse(log.loggedAt)) return editedLog;
   const { loggedAt, localDate, utcOffsetMinutes } = log;
-  return { ...editedLog, loggedAt, localDate, utcOffsetMinutes };
+  const eatenAtMs = mealTime.eatenAt.getTime();
+  if (eatenAtMs === Date.parse(loggedAt)) {
+    return { ...editedLog, loggedAt, localDate, utcOffsetMinutes };
+  }
+  if (getClockShiftMs(log, timeZone) === 0) return editedLog;
+  const wallClock = new Date(eatenAtMs + utcOffsetMinutes * MINUTE_MS);
+  return { ...editedLog, localDate: getLocalDate(wallClock, 'UTC'), utcOffsetMinutes };
 }
 
 function sortOldestFirst(logs: readonly FoodLogRecord[]): FoodLogRecord[] {
@@ -78,7 +88,10 @@ export function listDayMeals(logs: readonly FoodLogRecord[], localDate: LocalDat
   }));
 }
 
-/** Returns the meals of the last logged day before `localDate`, without low treatments. */
+/**
+ * Returns the meals of the last logged day before `localDate`, without low treatments, and without
+ * a meal whose foods are all in the same slot of `localDate` already.
+ */
 export function listRepeatableMeals(
   logs: readonly FoodLogRecord[],
   localDate: LocalDate,
@@ -88,7 +101,10 @@ export function listRepeatableMeals(
     (latestDate, log) => (log.localDate > latestDate ? log.localDate : latestDate),
     '',
   );
-  return listDayMeals(earlierLogs, lastDate).filter((meal) => meal.logs.length > 0);
+  const dayLogs = logs.filter((log) => log.localDate === localDate);
+  const isRepeated = ({ meal, name }: FoodLogRecord): boolean =>
+    dayLogs.some((log) => log.meal === meal && log.name === name);
+  return listDayMeals(earlierLogs, lastDate).filter((meal) => !meal.logs.every(isRepeated));
 }
 
 /** Returns the latest log of each food, newest first. Quick carbs are not a food. */

@@ -1,6 +1,7 @@
 import type { Food, Recipe } from '../api/generated';
 import type { StoredRecord } from '../store/records';
 
+import type { FoodEntry } from './foodLogs';
 import {
   applyPortion,
   pickServing,
@@ -24,6 +25,8 @@ export interface InitialAmount {
 export const RECIPE_ID_PREFIX = 'recipe:';
 export const RECIPE_SERVING_LABEL = '1 serving';
 const QUICK_CARBS_NAME = 'Quick carbs';
+/** Catalog foods that are eaten only to treat a low. */
+export const LOW_TREATMENT_FOOD_IDS = ['dish:glucose_tablet_4_g', 'dish:glucose_gel'];
 
 export function convertCatalogFood(food: Food): LoggableFood {
   return {
@@ -100,4 +103,13 @@ export function resolveAmount(
     serving: getPortionServing(food, portionIndex),
     servings: amount.servings,
   };
+}
+
+/** Returns `entry` with the nutrients of `food`, or unchanged if `food` or its portion is gone. */
+export function refreshEntry(entry: FoodEntry, food: LoggableFood | undefined): FoodEntry {
+  if (!food) return entry;
+  const { serving } = resolveAmount(food, entry);
+  return serving.servingLabel === entry.servingLabel
+    ? { ...entry, ...pickServing(serving) }
+    : entry;
 }

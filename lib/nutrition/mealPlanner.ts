@@ -1,6 +1,9 @@
 import type { Meal, Recipe } from '../api/generated';
 import type { LocalDate } from '../time/localDate';
+import { resolveWeightGoal, type WeightGoalProfile } from '../vitals/weightGoal';
 
+import type { FoodLogRecord } from './foodLogs';
+import { RECIPE_ID_PREFIX } from './loggableFoods';
 import { MEALS } from './meals';
 import { getMealCarbTarget, recommendRecipes, type FoodPreferences } from './recipes';
 
@@ -11,9 +14,12 @@ export interface PlannedMeal {
   servings: number;
 }
 
-export const CARB_TOLERANCE_RATIO = 0.1;
-/** A planned day under this much energy is flagged as too light. */
-export const MIN_DAILY_KCAL = 1200;
+interface PlanPreferences extends FoodPreferences {
+  minDailyKcal?: number;
+}
+
+const CARB_TOLERANCE_RATIO = 0.1;
+const MIN_DAILY_KCAL = { lose: 1200, keep_steady: 1800 };
 
 /** Servings are adjusted until the day is this close, so that most stay whole. */
 const FIT_TOLERANCE_RATIO = 0.04;
@@ -21,8 +27,8 @@ const SERVING_STEP = 0.25;
 const MIN_SERVINGS = 0.5;
 const MAX_SERVINGS = 2.5;
 const CANDIDATE_DAY_COUNT = 80;
-const PREFERRED_MIN_KCAL = 1300;
-const PREFERRED_MAX_KCAL = 1800;
+/** The preferred energy of a day, as margins above the member's minimum. */
+const PREFERRED_KCAL_MARGINS = { lower: 100, upper: 600 };
 /** A high carb target raises the preferred maximum: at 8 kcal/g, carbs are half of the energy. */
 const KCAL_PER_TARGET_CARB_G = 8;
 
@@ -36,6 +42,19 @@ const COST_WEIGHTS = {
   carbError: 20,
   per100KcalOutsideRange: 6,
 };
+
+/** A lighter day is flagged. A member who is to keep steady must not get a weight-loss plan. */
+export function getMinDailyKcal(profile: WeightGoalProfile): number {
+  return MIN_DAILY_KCAL[resolveWeightGoal(profile)?.kind ?? 'lose'];
+}
+
+export function isMealLogged(
+  { date, meal, recipe }: PlannedMeal,
+  logs: readonly FoodLogRecord[],
+): boolean {
+  const foodId = RECIPE_ID_PREFIX + recipe.id;
+  return logs.some((log) => log.localDate === date && log.meal === meal && log.foodId === foodId);
+}
 
 export function sumPlannedCarbs(meals: readonly PlannedMeal[]): number {
   return meals.reduce((total, { recipe, servings }) => total + recipe.carbsG * servings, 0);
@@ -85,12 +104,16 @@ function fitServings(meals: PlannedMeal[], dailyCarbG: number): PlannedMeal[] {
 function calculateDayCost(
   day: PlannedMeal[],
   earlierMeals: PlannedMeal[],
-  dailyCarbG: number,
+  { dailyCarbG, minDailyKcal = MIN_DAILY_KCAL.lose }: PlanPreferences,
 ): number {
   const previousDay = earlierMeals.slice(-MEALS.length);
   const kcal = sumPlannedKcal(day);
-  const maxKcal = Math.max(PREFERRED_MAX_KCAL, KCAL_PER_TARGET_CARB_G * dailyCarbG);
-  const kcalOutsideRange = Math.max(PREFERRED_MIN_KCAL - kcal, kcal - maxKcal, 0);
+  const minKcal = minDailyKcal + PREFERRED_KCAL_MARGINS.lower;
+  const maxKcal = Math.max(
+    minDailyKcal + PREFERRED_KCAL_MARGINS.upper,
+    KCAL_PER_TARGET_CARB_G * dailyCarbG,
+  );
+  const kcalOutsideRange = Math.max(minKcal - kcal, kcal - maxKcal, 0);
   let cost = meetsCarbTarget(day, dailyCarbG) ? 0 : COST_WEIGHTS.missedTarget;
   cost += COST_WEIGHTS.carbError * getCarbErrorRatio(day, dailyCarbG);
   cost += (COST_WEIGHTS.per100KcalOutsideRange * kcalOutsideRange) / 100;
@@ -114,7 +137,7 @@ function calculateDayCost(
  */
 export function planMeals(
   recipes: readonly Recipe[],
-  preferences: FoodPreferences,
+  preferences: PlanPreferences,
   dates: LocalDate[],
   getRandom: () => number,
 ): PlannedMeal[] {
@@ -139,7 +162,7 @@ export function planMeals(
       });
       return fitServings(meals, dailyCarbG);
     });
-    plan.push(...findMinimum(candidateDays, (day) => calculateDayCost(day, plan, dailyCarbG)));
+    plan.push(...findMinimum(candidateDays, (day) => calculateDayCost(day, plan, preferences)));
   }
   return plan;
 }

@@ -1,5 +1,5 @@
 import type { Meal } from '../api/generated';
-import { HOUR_MS, type LocalDate, type TimeOfDay } from '../time/localDate';
+import { addLocalDays, HOUR_MS, type LocalDate, type TimeOfDay } from '../time/localDate';
 import { getLocalDate, getZonedInstant, getZonedTimeOfDay } from '../time/timeZone';
 
 /** In the order of a day. */
@@ -12,12 +12,14 @@ export const MEAL_LABELS: Record<Meal, string> = {
   dinner: 'Dinner',
 };
 
+const BREAKFAST_START_TIME: TimeOfDay = '04:00';
+
 const MEAL_START_TIMES: [startTime: TimeOfDay, meal: Meal][] = [
   ['22:00', 'snack'],
   ['17:30', 'dinner'],
   ['15:00', 'snack'],
   ['11:00', 'lunch'],
-  ['04:00', 'breakfast'],
+  [BREAKFAST_START_TIME, 'breakfast'],
 ];
 
 const USUAL_MEAL_TIMES: Record<Meal, TimeOfDay> = {
@@ -34,6 +36,13 @@ export function parseMeal(text: string | undefined): Meal | undefined {
 export function suggestMeal(now: Date, timeZone: string): Meal {
   const timeOfDay = getZonedTimeOfDay(now, timeZone);
   return MEAL_START_TIMES.find(([startTime]) => timeOfDay >= startTime)?.[1] ?? 'snack';
+}
+
+/** Returns today, or yesterday for a lunch or dinner logged between midnight and breakfast. */
+export function suggestMealDate(meal: Meal, now: Date, timeZone: string): LocalDate {
+  const isBeforeBreakfast = getZonedTimeOfDay(now, timeZone) < BREAKFAST_START_TIME;
+  const isYesterday = isBeforeBreakfast && (meal === 'lunch' || meal === 'dinner');
+  return addLocalDays(getLocalDate(now, timeZone), isYesterday ? -1 : 0);
 }
 
 /** Returns `now` for a meal being eaten, the usual hour for an earlier one, and never the future. */

@@ -1,6 +1,6 @@
 import { createFood } from '../../test/nutritionFactories';
 
-import { listSwaps } from './swaps';
+import { listRegionSwaps, listSwaps } from './swaps';
 
 const laksa = createFood({ id: 'laksa', carbsG: 60, swapIds: ['pork-soup', 'tofu-soup'] });
 const porkSoup = createFood({ id: 'pork-soup', carbsG: 10 });
@@ -22,4 +22,9 @@ it('omits a swap that breaks the diet', () => {
 
 it('omits a swap that a correction left with more carbs', () => {
   expect(listSwaps(laksa, indexFoods({ ...porkSoup, carbsG: 70 }), 'none')).toEqual([]);
+});
+
+it('lists no pork dish for a halal member to swap from', () => {
+  const porkNoodles = createFood({ isEstimate: true, swapIds: ['tofu-soup'] });
+  expect(listRegionSwaps(indexFoods(porkNoodles, tofuSoup), 'singapore', 'halal')).toEqual([]);
 });

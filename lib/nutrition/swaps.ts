@@ -21,9 +21,11 @@ export function listSwaps(food: Food, foodsById: FoodsById, diet: Diet): FoodSwa
 
 /** Returns the best swap for each of the region's dishes that the member might eat. */
 export function listRegionSwaps(foodsById: FoodsById, region: Region, diet: Diet): FoodSwap[] {
+  // `/foods` omits an empty `diets`. A dish without it suits no diet; a USDA food may be unclassified.
+  const isUnclassified = (food: Food): boolean => !food.diets && !food.isEstimate;
   return [...foodsById.values()]
     .filter((food) => food.swapIds && (food.region === region || food.everydayRank === 0))
-    .filter((food) => food.diets === undefined || suitsDiet(food, diet))
+    .filter((food) => isUnclassified(food) || suitsDiet(food, diet))
     .flatMap((food) => listSwaps(food, foodsById, diet).slice(0, 1))
     .sort((first, second) => first.food.name.localeCompare(second.food.name));
 }

@@ -2,12 +2,21 @@ import { useState } from 'react';
 
 import type { Meal } from '../api/generated';
 import { useServices } from '../services/ServicesContext';
-import type { LocalDate } from '../time/localDate';
+import { HOUR_MS, type LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/timeZone';
 import { useNow, useTimeZone } from '../time/useClock';
 
 import type { MealTime } from './foodLogs';
-import { suggestMeal, suggestMealTime } from './meals';
+import { suggestMeal, suggestMealDate, suggestMealTime } from './meals';
+
+/** A screen left open this long is being used for another meal. */
+const SELECTION_TIMEOUT_MS = 2 * HOUR_MS;
+
+interface MealSelection {
+  startedAt: Date;
+  meal?: Meal;
+  eatenAt?: Date;
+}
 
 export interface MealTimeDefaults {
   meal?: Meal;
@@ -30,16 +39,20 @@ export function useMealTime(defaults: MealTimeDefaults): MealTimeState {
   const { clock } = useServices();
   const now = useNow();
   const timeZone = useTimeZone();
-  const [initialMeal] = useState(() => defaults.meal ?? suggestMeal(now, timeZone));
-  const [meal, setMeal] = useState(initialMeal);
-  const [chosenTime, setChosenTime] = useState<Date>();
+  const [selection, setSelection] = useState<MealSelection>({ startedAt: now });
+  const isExpired = now.getTime() - selection.startedAt.getTime() > SELECTION_TIMEOUT_MS;
+  // The form for an existing log keeps its edits.
+  if (isExpired && !defaults.eatenAt) setSelection({ startedAt: now });
+
+  const initialMeal = defaults.meal ?? suggestMeal(selection.startedAt, timeZone);
+  const { meal = initialMeal, eatenAt: chosenTime } = selection;
 
   const getEatenAt = (currentTime: Date): Date =>
     chosenTime ??
     defaults.eatenAt ??
     suggestMealTime(
       meal,
-      defaults.localDate ?? getLocalDate(currentTime, timeZone),
+      defaults.localDate ?? suggestMealDate(meal, currentTime, timeZone),
       currentTime,
       timeZone,
     );
@@ -52,8 +65,8 @@ export function useMealTime(defaults: MealTimeDefaults): MealTimeState {
     localDate: getLocalDate(eatenAt, timeZone),
     isEdited: chosenTime !== undefined || meal !== initialMeal,
     error: isInFuture ? 'That time has not come yet. Choose when you ate.' : undefined,
-    setMeal,
-    setEatenAt: setChosenTime,
+    setMeal: (nextMeal) => setSelection({ ...selection, meal: nextMeal }),
+    setEatenAt: (nextTime) => setSelection({ ...selection, eatenAt: nextTime }),
     resolveMealTime: () => (isInFuture ? null : { meal, eatenAt: getEatenAt(clock.getNow()) }),
   };
 }

@@ -5,6 +5,7 @@ import { useAccount } from '../../../lib/accounts/useAccount';
 import { getParsedValue } from '../../../lib/input/parseNumber';
 import {
   editFoodLog,
+  getClockShiftMs,
   parseQuickCarbs,
   type FoodEntry,
   type FoodLogRecord,
@@ -14,6 +15,7 @@ import { roundTo } from '../../../lib/nutrition/portions';
 import { useFoodAmount } from '../../../lib/nutrition/useFoodAmount';
 import { useMealTime } from '../../../lib/nutrition/useMealTime';
 import { useDeleteRecord } from '../../records/useDeleteRecord';
+import { useTimeZone } from '../../../lib/time/useClock';
 import { ActionButton } from '../../ui/ActionButton';
 import { PageContainer } from '../../ui/PageContainer';
 import { navigateBack } from '../../ui/PageHeader';
@@ -28,7 +30,8 @@ import { QuickCarbsFields, type QuickCarbsText } from '../log/QuickCarbsFields';
 
 /** Works from the log's own copy of the food, so a later catalog change never alters it. */
 export function EditFoodLogForm({ log }: { log: FoodLogRecord }): ReactElement {
-  const { store, services } = useAccount();
+  const { store } = useAccount();
+  const timeZone = useTimeZone();
   const showToast = useToast();
   const deleteLog = useDeleteRecord('foodLogs', 'Removed from your diary');
   const isQuickCarbs = log.servingG === null;
@@ -63,7 +66,6 @@ export function EditFoodLogForm({ log }: { log: FoodLogRecord }): ReactElement {
     const resolvedTime = mealTime.resolveMealTime();
     if (!entry || !resolvedTime) return;
     try {
-      const timeZone = services.clock.getTimeZone();
       await store.saveRecord('foodLogs', editFoodLog(log, entry, resolvedTime, timeZone));
     } catch {
       showToast({ kind: 'error', message: 'We could not save that. Please try again.' });
@@ -93,7 +95,7 @@ export function EditFoodLogForm({ log }: { log: FoodLogRecord }): ReactElement {
           <AmountFields amount={amount} isSubmitted={isSubmitted} />
         </SurfaceCard>
       )}
-      <MealTimeFields mealTime={mealTime} />
+      <MealTimeFields mealTime={mealTime} clockShiftMs={getClockShiftMs(log, timeZone)} />
       <LowTreatmentToggle value={isLowTreatment} onChange={setIsLowTreatment} />
       <ActionButton
         label="Delete entry"

@@ -13,9 +13,9 @@ export function MealResponseNotice({ foodId }: { foodId: string }): ReactElement
   const change = describeGlucoseChange(response.medianRiseMgdl, glucoseUnit);
   return (
     <Notice
-      tone="high"
+      tone="brand"
       icon="analytics"
-      message={`After meals with this, your glucose ${change} (${response.pairCount} times).`}
+      message={`Across ${response.pairCount} meals with this food, your glucose ${change}.`}
     />
   );
 }

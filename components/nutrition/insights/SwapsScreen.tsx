@@ -46,6 +46,11 @@ function SwapList(): ReactElement {
           />
         ))}
       </ListCard>
+      {diet !== 'none' && (
+        <StyledText variant="caption">
+          Our recipes for these suit your diet. Stalls and brands differ, so ask what goes in.
+        </StyledText>
+      )}
       {selectedFood && (
         <StandaloneFoodSheet food={selectedFood} onClose={() => setSelectedFood(undefined)} />
       )}

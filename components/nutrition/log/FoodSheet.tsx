@@ -2,7 +2,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useActiveLow } from '../../../lib/glucose/useGlucose';
 import { formatGrams, formatMacronutrients, joinDetails } from '../../../lib/nutrition/formatFood';
-import type { InitialAmount, LoggableFood } from '../../../lib/nutrition/loggableFoods';
+import {
+  LOW_TREATMENT_FOOD_IDS,
+  type InitialAmount,
+  type LoggableFood,
+} from '../../../lib/nutrition/loggableFoods';
 import { scaleNutrients } from '../../../lib/nutrition/portions';
 import { useFoodAmount } from '../../../lib/nutrition/useFoodAmount';
 import { Divider } from '../../ui/Divider';
@@ -37,8 +41,9 @@ export function FoodSheet({
 }: FoodSheetProps): ReactElement {
   const amount = useFoodAmount(food, initialAmount);
   const logFoods = useLogFoods(mealTime, onLogged);
-  const [isLowTreatment, setIsLowTreatment] = useState(false);
   const isLowActive = useActiveLow() !== null;
+  const [isLikelyTreatment] = useState(isLowActive || LOW_TREATMENT_FOOD_IDS.includes(food.foodId));
+  const [isLowTreatment, setIsLowTreatment] = useState(isLikelyTreatment);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { serving, servings } = amount;
 
@@ -47,6 +52,9 @@ export function FoodSheet({
     if (servings.isValid) void logFoods([{ ...serving, servings: servings.value, isLowTreatment }]);
   }
 
+  const treatmentToggle = (
+    <LowTreatmentToggle value={isLowTreatment} onChange={setIsLowTreatment} />
+  );
   const details = (
     <>
       <Divider />
@@ -67,7 +75,7 @@ export function FoodSheet({
         </Stack>
         <FavouriteButton foodId={food.foodId} />
       </Row>
-      <LowTreatmentToggle value={isLowTreatment} onChange={setIsLowTreatment} />
+      {!isLikelyTreatment && treatmentToggle}
       {!isLowTreatment && !isLowActive && suggestions}
     </>
   );
@@ -81,6 +89,7 @@ export function FoodSheet({
       onSubmit={submitFood}
     >
       <AmountFields amount={amount} isSubmitted={isSubmitted} />
+      {isLikelyTreatment && treatmentToggle}
       <MealResponseNotice foodId={food.foodId} />
     </LogSheet>
   );

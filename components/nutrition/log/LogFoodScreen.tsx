@@ -64,6 +64,7 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
   const deferredQuery = useDeferredValue(query.trim());
   const [listName, setListName] = useState<SavedListName>('recent');
   const [sheet, setSheet] = useState<OpenSheet>();
+  const [hasLogged, setHasLogged] = useState(false);
 
   const selectFood = useCallback((selection: FoodSelection) => {
     Keyboard.dismiss();
@@ -80,6 +81,7 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
     onLogged() {
       setSheet(undefined);
       setQuery('');
+      setHasLogged(true);
     },
   };
 
@@ -143,7 +145,9 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
     <PageContainer
       title={`Log ${mealTime.meal}`}
       rightAction={
-        mealLogs.length > 0 && <ActionButton label="Done" isCompact onPress={navigateBack} />
+        (hasLogged || mealLogs.length > 0) && (
+          <ActionButton label="Done" isCompact onPress={navigateBack} />
+        )
       }
     >
       <DailyTotalsCard localDate={localDate} />

@@ -1,3 +1,4 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { ReactElement } from 'react';
 
 import { MEAL_LABELS, MEALS } from '../../../lib/nutrition/meals';
@@ -8,7 +9,13 @@ import { SelectInput } from '../../ui/SelectInput';
 
 const MEAL_OPTIONS = MEALS.map((meal) => ({ value: meal, label: MEAL_LABELS[meal] }));
 
-export function MealTimeFields({ mealTime }: { mealTime: MealTimeState }): ReactElement {
+interface MealTimeFieldsProps {
+  mealTime: MealTimeState;
+  /** Shows the time on a clock this far ahead of the phone's, for a log made in another zone. */
+  clockShiftMs?: number;
+}
+
+export function MealTimeFields({ mealTime, clockShiftMs = 0 }: MealTimeFieldsProps): ReactElement {
   const now = useNow();
   return (
     <>
@@ -20,10 +27,11 @@ export function MealTimeFields({ mealTime }: { mealTime: MealTimeState }): React
       />
       <DateTimeInput
         label="When you ate"
-        value={mealTime.eatenAt}
-        maximumDate={now}
+        hint={clockShiftMs === 0 ? undefined : 'In the local time of where you ate'}
+        value={addMilliseconds(mealTime.eatenAt, clockShiftMs)}
+        maximumDate={addMilliseconds(now, clockShiftMs)}
         error={mealTime.error}
-        onChange={mealTime.setEatenAt}
+        onChange={(shownTime) => mealTime.setEatenAt(addMilliseconds(shownTime, -clockShiftMs))}
       />
     </>
   );

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 
 import type { LoggedMeal } from '../../../lib/nutrition/foodLogs';
 import { formatGrams } from '../../../lib/nutrition/formatFood';
+import { refreshEntry } from '../../../lib/nutrition/loggableFoods';
 import { sumFoodLogs } from '../../../lib/nutrition/totals';
+import { useFoodCatalog } from '../../../lib/nutrition/useFoodCatalog';
+import { useFoodLookup } from '../../../lib/nutrition/useFoodLookup';
 import { useMealTime } from '../../../lib/nutrition/useMealTime';
 import type { LocalDate } from '../../../lib/time/localDate';
 import { Divider } from '../../ui/Divider';
@@ -19,7 +22,7 @@ interface RepeatMealSheetProps extends Omit<SheetProps, 'mealTime'> {
   localDate?: LocalDate;
 }
 
-/** Copies a meal into the same slot of another day, whatever the time is now. */
+/** Copies a meal into the same slot of another day, with each food's current nutrients. */
 export function RepeatMealSheet({
   loggedMeal: { meal, logs },
   localDate,
@@ -28,21 +31,23 @@ export function RepeatMealSheet({
 }: RepeatMealSheetProps): ReactElement {
   const mealTime = useMealTime({ meal, localDate });
   const logFoods = useLogFoods(mealTime, onLogged);
+  const findFood = useFoodLookup(useFoodCatalog().foodsById);
+  const entries = logs.map((log) => refreshEntry(log, findFood(log.foodId)));
   return (
     <LogSheet
       title={`Repeat this ${meal}`}
       mealTime={mealTime}
       onClose={onClose}
-      onSubmit={() => logFoods(logs)}
+      onSubmit={() => logFoods(entries)}
     >
       <Stack gap="none">
-        {logs.map((log) => (
-          <FoodRow key={log.id} food={log} servings={log.servings} />
+        {entries.map((entry, index) => (
+          <FoodRow key={logs[index].id} food={entry} servings={entry.servings} />
         ))}
       </Stack>
       {logs.length > 1 && (
         <StyledText isBold color="food" align="right">
-          {formatGrams(sumFoodLogs(logs).carbsG)} carbs in all
+          {formatGrams(sumFoodLogs(entries).carbsG)} carbs in all
         </StyledText>
       )}
       <Divider />

@@ -1,8 +1,10 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
+import { MEALS } from '../../../lib/nutrition/meals';
 import { createRecipe } from '../../../test/nutritionFactories';
-import { pressButton, renderNutrition } from '../../../test/renderNutrition';
+import { pressControl } from '../../../test/pressControl';
+import { renderNutrition } from '../../../test/renderNutrition';
 
 const route = '/nutrition/meals';
 
@@ -27,15 +29,15 @@ const plannedLunch = {
 
 it('plans every slot of the week', async () => {
   const { store } = await renderNutrition({ route });
-  await pressButton('Plan my week');
+  await pressControl('Plan my week');
   await screen.findByText('The whole week');
   expect(store.getRecords('mealPlan')).toHaveLength(28);
 });
 
 it('swaps a meal in its slot', async () => {
   const { store } = await renderNutrition({ route, ...plannedLunch });
-  await pressButton('Swap lunch');
-  await pressButton(/Tofu bowl/);
+  await pressControl('Swap lunch');
+  await pressControl(/Tofu bowl/);
   expect(store.getRecords('mealPlan')).toMatchObject([
     { id: '2027-01-12:lunch', recipeId: 'tofu-bowl' },
   ]);
@@ -43,19 +45,48 @@ it('swaps a meal in its slot', async () => {
 
 it('undoes a swap', async () => {
   const { store } = await renderNutrition({ route, ...plannedLunch });
-  await pressButton('Swap lunch');
-  await pressButton(/Tofu bowl/);
-  await pressButton('Undo');
+  await pressControl('Swap lunch');
+  await pressControl(/Tofu bowl/);
+  await pressControl('Undo');
   expect(store.getRecords('mealPlan')).toMatchObject([{ recipeId: 'pork-soup', servings: 1.5 }]);
 });
 
 it('logs a planned meal at its planned portion', async () => {
   const { store } = await renderNutrition({ route, ...plannedLunch });
-  await pressButton('Log lunch');
-  await pressButton('Add to lunch');
+  await pressControl('Log lunch');
+  await pressControl('Add to lunch');
   expect(store.getRecords('foodLogs')).toMatchObject([
     { foodId: 'recipe:pork-soup', meal: 'lunch', servings: 1.5, carbsG: 40 },
   ]);
+});
+
+it('keeps a logged meal when the week is planned again', async () => {
+  const { store } = await renderNutrition({ route });
+  await pressControl('Plan my week');
+  await pressControl('Log breakfast');
+  await pressControl('Add to breakfast');
+  const saveRecord = jest.spyOn(store, 'saveRecord');
+  await pressControl('Plan my week again');
+  expect(saveRecord.mock.calls.map(([, { id }]) => id)).not.toContain('2027-01-12:breakfast');
+});
+
+it('moves to the new day at midnight', async () => {
+  const { services } = await renderNutrition({ route, ...plannedLunch });
+  await screen.findByText('The whole week');
+  await act(async () => services.clock.setNow('2027-01-12T16:01:00.000Z'));
+  expect(screen.getByRole('tab', { name: /^Wednesday/ })).toBeSelected();
+});
+
+it('flags a 1,350 kcal day for a pregnant member', async () => {
+  const mealPlan = MEALS.map((meal) => ({
+    ...plannedLunch.records.mealPlan[0],
+    id: `2027-01-12:${meal}`,
+    meal,
+    servings: 0.75,
+  }));
+  const profile = { maternityStatus: 'pregnant' };
+  await renderNutrition({ route, ...plannedLunch, profile, records: { mealPlan } });
+  expect(await screen.findByText(/light on energy/)).toBeOnTheScreen();
 });
 
 it('hides a planned meal that a new diet excludes', async () => {
@@ -66,7 +97,7 @@ it('hides a planned meal that a new diet excludes', async () => {
 
 it('recommends only recipes that suit the diet', async () => {
   await renderNutrition({ route, ...plannedLunch, profile: { diet: 'vegan' } });
-  await pressButton('Recipes', 'tab');
+  await pressControl('Recipes', 'tab');
   expect(await screen.findAllByRole('button', { name: /g carbs/ })).toHaveLength(1);
 });
 
@@ -75,8 +106,8 @@ it('logs a recipe as food', async () => {
     ...plannedLunch,
     route: '/nutrition/recipes/tofu-bowl',
   });
-  await pressButton('Log this meal');
-  await pressButton('Add to breakfast');
+  await pressControl('Log this meal');
+  await pressControl('Add to breakfast');
   expect(store.getRecords('foodLogs')).toMatchObject([
     { name: 'Tofu bowl', servings: 1, isEstimate: true },
   ]);
@@ -84,22 +115,22 @@ it('logs a recipe as food', async () => {
 
 it('scales the ingredients to the servings being cooked', async () => {
   await renderNutrition({ ...plannedLunch, route: '/nutrition/recipes/tofu-bowl' });
-  await pressButton('Increase servings to cook');
+  await pressControl('Increase servings to cook');
   expect(screen.getByText('325 g')).toBeOnTheScreen();
 });
 
 it('ticks off a shopping item', async () => {
   await renderNutrition({ route, ...plannedLunch });
-  await pressButton('Shopping', 'tab');
-  await pressButton(/^Firm tofu/, 'checkbox');
+  await pressControl('Shopping', 'tab');
+  await pressControl(/^Firm tofu/, 'checkbox');
   expect(screen.getByText('1 of 1 ticked off')).toBeOnTheScreen();
 });
 
 it('shares the shopping list as text', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await renderNutrition({ route, ...plannedLunch });
-  await pressButton('Shopping', 'tab');
-  await pressButton('Share what is left');
+  await pressControl('Shopping', 'tab');
+  await pressControl('Share what is left');
   expect(share).toHaveBeenCalledWith({ message: 'Chilled and frozen\n- Firm tofu: 195\u00a0g' });
 });
 

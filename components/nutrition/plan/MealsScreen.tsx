@@ -31,8 +31,11 @@ interface MealsTabProps {
 
 function MealsTab({ tabName, recipes, onOpenPlan }: MealsTabProps): ReactElement {
   const today = useToday();
-  const [chosenDate, setChosenDate] = useState<LocalDate>(today);
-  const selectedDate = chosenDate < getWeekRange(today).startDate ? today : chosenDate;
+  const [chosenDate, setChosenDate] = useState<LocalDate>();
+  const selectedDate =
+    chosenDate && chosenDate >= getWeekRange(today).startDate ? chosenDate : today;
+  // Today stays unpinned, so that the plan rolls over at midnight.
+  const selectDate = (date: LocalDate): void => setChosenDate(date === today ? undefined : date);
   const week = getWeekRange(selectedDate);
   const plan = useMealPlan(recipes, week);
   if (tabName === 'recipes') return <RecipeBrowser recipes={recipes} />;
@@ -42,14 +45,14 @@ function MealsTab({ tabName, recipes, onOpenPlan }: MealsTabProps): ReactElement
         selectedDate={selectedDate}
         minimumDate={today}
         maximumDate={addLocalDays(today, 7)}
-        onSelect={setChosenDate}
+        onSelect={selectDate}
       />
       {tabName === 'week' ? (
         <WeekPlan
           plan={plan}
           recipes={recipes}
           selectedDate={selectedDate}
-          onSelectDate={setChosenDate}
+          onSelectDate={selectDate}
         />
       ) : (
         <ShoppingList meals={plan.meals} weekStartDate={week.startDate} onOpenPlan={onOpenPlan} />

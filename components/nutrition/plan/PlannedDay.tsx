@@ -3,15 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useMemberProfile } from '../../../lib/accounts/useAccount';
 import type { Meal, Recipe } from '../../../lib/api/generated';
 import { formatGrams, formatKcal } from '../../../lib/nutrition/formatFood';
+import { convertRecipe, RECIPE_SERVING_LABEL } from '../../../lib/nutrition/loggableFoods';
 import {
-  convertRecipe,
-  RECIPE_ID_PREFIX,
-  RECIPE_SERVING_LABEL,
-} from '../../../lib/nutrition/loggableFoods';
-import {
+  getMinDailyKcal,
+  isMealLogged,
   listMealAlternatives,
   meetsCarbTarget,
-  MIN_DAILY_KCAL,
   sumPlannedCarbs,
   sumPlannedKcal,
   type PlannedMeal,
@@ -45,7 +42,8 @@ interface PlannedDayProps {
 }
 
 function DaySummary({ day }: { day: PlannedMeal[] }): ReactElement {
-  const { dailyCarbG } = useMemberProfile();
+  const profile = useMemberProfile();
+  const { dailyCarbG } = profile;
   const kcal = sumPlannedKcal(day);
   const isComplete = day.length === MEALS.length;
   return (
@@ -59,7 +57,7 @@ function DaySummary({ day }: { day: PlannedMeal[] }): ReactElement {
           message="This day is more than 10% from your carb target. Plan your week again to match it."
         />
       )}
-      {isComplete && kcal < MIN_DAILY_KCAL && (
+      {isComplete && kcal < getMinDailyKcal(profile) && (
         <Notice
           tone="warning"
           icon="warning"
@@ -96,9 +94,7 @@ export function PlannedDay({ date, plan, recipes }: PlannedDayProps): ReactEleme
       );
     }
     const { recipe, servings } = plannedMeal;
-    const isLogged = logs.some(
-      (log) => log.meal === meal && log.foodId === RECIPE_ID_PREFIX + recipe.id,
-    );
+    const isLogged = isMealLogged(plannedMeal, logs);
     const actions = !isLogged && (
       <>
         <IconButton

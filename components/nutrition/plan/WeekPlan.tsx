@@ -3,9 +3,20 @@ import type { ReactElement } from 'react';
 import { useMemberProfile } from '../../../lib/accounts/useAccount';
 import type { Recipe } from '../../../lib/api/generated';
 import { formatGrams } from '../../../lib/nutrition/formatFood';
-import { planMeals, sumPlannedCarbs } from '../../../lib/nutrition/mealPlanner';
+import {
+  getMinDailyKcal,
+  isMealLogged,
+  planMeals,
+  sumPlannedCarbs,
+} from '../../../lib/nutrition/mealPlanner';
+import { useDayLogs } from '../../../lib/nutrition/useDayLogs';
 import type { MealPlan } from '../../../lib/nutrition/useMealPlan';
-import { getWeekRange, listDatesInRange, type LocalDate } from '../../../lib/time/localDate';
+import {
+  addLocalDays,
+  getWeekRange,
+  listDatesInRange,
+  type LocalDate,
+} from '../../../lib/time/localDate';
 import { useToday } from '../../../lib/time/useClock';
 import { ActionButton } from '../../ui/ActionButton';
 import { EmptyState } from '../../ui/EmptyState';
@@ -33,6 +44,7 @@ export function WeekPlan({
 }: WeekPlanProps): ReactElement {
   const profile = useMemberProfile();
   const today = useToday();
+  const todaysLogs = useDayLogs(today);
   const { savePlan, isSaving } = useSavePlan(plan);
   const dates = listDatesInRange(getWeekRange(selectedDate));
 
@@ -41,10 +53,15 @@ export function WeekPlan({
     return day.length > 0 ? sumPlannedCarbs(day) : undefined;
   }
 
-  /** Past days keep the plan that they had. */
+  /** Past days keep their plan, and so does today once one of its meals is logged. */
   function planWeek(): void {
-    const openDates = dates.filter((date) => date >= today || getPlannedCarbs(date) === undefined);
-    void savePlan(planMeals(recipes, profile, openDates, Math.random), 'Your week is planned');
+    const hasStartedToday = plan.meals.some((meal) => isMealLogged(meal, todaysLogs));
+    const firstOpenDate = hasStartedToday ? addLocalDays(today, 1) : today;
+    const openDates = dates.filter(
+      (date) => date >= firstOpenDate || getPlannedCarbs(date) === undefined,
+    );
+    const preferences = { ...profile, minDailyKcal: getMinDailyKcal(profile) };
+    void savePlan(planMeals(recipes, preferences, openDates, Math.random), 'Your week is planned');
   }
 
   if (isSaving) return <Skeleton variant="card" count={4} />;

@@ -48,12 +48,18 @@ def _build_dish(dish: Dish) -> Food:
         region=dish.region,
         source=DISH_SOURCE,
         is_estimate=True,
-        everyday_rank=EverydayRank.EVERYDAY if dish.is_everyday else EverydayRank.COMMON,
+        everyday_rank=_get_dish_rank(dish),
         diets=_list_dish_diets(dish),
     )
     food.set_nutrients(compute_dish_nutrients(dish.formula))
     food.set_portions(dish.portions)
     return food
+
+
+def _get_dish_rank(dish: Dish) -> EverydayRank:
+    if dish.is_staple:
+        return EverydayRank.STAPLE
+    return EverydayRank.EVERYDAY if dish.is_everyday else EverydayRank.COMMON
 
 
 def _list_dish_diets(dish: Dish) -> list[str]:

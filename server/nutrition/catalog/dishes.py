@@ -27,6 +27,7 @@ class Dish:
     name: str
     aliases: list[str]
     is_everyday: bool
+    is_staple: bool
     portions: list[Portion]
     formula: Formula
 
@@ -40,6 +41,7 @@ def load_dishes() -> list[Dish]:
             name=table["name"],
             aliases=table.get("aliases", []),
             is_everyday=table.get("is_everyday", False),
+            is_staple=table.get("is_staple", False),
             portions=[
                 Portion(label=label, grams=grams) for label, grams in table["portions"].items()
             ],

@@ -7,8 +7,9 @@ from django.core.exceptions import ValidationError
 
 from accounts.choices import Region
 from nutrition.catalog.bundle import build_bundled_foods
-from nutrition.catalog.dishes import load_dishes
-from nutrition.models import SERVING_G, EverydayRank
+from nutrition.catalog.dishes import expand_formula, load_dishes
+from nutrition.ingredients import get_ingredient
+from nutrition.models import SERVING_G, SERVING_KCAL, SERVING_NUTRIENT_G, EverydayRank
 from nutrition.selectors import serialize_food
 from nutrition.serializers import FoodLogSerializer
 
@@ -42,6 +43,22 @@ def test_every_portion_has_a_weight_that_a_log_accepts(foods):
     weights_g = [portion["grams"] for food in foods.values() for portion in food.list_portions()]
 
     assert SERVING_G.minimum <= min(weights_g) <= max(weights_g) <= SERVING_G.maximum
+
+
+def test_every_portion_has_nutrients_that_a_log_accepts(foods):
+    assert [
+        (food.id, portion["label"])
+        for food in foods.values()
+        for portion in food.list_portions()
+        if food.kcal * portion["grams"] / 100 > SERVING_KCAL.maximum
+        or max(food.carbs_g, food.protein_g, food.fat_g) * portion["grams"] / 100
+        > SERVING_NUTRIENT_G.maximum
+    ] == []
+
+
+@pytest.mark.parametrize("food_id", ["dish:glucose_tablet_4_g", "dish:glucose_gel"])
+def test_low_treatment_is_a_staple_of_every_region(foods, food_id):
+    assert foods[food_id].everyday_rank == EverydayRank.STAPLE
 
 
 def test_every_default_serving_can_be_logged(foods):
@@ -92,6 +109,21 @@ def test_every_swap_saves_a_fifth_of_the_carbs(swaps):
         for food, swap in swaps
         if swap.get_serving_nutrients().carbs_g
         > food.get_serving_nutrients().carbs_g * MAX_SWAP_CARB_RATIO
+    ] == []
+
+
+def test_no_vegetarian_swap_shown_in_south_asia_has_egg(swaps):
+    formulas = {f"dish:{dish.key}": dish.formula for dish in load_dishes()}
+
+    assert [
+        (food.id, swap.id)
+        for food, swap in swaps
+        if (food.region == Region.SOUTH_ASIA or food.everyday_rank == EverydayRank.STAPLE)
+        and "vegetarian" in swap.diets
+        and swap.id in formulas
+        and any(
+            "egg" in get_ingredient(key).origins for key in expand_formula(formulas[swap.id], 1)
+        )
     ] == []
 
 

@@ -27,10 +27,10 @@ sections:
     icon: checkmark-circle
     blocks:
       - bullets:
-          - Have a snack with some starch, such as toast or crackers, unless a meal is about to be served.
-          - Do not drive for at least 45 minutes after your reading has recovered.
+          - Have a snack with some starch, such as toast or crackers, if your next meal is more than an hour away.
+          - Do not drive for at least 45 minutes after your reading has recovered. Check that you are over <glucose 90> before you set off.
           - Think about the cause. A late meal, extra activity, alcohol, illness or a medicine mix-up are the usual ones.
-      - warning: With a sulfonylurea, such as gliclazide, glipizide, glimepiride or glibenclamide (glyburide), a low can come back for a day or more. Keep checking, and call your doctor today.
+      - warning: With a sulfonylurea, such as gliclazide, glipizide, glimepiride or glibenclamide (glyburide), a low can come back for a day or more. Keep checking, and tell your doctor today.
   - heading: Know the signs
     icon: eye
     blocks:

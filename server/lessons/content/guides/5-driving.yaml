@@ -9,7 +9,7 @@ sections:
       - steps:
           - Pull over as soon as it is safe. Do not try to get home first.
           - Switch off the engine. Move out of the driver's seat if you safely can.
-          - Have 15 g of fast sugar, such as 4 glucose tablets, and check after 15 minutes. Repeat if you are under <glucose 70>.
+          - Have 15 g of fast sugar, such as 4 glucose tablets, and check after 15 minutes. Repeat if you are under <glucose 70>. On acarbose, voglibose or miglitol, it must be glucose.
           - Have a snack. Wait 45 minutes after you are back over <glucose 90>, and check once more before you drive.
       - emergency: Call <emergency number> if you are still low after three rounds, or you feel confused or drowsy.
   - heading: Before you set off

@@ -32,6 +32,7 @@ sections:
           - Heat and extra walking can bring on lows. New foods can bring highs. If you have a meter, check more often.
           - Wear shoes, even on the beach or hot temple floors where you can, and look at your feet each night.
           - Meters abroad may use a different unit, and insulin may come in a different strength. Ask a pharmacist before you use either.
+          - The call buttons in Steadyleaf dial <emergency number>. When you arrive, change the country in Settings, under Region and diet.
           - With an upset stomach, follow the sick-day guide.
 action: {button: Read about sick days, link: guide-sick-days}
 sources: [air-travel, ada-standards]

@@ -9,10 +9,10 @@ sections:
       - Break it straight away if any of these happens, even if there are only minutes to go.
       - bullets:
           - Your reading is under <glucose 70>. Treat the low at once.
-          - Your reading is over <glucose 300>. Drink water and get medical advice right now.
+          - Your reading is <glucose 300> or more. Drink water and get medical advice right now.
           - You feel shaky, sweaty, dizzy, confused or ill, or you are passing very little urine.
       - Between <glucose 70> and <glucose 90>, check again within an hour.
-      - emergency: Call <emergency number> for fainting, confusion, laboured breathing, or vomiting with stomach pain.
+      - emergency: Call <emergency number> for fainting, confusion, laboured breathing, or vomiting with stomach pain. With very high blood sugar or an SGLT2 inhibitor, call for vomiting or stomach pain alone.
   - heading: Talk to your doctor first
     icon: medkit
     blocks:

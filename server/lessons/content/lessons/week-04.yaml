@@ -54,7 +54,7 @@ examples:
   south_asia:
     - One medium roti has roughly 15 to 20 g of carbs, and a katori of rice about 30 g. Poha, upma, idli and dosa are starchy too. Give them a partner, such as sambar, sprouts or a besan chilla.
   singapore:
-    - The rice in one plate of chicken rice has roughly 60 g of carbs or more, and a kopi adds about 15 g. Ask for half rice and extra cucumber. For packet drinks, look for Nutri-Grade A or B.
+    - The rice in one plate of chicken rice has roughly 60 g of carbs or more, and a kopi adds about 20 g. Ask for half rice and extra cucumber. For packet drinks, look for Nutri-Grade A or B.
 conditions:
   prediabetes:
     - You do not need to count every gram for life. Count for one week, to train your eye. Sweet drinks are closely linked with type 2 diabetes, so they are the best place to start.

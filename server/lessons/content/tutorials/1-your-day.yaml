@@ -18,7 +18,7 @@ sections:
           - Vitals has your charts, such as weight, steps and blood pressure.
           - Lessons opens one new lesson each week.
           - Coach has messages about your progress.
-          - More has your food diary, recipes, medications, reports and settings.
+          - More has your food diary, recipes, medications, guides, reports and settings.
   - heading: No signal? No problem
     icon: cloud-offline
     blocks:

@@ -7,9 +7,9 @@ sections:
     icon: medkit
     blocks:
       - steps:
-          - Open More, then Medications, and add a new one.
+          - Open More, then Medications, and tap Add.
           - Start typing its name, and pick it from the list.
-          - Copy the amount and the times from your prescription.
+          - Copy the amount and the times from your prescription, and tap Save medication.
           - Allow notifications when your phone asks.
       - Your list also lets lessons show the safety notes that apply to your medicines.
   - heading: Each day

@@ -8,7 +8,7 @@ sections:
     blocks:
       - steps:
           - Open More, then Reports.
-          - Choose the last 30 or 90 days, and create the report.
+          - Choose the last 30 or 90 days, and tap Create and share PDF.
           - Pick how to send it, or save it to print.
       - Your doctor does not need the app. The report holds your health details, so check who you are sending it to.
   - heading: Questions worth asking
