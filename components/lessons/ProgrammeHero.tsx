@@ -20,6 +20,7 @@ import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
 import { formatUnlockDate } from './lessonLabels';
+import { openContentLink } from './openContentLink';
 
 interface HeroContent {
   overline: string;
@@ -71,7 +72,7 @@ function useHeroContent(weekStates: WeekState[]): HeroContent | null {
       overline: `Week ${next.week} opens ${formatUnlockDate(next.unlockDate, today)}`,
       title: 'Your action this week',
       message: lesson.action.text,
-      action: { label: `Read week ${lesson.week} again`, onPress: openLesson },
+      action: { label: lesson.action.button, onPress: () => openContentLink(lesson.action.link) },
     };
   }
   return {

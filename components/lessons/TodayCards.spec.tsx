@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { createLessonHandlers, createTip } from '../../test/lessonFactories';
+import { pressControl } from '../../test/pressControl';
 import { renderApp } from '../../test/renderApp';
 
 const TIPS = [createTip({ day: 1, kind: 'tutorial', link: 'guide-lows' }), createTip({ day: 2 })];
@@ -23,7 +24,7 @@ it('changes the daily tip at local midnight', async () => {
 it("opens the tip's link", async () => {
   await renderToday();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Show me how' }));
+  await pressControl('Show me how');
 
   expect(screen).toHavePathname('/guides/lows');
 });
@@ -31,7 +32,7 @@ it("opens the tip's link", async () => {
 it('opens the next lesson', async () => {
   await renderToday();
 
-  fireEvent.press(await screen.findByRole('button', { name: /Title 1/ }));
+  await pressControl(/Title 1/);
 
   expect(await screen.findByText('Body text')).toBeOnTheScreen();
 });

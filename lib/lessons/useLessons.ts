@@ -3,23 +3,16 @@ import { useMemo } from 'react';
 import { useContent, useMemberProfile, type ContentResult } from '../accounts/useAccount';
 import { useRecords } from '../accounts/useRecords';
 import type { Guide, GuideCatalog, Tip } from '../api/generated';
-import { useActiveDrugClasses } from '../medications/useActiveDrugClasses';
 import { useToday } from '../time/useClock';
 
-import { resolveAudience, type Audience } from './audience';
 import bundledGuides from './bundledGuides.json';
 import { GUIDES_SOURCE, LESSONS_SOURCE, TIPS_SOURCE } from './contentSources';
 import { selectTip } from './dailyTip';
 import { personalizeGuide, personalizeLesson, type PersonalLesson } from './personalize';
 import { listWeekStates, type WeekState } from './programme';
+import { useAudience } from './useAudience';
 
 type LoadState = Omit<ContentResult<unknown>, 'content'>;
-
-function useAudience(): Audience {
-  const profile = useMemberProfile();
-  const drugClasses = useActiveDrugClasses();
-  return useMemo(() => resolveAudience(profile, drugClasses), [profile, drugClasses]);
-}
 
 export function useWeekStates(): WeekState[] {
   const { startDate } = useMemberProfile().enrolment;

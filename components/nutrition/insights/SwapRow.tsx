@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatGrams, formatServing } from '../../../lib/nutrition/formatFood';
 import type { FoodSwap } from '../../../lib/nutrition/swaps';
+import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { ListItem, type ListItemProps } from '../../ui/ListItem';
 import { StyledText } from '../../ui/StyledText';
 
@@ -10,10 +11,12 @@ interface SwapRowProps extends Pick<ListItemProps, 'overline' | 'onPress'> {
 }
 
 export function SwapRow({ swap, ...itemProps }: SwapRowProps): ReactElement {
+  const { isNarrow } = useTheme();
   const { replacement, savedCarbsG } = swap;
   return (
     <ListItem
       title={replacement.name}
+      hasChevron={!isNarrow}
       subtitle={
         <>
           <StyledText variant="caption">

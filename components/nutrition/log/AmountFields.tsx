@@ -38,6 +38,8 @@ export function AmountFields({ amount, isSubmitted }: AmountFieldsProps): ReactE
   const caption =
     servings.isValid &&
     joinDetails(
+      // At large text, the picker can cut off the serving's weight.
+      isNarrow && !isByWeight && weight,
       `${formatGrams(serving.carbsG * servings.value)} carbs`,
       serving.kcal !== null && formatKcal(serving.kcal * servings.value),
     );

@@ -152,6 +152,12 @@ describe('the meal slot', () => {
 });
 
 describe('treating a low', () => {
+  it('is not mentioned to a member with no meter and no medicine', async () => {
+    await renderNutrition({ route, profile: { condition: 'prediabetes', hasMeter: false } });
+    await openChickenRice();
+    expect(screen.queryByText('I had this to treat a low')).toBeNull();
+  });
+
   it('keeps a food logged during a low out of the total', async () => {
     const reading = createGlucoseReading(62, -5);
     await renderNutrition({

@@ -9,14 +9,15 @@ import {
   type LoggedMeal,
 } from '../../../lib/nutrition/foodLogs';
 import { convertCatalogFood } from '../../../lib/nutrition/loggableFoods';
-import { parseMeal } from '../../../lib/nutrition/meals';
+import { MEAL_LABELS, parseMeal } from '../../../lib/nutrition/meals';
 import { parsePastDate } from '../../../lib/nutrition/routeParameters';
 import { MAX_QUERY_LENGTH } from '../../../lib/nutrition/search/searchFoods';
 import { useDayLogs } from '../../../lib/nutrition/useDayLogs';
 import { useFoodCatalog, useFoodIndex } from '../../../lib/nutrition/useFoodCatalog';
 import { useMealTime } from '../../../lib/nutrition/useMealTime';
+import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { formatRelativeDate } from '../../../lib/time/formatTime';
-import { getTrailingRange } from '../../../lib/time/localDate';
+import { addLocalDays, getTrailingRange, type LocalDate } from '../../../lib/time/localDate';
 import { useToday } from '../../../lib/time/useClock';
 import { ActionButton } from '../../ui/ActionButton';
 import { ListCard } from '../../ui/ListCard';
@@ -46,8 +47,15 @@ type OpenSheet =
 /** Route parameters, unvalidated. Without them the slot follows the clock, on today's date. */
 export type LogFoodParameters = { meal?: string; date?: string };
 
+function formatMealTitle({ localDate, meal }: LoggedMeal, today: LocalDate): string {
+  return localDate === addLocalDays(today, -1)
+    ? `Yesterday’s ${meal}`
+    : `${MEAL_LABELS[meal]}, ${formatRelativeDate(localDate, today)}`;
+}
+
 export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
   const today = useToday();
+  const { isNarrow, fontScale } = useTheme();
   const mealTime = useMealTime({ meal: parseMeal(meal), localDate: parsePastDate(date, today) });
   const { localDate } = mealTime;
   const catalog = useFoodCatalog();
@@ -85,6 +93,7 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
     },
   };
 
+  const totalsCard = <DailyTotalsCard localDate={localDate} />;
   const shortcuts = (
     <>
       <Row stacksWhenNarrow>
@@ -92,7 +101,7 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
           flex
           isCompact
           label="Quick carbs"
-          icon="flash-outline"
+          icon={fontScale > 1 ? undefined : 'flash-outline'}
           variant="secondary"
           onPress={() => setSheet({ kind: 'quickCarbs' })}
         />
@@ -100,7 +109,7 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
           flex
           isCompact
           label="New food"
-          icon="add"
+          icon={fontScale > 1 ? undefined : 'add'}
           variant="secondary"
           onPress={addCustomFood}
         />
@@ -122,7 +131,7 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
             {repeatableMeals.map((loggedMeal) => (
               <LoggedMealRow
                 key={loggedMeal.meal}
-                title={`${formatRelativeDate(loggedMeal.localDate, today)}’s ${loggedMeal.meal}`}
+                title={formatMealTitle(loggedMeal, today)}
                 icon="repeat"
                 logs={loggedMeal.logs}
                 onPress={() => setSheet({ kind: 'repeat', loggedMeal })}
@@ -150,13 +159,15 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
         )
       }
     >
-      <DailyTotalsCard localDate={localDate} />
+      {!isNarrow && totalsCard}
       <SearchInput
         label="Search foods"
         value={query}
         maxLength={MAX_QUERY_LENGTH}
         onChangeText={setQuery}
       />
+      {/* At large text, the card would push the results under the keyboard. */}
+      {isNarrow && deferredQuery === '' && totalsCard}
       {deferredQuery === '' ? (
         shortcuts
       ) : (

@@ -19,6 +19,7 @@ import type { MealPlan } from '../../../lib/nutrition/useMealPlan';
 import { useTheme } from '../../../lib/theme/ThemeProvider';
 import type { LocalDate } from '../../../lib/time/localDate';
 import { useToday } from '../../../lib/time/useClock';
+import { ActionButton } from '../../ui/ActionButton';
 import { IconButton } from '../../ui/IconButton';
 import { ListCard } from '../../ui/ListCard';
 import { ListItem } from '../../ui/ListItem';
@@ -95,22 +96,37 @@ export function PlannedDay({ date, plan, recipes }: PlannedDayProps): ReactEleme
     }
     const { recipe, servings } = plannedMeal;
     const isLogged = isMealLogged(plannedMeal, logs);
-    const actions = !isLogged && (
-      <>
-        <IconButton
-          icon="swap-horizontal"
-          label={`Swap ${meal}`}
-          onPress={() => setSwappedSlot(meal)}
-        />
-        {date <= today && (
-          <IconButton
-            icon="add-circle-outline"
-            label={`Log ${meal}`}
-            onPress={() => setMealToLog(plannedMeal)}
+    const actions = [
+      {
+        verb: 'Swap',
+        icon: 'swap-horizontal',
+        isAvailable: true,
+        onPress: () => setSwappedSlot(meal),
+      },
+      {
+        verb: 'Log',
+        icon: 'add-circle-outline',
+        isAvailable: date <= today,
+        onPress: () => setMealToLog(plannedMeal),
+      },
+    ] as const;
+    const buttons = actions
+      .filter(({ isAvailable }) => isAvailable && !isLogged)
+      .map(({ verb, icon, onPress }) =>
+        isNarrow ? (
+          <ActionButton
+            key={verb}
+            variant="text"
+            isCompact
+            icon={icon}
+            label={verb}
+            aria-label={`${verb} ${meal}`}
+            onPress={onPress}
           />
-        )}
-      </>
-    );
+        ) : (
+          <IconButton key={verb} icon={icon} label={`${verb} ${meal}`} onPress={onPress} />
+        ),
+      );
     return (
       <RecipeCard key={meal}>
         <RecipeRow
@@ -124,10 +140,14 @@ export function PlannedDay({ date, plan, recipes }: PlannedDayProps): ReactEleme
               </Stack>
             )
           }
-          action={!isNarrow && <Stack gap="none">{actions}</Stack>}
+          action={!isNarrow && <Stack gap="none">{buttons}</Stack>}
           onPress={() => openPlannedMeal(plannedMeal)}
         />
-        {isNarrow && <Row justify="end">{actions}</Row>}
+        {isNarrow && (
+          <Row wraps justify="between">
+            {buttons}
+          </Row>
+        )}
       </RecipeCard>
     );
   }

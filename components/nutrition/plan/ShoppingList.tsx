@@ -10,6 +10,7 @@ import {
   formatShoppingList,
 } from '../../../lib/nutrition/shoppingList';
 import type { LocalValue } from '../../../lib/store/openLocalState';
+import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { formatLocalDate } from '../../../lib/time/formatTime';
 import { getWeekRange, type LocalDate } from '../../../lib/time/localDate';
 import { useToday } from '../../../lib/time/useClock';
@@ -42,6 +43,7 @@ export function ShoppingList({
   onOpenPlan,
 }: ShoppingListProps): ReactElement {
   const today = useToday();
+  const { isNarrow } = useTheme();
   const showToast = useToast();
   const [boughtGrams, setBoughtGrams] = useLocalValue(BOUGHT_GRAMS);
   const upcomingMeals = meals.filter(({ date }) => date >= today);
@@ -74,7 +76,7 @@ export function ShoppingList({
     return (
       <EmptyState
         drawing="food"
-        message="Plan this week’s meals and your shopping list will write itself."
+        message="Plan your meals, and your shopping list will write itself."
         action={{ label: 'Go to my week', onPress: onOpenPlan }}
       />
     );
@@ -99,7 +101,7 @@ export function ShoppingList({
             {section.items.map((item) => (
               <CheckboxRow
                 key={item.key}
-                label={`${item.name} · ${formatShoppingAmount(item)}`}
+                label={`${item.name}${isNarrow ? '\n' : ' · '}${formatShoppingAmount(item)}`}
                 value={isBought(item)}
                 onChange={() => toggleItem(item)}
               />
