@@ -45,7 +45,7 @@ export function formatCustomFoodText(food?: Partial<CustomFoodRecord>): CustomFo
 }
 
 /** Returns an error for each figure that cannot fit in the serving's weight. */
-export function findWeightErrors(
+function findWeightErrors(
   food: Pick<CustomFoodRecord, CustomFoodNumberField>,
 ): CustomFoodErrors {
   const errors: CustomFoodErrors = {};
