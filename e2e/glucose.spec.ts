@@ -77,3 +77,15 @@ test('a swipe reveals Delete, which removes the reading from the server', async 
 
   await expect.poll(() => listServerReadings(user)).toEqual([]);
 });
+
+test('a reading stays on one line at 320 pt and 200% text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const user = await createMember({ glucoseUnit: 'mmol' });
+  await openApp(page, { user, route: '/glucose/new', fontScale: 2 });
+
+  await submitReading(page, '10.4', 'After meal');
+
+  const value = page.getByText('10.4', { exact: true }).filter({ visible: true });
+  await expect(value).toHaveCSS('white-space', 'nowrap');
+  expect(await value.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
+});

@@ -9,14 +9,14 @@ import { StyledText } from '../ui/StyledText';
 
 import { UnitCheck } from './UnitCheck';
 
-/** Safety advice for a refused entry, in case the meter really shows that number. */
-export function EntryAdvice({
-  valueText,
-  unit,
-}: {
+interface EntryAdviceProps {
   valueText: string;
   unit: GlucoseUnit;
-}): ReactElement | null {
+  onMeterLo: () => void;
+}
+
+/** Safety advice for a refused entry, in case the meter really shows that number. */
+export function EntryAdvice({ valueText, unit, onMeterLo }: EntryAdviceProps): ReactElement | null {
   const { entry } = useGuidance().text;
   const concern = findEntryConcern(valueText, unit);
   if (!concern) return null;
@@ -44,7 +44,7 @@ export function EntryAdvice({
         message={entry[concern.kind].text}
         action={{
           label: 'See what to do',
-          onPress: () => router.push(isBelow ? '/glucose/meter-lo' : '/glucose/meter-hi'),
+          onPress: isBelow ? onMeterLo : () => router.push('/glucose/meter-hi'),
         }}
       />
     </>

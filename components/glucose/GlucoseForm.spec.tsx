@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { createGlucoseReading, getTestInstant } from '../../test/glucoseFactories';
-import { pressButton, submitReading } from '../../test/glucoseScreen';
+import { submitReading } from '../../test/glucoseScreen';
+import { pressControl } from '../../test/pressControl';
 import { pickDateTime, renderApp } from '../../test/renderApp';
 
 const VALUE_LABEL = 'The number on your meter';
@@ -9,7 +10,7 @@ const VALUE_LABEL = 'The number on your meter';
 it('saves a reading from Today with its digits and two taps', async () => {
   const { getAccount } = await renderApp();
 
-  await pressButton('Log glucose');
+  await pressControl('Log glucose');
   await submitReading('112');
 
   expect(getAccount().store.getRecords('glucose')).toMatchObject([{ valueMgdl: 112 }]);
@@ -46,7 +47,7 @@ it('check 10: marks an offline reading as pending until it syncs', async () => {
   await submitReading('112');
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
 
-  act(() => services.connectivity.setOnline(true));
+  await act(async () => services.connectivity.setOnline(true));
 
   await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
 });
@@ -59,6 +60,14 @@ it('gives very-high advice with an entry above the range', async () => {
   expect(screen.getByText(/contact your doctor now/)).toBeOnTheScreen();
 });
 
+it('opens the urgent advice for HI', async () => {
+  await renderApp({ route: '/glucose/new' });
+
+  await pressControl('My meter says HI');
+
+  expect(screen.getByText('Contact your doctor now')).toBeOnTheScreen();
+});
+
 it('preselects fasting early in the morning', async () => {
   await renderApp({ route: '/glucose/new', now: getTestInstant(-180).toISOString() });
 
@@ -67,8 +76,8 @@ it('preselects fasting early in the morning', async () => {
 
 it('refuses a future time', async () => {
   await renderApp({ route: '/glucose/new' });
-  await pressButton(/Change the time/);
-  await pressButton('Taken at, time');
+  await pressControl(/Change the time/);
+  await pressControl('Taken at, time');
   await pickDateTime('2027-01-12T10:30');
 
   await submitReading('112');
@@ -80,9 +89,22 @@ it('saves 25 as mmol/L when the member confirms that unit', async () => {
   const { getAccount } = await renderApp({ route: '/glucose/new' });
   await submitReading('25');
 
-  await pressButton('Save as 25 mmol/L');
+  await pressControl('Save as 25 mmol/L');
 
   expect(getAccount().store.getRecords('glucose')).toMatchObject([{ valueMgdl: 450 }]);
+});
+
+it('saves one reading when the unit confirmation is pressed twice', async () => {
+  const { getAccount } = await renderApp({ route: '/glucose/new' });
+  await submitReading('25');
+  const button = screen.getByRole('button', { name: 'Save as 25 mg/dL' });
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(getAccount().store.getRecords('glucose')).toHaveLength(1);
 });
 
 it('gives guidance for both units with a refused 55 mmol/L', async () => {
@@ -101,10 +123,10 @@ it('keeps the stored value when only the time is edited in mmol/L', async () => 
     profile: { glucoseUnit: 'mmol' },
     records: { glucose: [reading] },
   });
-  await pressButton('Taken at, time');
+  await pressControl('Taken at, time');
   await pickDateTime('2027-01-12T08:00');
 
-  await pressButton('Save reading');
+  await pressControl('Save reading');
 
   expect(getAccount().store.getRecords('glucose')).toMatchObject([
     { valueMgdl: 127, takenAt: getTestInstant(-120).toISOString() },
@@ -126,6 +148,32 @@ it('keeps the local date of a reading that is edited after travel', async () => 
   ]);
 });
 
+it('edits the time of a reading on the clock where it was logged', async () => {
+  const reading = createGlucoseReading(110, -60);
+  const { getAccount } = await renderApp({
+    route: `/glucose/${reading.id}`,
+    timeZone: 'America/Los_Angeles',
+    records: { glucose: [reading] },
+  });
+  await pressControl('Taken at, time');
+  await pickDateTime('2027-01-12T08:00');
+
+  await pressControl('Save reading');
+
+  expect(getAccount().store.getRecords('glucose')).toMatchObject([
+    { takenAt: getTestInstant(-120).toISOString(), localDate: '2027-01-12', utcOffsetMinutes: 480 },
+  ]);
+});
+
+it('gives the treatment for a low that cannot be saved', async () => {
+  const { services } = await renderApp({ route: '/glucose/new' });
+  jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+
+  await submitReading('58');
+
+  expect(screen.getByText(/Have 15 g of fast sugar now/)).toBeOnTheScreen();
+});
+
 it('shows a failed save and keeps the text', async () => {
   const { getAccount } = await renderApp({ route: '/glucose/new' });
   jest.spyOn(getAccount().store, 'saveRecord').mockRejectedValue(new Error('Disk full'));
@@ -140,7 +188,7 @@ it('asks before a typed value is discarded', async () => {
   await renderApp({ route: '/glucose/new' });
   fireEvent.changeText(screen.getByLabelText(VALUE_LABEL), '112');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
@@ -148,9 +196,9 @@ it('asks before a typed value is discarded', async () => {
 it('leaves the form when the member confirms the discard', async () => {
   await renderApp({ route: '/glucose/new' });
   fireEvent.changeText(screen.getByLabelText(VALUE_LABEL), '112');
-  await pressButton('Back');
+  await pressControl('Back');
 
-  await pressButton('Discard');
+  await pressControl('Discard');
 
   expect(screen).toHavePathname('/');
 });

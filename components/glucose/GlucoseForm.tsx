@@ -5,7 +5,8 @@ import { Keyboard } from 'react-native';
 
 import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import type { GlucoseContext } from '../../lib/api/generated';
-import { saveGlucoseReading } from '../../lib/glucose/glucoseActions';
+import { isLowGlucose } from '../../lib/glucose/classifyGlucose';
+import { getLoggedTime, saveGlucoseReading } from '../../lib/glucose/glucoseActions';
 import { findEntryConcern, MAX_NOTE_LENGTH, validateTakenAt } from '../../lib/glucose/glucoseEntry';
 import { GLUCOSE_CONTEXT_LABELS, type GlucoseReading } from '../../lib/glucose/glucoseReading';
 import {
@@ -13,6 +14,7 @@ import {
   GLUCOSE_UNIT_LABELS,
   parseGlucose,
 } from '../../lib/glucose/glucoseUnits';
+import { addMeterLo } from '../../lib/glucose/meterLo';
 import { useGuidance, useSuggestedContext } from '../../lib/glucose/useGlucose';
 import { getParsedValue, getValidationResult } from '../../lib/input/parseNumber';
 import { useDeleteRecord } from '../records/useDeleteRecord';
@@ -20,6 +22,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { BottomSheet } from '../ui/BottomSheet';
 import { FormNumberInput, FormOptionChips, FormTextInput } from '../ui/FormFields';
 import { playSuccessHaptic } from '../ui/haptics';
+import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { navigateBack } from '../ui/PageHeader';
 import { Row } from '../ui/Row';
@@ -46,7 +49,9 @@ interface GlucoseFormValues {
 /** Adds a reading, or edits `original`. */
 export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactElement {
   const account = useAccount();
-  const { clock } = account.services;
+  const { clock, createId } = account.services;
+  // Fixed at mount: a repeated press writes the same record again.
+  const [id] = useState(() => original?.id ?? createId());
   // Fixed at mount: a unit change that arrives by sync must not reinterpret the typed number.
   const [unit] = useState(useProfile().glucoseUnit);
   const { text } = useGuidance();
@@ -56,6 +61,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
   const [hasNote, setHasNote] = useState(Boolean(original?.note));
   const [refusedText, setRefusedText] = useState('');
   const [isCheckingUnit, setIsCheckingUnit] = useState(false);
+  const [hasUnsavedLow, setHasUnsavedLow] = useState(false);
   const { control, handleSubmit, getValues, formState } = useForm<GlucoseFormValues>({
     // Partial input such as "1" on the way to "112" must not raise an out-of-range error.
     reValidateMode: 'onSubmit',
@@ -75,10 +81,11 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
     try {
       reading = await saveGlucoseReading(
         account,
-        { valueMgdl, context, note, takenAt: takenAt ?? clock.getNow() },
+        { id, valueMgdl, context, note, takenAt: takenAt ?? clock.getNow() },
         original,
       );
     } catch {
+      setHasUnsavedLow(!original && isLowGlucose(valueMgdl));
       showToast({ kind: 'error', message: 'We could not save your reading. Please try again.' });
       return;
     }
@@ -109,6 +116,13 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
     () => setRefusedText(getValues('valueText')),
   );
 
+  /** A meter that shows LO gives no number to save, so the guidance replaces the form. */
+  function startMeterLoFlow(): void {
+    addMeterLo(account);
+    allowLeave();
+    router.replace('/glucose/meter-lo');
+  }
+
   async function deleteReading(reading: GlucoseReading): Promise<void> {
     allowLeave();
     navigateBack();
@@ -137,7 +151,17 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
         isInteger={unit === 'mgdl'}
         autoFocus={!original}
       />
-      {formState.errors.valueText && <EntryAdvice valueText={refusedText} unit={unit} />}
+      {formState.errors.valueText && (
+        <EntryAdvice valueText={refusedText} unit={unit} onMeterLo={startMeterLoFlow} />
+      )}
+      {hasUnsavedLow && (
+        <Notice
+          tone="low"
+          icon="warning"
+          title={text.entry.unsavedLow.title}
+          message={text.entry.unsavedLow.text}
+        />
+      )}
       <FormOptionChips
         control={control}
         name="context"
@@ -159,6 +183,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
           <TakenAtField
             value={field.value}
             onChange={field.onChange}
+            original={original && getLoggedTime(original)}
             error={fieldState.error?.message}
             action={
               !hasNote && (
@@ -204,7 +229,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
             label="My meter says LO"
             variant="text"
             isCompact
-            onPress={() => router.push('/glucose/meter-lo')}
+            onPress={startMeterLoFlow}
           />
           <ActionButton
             label="My meter says HI"

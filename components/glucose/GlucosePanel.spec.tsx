@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createGlucoseReading } from '../../test/glucoseFactories';
-import { pressButton } from '../../test/glucoseScreen';
+import { pressControl } from '../../test/pressControl';
 import { renderApp } from '../../test/renderApp';
 
 const DAY_MINUTES = 24 * 60;
@@ -67,7 +67,7 @@ it('filters by context', async () => {
 it('shows averages by context', async () => {
   await renderPanel();
 
-  await pressButton('See patterns');
+  await pressControl('See patterns');
 
   expect(screen.getByLabelText('Fasting, 110 mg/dL, 2 readings · 100% in range')).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ it('shows averages by context', async () => {
 it('loads older readings across an empty year', async () => {
   await renderPanel([createGlucoseReading(143, -400 * DAY_MINUTES)]);
 
-  await pressButton('Show older entries');
+  await pressControl('Show older entries');
 
   expect(await screen.findByText('143 mg/dL')).toBeOnTheScreen();
 });
@@ -90,10 +90,10 @@ it('deletes a reading with the swipe action', async () => {
 
 it('restores a deleted reading under the same id', async () => {
   const { getAccount } = await renderPanel([READINGS[0]]);
-  await pressButton(/^100 mg\/dL/);
-  await pressButton('Delete reading');
+  await pressControl(/^100 mg\/dL/);
+  await pressControl('Delete reading');
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(getAccount().store.getRecords('glucose')).toMatchObject([READINGS[0]]);
 });

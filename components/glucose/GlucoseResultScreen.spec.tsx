@@ -1,21 +1,15 @@
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { createGlucoseReading, getTestInstant } from '../../test/glucoseFactories';
-import { pressButton, submitReading } from '../../test/glucoseScreen';
+import { listRecheckTimes, submitReading } from '../../test/glucoseScreen';
 import { createTestMedication } from '../../test/medicationFactories';
+import { pressControl } from '../../test/pressControl';
 import { pickDateTime, renderApp } from '../../test/renderApp';
 
 async function logReading(valueText, options = {}) {
   const phone = await renderApp({ route: '/glucose/new', ...options });
   await submitReading(valueText, 'Fasting');
   return phone;
-}
-
-async function listRecheckTimes({ services }) {
-  const notifications = await services.notifier.listScheduledNotifications();
-  return notifications
-    .filter(({ channel }) => channel === 'recheck')
-    .map(({ deliverAt }) => new Date(deliverAt));
 }
 
 it('check 1: shows the low banner for a fasting 65 and schedules the recheck', async () => {
@@ -28,12 +22,24 @@ it('check 1: shows the low banner for a fasting 65 and schedules the recheck', a
 it('cancels the recheck notification after a newer reading', async () => {
   const phone = await logReading('65', { isOnline: false });
   await waitFor(async () => expect(await listRecheckTimes(phone)).toHaveLength(1));
-  act(() => phone.services.clock.setNow(getTestInstant(10)));
-  await pressButton('Log my recheck');
+  await act(async () => phone.services.clock.setNow(getTestInstant(10)));
+  await pressControl('Log my recheck');
 
   await submitReading('90');
 
   await waitFor(async () => expect(await listRecheckTimes(phone)).toEqual([]));
+});
+
+it('dismisses the delivered recheck notification after the recheck', async () => {
+  const { services } = await logReading('65');
+  await act(async () => services.clock.setNow(getTestInstant(16)));
+  await pressControl('Log my recheck');
+
+  await submitReading('90');
+
+  await waitFor(async () =>
+    expect(await services.notifier.listDeliveredNotifications()).toEqual([]),
+  );
 });
 
 it.each([
@@ -49,11 +55,11 @@ it.each([
 
 it('words a low in the past tense once it is back-dated beyond its recheck', async () => {
   const phone = await logReading('65');
-  await pressButton('Edit reading');
-  await pressButton('Taken at, time');
+  await pressControl('Edit reading');
+  await pressControl('Taken at, time');
   await pickDateTime('2027-01-12T09:30');
 
-  await pressButton('Save reading');
+  await pressControl('Save reading');
 
   expect(screen.getByText('Your blood sugar was low')).toBeOnTheScreen();
   await waitFor(async () => expect(await listRecheckTimes(phone)).toEqual([]));
@@ -70,7 +76,7 @@ it('warns of a late reminder on a phone with an exact-alarm setting', async () =
 it('counts down to the recheck', async () => {
   const { services } = await logReading('65');
 
-  act(() => services.clock.setNow(getTestInstant(1)));
+  await act(async () => services.clock.setNow(getTestInstant(1)));
 
   expect(screen.getByText('14:00')).toBeOnTheScreen();
 });
@@ -78,7 +84,7 @@ it('counts down to the recheck', async () => {
 it('continues the countdown on Today', async () => {
   await logReading('65');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen).toHavePathname('/');
   expect(screen.getByText('Recheck at 10:15 am')).toBeOnTheScreen();
@@ -129,17 +135,6 @@ it('words a low that arrived by sync in the past tense and schedules nothing', a
 
   expect(await screen.findByText('Your blood sugar was low')).toBeOnTheScreen();
   expect(await listRecheckTimes(phone)).toEqual([]);
-});
-
-it.each([
-  ['My meter says LO', 'Have 15 g of fast sugar'],
-  ['My meter says HI', 'Contact your doctor now'],
-])('opens guidance from "%s"', async (buttonName, expectedText) => {
-  await renderApp({ route: '/glucose/new' });
-
-  await pressButton(buttonName);
-
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('announces the value, unit, status and time of the latest reading', async () => {

@@ -15,12 +15,12 @@ import {
 import type { GlucoseReading } from '../../lib/glucose/glucoseReading';
 import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
 import type { GuidanceText } from '../../lib/glucose/guidanceText';
+import { METER_LO_READINGS } from '../../lib/glucose/meterLo';
 import { useGuidance } from '../../lib/glucose/useGlucose';
 import { useActiveDrugClasses } from '../../lib/medications/useActiveDrugClasses';
 import { addLocalDays } from '../../lib/time/localDate';
 import { useNow, useToday } from '../../lib/time/useClock';
 import { SyncStateLabel } from '../records/SyncStateLabel';
-import { ReminderDelayWarning } from '../reminders/ReminderDelayWarning';
 import { ActionButton } from '../ui/ActionButton';
 import { EmergencyCallButton } from '../ui/EmergencyCallButton';
 import { PageContainer } from '../ui/PageContainer';
@@ -38,7 +38,6 @@ import { GuideLinks } from './GuideLinks';
 import { LowCausePrompt } from './LowCausePrompt';
 import { LowTreatment } from './LowTreatment';
 import { ReadingLoader } from './ReadingLoader';
-import { RecheckCountdown } from './RecheckCountdown';
 
 interface GlucoseResultScreenProps {
   readingId: string;
@@ -62,6 +61,7 @@ export function GlucoseResultScreen({
 function useAssessment(reading: GlucoseReading): ReadingAssessment {
   const profile = useProfile();
   const drugClasses = useActiveDrugClasses();
+  const [meterLoReadings] = useLocalValue(METER_LO_READINGS);
   const [startedLowIds] = useLocalValue(STARTED_LOW_IDS);
   const now = useNow();
   const today = useToday();
@@ -71,8 +71,17 @@ function useAssessment(reading: GlucoseReading): ReadingAssessment {
     endDate: addLocalDays(today, 2),
   });
   return useMemo(
-    () => assessReading({ reading, readings, startedLowIds, profile, drugClasses, now }),
-    [drugClasses, now, profile, reading, readings, startedLowIds],
+    () =>
+      assessReading({
+        reading,
+        readings,
+        meterLoReadings,
+        startedLowIds,
+        profile,
+        drugClasses,
+        now,
+      }),
+    [drugClasses, meterLoReadings, now, profile, reading, readings, startedLowIds],
   );
 }
 
@@ -98,7 +107,7 @@ function GlucoseResult({
   const today = useToday();
   const syncState = useRecordSyncState('glucose', reading.id);
   const assessment = useAssessment(reading);
-  const { activeLow, episode, adviceKeys } = assessment;
+  const { activeLow, episode, causeReading, adviceKeys } = assessment;
   const feedback = classifyGlucose(reading.valueMgdl, reading.context);
   const isLow = isLowGlucose(reading.valueMgdl);
   const { icon, tone } = getGlucoseStatus(reading);
@@ -140,15 +149,7 @@ function GlucoseResult({
         </Row>
       </FeedbackBanner>
       {activeLow && (
-        <LowTreatment emergency={activeLow.emergency}>
-          <SurfaceCard>
-            <RecheckCountdown
-              recheckAt={activeLow.recheckAt}
-              caption="This timer also shows on Today."
-            />
-          </SurfaceCard>
-          <ReminderDelayWarning />
-        </LowTreatment>
+        <LowTreatment emergency={activeLow.emergency} recheckAt={activeLow.recheckAt} />
       )}
       {!isLow && feedback !== 'very_high' && (
         <SurfaceCard>
@@ -170,7 +171,7 @@ function GlucoseResult({
           label={`Warning signs? Call ${emergencyNumber}`}
         />
       )}
-      {episode && !activeLow && <LowCausePrompt reading={episode.readings[0]} />}
+      {causeReading && !activeLow && <LowCausePrompt reading={causeReading} />}
       {(episode || feedback !== 'in_range') && (
         <GuideLinks topic={episode && feedback !== 'very_high' ? 'low' : 'high'} />
       )}

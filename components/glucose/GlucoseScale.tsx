@@ -58,7 +58,8 @@ export function GlucoseScale({
   const { colors, fontScale } = useTheme();
   const maximumMgdl = getTargetMaximumMgdl(reading.context);
   const minimumText = formatGlucoseValue(LOW_THRESHOLD_MGDL, unit);
-  const targetName = `${GLUCOSE_CONTEXT_LABELS[reading.context]} target`;
+  const targetName =
+    reading.context === 'random' ? 'Target' : `${GLUCOSE_CONTEXT_LABELS[reading.context]} target`;
   const description = `${targetName}: ${minimumText} to ${formatGlucose(maximumMgdl, unit)}`;
   return (
     <Stack gap="xxs" accessible aria-label={description}>

@@ -23,7 +23,7 @@ export function GuidanceList({ items }: { items: readonly GuidanceItem[] }): Rea
         <ListItem
           key={title}
           title={isNarrow && !icon ? `${index + 1}. ${title}` : title}
-          subtitle={icon ? <StyledText color="textSecondary">{text}</StyledText> : text}
+          subtitle={<StyledText color="textSecondary">{text}</StyledText>}
           leading={!isNarrow && <IconTile icon={icon} text={String(index + 1)} tone={tone} />}
         />
       ))}

@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { useProfile } from '../../lib/accounts/useAccount';
 import { useRecords, useRecordSyncState } from '../../lib/accounts/useRecords';
 import { describeReadingTime } from '../../lib/glucose/describeReading';
 import { findLatestReading, type GlucoseReading } from '../../lib/glucose/glucoseReading';
-import {
-  formatGlucose,
-  formatGlucoseValue,
-  GLUCOSE_UNIT_LABELS,
-} from '../../lib/glucose/glucoseUnits';
+import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
+import type { ActiveLow } from '../../lib/glucose/lowFlow';
+import { isMeterLo } from '../../lib/glucose/meterLo';
 import { useActiveLow } from '../../lib/glucose/useGlucose';
-import { useNow, useToday } from '../../lib/time/useClock';
+import type { RecordSyncState } from '../../lib/store/records';
+import { formatTimeOfDay } from '../../lib/time/formatTime';
+import { getZonedTimeOfDay } from '../../lib/time/timeZone';
+import { useNow, useTimeZone, useToday } from '../../lib/time/useClock';
 import { SYNC_STATE_LABELS, SyncStateLabel } from '../records/SyncStateLabel';
 import { ActionButton } from '../ui/ActionButton';
 import { Divider } from '../ui/Divider';
@@ -19,7 +20,7 @@ import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
-import { StatusBadge } from '../ui/StatusBadge';
+import { StatusBadge, type StatusBadgeProps } from '../ui/StatusBadge';
 import { StatValue } from '../ui/StatValue';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
@@ -31,8 +32,10 @@ import { RecheckCountdown } from './RecheckCountdown';
 
 export function LatestGlucoseCard(): ReactElement | null {
   const { hasMeter } = useProfile();
+  const activeLow = useActiveLow();
   const reading = findLatestReading(useRecords('glucose'), useNow());
-  if (reading) return <ReadingSummary reading={reading} />;
+  if (activeLow && isMeterLo(activeLow.reading)) return <MeterLoSummary activeLow={activeLow} />;
+  if (reading) return <ReadingSummary reading={reading} activeLow={activeLow} />;
   if (!hasMeter) return null;
   return (
     <ListCard>
@@ -46,27 +49,80 @@ export function LatestGlucoseCard(): ReactElement | null {
   );
 }
 
-function ReadingSummary({ reading }: { reading: GlucoseReading }): ReactElement {
+function MeterLoSummary({ activeLow }: { activeLow: ActiveLow }): ReactElement {
+  const { valueMgdl, takenAt } = activeLow.reading;
+  const timeZone = useTimeZone();
+  return (
+    <SummaryCard
+      valueText="LO"
+      status={getGlucoseStatus({ valueMgdl, context: 'random' })}
+      timeText={formatTimeOfDay(getZonedTimeOfDay(new Date(takenAt), timeZone))}
+      syncState="synced"
+      activeLow={activeLow}
+      onOpen={() => router.push('/glucose/meter-lo')}
+    />
+  );
+}
+
+function ReadingSummary({
+  reading,
+  activeLow,
+}: {
+  reading: GlucoseReading;
+  activeLow: ActiveLow | null;
+}): ReactElement {
   const { glucoseUnit } = useProfile();
-  const activeLow = useActiveLow();
   const syncState = useRecordSyncState('glucose', reading.id);
-  const status = getGlucoseStatus(reading);
-  const timeText = describeReadingTime(reading, useToday());
+  const today = useToday();
+  return (
+    <SummaryCard
+      valueText={formatGlucoseValue(reading.valueMgdl, glucoseUnit)}
+      unitLabel={GLUCOSE_UNIT_LABELS[glucoseUnit]}
+      status={getGlucoseStatus(reading)}
+      timeText={describeReadingTime(reading, today)}
+      syncState={syncState}
+      activeLow={activeLow}
+      onOpen={() => router.push({ pathname: '/glucose/result', params: { id: reading.id } })}
+    >
+      {!activeLow && <GlucoseScale reading={reading} unit={glucoseUnit} />}
+    </SummaryCard>
+  );
+}
+
+interface SummaryCardProps {
+  valueText: string;
+  unitLabel?: string;
+  status: StatusBadgeProps;
+  timeText: string;
+  syncState: RecordSyncState;
+  activeLow: ActiveLow | null;
+  onOpen: () => void;
+  children?: ReactNode;
+}
+
+function SummaryCard({
+  valueText,
+  unitLabel,
+  status,
+  timeText,
+  syncState,
+  activeLow,
+  onOpen,
+  children,
+}: SummaryCardProps): ReactElement {
   const accessibleName = [
     'Latest glucose',
-    formatGlucose(reading.valueMgdl, glucoseUnit),
+    unitLabel ? `${valueText} ${unitLabel}` : valueText,
     status.label,
     timeText,
     SYNC_STATE_LABELS[syncState],
   ]
     .filter(Boolean)
     .join(', ');
-  const openGuidance = (): void =>
-    router.push({ pathname: '/glucose/result', params: { id: reading.id } });
 
   return (
     <SurfaceCard>
-      <Touchable aria-label={accessibleName} onPress={openGuidance}>
+      <Touchable aria-label={accessibleName} onPress={onOpen}>
         <Stack gap="xxs">
           <Row wraps justify="between" gap="xs">
             <StyledText variant="caption">{timeText}</StyledText>
@@ -76,13 +132,13 @@ function ReadingSummary({ reading }: { reading: GlucoseReading }): ReactElement 
             <StatValue
               variant="hero"
               align="start"
-              value={formatGlucoseValue(reading.valueMgdl, glucoseUnit)}
-              unit={GLUCOSE_UNIT_LABELS[glucoseUnit]}
+              value={valueText}
+              unit={unitLabel}
               color={activeLow ? status.tone : undefined}
             />
             <SyncStateLabel state={syncState} />
           </Row>
-          {!activeLow && <GlucoseScale reading={reading} unit={glucoseUnit} />}
+          {children}
         </Stack>
       </Touchable>
       {activeLow && (
@@ -97,7 +153,7 @@ function ReadingSummary({ reading }: { reading: GlucoseReading }): ReactElement 
           <ActionButton
             label={activeLow.emergency ? 'Get help now' : 'See what to do'}
             variant={activeLow.emergency ? 'danger' : 'secondary'}
-            onPress={openGuidance}
+            onPress={onOpen}
           />
         </>
       )}

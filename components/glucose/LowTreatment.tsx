@@ -1,22 +1,25 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
+import type { ActiveLow } from '../../lib/glucose/lowFlow';
 import { useGuidance } from '../../lib/glucose/useGlucose';
+import { ReminderDelayWarning } from '../reminders/ReminderDelayWarning';
 import { EmergencyCallButton } from '../ui/EmergencyCallButton';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 
 import { GuidanceList } from './GuidanceList';
+import { RecheckCountdown } from './RecheckCountdown';
 
 interface LowTreatmentProps {
   /** Why the low is an emergency, or null when it is not. */
-  emergency: 'severe' | 'persistent' | null;
-  /** The countdown, placed after the steps. */
-  children: ReactNode;
+  emergency: ActiveLow['emergency'];
+  /** Adds the countdown after the steps. */
+  recheckAt?: Date;
 }
 
 /** The 15-15 steps. An emergency adds the call before them and the bystander steps after. */
-export function LowTreatment({ emergency, children }: LowTreatmentProps): ReactElement {
+export function LowTreatment({ emergency, recheckAt }: LowTreatmentProps): ReactElement {
   const { text, emergencyNumber, treatment } = useGuidance();
   const { rest, recheck } = text.lowSteps;
   return (
@@ -32,7 +35,14 @@ export function LowTreatment({ emergency, children }: LowTreatmentProps): ReactE
       )}
       <SectionLabel>Do this now</SectionLabel>
       <GuidanceList items={[text.lowSteps[treatment], rest, recheck]} />
-      {children}
+      {recheckAt && (
+        <>
+          <SurfaceCard>
+            <RecheckCountdown recheckAt={recheckAt} caption="This timer also shows on Today." />
+          </SurfaceCard>
+          <ReminderDelayWarning />
+        </>
+      )}
       {emergency ? (
         <>
           <SectionLabel>{text.bystander.title}</SectionLabel>

@@ -22,7 +22,7 @@ export function UnitCheck({ valueText, onConfirm }: UnitCheckProps): ReactElemen
       unit === 'mgdl' ? ([entry.ifMgdl, 'low'] as const) : ([entry.ifMmol, 'veryHigh'] as const);
     const result = parseGlucose(valueText, unit);
     return (
-      <SurfaceCard tone={tone} gap="xs">
+      <SurfaceCard tone={tone}>
         <StyledText isBold color={tone}>
           {title}
         </StyledText>

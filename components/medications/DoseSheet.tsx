@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useLocalValue, useProfile } from '../../lib/accounts/useAccount';
 import { formatDueTime } from '../../lib/medications/describeDose';
 import { getDoseStatus } from '../../lib/medications/doseOccurrences';
-import { listTakenDoses } from '../../lib/medications/doseSafety';
+import { listTakenDoses } from '../../lib/medications/takenDoses';
 import { DOSE_UNIT_LABELS, INJECTION_SITE_LABELS } from '../../lib/medications/formatMedication';
 import { validateTakenAt } from '../../lib/medications/medicationRules';
 import type { DoseData } from '../../lib/medications/useDoseData';

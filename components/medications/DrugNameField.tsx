@@ -2,11 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import {
-  matchDrugProducts,
-  searchDrugs,
-  type DrugSuggestion,
-} from '../../lib/medications/drugList';
+import { listIngredients, searchDrugs, type DrugSuggestion } from '../../lib/medications/drugList';
 import { joinWithAnd, KIND_LABELS } from '../../lib/medications/formatMedication';
 import type { MedicationFormValues } from '../../lib/medications/medicationForm';
 import { MAX_NAME_LENGTH, validateName } from '../../lib/medications/medicationRules';
@@ -27,9 +23,7 @@ function describeSuggestion({ name, product }: DrugSuggestion): string {
 /** Low and high guidance depends on the ingredients, so the member sees what was recognised. */
 function describeIngredients(name: string): string {
   if (name.trim() === '') return 'Start typing, then pick from the list or keep your own words.';
-  const ingredients = [
-    ...new Set(matchDrugProducts(name).flatMap((product) => product.ingredients)),
-  ];
+  const ingredients = listIngredients(name);
   if (ingredients.length === 0)
     return 'Not in our list? That is fine. Add the ingredient from the box, so our safety tips fit you.';
   return `Contains ${joinWithAnd(ingredients)}. If the box lists more, add them to the name.`;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatLastTaken } from '../../lib/medications/describeDose';
-import { DOSE_LOOKBACK_DAY_COUNT, listTakenDoses } from '../../lib/medications/doseSafety';
+import { DOSE_LOOKBACK_DAY_COUNT } from '../../lib/medications/doseSafety';
+import { findLastDose } from '../../lib/medications/takenDoses';
 import type { Medication } from '../../lib/medications/types';
 import type { DoseData } from '../../lib/medications/useDoseData';
 import { StyledText } from '../ui/StyledText';
@@ -13,7 +14,7 @@ export function LastTakenText({
   medication: Medication;
   data: DoseData;
 }): ReactElement | null {
-  const [lastDose] = listTakenDoses(data.takenDoseIndex, medication);
+  const lastDose = findLastDose(data.takenDoseIndex, medication);
   if (!lastDose && (data.isLoading || data.hasError)) return null;
   return (
     <StyledText variant="caption">

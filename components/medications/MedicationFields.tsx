@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { getValidationResult } from '../../lib/input/parseNumber';
-import { isInsulinKind } from '../../lib/medications/drugClasses';
+import { isDifferentDrug, isInsulinKind } from '../../lib/medications/drugClasses';
 import { matchDrugProducts } from '../../lib/medications/drugList';
 import {
   DOSE_UNIT_LABELS,
@@ -20,6 +20,7 @@ import {
   validateKind,
   validateWeekdays,
 } from '../../lib/medications/medicationRules';
+import type { Medication } from '../../lib/medications/types';
 import { useTimeZone, useToday } from '../../lib/time/useClock';
 import {
   FormMultiOptionChips,
@@ -53,7 +54,7 @@ export function MedicationFields({
   form,
   original,
 }: Pick<MedicationForm, 'form' | 'original'>): ReactElement {
-  const { control, setValue } = form;
+  const { control, getValues, setValue } = form;
   const today = useToday();
   const timeZone = useTimeZone();
   const [name, kind, doseUnit, frequency, weekdays, times] = useWatch({
@@ -71,7 +72,6 @@ export function MedicationFields({
 
   /** Applies only what differs from the previous name's defaults, so the member's choices stay. */
   function applyDrugDefaults(nextName: string): void {
-    if (original) return;
     const previous = appliedDefaults.current;
     const next = getDrugDefaults(nextName, today);
     appliedDefaults.current = next;
@@ -82,10 +82,23 @@ export function MedicationFields({
     }
   }
 
+  /** The amount of one drug must not carry over to another, where it would read as a suggestion. */
+  function clearInheritedAmount(medication: Medication, nextName: string): void {
+    const isInherited = getValues('amountText') === String(medication.doseAmount);
+    const isSwitch =
+      isDifferentDrug(medication.name, nextName) && !isDifferentDrug(medication.name, name);
+    if (isInherited && isSwitch) setValue('amountText', '');
+  }
+
   return (
     <Stack gap="md">
       <Stack>
-        <DrugNameField control={control} onNameChange={applyDrugDefaults} />
+        <DrugNameField
+          control={control}
+          onNameChange={(nextName) =>
+            original ? clearInheritedAmount(original, nextName) : applyDrugDefaults(nextName)
+          }
+        />
       </Stack>
       <FormSelectInput
         control={control}

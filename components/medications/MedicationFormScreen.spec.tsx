@@ -142,6 +142,38 @@ describe('an existing medication', () => {
     expect(await screen.findByText(/Is 100\sunits right\?/)).toBeOnTheScreen();
   });
 
+  it('is stopped and replaced when its name changes to another drug', async () => {
+    const listMedications = await renderForm('metformin', { medications: [metformin] });
+    await fillForm('Glimepiride', '2');
+    await pressControl('Save medication');
+
+    await pressControl('Replace it');
+
+    expect(listMedications()).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ name: 'Metformin', doseAmount: 500, active: false }),
+        expect.objectContaining({ name: 'Glimepiride', startDate: '2027-01-12', active: true }),
+      ]),
+    );
+  });
+
+  it('does not pass its amount on to another drug', async () => {
+    await renderForm('metformin', { medications: [metformin] });
+
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Glimepiride');
+
+    expect(screen.getByLabelText('Amount each time')).toHaveDisplayValue('');
+  });
+
+  it('is renamed in place when only its brand changes', async () => {
+    const listMedications = await renderForm('metformin', { medications: [metformin] });
+    await fillForm('Glucophage', '500');
+
+    await pressControl('Save medication');
+
+    expect(listMedications()).toMatchObject([{ id: 'metformin', name: 'Glucophage' }]);
+  });
+
   it('can be stopped', async () => {
     const listMedications = await renderForm('metformin', { medications: [metformin] });
     await pressControl('Stop this medication');

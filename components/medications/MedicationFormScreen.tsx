@@ -5,13 +5,13 @@ import { getEditStartDate } from '../../lib/medications/scheduleEdits';
 import type { Medication } from '../../lib/medications/types';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { useNow, useToday } from '../../lib/time/useClock';
-import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { navigateBack } from '../ui/PageHeader';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import { MedicationActions } from './MedicationActions';
 import { MedicationFields } from './MedicationFields';
+import { SaveMedicationButton } from './SaveMedicationButton';
 import { ScheduleHistory } from './ScheduleHistory';
 import { useMedicationForm } from './useMedicationForm';
 
@@ -24,7 +24,7 @@ function EditStartNotice({ medication }: { medication: Medication }): ReactEleme
   const startText =
     startDate > today
       ? `on ${formatLocalDate(startDate, 'EEEE d MMMM')}, so today’s doses stay as they are`
-      : 'today';
+      : 'today, or tomorrow if that time is well past';
   return (
     <Notice
       tone="medication"
@@ -48,14 +48,7 @@ export function MedicationFormScreen({ medication }: { medication?: Medication }
   return (
     <PageContainer
       title={original ? 'Edit medication' : 'Add medication'}
-      footer={
-        <ActionButton
-          label="Save medication"
-          icon="checkmark"
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }
+      footer={<SaveMedicationButton isSubmitting={isSubmitting} submitForm={submitForm} />}
     >
       <MedicationFields form={form} original={original} />
       {medication && (

@@ -9,6 +9,7 @@ import { useConfirm, type ConfirmOptions } from '../ui/ConfirmDialog';
 import { EmptyState } from '../ui/EmptyState';
 import { MedicationFields } from './MedicationFields';
 import { MedicationList } from './MedicationList';
+import { SaveMedicationButton } from './SaveMedicationButton';
 import { useMedicationForm } from './useMedicationForm';
 
 const DISCARD_CONFIRMATION: ConfirmOptions = {
@@ -45,14 +46,7 @@ function MedicationSheet({ medication, onClose }: MedicationSheetProps): ReactEl
       isOpen
       title={original ? 'Edit medication' : 'Add medication'}
       onClose={requestClose}
-      footer={
-        <ActionButton
-          label="Save medication"
-          icon="checkmark"
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }
+      footer={<SaveMedicationButton isSubmitting={isSubmitting} submitForm={submitForm} />}
     >
       <MedicationFields form={form} original={original} />
       {original && (

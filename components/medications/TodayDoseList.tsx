@@ -16,7 +16,7 @@ interface TodayDoseListProps {
   onOpenDose: (item: DoseItem) => void;
   /** A last row. It replaces the row that says nothing is scheduled. */
   footer?: ReactNode;
-  /** Offers one button for all due tablets. Use it only where `items` is the complete list. */
+  /** Offers one button for all due tablets. Use it only where `items` has every due dose. */
   hasMarkAllButton?: boolean;
 }
 
@@ -41,6 +41,7 @@ export function TodayDoseList({
 }: TodayDoseListProps): ReactElement {
   const marking = useOneTapMarking();
   const dueOralDoses = hasMarkAllButton ? listDueOralDoses(items, data) : [];
+  const firstMissedItem = items.find(({ status }) => status === 'missed');
   return (
     <>
       {dueOralDoses.length > 1 && (
@@ -58,6 +59,7 @@ export function TodayDoseList({
             item={item}
             data={data}
             marking={marking}
+            showsMissedAdvice={item === firstMissedItem}
             onOpen={() => onOpenDose(item)}
           />
         ))}

@@ -29,6 +29,8 @@ interface TodayDoseRowProps {
   item: DoseItem;
   data: DoseData;
   marking: OneTapMarking;
+  /** A list gives the advice once, on its first missed dose. */
+  showsMissedAdvice: boolean;
   onOpen: () => void;
 }
 
@@ -37,23 +39,24 @@ function UnmarkedDoseControls({
   occurrence,
   data,
   marking,
+  showsMissedAdvice,
   onOpen,
 }: TodayDoseRowProps & { occurrence: DoseOccurrence }): ReactElement | null {
   const { medication, schedule, scheduledAtMs } = occurrence;
   const nowMs = data.now.getTime();
   const isMissed = item.status === 'missed';
   const hasButtons = scheduledAtMs - nowMs <= EARLY_MARKING_MS;
-  const recentDose = isMissed
-    ? undefined
-    : findRecentDose(
-        occurrence,
-        Math.max(nowMs, scheduledAtMs),
-        data.takenDoseIndex,
-        data.medications,
-      );
-  const showsLastTaken = !recentDose && isInsulinKind(medication.kind);
+  const recentDose = findRecentDose(
+    occurrence,
+    Math.max(nowMs, scheduledAtMs),
+    data.takenDoseIndex,
+    data.medications,
+  );
+  // A missed dose has its own advice, so it names a recent dose without the warning.
+  const hasWarning = recentDose !== undefined && !isMissed;
+  const showsLastTaken =
+    !hasWarning && (recentDose !== undefined || isInsulinKind(medication.kind));
   const hasPendingAmount =
-    medication.active &&
     (medication.doseAmount !== schedule.doseAmount || medication.doseUnit !== schedule.doseUnit) &&
     medication.startDate > data.today;
   if (!hasButtons && !recentDose && !showsLastTaken && !hasPendingAmount) return null;
@@ -68,14 +71,14 @@ function UnmarkedDoseControls({
           {`Your change to ${formatDoseAmount(medication.doseAmount, medication.doseUnit)} starts on ${formatLocalDate(medication.startDate, 'EEEE')}.`}
         </StyledText>
       )}
-      {recentDose && (
+      {hasWarning && (
         <Notice
           tone="warning"
           title={formatLastTaken(recentDose, medication, data)}
           message="That is close to this dose. If you are unsure, ask your pharmacist or doctor."
         />
       )}
-      {isMissed && <StyledText variant="caption">{MISSED_DOSE_ADVICE}</StyledText>}
+      {showsMissedAdvice && <StyledText variant="caption">{MISSED_DOSE_ADVICE}</StyledText>}
       {hasButtons && (
         <Row stacksWhenNarrow>
           <ActionButton

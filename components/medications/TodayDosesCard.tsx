@@ -1,8 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useLocalValue, useProfile } from '../../lib/accounts/useAccount';
 import { listTodayDoseItems, type DoseItem } from '../../lib/medications/doseHistory';
 import { useDoseData } from '../../lib/medications/useDoseData';
+import { NOTIFICATION_PERMISSION } from '../../lib/reminders/notificationPermission';
+import { getLocalDate } from '../../lib/time/timeZone';
+import { PermissionNotice } from '../reminders/PermissionNotice';
 import { ListItem } from '../ui/ListItem';
 import { TodayDoseList } from './TodayDoseList';
 import { TravelQuestion } from './TravelQuestion';
@@ -42,16 +46,30 @@ export function TodayDosesCard(): ReactElement {
   const openItems = selectOpenDoses(items);
   const hiddenCount = openItems.length - MAX_ROW_COUNT;
   const summary = summarizeDoses(
-    items.filter(({ occurrence }) => occurrence),
+    items.filter(
+      ({ occurrence, atMs }) =>
+        occurrence && getLocalDate(new Date(atMs), data.timeZone) === data.today,
+    ),
     data.medications.some(({ active }) => active),
   );
+  const { doseRemindersEnabled } = useProfile();
+  const [permission] = useLocalValue(NOTIFICATION_PERMISSION);
+  // A new phone skips onboarding, so nothing else asks for the permission there.
+  const needsPermission =
+    permission === 'undetermined' &&
+    doseRemindersEnabled &&
+    data.medications.some(({ active, times }) => active && times.length > 0);
   return (
     <>
+      {needsPermission && (
+        <PermissionNotice message="This phone cannot remind you of your doses yet." />
+      )}
       <TravelQuestion data={data} />
       <TodayDoseList
         items={openItems.slice(0, MAX_ROW_COUNT)}
         data={data}
         onOpenDose={openDose}
+        hasMarkAllButton={openItems[MAX_ROW_COUNT]?.status !== 'due'}
         footer={
           <ListItem
             {...summary}

@@ -1,53 +1,26 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { useAccount, useLocalValue } from '../../lib/accounts/useAccount';
-import { formatLastTaken } from '../../lib/medications/describeDose';
 import { getScheduledAtMs } from '../../lib/medications/doseOccurrences';
-import { listTakenDoses } from '../../lib/medications/doseSafety';
 import { formatZoneName, joinWithAnd } from '../../lib/medications/formatMedication';
+import { moveScheduleToZone } from '../../lib/medications/scheduleEdits';
 import {
   HOME_TIME_KEPT_IN,
   listOtherZoneMedications,
-  moveSchedulesToLocalTime,
+  selectExampleMedication,
 } from '../../lib/medications/travel';
-import type { Medication } from '../../lib/medications/types';
 import type { DoseData } from '../../lib/medications/useDoseData';
 import { formatTimeOfDay } from '../../lib/time/formatTime';
 import { getZonedTimeOfDay } from '../../lib/time/timeZone';
-import { ActionButton } from '../ui/ActionButton';
-import { IconTile } from '../ui/IconTile';
+import { Divider } from '../ui/Divider';
+import { ListItem } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
-import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { useToast } from '../ui/ToastHost';
-
-function TimeComparison({
-  medication,
-  data,
-}: {
-  medication: Medication;
-  data: DoseData;
-}): ReactElement {
-  const [lastDose] = listTakenDoses(data.takenDoseIndex, medication);
-  const homeTimes = medication.times.map((time) =>
-    getZonedTimeOfDay(
-      new Date(getScheduledAtMs(data.today, time, medication.timeZone)),
-      data.timeZone,
-    ),
-  );
-  return (
-    <Stack gap="none">
-      <StyledText isBold>{medication.name}</StyledText>
-      <StyledText>{`Home time: ${joinWithAnd(homeTimes.map(formatTimeOfDay))} here`}</StyledText>
-      <StyledText>{`Local time: ${joinWithAnd(medication.times.map(formatTimeOfDay))} here`}</StyledText>
-      {lastDose && (
-        <StyledText variant="caption">{formatLastTaken(lastDose, medication, data)}</StyledText>
-      )}
-    </Stack>
-  );
-}
+import { LastTakenText } from './LastTakenText';
+import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface TravelQuestionProps {
   data: DoseData;
@@ -60,18 +33,31 @@ export function TravelQuestion({
   data,
   showsAnswer = false,
 }: TravelQuestionProps): ReactElement | null {
-  const account = useAccount();
+  const { clock } = useAccount().services;
   const showToast = useToast();
+  const saveMedications = useSaveWithUndo('medications');
   const [keptInZone, setKeptInZone] = useLocalValue(HOME_TIME_KEPT_IN);
-  const { now, timeZone } = data;
+  const { now, today, timeZone, doseLogs } = data;
   const medications = listOtherZoneMedications(data.medications, now, timeZone);
-  const showSaveError = (): void =>
-    showToast({ kind: 'error', message: 'We could not save that. Please try again.' });
 
   // An answer lasts for one stay, so the next trip to the same zone asks again.
   useEffect(() => {
     if (keptInZone !== null && keptInZone !== timeZone) setKeptInZone(null).catch(() => undefined);
   }, [keptInZone, timeZone, setKeptInZone]);
+
+  function saveKeptInZone(zone: string | null): void {
+    setKeptInZone(zone).catch(() =>
+      showToast({ kind: 'error', message: 'We could not save that. Please try again.' }),
+    );
+  }
+
+  function moveToLocalTime(): void {
+    const context = { now: clock.getNow(), doseLogs };
+    void saveMedications(
+      medications.map((medication) => moveScheduleToZone(medication, timeZone, context)),
+      `Your doses move to ${formatZoneName(timeZone)} time`,
+    );
+  }
 
   if (medications.length === 0) return null;
   const homeZoneName = joinWithAnd([
@@ -84,42 +70,49 @@ export function TravelQuestion({
         tone="medication"
         icon="airplane"
         message={`Your doses follow ${homeZoneName} time.`}
-        action={{
-          label: 'Change this',
-          onPress: () => void setKeptInZone(null).catch(showSaveError),
-        }}
+        action={{ label: 'Change this', onPress: () => saveKeptInZone(null) }}
       />
     );
   }
 
-  function moveToLocalTime(): void {
-    moveSchedulesToLocalTime(account).then(
-      () => showToast({ message: `Your doses move to ${formatZoneName(timeZone)} time` }),
-      showSaveError,
-    );
-  }
-
+  const example = selectExampleMedication(medications);
+  const [time] = example.times;
+  const homeInstant = new Date(getScheduledAtMs(today, time, example.timeZone));
   return (
     <SurfaceCard>
-      <Row stacksWhenNarrow>
-        <IconTile icon="airplane" tone="medication" />
-        <StyledText flex variant="subtitle" role="heading">
+      <Stack gap="xxs">
+        <StyledText variant="subtitle" role="heading">
           Your time zone changed
         </StyledText>
-      </Row>
-      <StyledText>{`Your phone is on ${formatZoneName(timeZone)} time. Your doses stay on ${homeZoneName} time until you choose.`}</StyledText>
-      {medications.map((medication) => (
-        <TimeComparison key={medication.id} medication={medication} data={data} />
-      ))}
+        <StyledText>{`Your doses stay on ${homeZoneName} time until you choose.`}</StyledText>
+      </Stack>
+      <Stack gap="none">
+        <StyledText isBold>{`${example.name}, ${formatTimeOfDay(time)}`}</StyledText>
+        <LastTakenText medication={example} data={data} />
+      </Stack>
+      <Stack gap="none">
+        <Divider />
+        <ListItem
+          icon="home"
+          tone="medication"
+          title="Keep home time"
+          subtitle={`${formatTimeOfDay(getZonedTimeOfDay(homeInstant, timeZone))} here`}
+          onPress={() => saveKeptInZone(timeZone)}
+        />
+        <Divider />
+        <ListItem
+          icon="airplane"
+          tone="medication"
+          title="Move to local time"
+          subtitle={`${formatTimeOfDay(time)} here`}
+          onPress={moveToLocalTime}
+        />
+        <Divider />
+      </Stack>
       <StyledText variant="caption">
-        Moving changes the gap between two doses. If you are unsure, ask your pharmacist or doctor.
+        This applies to all your doses. Moving changes the gap between two of them, so ask your
+        pharmacist if you are unsure.
       </StyledText>
-      <ActionButton
-        label="Keep home time"
-        variant="secondary"
-        onPress={() => void setKeptInZone(timeZone).catch(showSaveError)}
-      />
-      <ActionButton label="Move to local time" variant="secondary" onPress={moveToLocalTime} />
     </SurfaceCard>
   );
 }

@@ -2,11 +2,8 @@ import { useAccount } from '../../lib/accounts/useAccount';
 import { describeDoseWarning } from '../../lib/medications/describeDose';
 import { createSkippedLog, createTakenLog } from '../../lib/medications/doseLogs';
 import type { DoseOccurrence } from '../../lib/medications/doseOccurrences';
-import {
-  indexTakenDoses,
-  listDoseWarnings,
-  type DoseEntry,
-} from '../../lib/medications/doseSafety';
+import { listDoseWarnings, type DoseEntry } from '../../lib/medications/doseSafety';
+import { indexTakenDoses } from '../../lib/medications/takenDoses';
 import type { DoseLog } from '../../lib/medications/types';
 import { useConfirm } from '../ui/ConfirmDialog';
 import { useSaveWithUndo } from './useSaveWithUndo';

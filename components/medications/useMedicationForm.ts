@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useAccount } from '../../lib/accounts/useAccount';
-import { getDrugKey, isInsulinKind } from '../../lib/medications/drugClasses';
+import { getDrugKey, isDifferentDrug, isInsulinKind } from '../../lib/medications/drugClasses';
 import { formatDoseAmount, formatRegimen } from '../../lib/medications/formatMedication';
 import {
   getFormValues,
@@ -12,6 +12,9 @@ import {
 import {
   createMedication,
   editMedication,
+  hasDoseHistory,
+  stopMedication,
+  type EditContext,
   type MedicationInput,
 } from '../../lib/medications/scheduleEdits';
 import type { Medication } from '../../lib/medications/types';
@@ -48,11 +51,20 @@ function describeLargeIncrease(
   input: MedicationInput,
   original: Medication,
 ): ConfirmOptions | undefined {
-  if (!isInsulinKind(input.kind) || input.doseAmount < 2 * original.doseAmount) return undefined;
+  const isComparable = isInsulinKind(input.kind) && original.doseUnit === input.doseUnit;
+  if (!isComparable || input.doseAmount < 2 * original.doseAmount) return undefined;
   return {
     title: `Is ${formatDoseAmount(input.doseAmount, 'units')} right?`,
     message: `That is at least double the ${formatDoseAmount(original.doseAmount, original.doseUnit)} you had before. Check it against your prescription.`,
     confirmLabel: 'Yes, save it',
+  };
+}
+
+function describeReplacement(input: MedicationInput, original: Medication): ConfirmOptions {
+  return {
+    title: `Replace ${original.name} with ${input.name}?`,
+    message: `${original.name} stops now and keeps its past doses. ${input.name} starts as ${formatRegimen(input)}.`,
+    confirmLabel: 'Replace it',
   };
 }
 
@@ -64,30 +76,47 @@ export function useMedicationForm(
   const { store, services } = useAccount();
   const confirm = useConfirm();
   const saveMedication = useSaveWithUndo('medications');
-  const [{ id, original, baseVersion }] = useState(() => ({
-    id: medication?.id ?? services.createId(),
+  const [{ newId, original, baseVersion }] = useState(() => ({
+    newId: services.createId(),
     original: medication,
     baseVersion: medication && store.getRecordVersion('medications', medication.id),
   }));
   const form = useForm({ defaultValues: getFormValues(original) });
 
+  function getEditContext(): EditContext {
+    return { now: services.clock.getNow(), doseLogs: store.getRecords('doseLogs') };
+  }
+
+  function buildRecords(input: MedicationInput, isReplacement: boolean): Medication[] {
+    const context = getEditContext();
+    const { now } = context;
+    if (!original) return [createMedication(newId, input, now, services.clock.getTimeZone())];
+    if (!isReplacement) return [editMedication(original, input, context)];
+    return [stopMedication(original, now), createMedication(newId, input, now, original.timeZone)];
+  }
+
   async function saveValues(values: MedicationFormValues): Promise<void> {
     const input = getMedicationInput(values, original);
-    const otherMedications = store.getRecords('medications').filter((other) => other.id !== id);
-    const question = original
-      ? describeLargeIncrease(input, original)
-      : describeDuplicate(input, otherMedications);
-    if (question && !(await confirm({ ...question, cancelLabel: 'Go back' }))) return;
+    const otherMedications = store
+      .getRecords('medications')
+      .filter((other) => other.id !== original?.id && other.id !== newId);
+    // Renaming to another drug would credit the past doses to that drug.
+    const isReplacement =
+      original !== undefined &&
+      isDifferentDrug(original.name, input.name) &&
+      hasDoseHistory(original, getEditContext());
+    const questions = [
+      isReplacement && describeReplacement(input, original),
+      (!original || isReplacement) && describeDuplicate(input, otherMedications),
+      original && describeLargeIncrease(input, original),
+    ];
+    for (const question of questions) {
+      if (question && !(await confirm({ ...question, cancelLabel: 'Go back' }))) return;
+    }
 
-    const now = services.clock.getNow();
-    const record = original
-      ? editMedication(original, input, { now, doseLogs: store.getRecords('doseLogs') })
-      : createMedication(id, input, now, services.clock.getTimeZone());
-    if (
-      await saveMedication([record], `${record.name} ${original ? 'saved' : 'added'}`, {
-        baseVersion,
-      })
-    )
+    const records = buildRecords(input, isReplacement);
+    const message = `${input.name} ${original && !isReplacement ? 'saved' : 'added'}`;
+    if (await saveMedication(records, message, original && { id: original.id, baseVersion }))
       onSaved();
   }
 

@@ -13,12 +13,13 @@ export function useSaveWithUndo<Name extends 'medications' | 'doseLogs'>(
 ): (
   records: SavedRecord<Name>[],
   message: string,
-  options?: { baseVersion?: string },
+  /** The record that a form edits, and the version that the form opened with. */
+  edited?: { id: string; baseVersion?: string },
 ) => Promise<boolean> {
   const { store } = useAccount();
   const showToast = useToast();
 
-  return async (records, message, options) => {
+  return async (records, message, edited) => {
     const previousRecords = store.getRecords(collection) as readonly SavedRecord<Name>[];
     function restoreRecord({ id }: SavedRecord<Name>): Promise<void> {
       const previousRecord = previousRecords.find((candidate) => candidate.id === id);
@@ -37,7 +38,10 @@ export function useSaveWithUndo<Name extends 'medications' | 'doseLogs'>(
     }
 
     try {
-      for (const record of records) await store.saveRecord(collection, record, options);
+      for (const record of records) {
+        const baseVersion = record.id === edited?.id ? edited.baseVersion : undefined;
+        await store.saveRecord(collection, record, { baseVersion });
+      }
     } catch {
       showToast({ kind: 'error', message: 'We could not save that. Please try again.' });
       return false;

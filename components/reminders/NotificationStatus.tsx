@@ -42,7 +42,7 @@ export function NotificationStatus(): ReactElement {
       <ListItem
         icon="notifications"
         tone="success"
-        title="Notifications are on"
+        title="Reminders are on"
         subtitle="Change sounds in your phone’s settings"
         onPress={() => void notifier.openNotificationSettings()}
       />

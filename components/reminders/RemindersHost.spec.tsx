@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
 import { saveGlucoseReading } from '../../lib/glucose/glucoseActions';
@@ -49,6 +50,15 @@ it('opens the doses to mark when a tap launched the app', async () => {
   await renderWithMetformin('/', { subscribeToResponses });
 
   expect(screen).toHavePathname('/medications/log');
+});
+
+it('returns to the mounted tabs when a tip is tapped above them', async () => {
+  const { notifier } = await renderWithMetformin('/');
+  await act(async () => router.push('/medications'));
+
+  await act(async () => notifier.respondToNotification('tip:2027-01-13', 'open'));
+
+  expect(router.canDismiss()).toBe(false);
 });
 
 it('reminds again 15 minutes after Snooze', async () => {
@@ -114,6 +124,20 @@ describe('permission', () => {
     expect(await listReminderTimes()).toEqual(['08:00', '08:30']);
   });
 
+  it('is requested on Today on a phone that has never been asked', async () => {
+    const { listReminderTimes } = await renderWithMetformin('/', { permission: 'undetermined' });
+
+    await pressControl('Turn on notifications');
+
+    expect(await listReminderTimes()).toEqual(['08:00', '08:30']);
+  });
+
+  it('is not requested on Today after a denial', async () => {
+    await renderWithMetformin('/', { permission: 'denied' });
+
+    expect(screen.queryByText('Turn on notifications')).toBeNull();
+  });
+
   it('links to the system settings after a denial', async () => {
     const { notifier } = await renderWithMetformin('/medications', { permission: 'denied' });
 
@@ -139,6 +163,7 @@ describe('without exact alarms', () => {
 
     await act(() =>
       saveGlucoseReading(getAccount(), {
+        id: 'low',
         valueMgdl: 62,
         context: 'random',
         note: '',

@@ -7,6 +7,14 @@ import { watchReminders } from '../../lib/reminders/watchReminders';
 import { useToast } from '../ui/ToastHost';
 import { useSnooze } from './useSnooze';
 
+const TAB_ROUTES = ['/', '/coach'];
+
+function openRoute(route: string): void {
+  // A push from above the tabs would mount a second tab navigator.
+  if (TAB_ROUTES.includes(route) && router.canDismiss()) router.dismissTo(route as Href);
+  else router.navigate(route as Href);
+}
+
 /** Keeps reminders current and handles notification taps while a member is signed in. */
 export function RemindersHost(): null {
   const account = useAccount();
@@ -29,7 +37,7 @@ export function RemindersHost(): null {
       account.services.notifier.subscribeToResponses(({ action, notification }) => {
         const dueKeys = filterDueDoseKeys(account, notification.doseKeys ?? []);
         if (action === 'snooze' && dueKeys.length > 0) void snoozeDoses(dueKeys);
-        else router.navigate(notification.route as Href);
+        else openRoute(notification.route);
       }),
     [account, snoozeDoses],
   );

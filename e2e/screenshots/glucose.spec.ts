@@ -1,3 +1,4 @@
+import { createTestMedication } from '../../test/medicationFactories';
 import { createMember, expect, navigateTo, openApp, test } from '../support/fixtures';
 import { createReadingInput, submitReading } from '../support/glucose';
 import { captureScreen } from '../support/screenshots';
@@ -46,6 +47,19 @@ test('low flow', async ({ page }) => {
   await submitReading(page, '96');
   await expect(page.getByText('Have a small snack')).toBeVisible();
   await captureScreen(page, 'glucose/recovered');
+});
+
+test('meter LO with acarbose and a sulfonylurea', async ({ page }) => {
+  const origin = { timeZone: 'Asia/Singapore', times: [] };
+  const medications = [
+    createTestMedication({ ...origin, id: 'acarbose', name: 'Acarbose', doseAmount: 50 }),
+    createTestMedication({ ...origin, id: 'glimepiride', name: 'Glimepiride', doseAmount: 2 }),
+  ];
+  await openApp(page, { user: await createMember({}, { medications }), route: '/glucose/new' });
+  await page.getByRole('button', { name: 'My meter says LO' }).click();
+  await captureScreen(page, 'glucose/meter-lo');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await captureScreen(page, 'glucose/today-meter-lo');
 });
 
 test('feedback in mmol/L', async ({ page }) => {

@@ -121,4 +121,6 @@ test('travel, offline and notification warnings', async ({ page }) => {
   });
   await clickButton(page, /^Mark taken: Insulin/);
   await captureScreen(page, 'medications/travel-offline-denied');
+  await navigateTo(page, '/');
+  await captureScreen(page, 'medications/today-travel');
 });

@@ -1,6 +1,6 @@
 import type { Account } from '../accounts/Account';
 import type { LocalValue } from '../store/openLocalState';
-import { getLocalStamp } from '../time/timeZone';
+import { getEntryStamp, type LoggedTime } from '../time/entryStamp';
 
 import { classifyGlucose } from './classifyGlucose';
 import type { GlucoseReading } from './glucoseReading';
@@ -14,39 +14,44 @@ export const STARTED_LOW_IDS: LocalValue<string[]> = {
   defaultValue: [],
 };
 
-export interface GlucoseEntry extends Pick<GlucoseReading, 'valueMgdl' | 'context' | 'note'> {
+export interface GlucoseEntry extends Pick<
+  GlucoseReading,
+  'id' | 'valueMgdl' | 'context' | 'note'
+> {
   takenAt: Date;
 }
 
-/** Saves a new reading, or an edit of `original`. An edit of other fields keeps the local date and offset. */
+export function getLoggedTime({
+  takenAt,
+  localDate,
+  utcOffsetMinutes,
+}: GlucoseReading): LoggedTime {
+  return { instant: takenAt, localDate, utcOffsetMinutes };
+}
+
+/** Saves a new reading, or an edit of `original`. */
 export async function saveGlucoseReading(
   account: Account,
   entry: GlucoseEntry,
   original?: GlucoseReading,
 ): Promise<GlucoseReading> {
   const { store, localState, services } = account;
-  const { valueMgdl, context, note, takenAt } = entry;
+  const { id, valueMgdl, context, note, takenAt } = entry;
   const isTimeUnchanged = original && Date.parse(original.takenAt) === takenAt.getTime();
-  const timeFields = isTimeUnchanged
-    ? {
-        takenAt: original.takenAt,
-        localDate: original.localDate,
-        utcOffsetMinutes: original.utcOffsetMinutes,
-      }
-    : { takenAt: takenAt.toISOString(), ...getLocalStamp(takenAt, services.clock.getTimeZone()) };
   const reading: GlucoseReading = {
-    id: original?.id ?? services.createId(),
+    id,
     valueMgdl,
     context,
     note: note.trim(),
     lowCause: original?.lowCause ?? '',
     feedback: classifyGlucose(valueMgdl, context),
-    ...timeFields,
+    takenAt: isTimeUnchanged ? original.takenAt : takenAt.toISOString(),
+    ...getEntryStamp(takenAt, services.clock.getTimeZone(), original && getLoggedTime(original)),
   };
 
   // Written first, because the reminder planner reads it when the record store changes.
   const startedLowIds = localState.getValue(STARTED_LOW_IDS);
-  const otherIds = startedLowIds.filter((id) => id !== reading.id);
+  const otherIds = startedLowIds.filter((lowId) => lowId !== id);
   if (shouldStartLowFlow(reading, services.clock.getNow())) {
     await localState.setValue(
       STARTED_LOW_IDS,

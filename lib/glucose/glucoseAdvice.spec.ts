@@ -12,6 +12,7 @@ function getAssessment(
   return assessReading({
     reading,
     readings: [...earlierReadings, reading],
+    meterLoReadings: [],
     startedLowIds,
     profile: { condition: 'type2', maternityStatus: 'none', ...profile },
     drugClasses: new Set(drugClasses),

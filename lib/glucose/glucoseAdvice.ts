@@ -1,12 +1,14 @@
 import type { Profile } from '../api/generated';
+import { hasLowRisk } from '../medications/lowRisk';
 import type { DrugClass } from '../medications/types';
 import { DAY_MS, HOUR_MS } from '../time/localDate';
 
 import { classifyGlucose, isLowGlucose } from './classifyGlucose';
 import type guidanceTemplates from './content/guidance.json';
-import { findLatestReading, type GlucoseReading } from './glucoseReading';
+import { findLatestReading, type FlowReading, type GlucoseReading } from './glucoseReading';
 import { listLowEpisodes, type LowEpisode } from './lowEpisodes';
 import { findActiveLow, type ActiveLow } from './lowFlow';
+import { isMeterLo } from './meterLo';
 
 /** From this value the very-high advice is urgent. */
 const URGENT_HIGH_MGDL = 300;
@@ -23,6 +25,7 @@ export interface AssessmentInput {
   reading: GlucoseReading;
   /** Includes `reading` and the `LAB_TEST_WINDOW_DAYS` before it. */
   readings: readonly GlucoseReading[];
+  meterLoReadings: readonly FlowReading[];
   startedLowIds: readonly string[];
   profile: Pick<Profile, 'condition' | 'maternityStatus'>;
   drugClasses: ReadonlySet<DrugClass>;
@@ -32,9 +35,11 @@ export interface AssessmentInput {
 export interface ReadingAssessment {
   tense: 'current' | 'past';
   /** Set while `reading` is the low being treated. */
-  activeLow: ActiveLow<GlucoseReading> | null;
+  activeLow: ActiveLow | null;
   /** The episode that `reading` belongs to or ends. */
-  episode: LowEpisode<GlucoseReading> | null;
+  episode: LowEpisode<FlowReading> | null;
+  /** The episode's first saved reading, which stores its likely cause. */
+  causeReading: GlucoseReading | null;
   /** `reading` is current and ends a low episode. */
   isRecovery: boolean;
   /** Most urgent first. */
@@ -55,13 +60,8 @@ function needsLabTest({ reading, readings, profile }: AssessmentInput): boolean 
 }
 
 function needsBedtimeCaution({ reading, profile, drugClasses }: AssessmentInput): boolean {
-  // A member who is starting insulin may not have added it to the medication list yet.
-  const isAtRisk =
-    drugClasses.has('insulin') ||
-    drugClasses.has('sulfonylurea') ||
-    profile.condition === 'insulin_start';
   return (
-    isAtRisk &&
+    hasLowRisk(profile, drugClasses) &&
     reading.context === 'bedtime' &&
     !isLowGlucose(reading.valueMgdl) &&
     reading.valueMgdl < BEDTIME_CAUTION_MGDL
@@ -69,7 +69,8 @@ function needsBedtimeCaution({ reading, profile, drugClasses }: AssessmentInput)
 }
 
 export function assessReading(input: AssessmentInput): ReadingAssessment {
-  const { reading, readings, startedLowIds, profile, drugClasses, now } = input;
+  const { reading, startedLowIds, profile, drugClasses, now } = input;
+  const readings = [...input.readings, ...input.meterLoReadings];
   const feedback = classifyGlucose(reading.valueMgdl, reading.context);
   const isLow = isLowGlucose(reading.valueMgdl);
   const isVeryHigh = feedback === 'very_high';
@@ -82,6 +83,8 @@ export function assessReading(input: AssessmentInput): ReadingAssessment {
       ({ readings: lows, recovery }) =>
         recovery?.id === reading.id || lows.some(({ id }) => id === reading.id),
     ) ?? null;
+  const causeId = episode?.readings.find((low) => !isMeterLo(low))?.id;
+  const causeReading = input.readings.find(({ id }) => id === causeId) ?? null;
   const isRecovery = isCurrent && !isLow && episode !== null;
   const hasBedtimeCaution = needsBedtimeCaution(input);
   const hasLabTest = needsLabTest(input);
@@ -105,5 +108,12 @@ export function assessReading(input: AssessmentInput): ReadingAssessment {
     pregnancy: isPregnant,
   };
   const adviceKeys = (Object.keys(conditions) as AdviceKey[]).filter((key) => conditions[key]);
-  return { tense: isCurrent ? 'current' : 'past', activeLow, episode, isRecovery, adviceKeys };
+  return {
+    tense: isCurrent ? 'current' : 'past',
+    activeLow,
+    episode,
+    causeReading,
+    isRecovery,
+    adviceKeys,
+  };
 }

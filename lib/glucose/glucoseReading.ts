@@ -8,6 +8,9 @@ export type LowCause = Exclude<GlucoseReading['lowCause'], ''>;
 /** The fields that the time-based rules read. */
 export type TimedReading = Pick<GlucoseReading, 'valueMgdl' | 'takenAt'>;
 
+/** A saved reading or a meter's LO result, as the low flow sees it. */
+export type FlowReading = TimedReading & Pick<GlucoseReading, 'id'>;
+
 /** Allows for a displayed `now` that lags the clock, and for drift between two phones. */
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 

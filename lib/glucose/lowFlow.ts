@@ -1,17 +1,16 @@
 import { MINUTE_MS } from '../time/localDate';
 
 import { isLowGlucose } from './classifyGlucose';
-import { findLatestReading, type GlucoseReading } from './glucoseReading';
+import { findLatestReading, type FlowReading } from './glucoseReading';
 import { EPISODE_GAP_MS, listLowEpisodes } from './lowEpisodes';
+import { isMeterLo } from './meterLo';
 
 export const RECHECK_DELAY_MS = 15 * MINUTE_MS;
 /** A reading that is still low after this many treatments is an emergency. */
 const MAX_ROUND_COUNT = 3;
 
-type FlowReading = Pick<GlucoseReading, 'id' | 'valueMgdl' | 'takenAt'>;
-
-export interface ActiveLow<Reading> {
-  reading: Reading;
+export interface ActiveLow {
+  reading: FlowReading;
   recheckAt: Date;
   /** 1 for the first low reading of the episode. */
   roundNumber: number;
@@ -32,15 +31,16 @@ export function shouldStartLowFlow(reading: FlowReading, now: Date): boolean {
  * Returns the low being treated. It stays active after its recheck time, until a newer reading,
  * its deletion or the end of the episode window. `startedLowIds` names the readings whose flow
  * started on this phone, which excludes back-dated lows and lows received by sync.
+ * `readings` includes `METER_LO_READINGS`, which always start the flow.
  */
-export function findActiveLow<Reading extends FlowReading>(
-  readings: readonly Reading[],
+export function findActiveLow(
+  readings: readonly FlowReading[],
   startedLowIds: readonly string[],
   now: Date,
-): ActiveLow<Reading> | null {
+): ActiveLow | null {
   const reading = findLatestReading(readings, now);
-  if (!reading || !isLowGlucose(reading.valueMgdl) || !startedLowIds.includes(reading.id))
-    return null;
+  if (!reading || !isLowGlucose(reading.valueMgdl)) return null;
+  if (!startedLowIds.includes(reading.id) && !isMeterLo(reading)) return null;
   if (now.getTime() - Date.parse(reading.takenAt) > EPISODE_GAP_MS) return null;
 
   const episode = listLowEpisodes(readings).find((candidate) =>

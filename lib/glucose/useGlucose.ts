@@ -10,15 +10,19 @@ import { useNow, useTimeZone } from '../time/useClock';
 
 import { STARTED_LOW_IDS } from './glucoseActions';
 import { suggestContext } from './glucoseEntry';
-import type { GlucoseReading } from './glucoseReading';
 import { buildGuidanceText, type GuidanceText, type LowTreatmentKind } from './guidanceText';
 import { findActiveLow, type ActiveLow } from './lowFlow';
+import { METER_LO_READINGS } from './meterLo';
 
-export function useActiveLow(): ActiveLow<GlucoseReading> | null {
+export function useActiveLow(): ActiveLow | null {
   const readings = useRecords('glucose');
+  const [meterLoReadings] = useLocalValue(METER_LO_READINGS);
   const [startedLowIds] = useLocalValue(STARTED_LOW_IDS);
   const now = useNow();
-  return useMemo(() => findActiveLow(readings, startedLowIds, now), [now, readings, startedLowIds]);
+  return useMemo(
+    () => findActiveLow([...readings, ...meterLoReadings], startedLowIds, now),
+    [meterLoReadings, now, readings, startedLowIds],
+  );
 }
 
 export function useGuidance(): {

@@ -3,7 +3,8 @@ import type { LocalDate } from '../time/localDate';
 import { getLocalStamp, getTimeOfDay, getUtcOffsetMinutes } from '../time/timeZone';
 import type { DoseItem } from './doseHistory';
 import type { DoseOccurrence } from './doseOccurrences';
-import type { DoseWarning, DoseEntry, TakenDose } from './doseSafety';
+import type { DoseWarning, DoseEntry } from './doseSafety';
+import type { TakenDose } from './takenDoses';
 import { formatDoseAmount, formatMoment, formatZoneName } from './formatMedication';
 import type { Medication, MedicationKind } from './types';
 

@@ -1,5 +1,6 @@
 import {
   addLocalDays,
+  DAY_MS,
   HOUR_MS,
   isDateInRange,
   type DateRange,
@@ -15,10 +16,16 @@ import {
   type DoseStatus,
 } from './doseOccurrences';
 import { isInsulinKind } from './drugClasses';
+import { isSameRegimen } from './scheduleEdits';
+import { findLastDose, indexTakenDoses } from './takenDoses';
 import type { DoseLog, Medication } from './types';
 
 /** A late-evening dose stays on the Today list this long, so it can be marked after midnight. */
 const CARRY_OVER_MS = 6 * HOUR_MS;
+/** An unmarked weekly dose stays this long, which is less than half of its interval. */
+const WEEKLY_CARRY_OVER_DAY_COUNT = 3;
+/** Doses further from now than this skip the slow zone conversion. */
+const MAX_DAY_LENGTH_MS = 25 * HOUR_MS;
 
 interface DoseItemBase {
   key: string;
@@ -63,9 +70,25 @@ export function listDoseItems(
   return items.sort((first, second) => first.atMs - second.atMs);
 }
 
+/** True for a recent dose of a current once-weekly schedule, with no other dose taken in its place. */
+function isOverdueWeeklyDose(
+  { medication, schedule, scheduledAtMs }: DoseOccurrence,
+  doseLogs: readonly DoseLog[],
+  now: Date,
+): boolean {
+  const windowMs = WEEKLY_CARRY_OVER_DAY_COUNT * DAY_MS;
+  const elapsedMs = now.getTime() - scheduledAtMs;
+  const isWeekly = schedule.weekdays.length * schedule.times.length === 1;
+  if (!isWeekly || !isSameRegimen(schedule, medication) || elapsedMs < 0 || elapsedMs >= windowMs)
+    return false;
+  const lastDose = findLastDose(indexTakenDoses(doseLogs), medication);
+  return !lastDose || lastDose.takenAtMs < scheduledAtMs - windowMs;
+}
+
 /**
- * Returns the doses of today's date, and those of the adjacent dates that fall on today (a
- * schedule kept on home time) or came due in the last hours.
+ * Returns the doses of today's date, those of other dates that fall on today (a schedule kept on
+ * home time) or came due in the last hours, and overdue weekly doses. An unmarked dose of a
+ * stopped medication is left out, so that nothing prompts for it.
  */
 export function listTodayDoseItems(
   medications: readonly Medication[],
@@ -74,15 +97,25 @@ export function listTodayDoseItems(
   timeZone: string,
 ): DoseItem[] {
   const today = getLocalDate(now, timeZone);
-  const range = { startDate: addLocalDays(today, -1), endDate: addLocalDays(today, 1) };
-  return listDoseItems(medications, doseLogs, range, now).filter(({ date, atMs }) => {
-    const elapsedMs = now.getTime() - atMs;
-    return (
-      date === today ||
-      (elapsedMs >= 0 && elapsedMs < CARRY_OVER_MS) ||
-      getLocalDate(new Date(atMs), timeZone) === today
-    );
-  });
+  const range = {
+    startDate: addLocalDays(today, -WEEKLY_CARRY_OVER_DAY_COUNT - 1),
+    endDate: addLocalDays(today, 1),
+  };
+  return listDoseItems(medications, doseLogs, range, now).filter(
+    ({ date, atMs, occurrence, log }) => {
+      if (occurrence && !log) {
+        if (!occurrence.medication.active) return false;
+        if (isOverdueWeeklyDose(occurrence, doseLogs, now)) return true;
+      }
+      const elapsedMs = now.getTime() - atMs;
+      return (
+        date === today ||
+        (elapsedMs >= 0 && elapsedMs < CARRY_OVER_MS) ||
+        (Math.abs(elapsedMs) <= MAX_DAY_LENGTH_MS &&
+          getLocalDate(new Date(atMs), timeZone) === today)
+      );
+    },
+  );
 }
 
 export interface InsulinTotals {

@@ -9,9 +9,9 @@ import {
   findNearbyOccurrence,
   findRecentDose,
   getDosingIntervalMs,
-  indexTakenDoses,
   listDoseWarnings,
 } from './doseSafety';
+import { indexTakenDoses } from './takenDoses';
 
 describe('getDosingIntervalMs', () => {
   it.each([
@@ -49,6 +49,16 @@ describe('findRecentDose', () => {
     expect(
       findRecentDose(occurrence, occurrence.scheduledAtMs, index, [insulin]) !== undefined,
     ).toBe(expectedResult);
+  });
+
+  it('finds a dose logged before the kind was corrected', () => {
+    const log = createUnscheduledLog(
+      { ...insulin, kind: 'insulin_premixed' },
+      '2027-01-12T20:00:00Z',
+    );
+    expect(
+      findRecentDose(occurrence, occurrence.scheduledAtMs, indexTakenDoses([log]), [insulin])?.log,
+    ).toBe(log);
   });
 
   it('finds a dose logged before the drug was re-added under a brand name', () => {

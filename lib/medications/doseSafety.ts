@@ -1,6 +1,7 @@
 import { DAY_MS, getIsoWeekday, HOUR_MS, MINUTE_MS, type TimeOfDay } from '../time/localDate';
 import type { DoseOccurrence } from './doseOccurrences';
 import { getDrugKey, isInsulinKind } from './drugClasses';
+import { findLastDose, listTakenDoses, type TakenDose, type TakenDoseIndex } from './takenDoses';
 import type { DoseLog, Medication, MedicationKind, Schedule } from './types';
 
 /** How far back the dose checks and "last taken" look. */
@@ -21,34 +22,6 @@ const DUPLICATE_WINDOW_MS: Record<MedicationKind, number> = {
   oral: HOUR_MS,
   other: HOUR_MS,
 };
-
-export interface TakenDose {
-  log: DoseLog;
-  takenAtMs: number;
-}
-
-/** Taken doses by drug key, latest first. */
-export type TakenDoseIndex = Map<string, TakenDose[]>;
-
-export function indexTakenDoses(doseLogs: readonly DoseLog[]): TakenDoseIndex {
-  const index: TakenDoseIndex = new Map();
-  for (const log of doseLogs) {
-    if (log.status !== 'taken' || log.takenAt === null) continue;
-    const drugKey = getDrugKey(log.medicationName, log.kind);
-    const takenDoses = index.get(drugKey) ?? [];
-    takenDoses.push({ log, takenAtMs: Date.parse(log.takenAt) });
-    index.set(drugKey, takenDoses);
-  }
-  index.forEach((takenDoses) =>
-    takenDoses.sort((first, second) => second.takenAtMs - first.takenAtMs),
-  );
-  return index;
-}
-
-/** Includes doses logged under other entries of the same drug, latest first. */
-export function listTakenDoses(index: TakenDoseIndex, { name, kind }: Medication): TakenDose[] {
-  return index.get(getDrugKey(name, kind)) ?? [];
-}
 
 /** Returns the period after which `schedule` repeats, which no dosing interval exceeds. */
 export function getCycleMs(schedule: Schedule): number {
@@ -98,7 +71,7 @@ export function findRecentDose(
   takenDoseIndex: TakenDoseIndex,
   medications: readonly Medication[],
 ): TakenDose | undefined {
-  const [lastDose] = listTakenDoses(takenDoseIndex, occurrence.medication);
+  const lastDose = findLastDose(takenDoseIndex, occurrence.medication);
   if (!lastDose) return undefined;
   const elapsedMs = promptAtMs - lastDose.takenAtMs;
   if (elapsedMs >= getCycleMs(occurrence.schedule) / 2) return undefined;

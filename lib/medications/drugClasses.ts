@@ -1,4 +1,4 @@
-import { matchDrugProducts } from './drugList';
+import { listIngredients, matchDrugProducts } from './drugList';
 import type { DrugClass, Medication, MedicationKind } from './types';
 
 export function isInsulinKind(
@@ -32,9 +32,14 @@ export function getDrugKey(name: string, kind: MedicationKind): string {
   if (isInsulinKind(kind)) return kind;
   let drugKey = drugKeysByName.get(name);
   if (drugKey === undefined) {
-    const ingredients = new Set(matchDrugProducts(name).flatMap((product) => product.ingredients));
-    drugKey = [...ingredients].sort().join('+') || name.trim().toLowerCase();
+    drugKey = listIngredients(name).sort().join('+') || name.trim().toLowerCase();
     drugKeysByName.set(name, drugKey);
   }
   return drugKey;
+}
+
+/** True when both names are recognised and share no ingredient. */
+export function isDifferentDrug(firstName: string, secondName: string): boolean {
+  const [first, second] = [firstName, secondName].map(listIngredients);
+  return first.length > 0 && second.length > 0 && !first.some((name) => second.includes(name));
 }

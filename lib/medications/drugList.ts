@@ -103,3 +103,7 @@ export function matchDrugProducts(text: string): DrugProduct[] {
   );
   return [...new Set(specificMatches.map((match) => match.product))];
 }
+
+export function listIngredients(text: string): string[] {
+  return [...new Set(matchDrugProducts(text).flatMap((product) => product.ingredients))];
+}

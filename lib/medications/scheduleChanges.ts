@@ -70,16 +70,6 @@ export function listMedicationChanges(medication: Medication): ScheduleChange[] 
   });
 }
 
-export function listScheduleChanges(
-  medications: readonly Medication[],
-  range: DateRange,
-): ScheduleChange[] {
-  return medications
-    .flatMap(listMedicationChanges)
-    .filter((change) => isDateInRange(change.date, range))
-    .sort((first, second) => first.date.localeCompare(second.date));
-}
-
 /** Returns the medications that were in use on at least one date of `range`, deleted ones too. */
 export function listMedicationsInUse(
   medications: readonly Medication[],

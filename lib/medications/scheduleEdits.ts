@@ -1,4 +1,4 @@
-import { addLocalDays, type LocalDate } from '../time/localDate';
+import { addLocalDays, MINUTE_MS, type LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/timeZone';
 import {
   getScheduleDay,
@@ -41,7 +41,10 @@ function copySchedule(schedule: Schedule): Schedule {
   return { ...normalizeRegimen(schedule), timeZone, startDate, firstDayTimes, stoppedAt };
 }
 
-/** A time that has passed yields a dose on the first day only if that day already had it. */
+/**
+ * A time that has passed yields a dose on the first day only if that day already had it, or if it
+ * is still due and replaces a time that the day had, so that moving a dose earlier does not drop it.
+ */
 function createSchedule(
   regimen: Regimen,
   { startDate, timeZone }: Pick<Schedule, 'startDate' | 'timeZone'>,
@@ -49,12 +52,17 @@ function createSchedule(
   now: Date,
 ): Schedule {
   const normalizedRegimen = normalizeRegimen(regimen);
-  const firstDayTimes = normalizedRegimen.times.filter(
-    (time) =>
-      existingTimes.includes(time) ||
-      // Times have minute precision, so the current minute still counts as ahead.
-      getScheduledAtMs(startDate, time, timeZone) > now.getTime() - 60_000,
+  const { times } = normalizedRegimen;
+  const getElapsedMs = (time: string): number =>
+    now.getTime() - getScheduledAtMs(startDate, time, timeZone);
+  // Times have minute precision, so the current minute still counts as ahead.
+  const keptTimes = times.filter(
+    (time) => existingTimes.includes(time) || getElapsedMs(time) < MINUTE_MS,
   );
+  const movedTimes = times
+    .filter((time) => !keptTimes.includes(time) && getElapsedMs(time) < MISSED_AFTER_MS)
+    .slice(0, Math.max(0, existingTimes.length - keptTimes.length));
+  const firstDayTimes = [...keptTimes, ...movedTimes].sort();
   return { ...normalizedRegimen, timeZone, startDate, firstDayTimes, stoppedAt: null };
 }
 

@@ -1,7 +1,6 @@
-import type { Account } from '../accounts/Account';
 import type { LocalValue } from '../store/openLocalState';
 import { getUtcOffsetMinutes } from '../time/timeZone';
-import { moveScheduleToZone } from './scheduleEdits';
+import { isInsulinKind } from './drugClasses';
 import type { Medication } from './types';
 
 /** Returns the scheduled medications whose clock differs from the phone's at `now`. */
@@ -25,15 +24,11 @@ export const HOME_TIME_KEPT_IN: LocalValue<string | null> = {
   defaultValue: null,
 };
 
-export async function moveSchedulesToLocalTime({ store, services }: Account): Promise<void> {
-  const now = services.clock.getNow();
-  const timeZone = services.clock.getTimeZone();
-  const context = { now, doseLogs: store.getRecords('doseLogs') };
-  for (const medication of listOtherZoneMedications(
-    store.getRecords('medications'),
-    now,
-    timeZone,
-  )) {
-    await store.saveRecord('medications', moveScheduleToZone(medication, timeZone, context));
-  }
+/** Returns the medication whose timing matters most: a long-acting insulin, any insulin, or the first. */
+export function selectExampleMedication(medications: readonly Medication[]): Medication {
+  return (
+    medications.find(({ kind }) => kind === 'insulin_basal') ??
+    medications.find(({ kind }) => isInsulinKind(kind)) ??
+    medications[0]
+  );
 }

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { useRecords, useRecordsInRange } from '../accounts/useRecords';
 import { addLocalDays, type LocalDate } from '../time/localDate';
 import { useNow, useTimeZone, useToday } from '../time/useClock';
-import { DOSE_LOOKBACK_DAY_COUNT, indexTakenDoses, type TakenDoseIndex } from './doseSafety';
+import { DOSE_LOOKBACK_DAY_COUNT } from './doseSafety';
+import { indexTakenDoses, type TakenDoseIndex } from './takenDoses';
 import type { DoseLog, Medication } from './types';
 
 export interface DoseData {

@@ -4,7 +4,8 @@ import {
   MISSED_AFTER_MS,
   type DoseOccurrence,
 } from '../medications/doseOccurrences';
-import { findRecentDose, indexTakenDoses, type TakenDose } from '../medications/doseSafety';
+import { findRecentDose } from '../medications/doseSafety';
+import { indexTakenDoses, type TakenDose } from '../medications/takenDoses';
 import { formatDoseAmount, formatMoment, joinWithAnd } from '../medications/formatMedication';
 import type { DoseLog, Medication } from '../medications/types';
 import { addLocalDays, DAY_MS, MINUTE_MS } from '../time/localDate';

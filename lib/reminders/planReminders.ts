@@ -38,7 +38,7 @@ function planRecheck({ recheckAt, settings }: ReminderInput): PlannedReminder[] 
         ? 'It has been 15 minutes since your low reading. Check your blood sugar again.'
         : 'Your 15 minutes are up. Tap to log your recheck.',
       channel: 'recheck',
-      route: '/glucose/new?recheck=1',
+      route: '/glucose/new',
     },
   ];
 }

@@ -23,7 +23,7 @@ function applyPlan(doseLogs = [], reschedulesAll = false) {
   return reconcileReminders(notifier, plan, {
     now,
     reschedulesAll,
-    isDoseAnswered: (key) => doseLogs.some(({ id }) => id === key),
+    isDoseUnanswered: (key) => !doseLogs.some(({ id }) => id === key),
   });
 }
 

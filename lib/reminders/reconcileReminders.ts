@@ -3,8 +3,8 @@ import { isPlannedReminder, type PlannedReminder } from './plannedReminder';
 
 export interface ReconcileOptions {
   now: Date;
-  /** True for a dose that is taken, skipped or snoozed. */
-  isDoseAnswered: (doseKey: string) => boolean;
+  /** A delivered dose reminder stays while this is true for one of its doses. */
+  isDoseUnanswered: (doseKey: string) => boolean;
   /**
    * Schedules unchanged reminders again. Android drops alarms on a force stop, and keeps them
    * inexact after exact alarms are allowed, while it still lists them as pending.
@@ -22,7 +22,7 @@ function serializeContent({ deliverAt, title, body, route, doseKeys }: LocalNoti
 export async function reconcileReminders(
   notifier: Notifier,
   plan: readonly PlannedReminder[],
-  { now, isDoseAnswered, reschedulesAll = false, signal }: ReconcileOptions,
+  { now, isDoseUnanswered, reschedulesAll = false, signal }: ReconcileOptions,
 ): Promise<void> {
   const plannedIds = new Set(plan.map(({ id }) => id));
   const scheduledNotifications = (await notifier.listScheduledNotifications()).filter(
@@ -37,9 +37,15 @@ export async function reconcileReminders(
     if (!plannedIds.has(id)) await notifier.cancelNotification(id);
   }
 
-  for (const { id, doseKeys } of await notifier.listDeliveredNotifications()) {
-    const isObsolete = doseKeys ? doseKeys.every(isDoseAnswered) : id === 'refill';
-    if (isObsolete) await notifier.dismissNotification(id);
+  function isObsolete({ id, doseKeys, deliverAt }: LocalNotification): boolean {
+    if (doseKeys) return !doseKeys.some(isDoseUnanswered);
+    if (id === 'recheck')
+      return !plan.some((reminder) => reminder.id === id && reminder.deliverAt === deliverAt);
+    return id === 'refill';
+  }
+
+  for (const notification of await notifier.listDeliveredNotifications()) {
+    if (isObsolete(notification)) await notifier.dismissNotification(notification.id);
   }
 
   for (const reminder of plan) {

@@ -1,6 +1,7 @@
 import { createTestPhone } from '../../test/createTestPhone';
 import { createTestMedication } from '../../test/medicationFactories';
 import { runBackgroundJobs } from '../background/runBackgroundJobs';
+import { stopMedication } from '../medications/scheduleEdits';
 import { enableNotifications, NOTIFICATION_PERMISSION } from './notificationPermission';
 import { refreshReminders } from './refreshReminders';
 
@@ -27,6 +28,22 @@ it('refills reminders from the background task, offline and a month later', asyn
   );
 });
 
+it('dismisses the delivered reminder of a stopped medication', async () => {
+  const phone = createPhone();
+  const { clock, notifier } = phone.services;
+  const account = await phone.signIn();
+  await refreshReminders(account);
+  clock.setNow('2027-01-12T08:05:00Z');
+  await account.store.saveRecord(
+    'medications',
+    stopMedication(createTestMedication(), clock.getNow()),
+  );
+
+  await refreshReminders(account);
+
+  expect(await notifier.listDeliveredNotifications()).toEqual([]);
+});
+
 it('stops scheduling when it is aborted midway', async () => {
   const phone = createPhone();
   const abortController = new AbortController();
@@ -50,4 +67,14 @@ it('keeps a denial across a restart although Android would ask again', async () 
   await refreshReminders(phone.getAccount());
 
   expect(phone.getAccount().localState.getValue(NOTIFICATION_PERMISSION)).toBe('denied');
+});
+
+it('schedules reminders while a content download is pending', async () => {
+  const phone = createPhone();
+  const account = await phone.signIn();
+  jest.spyOn(account.content, 'loadContent').mockReturnValue(new Promise(() => undefined));
+
+  await refreshReminders(account);
+
+  expect(await phone.services.notifier.listScheduledNotifications()).not.toEqual([]);
 });

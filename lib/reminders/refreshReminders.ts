@@ -1,8 +1,10 @@
 import type { Account } from '../accounts/Account';
 import { STARTED_LOW_IDS } from '../glucose/glucoseActions';
 import { findActiveLow } from '../glucose/lowFlow';
+import { METER_LO_READINGS } from '../glucose/meterLo';
+import { TIPS_SOURCE } from '../lessons/contentSources';
 import { loadTipLookup } from '../lessons/dailyTip';
-import { indexDoseLogs } from '../medications/doseOccurrences';
+import { listTodayDoseItems } from '../medications/doseHistory';
 import { createTaskQueue } from '../store/createTaskQueue';
 import { addLocalDays } from '../time/localDate';
 import { getToday } from '../time/useClock';
@@ -19,11 +21,13 @@ const enqueueTask = createTaskQueue();
 
 async function loadReminderInput(account: Account): Promise<ReminderInput> {
   const { store, localState, profileStore, services } = account;
-  const getTip = await loadTipLookup(account);
+  // `loadTipLookup` downloads missing tips, and a recheck reminder must not wait for the network.
+  const hasTips = (await account.content.loadStoredContent(TIPS_SOURCE)) !== undefined;
+  const getTip = hasTips ? await loadTipLookup(account) : null;
   const now = services.clock.getNow();
   const startDate = addLocalDays(getToday(services.clock), -DOSE_LOG_DAY_COUNT);
   const activeLow = findActiveLow(
-    store.getRecords('glucose'),
+    [...store.getRecords('glucose'), ...localState.getValue(METER_LO_READINGS)],
     localState.getValue(STARTED_LOW_IDS),
     now,
   );
@@ -35,8 +39,22 @@ async function loadReminderInput(account: Account): Promise<ReminderInput> {
     snoozes: localState.getValue(SNOOZES),
     settings: profileStore.getProfile(),
     recheckAt: activeLow?.recheckAt ?? null,
-    getTipText: (date) => getTip(date)?.text ?? null,
+    getTipText: (date) => getTip?.(date)?.text ?? null,
   };
+}
+
+/** Returns the doses on the Today list that are neither marked nor snoozed. */
+function listUnansweredDoseKeys({
+  medications,
+  doseLogs,
+  snoozes,
+  now,
+  timeZone,
+}: ReminderInput): string[] {
+  const isSnoozed = (doseKey: string): boolean => Date.parse(snoozes[doseKey]) > now.getTime();
+  return listTodayDoseItems(medications, doseLogs, now, timeZone)
+    .filter(({ key, log }) => !log && !isSnoozed(key))
+    .map(({ key }) => key);
 }
 
 /** Brings the phone's notifications in line with the account's records and settings. */
@@ -48,13 +66,11 @@ export function refreshReminders(
     if (options.signal?.aborted) return;
     const isPermitted = (await refreshNotificationPermission(account)) === 'granted';
     const input = await loadReminderInput(account);
-    const { now, snoozes } = input;
-    const logsByKey = indexDoseLogs(input.doseLogs);
+    const unansweredKeys = listUnansweredDoseKeys(input);
     await reconcileReminders(account.services.notifier, isPermitted ? planReminders(input) : [], {
       ...options,
-      now,
-      isDoseAnswered: (doseKey) =>
-        logsByKey.has(doseKey) || Date.parse(snoozes[doseKey]) > now.getTime(),
+      now: input.now,
+      isDoseUnanswered: (doseKey) => unansweredKeys.includes(doseKey),
     });
   });
 }

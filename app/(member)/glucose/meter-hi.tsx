@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MeterLimitScreen } from '../../../components/glucose/MeterLimitScreen';
+import { MeterHiScreen } from '../../../components/glucose/MeterHiScreen';
 
 export default function MeterHighRoute(): ReactElement {
-  return <MeterLimitScreen display="hi" />;
+  return <MeterHiScreen />;
 }

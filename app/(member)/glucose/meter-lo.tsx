@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { MeterLimitScreen } from '../../../components/glucose/MeterLimitScreen';
+import { MeterLoScreen } from '../../../components/glucose/MeterLoScreen';
 
 export default function MeterLowRoute(): ReactElement {
-  return <MeterLimitScreen display="lo" />;
+  return <MeterLoScreen />;
 }
