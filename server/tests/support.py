@@ -21,6 +21,8 @@ ONBOARDING_ANSWERS = {
     "start_weight_kg": 100.0,
 }
 
+COACH_PATH_PREFIXES = ("/members", "/saved-replies")
+
 
 class JSONClient(APIClient):
     default_format = "json"

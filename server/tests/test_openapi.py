@@ -20,7 +20,7 @@ from accounts.services.sessions import create_session
 from billing.tests.factories import create_active_coach, create_premium_member
 from dev.accounts import get_demo_user
 from sync.registry import list_record_types
-from tests.support import create_record, get_record_example
+from tests.support import COACH_PATH_PREFIXES, create_record, get_record_example
 
 CHECKS = [not_a_server_error, content_type_conformance, response_schema_conformance]
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "0"))
@@ -57,7 +57,7 @@ def member(db):
 
 def call_and_validate(case, member):
     """Send case as the member, or as their coach on a coach's path."""
-    user = member.coach if case.path.startswith("/members") else member
+    user = member.coach if case.path.startswith(COACH_PATH_PREFIXES) else member
     # The WSGI transport does not decompress.
     headers = {
         "Authorization": f"Bearer {create_session(user=user)}",

@@ -12,7 +12,7 @@ from django.test.utils import CaptureQueriesContext
 from billing.tests.factories import create_active_coach, create_premium_member
 from sync.tests.support import build_upsert
 from tests.history import create_history
-from tests.support import create_client
+from tests.support import COACH_PATH_PREFIXES, create_client
 
 PATHS = yaml.load((settings.BASE_DIR / "contracts/openapi.yaml").read_text(), yaml.CSafeLoader)[
     "paths"
@@ -31,7 +31,7 @@ MEMBER_READ_PATHS = [
 
 def test_only_public_paths_answer_without_token(anonymous_client):
     def get_status(method, path):
-        url = re.sub(r"\{\w+\}", "1", path.replace("{id}", str(uuid4())))
+        url = re.sub(r"\{\w+\}", str(uuid4()), path.replace("{week}", "1"))
         return getattr(anonymous_client, method)(url).status_code
 
     assert {path for method, path in ROUTES if get_status(method, path) != 401} == PUBLIC_PATHS
@@ -52,7 +52,7 @@ def count_queries_by_path(day_count):
         member_client.post("/messages", {"text": f"Question {index}"})
 
     def get_path(path):
-        client = coach_client if path.startswith("/members") else member_client
+        client = coach_client if path.startswith(COACH_PATH_PREFIXES) else member_client
         return client.get(path.replace("{id}", str(member.id)))
 
     return {path: count_queries(lambda path=path: get_path(path)) for path in MEMBER_READ_PATHS}

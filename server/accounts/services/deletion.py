@@ -8,7 +8,7 @@ from django.db import transaction
 
 from accounts.models import DeletedAccountToken, LoginCode, User
 from accounts.services.sessions import revoke_sessions
-from accounts.signals import account_deletion_requested, account_purge_started
+from accounts.signals import account_deletion_requested
 from common.clock import get_current_time
 
 logger = logging.getLogger(__name__)
@@ -50,7 +50,6 @@ def purge_account(*, user_id: UUID | str) -> None:
         .first()
     )
     if user is not None:
-        account_purge_started.send(User, user=user)
         # The admin's log holds a copy of the object's name, with no foreign key to the object.
         LogEntry.objects.filter(object_id=str(user.id)).delete()
         user.delete()

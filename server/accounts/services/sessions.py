@@ -1,17 +1,12 @@
 import hashlib
 import secrets
-from collections import defaultdict
 from datetime import timedelta
-from functools import partial
-from uuid import UUID
 
-from django.db import transaction
 from django.db.models import QuerySet
 
 from accounts.errors import AccountDeletedError, InvalidTokenError
 from accounts.limits import SESSION_IDLE_LIFETIME
 from accounts.models import DeletedAccountToken, DeviceSession, User
-from accounts.signals import sessions_revoked
 from common.clock import get_current_time
 
 # Bounds the writes that authentication makes.
@@ -48,23 +43,10 @@ def authenticate_token(token: str) -> DeviceSession:
     return session
 
 
-@transaction.atomic
 def revoke_sessions(sessions: QuerySet[DeviceSession]) -> int:
-    """Delete sessions, send sessions_revoked after commit, and return the deleted count."""
-    session_ids_by_user: dict[UUID, list[UUID]] = defaultdict(list)
-    for user_id, session_id in sessions.values_list("user_id", "id"):
-        session_ids_by_user[user_id].append(session_id)
-    for user_id, session_ids in session_ids_by_user.items():
-        transaction.on_commit(
-            partial(
-                sessions_revoked.send_robust,
-                DeviceSession,
-                user_id=user_id,
-                session_ids=session_ids,
-            )
-        )
-    deleted_count, _ = sessions.delete()
-    return deleted_count
+    """Delete sessions and return their count. The cascade closes their sockets."""
+    _, deleted_counts = sessions.delete()
+    return deleted_counts.get(DeviceSession._meta.label, 0)
 
 
 def delete_expired_sessions() -> None:

@@ -38,7 +38,8 @@ def test_health_names_redis_while_it_is_down(stack):
 
 
 def test_256_concurrent_writers_all_succeed(stack):
-    tokens = [create_client(create_member()).token for _ in range(32)] * 8
+    members = [create_member() for _ in range(32)]
+    tokens = [create_client(member).token for member in members] * 8
     barrier = Barrier(len(tokens))
 
     def push_with_others(index, token):
@@ -49,4 +50,5 @@ def test_256_concurrent_writers_all_succeed(stack):
     with ThreadPoolExecutor(len(tokens)) as executor:
         status_counts = Counter(executor.map(push_with_others, range(len(tokens)), tokens))
 
-    assert (status_counts, GlucoseReading.objects.count()) == ({200: 256}, 256)
+    assert status_counts == {200: 256}
+    assert GlucoseReading.objects.filter(member__in=members).count() == 256
