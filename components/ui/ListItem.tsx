@@ -56,7 +56,9 @@ export function ListItem({
         {isNarrow && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
       {!isNarrow && trailing ? <View>{trailing}</View> : null}
-      {hasChevron && <Icon name="chevron-forward" color="textSecondary" />}
+      {hasChevron && (
+        <Icon name="chevron-forward" size={isNarrow ? 'sm' : 'md'} color="textSecondary" />
+      )}
     </>
   );
   return (
