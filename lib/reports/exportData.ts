@@ -5,6 +5,7 @@ import type { ExportedFile } from '../services/DocumentExporter';
 import type { CollectionName } from '../store/records';
 import { getToday } from '../time/useClock';
 import { buildExportCsv, type ExportRecords } from './buildExportCsv';
+import { downloadMissingHistory } from './reportActions';
 
 export interface DataExport {
   file: ExportedFile;
@@ -27,12 +28,9 @@ async function downloadMessages(api: ApiClient): Promise<Message[]> {
 }
 
 /** Exports every collection that the phone holds, pending records included. */
-export async function exportData({
-  store,
-  profileStore,
-  api,
-  services,
-}: Account): Promise<DataExport> {
+export async function exportData(account: Account): Promise<DataExport> {
+  await downloadMissingHistory(account);
+  const { store, profileStore, api, services } = account;
   const records: ExportRecords = {};
   for (const collection of Object.keys(store.state.getState().records) as CollectionName[]) {
     Object.assign(records, { [collection]: await store.loadAllRecords(collection) });
@@ -40,7 +38,7 @@ export async function exportData({
   const messages = services.connectivity.isOnline()
     ? await downloadMessages(api).catch(() => null)
     : null;
-  const csv = buildExportCsv(profileStore.state.getState().profile, records, messages ?? []);
+  const csv = buildExportCsv(profileStore.getProfile(), records, messages ?? []);
   const fileName = `Steadyleaf-data-${getToday(services.clock)}.csv`;
   return {
     file: await services.documentExporter.createCsv(fileName, csv),

@@ -28,6 +28,11 @@ export function isHistoryIncomplete({ state }: RecordStore): boolean {
   return !position.hasFullHistory || unreadableNames.length > 0;
 }
 
+/** Tries to finish a new phone's download. Offline, or after a failure, the history stays partial. */
+export async function downloadMissingHistory({ store, sync }: Account): Promise<void> {
+  if (!store.state.getState().position.hasFullHistory) await sync.syncNow();
+}
+
 /** Includes records that are still pending. */
 export async function loadReportRecords(
   store: RecordStore,
@@ -57,8 +62,9 @@ export async function printReport(
   range: DateRange,
   questions: string,
 ): Promise<ExportedFile> {
+  await downloadMissingHistory(account);
   const { store, profileStore, localState, services } = account;
-  const { profile } = profileStore.state.getState();
+  const profile = profileStore.getProfile();
   const typedName = (localState.getValue(REPORT_NAME) ?? profile.displayName).trim();
   const paperSize = getPaperSize(profile.country);
   const summary = summarizeReport(await loadReportRecords(store, range), {

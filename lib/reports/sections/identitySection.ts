@@ -40,7 +40,7 @@ export function createIdentitySection(
   const warnings = [
     isEmpty && 'Nothing was logged in these dates.',
     isHistoryIncomplete &&
-      'This phone did not hold all older entries, so the report may be incomplete.',
+      'This phone did not hold all older entries, so the report may be incomplete, and taken doses may count as missed.',
     maternityStatus === 'pregnant' &&
       'The glucose ranges in this report are not those for pregnancy.',
   ];
