@@ -74,7 +74,7 @@ it('offers a new code after 30 seconds', async () => {
   submitEmail();
   await screen.findByLabelText('6-digit code');
 
-  act(() => services.clock.setNow('2027-01-12T02:00:30Z'));
+  await act(async () => services.clock.setNow('2027-01-12T02:00:30Z'));
 
   expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
 });

@@ -37,7 +37,8 @@ export function ReportPreviewCard({
         {formatPeriod(range)}
       </StyledText>
       {hasError && <ErrorState message="We could not open your entries." onRetry={retry} />}
-      {!hasError && (summary ? <ReportPreview summary={summary} /> : <Skeleton variant="chart" />)}
+      {!hasError &&
+        (summary ? <ReportPreview summary={summary} /> : <Skeleton variant="chart" isFlat />)}
     </SurfaceCard>
   );
 }

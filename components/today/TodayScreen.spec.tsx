@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { createFakeChat } from '../../test/createFakeChat';
 import { createGlucoseReading } from '../../test/glucoseFactories';
 import { createTestMedication } from '../../test/medicationFactories';
 import { renderApp } from '../../test/renderApp';
@@ -9,7 +10,7 @@ const renderText = jest.spyOn(jest.requireActual('../ui/StyledText'), 'StyledTex
 it('rolls over at local midnight while it is open', async () => {
   const { services } = await renderApp({ now: '2027-01-12T15:59:00Z' });
 
-  act(() => services.clock.setNow('2027-01-12T16:00:00Z'));
+  await act(async () => services.clock.setNow('2027-01-12T16:00:00Z'));
 
   expect(screen.getByText(/^Wednesday 13 January/)).toBeOnTheScreen();
 });
@@ -19,6 +20,21 @@ it('offers activity instead of glucose to a member without a meter', async () =>
 
   expect(screen.getAllByRole('button', { name: 'Log activity' })).not.toHaveLength(0);
   expect(screen.queryByText(/glucose/i)).toBeNull();
+});
+
+it.each([
+  ['a safety message above', true, ['Check-in', 'Dose']],
+  ['any other message below', false, ['Dose', 'Check-in']],
+])('places %s the log buttons', async (_, isSafety, expectedOrder) => {
+  await renderApp({
+    prepare: (phone) =>
+      createFakeChat(phone).storeMessage({ senderKind: 'auto', text: 'Check-in', isSafety }),
+  });
+
+  await screen.findByText('Check-in');
+
+  const labels = screen.getAllByText(/^(Check-in|Dose)$/).map(({ props }) => props.children);
+  expect(labels).toEqual(expectedOrder);
 });
 
 it('says that logging works offline', async () => {

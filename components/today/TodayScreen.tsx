@@ -6,6 +6,7 @@ import { formatLocalDate } from '../../lib/time/formatTime';
 import { countDaysBetween } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
 import { useGreeting } from '../../lib/today/useGreeting';
+import { useHasSafetyNudge } from '../../lib/today/useHasSafetyNudge';
 import { CoachNudgeCard } from '../chat/CoachNudgeCard';
 import { LatestGlucoseCard } from '../glucose/LatestGlucoseCard';
 import { DailyTipCard } from '../lessons/DailyTipCard';
@@ -57,15 +58,17 @@ function ProgressRings(): ReactElement {
 /** A member without a meter sees weight and activity first. */
 export function TodayScreen(): ReactElement {
   const { hasMeter } = useMemberProfile();
+  const hasSafetyNudge = useHasSafetyNudge();
   return (
     <TodayPage>
       <SyncNotice />
       {hasMeter ? <LatestGlucoseCard /> : <ProgressRings />}
+      {hasSafetyNudge && <CoachNudgeCard />}
       <QuickLogButtons hasMeter={hasMeter} />
       {!hasMeter && <ActivityCard />}
       <TodayDosesCard />
       {hasMeter ? <ProgressRings /> : <LatestGlucoseCard />}
-      <CoachNudgeCard />
+      {!hasSafetyNudge && <CoachNudgeCard />}
       <TodayMealsCard />
       {hasMeter && <ActivityCard />}
       <NextLessonCard />

@@ -55,10 +55,19 @@ export function VitalEntryScreen({ type, original }: VitalEntryScreenProps): Rea
   }
 
   if (!result) return <VitalForm type={type} original={original} onSaved={handleSaved} />;
+  const doneButton = <ActionButton label="Done" onPress={navigateBack} />;
+  if (type !== 'bp') {
+    return (
+      <PageContainer title="Saved" footer={doneButton}>
+        {result}
+      </PageContainer>
+    );
+  }
+  // No footer: the second press of a double tap on Save would close the guidance unread.
   return (
-    <PageContainer title="Saved" footer={<ActionButton label="Done" onPress={navigateBack} />}>
+    <PageContainer title="Saved">
       {result}
-      {type === 'bp' && !original && (
+      {!original && (
         <ActionButton
           label="Log my repeat reading"
           icon="heart"
@@ -66,6 +75,7 @@ export function VitalEntryScreen({ type, original }: VitalEntryScreenProps): Rea
           onPress={() => setResult(null)}
         />
       )}
+      {doneButton}
     </PageContainer>
   );
 }
