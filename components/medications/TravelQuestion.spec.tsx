@@ -1,5 +1,6 @@
 import { act, screen, within } from 'expo-router/testing-library';
 
+import { moveScheduleToZone } from '../../lib/medications/scheduleEdits';
 import {
   createTestInsulin,
   createTestMedication,
@@ -67,4 +68,14 @@ it('undoes a move to local time', async () => {
   await pressControl('Undo');
 
   expect(listZones()).toEqual([HOME_ZONE]);
+});
+
+it('does not call the zone of the trip home time after the return', async () => {
+  const context = { now: new Date('2027-01-05T10:00:00Z'), doseLogs: [] };
+  const medications = [moveScheduleToZone(insulin, 'Europe/London', context)];
+
+  await renderApp({ now: '2027-01-12T15:00:00Z', timeZone: HOME_ZONE, records: { medications } });
+
+  expect(screen.getByText('Keep London time')).toBeOnTheScreen();
+  expect(screen.getByText('Move back to home time')).toBeOnTheScreen();
 });

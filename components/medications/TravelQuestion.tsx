@@ -5,6 +5,7 @@ import { getScheduledAtMs } from '../../lib/medications/doseOccurrences';
 import { formatZoneName, joinWithAnd } from '../../lib/medications/formatMedication';
 import { moveScheduleToZone } from '../../lib/medications/scheduleEdits';
 import {
+  getZoneChoiceLabels,
   HOME_TIME_KEPT_IN,
   listOtherZoneMedications,
   selectExampleMedication,
@@ -60,7 +61,7 @@ export function TravelQuestion({
   }
 
   if (medications.length === 0) return null;
-  const homeZoneName = joinWithAnd([
+  const scheduleZoneName = joinWithAnd([
     ...new Set(medications.map((medication) => formatZoneName(medication.timeZone))),
   ]);
   if (keptInZone === timeZone) {
@@ -69,22 +70,23 @@ export function TravelQuestion({
       <Notice
         tone="medication"
         icon="airplane"
-        message={`Your doses follow ${homeZoneName} time.`}
+        message={`Your doses follow ${scheduleZoneName} time.`}
         action={{ label: 'Change this', onPress: () => saveKeptInZone(null) }}
       />
     );
   }
 
   const example = selectExampleMedication(medications);
+  const { keepLabel, moveLabel } = getZoneChoiceLabels(example, timeZone);
   const [time] = example.times;
-  const homeInstant = new Date(getScheduledAtMs(today, time, example.timeZone));
+  const keptInstant = new Date(getScheduledAtMs(today, time, example.timeZone));
   return (
     <SurfaceCard>
       <Stack gap="xxs">
         <StyledText variant="subtitle" role="heading">
           Your time zone changed
         </StyledText>
-        <StyledText>{`Your doses stay on ${homeZoneName} time until you choose.`}</StyledText>
+        <StyledText>{`Your doses stay on ${scheduleZoneName} time until you choose.`}</StyledText>
       </Stack>
       <Stack gap="none">
         <StyledText isBold>{`${example.name}, ${formatTimeOfDay(time)}`}</StyledText>
@@ -95,15 +97,15 @@ export function TravelQuestion({
         <ListItem
           icon="home"
           tone="medication"
-          title="Keep home time"
-          subtitle={`${formatTimeOfDay(getZonedTimeOfDay(homeInstant, timeZone))} here`}
+          title={keepLabel}
+          subtitle={`${formatTimeOfDay(getZonedTimeOfDay(keptInstant, timeZone))} here`}
           onPress={() => saveKeptInZone(timeZone)}
         />
         <Divider />
         <ListItem
           icon="airplane"
           tone="medication"
-          title="Move to local time"
+          title={moveLabel}
           subtitle={`${formatTimeOfDay(time)} here`}
           onPress={moveToLocalTime}
         />

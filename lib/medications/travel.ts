@@ -1,6 +1,8 @@
 import type { LocalValue } from '../store/openLocalState';
 import { getUtcOffsetMinutes } from '../time/timeZone';
+import { listSchedules } from './doseOccurrences';
 import { isInsulinKind } from './drugClasses';
+import { formatZoneName } from './formatMedication';
 import type { Medication } from './types';
 
 /** Returns the scheduled medications whose clock differs from the phone's at `now`. */
@@ -31,4 +33,17 @@ export function selectExampleMedication(medications: readonly Medication[]): Med
     medications.find(({ kind }) => isInsulinKind(kind)) ??
     medications[0]
   );
+}
+
+/** Home is the zone in which `medication` was added, so the labels also hold on the way back. */
+export function getZoneChoiceLabels(
+  medication: Medication,
+  timeZone: string,
+): { keepLabel: string; moveLabel: string } {
+  const homeZone = listSchedules(medication)[0].timeZone;
+  const keptName = medication.timeZone === homeZone ? 'home' : formatZoneName(medication.timeZone);
+  return {
+    keepLabel: `Keep ${keptName} time`,
+    moveLabel: timeZone === homeZone ? 'Move back to home time' : 'Move to local time',
+  };
 }
