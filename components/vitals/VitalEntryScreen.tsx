@@ -12,6 +12,7 @@ import {
 } from '../../lib/vitals/vitalRecords';
 import { findNewMilestone, type WeightMilestone } from '../../lib/vitals/weightGoal';
 import { ActionButton } from '../ui/ActionButton';
+import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { navigateBack } from '../ui/PageHeader';
 import { useToast } from '../ui/ToastHost';
@@ -63,9 +64,12 @@ export function VitalEntryScreen({ type, original }: VitalEntryScreenProps): Rea
       </PageContainer>
     );
   }
-  // No footer: the second press of a double tap on Save would close the guidance unread.
+  // No button takes the position of Save, or a double tap would close the guidance unread.
   return (
-    <PageContainer title="Saved">
+    <PageContainer
+      title="Blood pressure"
+      footer={<Notice tone="neutral" icon="checkmark-circle" message="Reading saved" />}
+    >
       {result}
       {!original && (
         <ActionButton

@@ -59,5 +59,5 @@ export function VitalsTabs({ tab, onTabChange }: VitalsTabsProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingBottom: spacing.sm },
+  tabs: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });
