@@ -10,15 +10,19 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from chat import serializers
+from chat.models import Thread
 from chat.selectors import get_accessible_upload, get_message_page
 from chat.services.messages import send_message
 from chat.services.uploads import create_upload
+from chat.signals import thread_opened
 from common.serializers import validate_input
 
 
 def build_page_response(request: Request, thread_id: UUID) -> Response:
     query = validate_input(serializers.MessageQuerySerializer, request.query_params)
-    page = get_message_page(user=get_request_user(request), thread_id=thread_id, **query)
+    user = get_request_user(request)
+    page = get_message_page(user=user, thread_id=thread_id, **query)
+    thread_opened.send(Thread, user=user, thread_id=thread_id)
     return Response(
         serializers.MessagePageSerializer(page).data, headers={"Cache-Control": "no-store"}
     )
@@ -82,7 +86,9 @@ class UploadView(APIView):
     )
     def get(self, request: Request, id: UUID) -> FileResponse:
         size = validate_input(serializers.PhotoQuerySerializer, request.query_params)["size"]
-        upload = get_accessible_upload(user=get_request_user(request), upload_id=id)
+        user = get_request_user(request)
+        upload = get_accessible_upload(user=user, upload_id=id)
+        thread_opened.send(Thread, user=user, thread_id=upload.thread_id)
         file = upload.thumbnail if size == "thumbnail" else upload.image
         # `no-store` keeps a member's photo out of the HTTP cache of a coach's phone.
         return FileResponse(

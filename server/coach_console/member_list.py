@@ -1,9 +1,7 @@
-"""Builds a coach's member list in two queries, whatever its length."""
+"""Builds a coach's member list in three queries, whatever its length."""
 
-from collections import Counter, defaultdict
-from datetime import date, datetime, timedelta
-from typing import Any, NamedTuple
-from uuid import UUID
+from datetime import date
+from typing import Any
 
 from django.db.models import F, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Greatest, JSONObject, Left
@@ -12,30 +10,39 @@ from accounts.models import User
 from accounts.rules import calculate_current_week
 from billing.selectors import select_coached_members
 from chat.models import Message, SenderKind
+from coach_console.glucose_weeks import GlucoseWeek, get_glucose_weeks
 from coach_console.limits import MAX_PREVIEW_LENGTH
-from coach_console.rules import WEEK_DAY_COUNT, list_risks
+from coach_console.rules import list_risks
 from common.clock import get_current_time
-from glucose.choices import GlucoseFeedback
 from glucose.models import GlucoseReading
-from glucose.rules import list_low_episode_starts
 from medications.models import DoseLog
 from nutrition.models import FoodLog
 from vitals.models import Activity, VitalReading
 from vitals.rules import LossGoal, resolve_weight_goal
 
-
-class Reading(NamedTuple):
-    local_date: date
-    taken_at: datetime
-    value_mgdl: int
-    feedback: str
+_MEMBER_COLUMNS = (
+    "display_name",
+    "email",
+    "condition",
+    "created_at",
+    "time_zone",
+    "height_cm",
+    "start_weight_kg",
+    "coach_goal_weight_kg",
+    "maternity_status",
+)
 
 
 def list_member_rows(coach: User) -> list[dict[str, Any]]:
     """Return MemberRowSerializer's input, with the oldest unanswered message first."""
     members = list(_select_annotated_members(coach))
-    readings_by_member = _get_recent_readings([member.id for member in members])
-    return [_build_row(member, readings_by_member[member.id]) for member in members]
+    now = get_current_time()
+    today_by_zone = {member.time_zone: member.get_local_date(now) for member in members}
+    weeks = get_glucose_weeks(coach=coach, today_by_zone=today_by_zone)
+    return [
+        _build_row(member, today_by_zone[member.time_zone], weeks.get(member.id, GlucoseWeek()))
+        for member in members
+    ]
 
 
 def _select_annotated_members(coach: User) -> QuerySet[Any]:
@@ -55,6 +62,7 @@ def _select_annotated_members(coach: User) -> QuerySet[Any]:
     ]
     return (
         select_coached_members(coach)
+        .only(*_MEMBER_COLUMNS)
         .annotate(
             start_date=F("enrolment__start_date"),
             waiting_since=F("thread__waiting_since"),
@@ -74,24 +82,10 @@ def _select_last_date(logs: QuerySet[Any]) -> Subquery:
     return Subquery(member_logs.order_by("-local_date").values("local_date")[:1])
 
 
-def _get_recent_readings(member_ids: list[UUID]) -> dict[UUID, list[Reading]]:
-    # One day more than the week, because a member's date can be a day behind UTC's.
-    start_date = get_current_time().date() - timedelta(days=WEEK_DAY_COUNT)
-    rows = GlucoseReading.objects.filter(member__in=member_ids, local_date__gte=start_date)
-    readings_by_member = defaultdict(list)
-    for member_id, *values in rows.values_list("member_id", *Reading._fields):
-        readings_by_member[member_id].append(Reading(*values))
-    return readings_by_member
-
-
-def _build_row(member: Any, recent_readings: list[Reading]) -> dict[str, Any]:
-    today = member.get_local_date()
-    readings = [row for row in recent_readings if (today - row.local_date).days < WEEK_DAY_COUNT]
-    feedback_counts = Counter(reading.feedback for reading in readings)
-    low_starts = list_low_episode_starts((row.taken_at, row.value_mgdl) for row in readings)
+def _build_row(member: Any, today: date, week: GlucoseWeek) -> dict[str, Any]:
     risk_counts = {
-        "low_episode_count": len(low_starts),
-        "very_high_count": feedback_counts[GlucoseFeedback.VERY_HIGH],
+        "low_episode_count": week.low_episode_count,
+        "very_high_count": week.very_high_count,
         "silent_day_count": _count_silent_days(member, today),
     }
     return {
@@ -102,9 +96,9 @@ def _build_row(member: Any, recent_readings: list[Reading]) -> dict[str, Any]:
         "current_week": member.start_date and calculate_current_week(member.start_date, today),
         "waiting_since": member.waiting_since,
         "last_message": member.last_message,
-        "reading_count": len(readings),
-        "in_range_count": feedback_counts[GlucoseFeedback.IN_RANGE],
-        "has_severe_low": feedback_counts[GlucoseFeedback.SEVERE_LOW] > 0,
+        "reading_count": week.reading_count,
+        "in_range_count": week.in_range_count,
+        "has_severe_low": week.severe_low_count > 0,
         "weight_loss_percent": _calculate_weight_loss_percent(member),
         "risks": list_risks(**risk_counts),
         **risk_counts,

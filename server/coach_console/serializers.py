@@ -51,7 +51,7 @@ class TargetChangeSerializer(ModelSerializer):
         fields = ["id", "coach_name", "description", "changed_at"]
 
     def get_description(self, change: TargetChange) -> str:
-        return describe_change(change, change.member.weight_unit)
+        return describe_change(change)
 
 
 class MemberDetailSerializer(Serializer):

@@ -42,7 +42,7 @@ class CoachView(APIView):
         """Return the path's member if the coach has access, and write the audit log."""
         coach = self.get_coach()
         member = selectors.get_coached_member(coach=coach, member_id=self.kwargs["id"])
-        record_read(actor=coach, member=member, action=AuditAction.OPENED_MEMBER)
+        record_read(actor=coach, member_id=member.id, action=AuditAction.OPENED_MEMBER)
         return member
 
 
@@ -102,7 +102,7 @@ class TargetsView(CoachView):
         targets = validate_input(serializers.TargetsSerializer, request.data)
         member = set_targets(coach=self.get_coach(), member_id=id, targets=targets)
         # The reply holds the profile, even if no target differed.
-        record_read(actor=self.get_coach(), member=member, action=AuditAction.OPENED_MEMBER)
+        record_read(actor=self.get_coach(), member_id=member.id, action=AuditAction.OPENED_MEMBER)
         return Response(ProfileSerializer(member).data)
 
 

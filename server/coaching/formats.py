@@ -2,23 +2,16 @@
 
 from datetime import date
 
-from accounts.choices import GlucoseUnit, WeightUnit
+from accounts.choices import GlucoseUnit
 from accounts.models import User
 
 MGDL_PER_MMOL = 18
-KG_PER_LB = 0.45359237
 
 
 def format_glucose(value_mgdl: float, member: User) -> str:
     if member.glucose_unit == GlucoseUnit.MMOL:
         return f"{value_mgdl / MGDL_PER_MMOL:.1f}\u00a0mmol/L"
     return f"{value_mgdl:.0f}\u00a0mg/dL"
-
-
-def format_weight(weight_kg: float, member: User) -> str:
-    if member.weight_unit == WeightUnit.LB:
-        return f"{weight_kg / KG_PER_LB:.1f}\u00a0lb"
-    return f"{weight_kg:.1f}\u00a0kg"
 
 
 def format_count(count: float, singular_noun: str) -> str:

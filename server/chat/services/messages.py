@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from django.db import transaction
+from django.db import IntegrityError, transaction
 
 from accounts.choices import Role
 from accounts.models import User
@@ -13,13 +13,13 @@ from chat.services.alerts import cancel_reply_alerts, schedule_reply_alerts
 from chat.services.threads import check_can_write, lock_accessible_thread
 from chat.tasks import send_reply_alerts
 from common.clock import get_current_time
+from common.errors import ApiError, ThrottledError
 from common.jobs import enqueue_after_commit
 from common.throttling import RateLimit
 
 MESSAGE_LIMIT = RateLimit("message", 60, timedelta(minutes=1))
 
 
-@transaction.atomic
 def send_message(
     *,
     sender: User,
@@ -29,15 +29,25 @@ def send_message(
     client_id: str | None = None,
 ) -> Message:
     """Store a person's message. A repeated `client_id` returns the stored message unchanged."""
-    thread = lock_accessible_thread(user=sender, thread_id=thread_id)
-    sender_kind = SenderKind(sender.role)
     key = client_id or str(uuid4())
-    stored_messages = Message.objects.filter(
-        thread=thread_id, idempotency_key=key, sender_kind=sender_kind
-    )
-    if stored_messages.exists():
-        return stored_messages.get()
+    try:
+        return _create_message(sender, thread_id, key, text, image_url)
+    except (IntegrityError, ApiError, ThrottledError):
+        # Repeats are rare, so they are looked up only after a failure. NotFound is not caught:
+        # a sender without access must not get the stored message.
+        stored_message = Message.objects.filter(
+            thread=thread_id, idempotency_key=key, sender_kind=sender.role
+        ).first()
+        if stored_message is None:
+            raise
+        return stored_message
 
+
+@transaction.atomic
+def _create_message(
+    sender: User, thread_id: UUID, key: str, text: str, image_url: str | None
+) -> Message:
+    thread = lock_accessible_thread(user=sender, thread_id=thread_id)
     check_can_write(sender)
     text = text.strip()
     if len(text) > MAX_MESSAGE_LENGTH:
@@ -47,6 +57,7 @@ def send_message(
     upload = _get_own_upload(thread, sender, image_url) if image_url else None
     MESSAGE_LIMIT.consume(sender.id)
 
+    sender_kind = SenderKind(sender.role)
     is_reply = sender_kind == SenderKind.COACH
     thread.last_sequence += 1
     message = Message.objects.create(
@@ -60,14 +71,16 @@ def send_message(
         upload=upload,
     )
     events.emit_sent_message(message)
-    events.emit_members_changed(coach_id=_get_coach_id(sender), member_id=thread_id)
+    coach_id = sender.id if is_reply else sender.coach_id
+    events.emit_members_changed(coach_id=coach_id, member_id=thread_id)
     if is_reply:
         thread.waiting_since = None
         schedule_reply_alerts(thread=thread, reply=message)
         enqueue_after_commit(send_reply_alerts, str(thread_id))
+        thread.save()
     else:
         thread.waiting_since = thread.waiting_since or message.sent_at
-    thread.save()
+        thread.save(update_fields=["last_sequence", "waiting_since"])
     return message
 
 
@@ -89,7 +102,6 @@ def mark_messages_read(
     ).update(read_at=get_current_time())
     if is_coach:
         thread.coach_read_sequence = sequence
-        events.emit_members_changed(coach_id=reader.id, member_id=thread_id)
     else:
         thread.member_read_sequence = sequence
         cancel_reply_alerts(thread=thread)
@@ -98,10 +110,6 @@ def mark_messages_read(
     payload = _describe_read_sequences(thread)
     events.emit_event("message:read", payload, select_thread_connections([thread_id]))
     return payload
-
-
-def _get_coach_id(user: User) -> UUID | None:
-    return user.id if user.role == Role.COACH else user.coach_id
 
 
 def _describe_read_sequences(thread: Thread) -> dict[str, str | int]:

@@ -27,7 +27,7 @@ class MembershipForm(forms.ModelForm):
         label="Grant premium until",
         required=False,
         widget=forms.DateInput({"type": "date"}, format="%Y-%m-%d"),
-        help_text="To the end of that day in the member's time zone. It replaces the current date.",
+        help_text="To the end of that day in the member's time zone. Replaces the date above.",
     )
     new_coach = forms.ModelChoiceField(
         select_coaches_with_room(),
@@ -98,7 +98,9 @@ class MemberAdmin(AccountAdmin):
         return False
 
     def render_change_form(self, request: Any, context: Any, *args: Any, **kwargs: Any) -> Any:
-        record_read(actor=request.user, member=kwargs["obj"], action=AuditAction.OPENED_ACCOUNT)
+        record_read(
+            actor=request.user, member_id=kwargs["obj"].id, action=AuditAction.OPENED_ACCOUNT
+        )
         return super().render_change_form(request, context, *args, **kwargs)
 
     def changeform_view(self, request: HttpRequest, *args: Any, **kwargs: Any) -> Any:

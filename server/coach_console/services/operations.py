@@ -46,16 +46,16 @@ def update_membership(
     if last_premium_date:
         until = datetime.combine(last_premium_date, time(23, 59, 59), ZoneInfo(member.time_zone))
         grant_premium(member=member, until=until)
-        record_event(actor=operator, member=member, action=AuditAction.GRANTED_PREMIUM)
+        record_event(actor=operator, member_id=member.id, action=AuditAction.GRANTED_PREMIUM)
     if coach:
         assign_coach(member=member, coach=coach)
-        record_event(actor=operator, member=member, action=AuditAction.ASSIGNED_COACH)
+        record_event(actor=operator, member_id=member.id, action=AuditAction.ASSIGNED_COACH)
 
 
 @transaction.atomic
 def end_membership(*, operator: User, member: User) -> None:
     end_premium(member=member)
-    record_event(actor=operator, member=member, action=AuditAction.ENDED_PREMIUM)
+    record_event(actor=operator, member_id=member.id, action=AuditAction.ENDED_PREMIUM)
 
 
 @transaction.atomic

@@ -5,7 +5,6 @@ from uuid import UUID
 from django.db import transaction
 from rest_framework.exceptions import ValidationError
 
-from accounts.choices import WeightUnit
 from accounts.models import User
 from accounts.rules import MIN_DAILY_CARB_G
 from accounts.services.profiles import update_profile
@@ -15,8 +14,8 @@ from coach_console.selectors import get_coached_member
 from coach_console.services.audit import record_event
 from common.errors import ApiError
 from vitals.rules import MIN_GOAL_BMI, KeepSteadyGoal, resolve_weight_goal
+from vitals.units import format_weight
 
-KG_PER_LB = 0.45359237
 GOAL_WEIGHT = "coach_goal_weight_kg"
 TARGET_FORMATS = {
     "step_goal": ("Steps a day", "{:,.0f}"),
@@ -49,10 +48,10 @@ def set_targets(*, coach: User, member_id: UUID, targets: dict[str, Any]) -> Use
         for name, value in values.items()
     )
     member = update_profile(user=member, changes=values)
-    lines = [describe_change(change, member.weight_unit) for change in changes]
+    lines = [describe_change(change) for change in changes]
     heading = f"{coach.coach_profile.name} updated your plan."
     post_target_change(member=member, text="\n".join([heading, *lines]))
-    record_event(actor=coach, member=member, action=AuditAction.CHANGED_TARGETS)
+    record_event(actor=coach, member_id=member.id, action=AuditAction.CHANGED_TARGETS)
     return member
 
 
@@ -80,19 +79,19 @@ def _validate_goal_weight(member: User, goal_weight_kg: float) -> None:
     raise ValidationError({GOAL_WEIGHT: message})
 
 
-def describe_change(change: TargetChange, weight_unit: str) -> str:
+def describe_change(change: TargetChange) -> str:
     """Return, for example, "Steps a day: 8,000 (was 7,000)"."""
     values = (change.value, change.previous_value)
     if change.target == GOAL_WEIGHT:
-        label, texts = "Goal weight", [_format_goal_weight(value, weight_unit) for value in values]
+        label, texts = (
+            "Goal weight",
+            [_format_goal_weight(value, change.member) for value in values],
+        )
     else:
         label, value_format = TARGET_FORMATS[change.target]
         texts = [value_format.format(value) for value in values]
     return f"{label}: {texts[0]} (was {texts[1]})"
 
 
-def _format_goal_weight(weight_kg: float | None, weight_unit: str) -> str:
-    if weight_kg is None:
-        return "the programme's goal"
-    weight = weight_kg / KG_PER_LB if weight_unit == WeightUnit.LB else weight_kg
-    return f"{weight:.1f} {weight_unit}"
+def _format_goal_weight(weight_kg: float | None, member: User) -> str:
+    return "the programme's goal" if weight_kg is None else format_weight(weight_kg, member)

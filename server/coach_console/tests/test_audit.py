@@ -1,6 +1,9 @@
 import pytest
 
 from accounts.services.deletion import purge_account, request_account_deletion
+from chat.models import SocketConnection
+from chat.socket_handlers import handle_event
+from chat.tests.factories import post_upload
 from coach_console.limits import AUDIT_READ_WINDOW
 from coach_console.models import AuditEvent
 from coach_console.tests.support import OPERATOR_EMAIL
@@ -21,6 +24,36 @@ def test_records_coach_read(suffix, coach, member, coach_client):
     coach_client.get(f"/members/{member.id}{suffix}")
 
     assert list_events() == [(coach.email, member.id, "opened_member")]
+
+
+def test_records_thread_download(coach, member, coach_client):
+    coach_client.get(f"/threads/{member.id}/messages")
+
+    assert list_events() == [(coach.email, member.id, "opened_member")]
+
+
+def test_records_thread_join(coach, member, coach_client):
+    SocketConnection.objects.create(sid="socket-1", session=coach.device_sessions.get())
+
+    handle_event(sid="socket-1", event="join", payload={"threadId": str(member.id)})
+
+    assert list_events() == [(coach.email, member.id, "opened_member")]
+
+
+def test_records_photo_download(coach, member, coach_client):
+    member_client = create_client(member)
+    image_url = post_upload(member_client).json()["url"]
+    member_client.post("/messages", {"imageUrl": image_url})
+
+    coach_client.get(image_url)
+
+    assert list_events() == [(coach.email, member.id, "opened_member")]
+
+
+def test_member_read_of_own_thread_is_not_recorded(member):
+    create_client(member).get("/messages")
+
+    assert list_events() == []
 
 
 def test_reads_within_window_are_one_event(member, coach_client):

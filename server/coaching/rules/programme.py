@@ -3,12 +3,13 @@
 from datetime import timedelta
 
 from accounts.rules import PROGRAMME_WEEK_COUNT
-from coaching.formats import format_count, format_date, format_weight
+from coaching.formats import format_count, format_date
 from coaching.rules.finding import Finding
 from coaching.snapshot import HISTORY_DAY_COUNT, Snapshot
 from lessons.rules import calculate_unlock_date
 from lessons.selectors import get_lesson_title
 from vitals.rules import LossGoal, resolve_weight_goal
+from vitals.units import format_weight
 
 PROGRAMME_DAY_COUNT = PROGRAMME_WEEK_COUNT * 7
 # A message that is due on one day can be displaced by another, so it stays due for this long.

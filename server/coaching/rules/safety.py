@@ -3,10 +3,11 @@
 from bisect import bisect_right
 from datetime import datetime, timedelta
 
-from coaching.formats import format_date, format_glucose, format_weight
+from coaching.formats import format_date, format_glucose
 from coaching.rules.finding import Finding
 from coaching.snapshot import Reading, Snapshot
 from glucose.rules import HIGH_MAX_MGDL, LOW_BELOW_MGDL, SEVERE_LOW_BELOW_MGDL
+from vitals.units import format_weight
 
 MIN_LOW_EPISODE_COUNT = 2
 URGENT_HIGH_MGDL = 300

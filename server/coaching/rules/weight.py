@@ -1,8 +1,8 @@
-from coaching.formats import format_weight
 from coaching.rules.finding import Finding
 from coaching.rules.safety import VERY_HIGH_WEIGHT_DAY_COUNT
 from coaching.snapshot import Snapshot
 from vitals.rules import LossGoal, resolve_weight_goal
+from vitals.units import format_weight
 
 # The milestones of the app's weight screen.
 MILESTONE_LOSS_PERCENTS = (1, 3, 5)
