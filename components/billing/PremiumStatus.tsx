@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Subscription } from '../../lib/api/generated';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { getLocalDate } from '../../lib/time/timeZone';
 import { useTimeZone } from '../../lib/time/useClock';
@@ -24,6 +25,7 @@ interface PremiumStatusProps {
 export function PremiumStatus({ subscription, isNew }: PremiumStatusProps): ReactElement {
   const { coach, currentPeriodEnd, providedBy } = subscription;
   const timeZone = useTimeZone();
+  const { isNarrow } = useTheme();
   const endDate = currentPeriodEnd && getLocalDate(new Date(currentPeriodEnd), timeZone);
   return (
     <PageContainer
@@ -41,7 +43,7 @@ export function PremiumStatus({ subscription, isNew }: PremiumStatusProps): Reac
             overline="Your coach"
             title={coach.name}
             subtitle={coach.credentials}
-            leading={<Avatar name={coach.name} />}
+            leading={!isNarrow && <Avatar name={coach.name} />}
           />
         ) : (
           <ListItem

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useProfile } from '../../lib/accounts/useAccount';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { useSignOut } from '../accounts/useSignOut';
 import { LargeTextToggle } from '../settings/LargeTextToggle';
 import { ActionButton } from '../ui/ActionButton';
@@ -14,6 +15,7 @@ import { StyledText } from '../ui/StyledText';
 
 export function CoachSettingsScreen(): ReactElement {
   const { displayName, email } = useProfile();
+  const { isNarrow } = useTheme();
   const signOut = useSignOut();
   return (
     <PageContainer title="Settings" header="tab">
@@ -21,7 +23,7 @@ export function CoachSettingsScreen(): ReactElement {
         <ListItem
           title={displayName || 'Coach'}
           subtitle={email}
-          leading={<Avatar name={displayName || email} />}
+          leading={!isNarrow && <Avatar name={displayName || email} />}
         />
       </ListCard>
       <SectionLabel>This app</SectionLabel>

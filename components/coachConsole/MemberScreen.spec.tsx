@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Profile } from '../../lib/api/generated';
+import { getChatSession } from '../../lib/chat/chatSession';
+import { MINUTE_MS } from '../../lib/time/localDate';
 import { COACH_PROFILE, createCoachedMember, MEMBER_ID } from '../../test/coachFactories';
 import { createFakeChat } from '../../test/createFakeChat';
 import { createErrorReply } from '../../test/createFakeServer';
@@ -89,6 +91,26 @@ it('clears the member when access ends', async () => {
 
   expect(await screen.findByText('No longer your member')).toBeVisible();
   expect(screen.queryByText(/^Lowest/)).toBeNull();
+});
+
+it('drops a record that the member deletes while the week is open', async () => {
+  const { server } = await renderMember();
+  Object.assign(server.handlers, createCoachedMember().handlers);
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+
+  expect(screen.getByText('No readings this week')).toBeVisible();
+});
+
+it('drops the messages from memory when the coach leaves the member', async () => {
+  const { getAccount } = await renderMember();
+  await pressControl('tab', 'Chat');
+  await screen.findByText('Hi');
+
+  await pressControl('button', 'Back');
+
+  const { history } = getChatSession(getAccount()).getConversation(MEMBER_ID);
+  expect(history.state.getState().messages).toEqual([]);
 });
 
 it('opens a member who has not onboarded', async () => {

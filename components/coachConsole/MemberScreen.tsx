@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useChatSession } from '../../lib/chat/useChat';
 import { describeEnrolment, getMemberName } from '../../lib/coachConsole/memberRows';
 import { useMemberView } from '../../lib/coachConsole/useMembers';
 import { useTheme } from '../../lib/theme/ThemeProvider';
@@ -32,12 +33,18 @@ type Section = (typeof SECTION_OPTIONS)[number]['value'];
 
 export function MemberScreen({ memberId }: { memberId: string }): ReactElement {
   const result = useMemberView(memberId);
+  const { releaseThread } = useChatSession();
   const { isNarrow } = useTheme();
   const [section, setSection] = useState<Section>('summary');
   const [logName, setLogName] = useState<LogName>('glucose');
   const profile = result.data?.profile;
   const hasAccess = result.failure !== 'not_found';
   const sectionProps = { label: 'Section', options: SECTION_OPTIONS, value: section };
+
+  // The cleanup runs when the coach leaves the member, and when access ends.
+  useEffect(() => {
+    if (hasAccess) return () => releaseThread(memberId);
+  }, [releaseThread, memberId, hasAccess]);
 
   function openLog(name: LogName): void {
     setLogName(name);

@@ -60,6 +60,17 @@ it('adds a waiting member on a socket event', async () => {
   expect(await screen.findByText('Anita')).toBeVisible();
 });
 
+it('does not reload the list behind another screen', async () => {
+  const { server, socket } = await renderList([WAITING]);
+  const settingsTab = await screen.findByRole('tab', { name: 'Settings' });
+  await act(async () => fireEvent.press(settingsTab));
+  server.requests.length = 0;
+
+  await act(async () => socket.receiveEvent('members:changed', { memberId: WAITING.id }));
+
+  expect(server.requests).toEqual([]);
+});
+
 it('tells a new coach that members will appear', async () => {
   await renderList([]);
 

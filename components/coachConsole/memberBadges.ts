@@ -1,6 +1,7 @@
 import type { MemberRisk, MemberRow } from '../../lib/api/generated';
 import { classifyWait, type WaitLevel } from '../../lib/coachConsole/memberRows';
 import { formatDuration } from '../../lib/time/formatTime';
+import { MINUTE_MS } from '../../lib/time/localDate';
 import { formatCount } from '../../lib/vitals/formatVital';
 import type { StatusBadgeProps } from '../ui/StatusBadge';
 
@@ -16,7 +17,7 @@ export function getWaitBadge(
 ): StatusBadgeProps & { description: string } {
   const durationMs = now.getTime() - Date.parse(waitingSince);
   const level = classifyWait(durationMs);
-  const label = formatDuration(durationMs);
+  const label = durationMs < MINUTE_MS ? 'Just now' : formatDuration(durationMs);
   const description = `${level === 'overdue' ? 'Overdue, waiting' : 'Waiting'} ${label}`;
   return { ...WAIT_APPEARANCES[level], label, description };
 }

@@ -10,6 +10,8 @@ export interface ChatSession {
   /** A thread's id is its member's id. Only the user's own thread is stored on the phone. */
   getConversation(threadId: string): Conversation;
   listConversations(): Conversation[];
+  /** Drops a member's messages and photos from memory. The coach's unsent text stays. */
+  releaseThread(threadId: string): void;
   /** Sends every thread's waiting messages without the socket. */
   flushOverHttp(): Promise<void>;
 }
@@ -19,10 +21,22 @@ const sessionsByAccount = new WeakMap<Account, ChatSession>();
 function createChatSession({ userId, token, api, services, localState }: Account): ChatSession {
   const socket = services.createSocketClient({ apiUrl: services.apiUrl, token });
   const conversationsById = new Map<string, Conversation>();
+  const photos = createPhotoCache(api);
+
+  // A coach follows only the open thread, but may have queued replies in others.
+  socket.subscribe('connect', () => {
+    for (const { viewerRole, outbox } of conversationsById.values()) {
+      if (viewerRole === 'coach') void outbox.flushMessages();
+    }
+  });
 
   return {
     socket,
-    photos: createPhotoCache(api),
+    photos,
+    releaseThread(threadId) {
+      void conversationsById.get(threadId)?.history.clearMessages();
+      photos.clearPhotos();
+    },
     getConversation(threadId) {
       const isOwnThread = threadId === userId;
       const conversation =

@@ -1,50 +1,10 @@
-import { createFakeChat } from '../../test/createFakeChat';
 import { createErrorReply } from '../../test/createFakeServer';
-import { createTestPhone, type PhoneOptions } from '../../test/createTestPhone';
+import { flushTasks, openConversation, THREAD_ID } from '../../test/openConversation';
 
-import { getChatSession } from './chatSession';
 import { POLL_INTERVAL_MS } from './createConversation';
 import { STORED_MESSAGE_COUNT } from './createHistoryStore';
 
-const THREAD_ID = 'member-1';
 const PHOTO = { uri: 'file:///photo.jpg', width: 800, height: 600 };
-
-const flushTasks = () => jest.advanceTimersByTimeAsync(0);
-
-async function openConversation(profile: PhoneOptions['profile'] = { tier: 'premium' }) {
-  const phone = createTestPhone({ profile });
-  const chat = createFakeChat(phone, THREAD_ID);
-  const getConversation = () => getChatSession(phone.getAccount()).getConversation(THREAD_ID);
-  await phone.signIn();
-  const { history, outbox, followThread } = getConversation();
-  followThread();
-  phone.socket.open();
-  await flushTasks();
-
-  return {
-    ...phone,
-    chat,
-    history,
-    outbox,
-    listSequences: () => history.state.getState().messages.map(({ sequence }) => sequence),
-    listOutgoing: () => outbox.state.getState().outgoingMessages,
-    storeMessages: (count: number) => Array.from({ length: count }, () => chat.storeMessage()),
-    async sendText(text: string) {
-      outbox.updateDraft({ text });
-      await outbox.sendDraft();
-    },
-    async reconnectSocket() {
-      phone.socket.close();
-      phone.socket.open();
-      await flushTasks();
-    },
-    async restartApp() {
-      await flushTasks();
-      await phone.restartSession();
-      return getConversation();
-    },
-  };
-}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

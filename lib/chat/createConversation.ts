@@ -31,7 +31,7 @@ export function createConversation(dependencies: OutboxDependencies): Conversati
       await sendSocketRequest(socket, 'join', { threadId }).catch(() => undefined);
     }
     await history.refreshMessages();
-    await outbox.flushMessages();
+    await outbox.flushMessages(socket.isConnected() ? 'socket' : 'http');
   }
 
   function synchroniseIfConnected(): void {
@@ -55,6 +55,7 @@ export function createConversation(dependencies: OutboxDependencies): Conversati
     followThread() {
       const unsubscribeFunctions = [
         socket.subscribe('connect', synchroniseIfConnected),
+        socket.subscribe('disconnect', history.markUnverified),
         subscribeToThread<Message>('message:new', history.receiveMessage),
         subscribeToThread<ReadSequences>('message:read', history.receiveReadSequences),
         subscribeToThread('thread:changed', history.refreshMessages),
@@ -63,6 +64,7 @@ export function createConversation(dependencies: OutboxDependencies): Conversati
       synchroniseIfConnected();
       return () => {
         clearInterval(timer);
+        history.markUnverified();
         unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
       };
     },

@@ -37,7 +37,12 @@ export interface HistoryStore {
   /** Downloads the thread and the messages that follow the newest one held. */
   refreshMessages(): Promise<void>;
   loadOlderMessages(): Promise<void>;
+  /** Appends the next message of a verified thread. Otherwise it refreshes. */
   receiveMessage(message: Message): void;
+  /** Call when events may be missed. The next message then causes a refresh. */
+  markUnverified(): void;
+  /** Drops every message, after any download in progress. */
+  clearMessages(): Promise<void>;
   receiveReadSequences(sequences: ReadSequences): void;
   markAllRead(): void;
 }
@@ -60,6 +65,9 @@ export function createHistoryStore(dependencies: HistoryDependencies): HistorySt
   }));
   const enqueueTask = createTaskQueue();
   let queuedRefresh: Promise<void> | undefined;
+  // True while `messages` is known to match the server's thread. A restored database reuses
+  // sequences, so the next sequence alone does not prove that a message continues this copy.
+  let isVerified = false;
 
   function saveHistory(update: Partial<ThreadHistory>): void {
     const previous = state.getState();
@@ -98,6 +106,7 @@ export function createHistoryStore(dependencies: HistoryDependencies): HistorySt
       }
     }
     // After a long absence or a database restore, the newest page replaces what the phone holds.
+    isVerified = false;
     applyPage(await fetchPage({}), EMPTY_HISTORY);
   }
 
@@ -116,6 +125,7 @@ export function createHistoryStore(dependencies: HistoryDependencies): HistorySt
       queuedRefresh = undefined;
       try {
         await downloadNewMessages();
+        isVerified = socket.isConnected();
         state.setState({ refreshFailure: null });
         reportReadSequence();
       } catch (error) {
@@ -160,11 +170,18 @@ export function createHistoryStore(dependencies: HistoryDependencies): HistorySt
     receiveMessage(message) {
       const { thread, messages } = state.getState();
       const expectedSequence = getLastSequence(messages) + 1;
-      if (!thread || message.sequence > expectedSequence) void refreshMessages();
+      if (!thread || !isVerified || message.sequence > expectedSequence) void refreshMessages();
       else if (message.sequence === expectedSequence) {
         saveHistory({ messages: [...messages, message] });
       }
     },
+
+    markUnverified() {
+      isVerified = false;
+    },
+
+    clearMessages: () =>
+      enqueueTask(async () => state.setState({ ...EMPTY_HISTORY, refreshFailure: null })),
 
     markAllRead() {
       const { messages, readSequence } = state.getState();

@@ -11,7 +11,6 @@ import type { HistoryDependencies, HistoryStore } from './createHistoryStore';
 import { validateMessage } from './messageText';
 import { uploadPhoto } from './photos';
 import { sendSocketRequest, SocketRefusal } from './socketRequest';
-import { getLastSequence } from './threadHistory';
 
 export interface MessageDraft {
   text: string;
@@ -29,7 +28,7 @@ export interface OutgoingMessage extends MessageDraft {
   failureMessage?: string;
 }
 
-/** `http` is for the background, where the socket is closed. */
+/** `http` is for the background and for a network that blocks the socket. */
 type Transport = 'socket' | 'http';
 
 export interface OutboxState {
@@ -112,13 +111,13 @@ export function createOutboxStore(
     saveOutbox({ outgoingMessages: outgoingMessages.filter((message) => !shouldRemove(message)) });
   }
 
-  /** A message leaves the outbox only when the history shows it, so it never disappears. */
+  /** A message leaves the outbox only when the history holds it or has paged past it. */
   function removeDeliveredMessages(): void {
     const { messages } = history.state.getState();
+    const firstSequence = messages[0]?.sequence ?? 0;
     removeMessages(
       ({ clientId, sequence = Infinity }) =>
-        sequence <= getLastSequence(messages) ||
-        messages.some((message) => message.clientId === clientId),
+        sequence < firstSequence || messages.some((message) => message.clientId === clientId),
     );
   }
 
@@ -150,11 +149,16 @@ export function createOutboxStore(
 
   function flushMessages(transport: Transport = 'socket'): Promise<void> {
     return enqueueTask(async () => {
+      // An acknowledged message that the history lacks is sent again: a restore may have lost it.
+      const attemptedIds = new Set<string>();
       while (transport === 'http' || socket.isConnected()) {
         const message = state
           .getState()
-          .outgoingMessages.find(({ sequence, failureMessage }) => !sequence && !failureMessage);
+          .outgoingMessages.find(
+            ({ clientId, failureMessage }) => !failureMessage && !attemptedIds.has(clientId),
+          );
         if (!message) return;
+        attemptedIds.add(message.clientId);
         try {
           await deliverMessage(message, transport);
         } catch (error) {

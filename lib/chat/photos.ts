@@ -10,6 +10,7 @@ const CACHED_PHOTO_COUNT = 40;
 export interface PhotoCache {
   /** Resolves to a data URI. */
   loadPhoto(imageUrl: string, size: PhotoSize): Promise<string>;
+  clearPhotos(): void;
 }
 
 /** Resolves to the `imageUrl` for a message in the thread. */
@@ -51,6 +52,7 @@ export function createPhotoCache(api: ApiClient): PhotoCache {
   }
 
   return {
+    clearPhotos: () => thumbnailsByUrl.clear(),
     async loadPhoto(imageUrl, size) {
       if (size === 'full') return downloadPhoto(imageUrl, size);
       const dataUri = thumbnailsByUrl.get(imageUrl) ?? (await downloadPhoto(imageUrl, size));

@@ -21,9 +21,12 @@ it('downloads every page of the history', async () => {
   expect(account.store.getRecords('glucose')).toHaveLength(2);
 });
 
-it('removes a deleted record on a reload after the history', async () => {
+it.each([
+  ['before', async () => undefined],
+  ['after', pullMemberHistory],
+])('removes a deleted record on a reload %s the history', async (_, pullHistory) => {
   const { table, readings, loadMember } = await createLoader();
-  await pullMemberHistory((await loadMember()).account);
+  await pullHistory((await loadMember()).account);
   const modifiedAt = '2027-01-12T03:00:00.000Z';
   table.pushOperations([
     { collection: 'glucose', id: readings[0].id, action: 'delete', version: 'v2', modifiedAt },

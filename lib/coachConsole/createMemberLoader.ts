@@ -60,18 +60,27 @@ async function pullRecentRecords({ api, userId, store }: Account): Promise<void>
   await store.applyPull(data, null, { hasRecentRecords: true });
 }
 
-/** Returns a function that downloads a member, and on later calls updates the same account. */
+function hasHistoryCursor({ store }: Account): boolean {
+  return store.state.getState().position.cursor !== null;
+}
+
+/** Returns a function that downloads a member's current profile and records. */
 export function createMemberLoader(coach: Account, memberId: string): () => Promise<MemberView> {
   let account: Account | undefined;
 
   return async function loadMember(): Promise<MemberView> {
     const { data } = await getMember({ client: coach.api, path: { id: memberId } });
-    if (account?.services.clock.getTimeZone() !== data.profile.timeZone) account = undefined;
-    account ??= await openMemberAccount(coach, data.profile);
+    const isSameZone = account?.services.clock.getTimeZone() === data.profile.timeZone;
+    // Only the history feed reports deletions, so recent records always go into an empty store.
+    if (!account || !isSameZone || !hasHistoryCursor(account)) {
+      const newAccount = await openMemberAccount(coach, data.profile);
+      await pullRecentRecords(newAccount);
+      account = newAccount;
+      return { ...data, account };
+    }
     await account.profileStore.confirmProfile(data.profile);
     try {
-      const { hasFullHistory } = account.store.state.getState().position;
-      await (hasFullHistory ? pullMemberHistory(account) : pullRecentRecords(account));
+      await pullMemberHistory(account);
     } catch (error) {
       // Revisions restart after a database restore, so the next call needs an empty store.
       if (getErrorCode(error) === 'epoch_changed') account = undefined;

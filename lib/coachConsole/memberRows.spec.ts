@@ -44,6 +44,10 @@ it.each([
   expect(searchMembers([member], query)).toHaveLength(expectedCount);
 });
 
+it.each(['o’brien', 'obrien'])('ignores the apostrophe in a search for %s', (query) => {
+  expect(searchMembers([createMemberRow({ displayName: "Tom O'Brien" })], query)).toHaveLength(1);
+});
+
 it.each<[Parameters<typeof createMemberRow>[0], string]>([
   [{ readingCount: 7, inRangeCount: 5 }, 'Type 2 · week 6 · 71% of readings in range'],
   [{ condition: 'prediabetes', weightLossPercent: 5.2 }, 'Prediabetes · week 6 · 5.2% weight lost'],

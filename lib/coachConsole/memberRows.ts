@@ -40,11 +40,11 @@ export function filterMembers(members: readonly MemberRow[], filter: MemberFilte
 function normalizeText(text: string): string {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'‘’]/g, '')
     .toLowerCase();
 }
 
-/** Every word of `query` must occur in the name or address. Case and accents are ignored. */
+/** Every word of `query` must occur in the name or address. Ignores case, accents and apostrophes. */
 export function searchMembers(members: readonly MemberRow[], query: string): MemberRow[] {
   const words = normalizeText(query).split(/\s+/);
   return members.filter(({ displayName, email }) => {

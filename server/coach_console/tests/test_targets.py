@@ -35,7 +35,7 @@ def test_change_appears_in_thread_in_members_unit(coach, coach_client):
     assert list_notices(member) == [
         "Priya Nair updated your plan.\n"
         "Steps a day: 8,000 (was 7,000)\n"
-        "Goal weight: 200.0 lb (was the programme's goal)"
+        "Goal weight: 200.0\u00a0lb (was the programme's goal)"
     ]
 
 
