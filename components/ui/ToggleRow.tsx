@@ -22,7 +22,7 @@ export function ToggleRow({
   isDisabled,
   ...itemProps
 }: ToggleRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
 
   function handleChange(nextValue: boolean): void {
     playSelectionHaptic();
@@ -47,7 +47,7 @@ export function ToggleRow({
         onValueChange={handleChange}
         hitSlop={spacing.sm}
         trackColor={{ true: colors.brand, false: colors.outline }}
-        thumbColor={colors.card}
+        thumbColor={isDark ? colors.textPrimary : colors.card}
         ios_backgroundColor={colors.outline}
       />
     </Row>
