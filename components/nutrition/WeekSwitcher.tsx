@@ -11,6 +11,7 @@ import { useToday } from '../../lib/time/useClock';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { StyledText } from '../ui/StyledText';
+import { useChangeAnnouncement } from '../ui/useChangeAnnouncement';
 
 const WEEK_NAMES: Record<number, string | undefined> = {
   [-7]: 'Last week',
@@ -38,6 +39,7 @@ export function WeekSwitcher({
   const title =
     WEEK_NAMES[countDaysBetween(currentMonday, startDate)] ??
     `${formatLocalDate(startDate, 'd MMM')} to ${formatLocalDate(endDate, 'd MMM yyyy')}`;
+  useChangeAnnouncement(title);
 
   function moveWeek(dayCount: number): void {
     const monday = addLocalDays(startDate, dayCount);
@@ -52,7 +54,7 @@ export function WeekSwitcher({
         isDisabled={startDate <= minimumDate}
         onPress={() => moveWeek(-7)}
       />
-      <StyledText flex isBold align="center" aria-live="polite">
+      <StyledText flex isBold align="center">
         {title}
       </StyledText>
       <IconButton

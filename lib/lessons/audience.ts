@@ -1,7 +1,6 @@
 import type { AudienceTag, DrugClass, Profile } from '../api/generated';
+import { hasLowRisk } from '../medications/lowRisk';
 import { resolveWeightGoal } from '../vitals/weightGoal';
-
-const LOW_RISK_CLASSES: DrugClass[] = ['insulin', 'sulfonylurea', 'meglitinide'];
 
 export type Audience = ReadonlySet<AudienceTag>;
 
@@ -13,13 +12,7 @@ export function resolveAudience(profile: Profile, drugClasses: ReadonlySet<DrugC
     resolveWeightGoal(profile)?.kind === 'lose' ? 'weight_loss' : 'keep_steady',
   ]);
   if (profile.condition) tags.add(profile.condition);
-  // A member who is starting insulin may not have added it to the medication list yet.
-  if (
-    profile.condition === 'insulin_start' ||
-    LOW_RISK_CLASSES.some((name) => drugClasses.has(name))
-  ) {
-    tags.add('low_risk');
-  }
+  if (hasLowRisk(profile, drugClasses)) tags.add('low_risk');
   if (drugClasses.has('sglt2_inhibitor')) tags.add('sglt2');
   if (profile.maternityStatus === 'pregnant') tags.add('pregnant');
   return tags;

@@ -1,8 +1,9 @@
 import type { Meal } from '../api/generated';
 import { parseNumber, type ParseResult } from '../input/parseNumber';
 import type { StoredRecord } from '../store/records';
-import { MINUTE_MS, type LocalDate } from '../time/localDate';
-import { getLocalDate, getLocalStamp, getUtcOffsetMinutes } from '../time/timeZone';
+import { getEntryStamp, type LoggedTime } from '../time/entryStamp';
+import type { LocalDate } from '../time/localDate';
+import { getLocalStamp } from '../time/timeZone';
 
 import { MEALS } from './meals';
 import { pickServing, type FoodServing } from './portions';
@@ -49,27 +50,26 @@ export function createFoodLog(
   };
 }
 
-/** Returns how far the clock at which `log` was made is ahead of the clock of `timeZone`. */
-export function getClockShiftMs(log: FoodLogRecord, timeZone: string): number {
-  return (log.utcOffsetMinutes - getUtcOffsetMinutes(new Date(log.loggedAt), timeZone)) * MINUTE_MS;
+export function getFoodLogTime({
+  loggedAt,
+  localDate,
+  utcOffsetMinutes,
+}: FoodLogRecord): LoggedTime {
+  return { instant: loggedAt, localDate, utcOffsetMinutes };
 }
 
-/** A log made in another zone keeps its offset, so travel never moves it to another date. */
 export function editFoodLog(
   log: FoodLogRecord,
   entry: FoodEntry,
   mealTime: MealTime,
   timeZone: string,
 ): FoodLogRecord {
-  const editedLog = createFoodLog(log.id, entry, mealTime, timeZone);
-  const { loggedAt, localDate, utcOffsetMinutes } = log;
-  const eatenAtMs = mealTime.eatenAt.getTime();
-  if (eatenAtMs === Date.parse(loggedAt)) {
-    return { ...editedLog, loggedAt, localDate, utcOffsetMinutes };
-  }
-  if (getClockShiftMs(log, timeZone) === 0) return editedLog;
-  const wallClock = new Date(eatenAtMs + utcOffsetMinutes * MINUTE_MS);
-  return { ...editedLog, localDate: getLocalDate(wallClock, 'UTC'), utcOffsetMinutes };
+  const isTimeUnchanged = mealTime.eatenAt.getTime() === Date.parse(log.loggedAt);
+  return {
+    ...createFoodLog(log.id, entry, mealTime, timeZone),
+    ...getEntryStamp(mealTime.eatenAt, timeZone, getFoodLogTime(log)),
+    ...(isTimeUnchanged && { loggedAt: log.loggedAt }),
+  };
 }
 
 function sortOldestFirst(logs: readonly FoodLogRecord[]): FoodLogRecord[] {

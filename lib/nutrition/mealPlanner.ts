@@ -48,6 +48,10 @@ export function getMinDailyKcal(profile: WeightGoalProfile): number {
   return MIN_DAILY_KCAL[resolveWeightGoal(profile)?.kind ?? 'lose'];
 }
 
+export function getPlannedMealId({ date, meal }: Pick<PlannedMeal, 'date' | 'meal'>): string {
+  return `${date}:${meal}`;
+}
+
 export function isMealLogged(
   { date, meal, recipe }: PlannedMeal,
   logs: readonly FoodLogRecord[],

@@ -6,7 +6,7 @@ import type { Recipe } from '../api/generated';
 import type { DateRange } from '../time/localDate';
 import { getUtcOffsetMinutes } from '../time/timeZone';
 
-import type { PlannedMeal } from './mealPlanner';
+import { getPlannedMealId, type PlannedMeal } from './mealPlanner';
 import { MEALS } from './meals';
 import { suitsDiet } from './recipes';
 
@@ -43,7 +43,7 @@ export function useMealPlan(recipes: readonly Recipe[], range: DateRange): MealP
     const utcOffsetMinutes = getUtcOffsetMinutes(clock.getNow(), clock.getTimeZone());
     for (const { date, meal, recipe, servings } of plannedMeals) {
       await store.saveRecord('mealPlan', {
-        id: `${date}:${meal}`,
+        id: getPlannedMealId({ date, meal }),
         date,
         meal,
         recipeId: recipe.id,

@@ -5,7 +5,7 @@ import { useAccount } from '../../../lib/accounts/useAccount';
 import { getParsedValue } from '../../../lib/input/parseNumber';
 import {
   editFoodLog,
-  getClockShiftMs,
+  getFoodLogTime,
   parseQuickCarbs,
   type FoodEntry,
   type FoodLogRecord,
@@ -95,7 +95,7 @@ export function EditFoodLogForm({ log }: { log: FoodLogRecord }): ReactElement {
           <AmountFields amount={amount} isSubmitted={isSubmitted} />
         </SurfaceCard>
       )}
-      <MealTimeFields mealTime={mealTime} clockShiftMs={getClockShiftMs(log, timeZone)} />
+      <MealTimeFields mealTime={mealTime} original={getFoodLogTime(log)} />
       <LowTreatmentToggle value={isLowTreatment} onChange={setIsLowTreatment} />
       <ActionButton
         label="Delete entry"

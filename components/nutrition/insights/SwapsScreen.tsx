@@ -33,7 +33,7 @@ function SwapList(): ReactElement {
   return (
     <>
       <StyledText color="textSecondary">
-        Nothing is off limits. These are lighter choices for the days you want one. Tap to log it.
+        Lighter choices for when you want one. Tap to log it.
       </StyledText>
       <CarbCutCaution />
       <ListCard>

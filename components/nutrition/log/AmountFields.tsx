@@ -38,10 +38,10 @@ export function AmountFields({ amount, isSubmitted }: AmountFieldsProps): ReactE
   const caption =
     servings.isValid &&
     joinDetails(
-      // At large text, the picker can cut off the serving's weight.
-      isNarrow && !isByWeight && weight,
       `${formatGrams(serving.carbsG * servings.value)} carbs`,
       serving.kcal !== null && formatKcal(serving.kcal * servings.value),
+      // At large text, the picker can cut off the serving's weight.
+      isNarrow && !isByWeight && `Weighs\u00a0${weight}`,
     );
   const error = !servings.isValid && (isSubmitted || !isFocused) ? servings.message : undefined;
 

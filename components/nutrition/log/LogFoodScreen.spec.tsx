@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { STARTED_LOW_IDS } from '../../../lib/glucose/glucoseActions';
 import { createGlucoseReading } from '../../../test/glucoseFactories';
@@ -111,6 +111,17 @@ describe('adding a food', () => {
     await pressControl(/^Sliced fish soup/);
     await pressControl('Add to breakfast');
     expect(await screen.findByText('76 of 160 g carbs')).toBeOnTheScreen();
+  });
+
+  it('writes one log for a double tap', async () => {
+    const { store } = await renderNutrition({ route });
+    await openChickenRice();
+    const button = screen.getByRole('button', { name: 'Add to breakfast' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    expect(store.getRecords('foodLogs')).toHaveLength(1);
   });
 
   it('removes the food on undo', async () => {
@@ -263,6 +274,12 @@ describe('custom foods', () => {
     await enterCustomFood('22');
     await typeText('Search foods', 'oat');
     expect(await screen.findByRole('button', { name: /^Oat bar, 22/ })).toBeOnTheScreen();
+  });
+
+  it('marks a food saved offline as pending', async () => {
+    await renderNutrition({ route, isOnline: false });
+    await enterCustomFood('22');
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
   it('saves nothing when the nutrients cannot fit the weight', async () => {

@@ -1,22 +1,20 @@
-import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { ReactElement } from 'react';
 
 import { MEAL_LABELS, MEALS } from '../../../lib/nutrition/meals';
 import type { MealTimeState } from '../../../lib/nutrition/useMealTime';
-import { useNow } from '../../../lib/time/useClock';
-import { DateTimeInput } from '../../ui/DateTimeInput';
+import type { LoggedTime } from '../../../lib/time/entryStamp';
+import { EntryTimeInput } from '../../records/EntryTimeInput';
 import { SelectInput } from '../../ui/SelectInput';
 
 const MEAL_OPTIONS = MEALS.map((meal) => ({ value: meal, label: MEAL_LABELS[meal] }));
 
 interface MealTimeFieldsProps {
   mealTime: MealTimeState;
-  /** Shows the time on a clock this far ahead of the phone's, for a log made in another zone. */
-  clockShiftMs?: number;
+  /** The time of the log that is being edited. */
+  original?: LoggedTime;
 }
 
-export function MealTimeFields({ mealTime, clockShiftMs = 0 }: MealTimeFieldsProps): ReactElement {
-  const now = useNow();
+export function MealTimeFields({ mealTime, original }: MealTimeFieldsProps): ReactElement {
   return (
     <>
       <SelectInput
@@ -25,13 +23,12 @@ export function MealTimeFields({ mealTime, clockShiftMs = 0 }: MealTimeFieldsPro
         value={mealTime.meal}
         onChange={mealTime.setMeal}
       />
-      <DateTimeInput
+      <EntryTimeInput
         label="When you ate"
-        hint={clockShiftMs === 0 ? undefined : 'In the local time of where you ate'}
-        value={addMilliseconds(mealTime.eatenAt, clockShiftMs)}
-        maximumDate={addMilliseconds(now, clockShiftMs)}
+        original={original}
+        value={mealTime.eatenAt}
         error={mealTime.error}
-        onChange={(shownTime) => mealTime.setEatenAt(addMilliseconds(shownTime, -clockShiftMs))}
+        onChange={mealTime.setEatenAt}
       />
     </>
   );

@@ -12,6 +12,7 @@ import { IconButton } from '../../ui/IconButton';
 import { ListCard } from '../../ui/ListCard';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { FoodRow } from '../FoodRow';
+import { RecordSyncLabel } from '../RecordSyncLabel';
 
 import type { FoodSelection } from './FoodSheet';
 
@@ -91,6 +92,11 @@ export function SavedFoods({
                 key={food.foodId}
                 food={serving}
                 servings={servings}
+                status={
+                  listName === 'custom' && (
+                    <RecordSyncLabel collection="customFoods" id={food.foodId} />
+                  )
+                }
                 onPress={() => onSelect(selection)}
                 action={
                   listName === 'custom' && (

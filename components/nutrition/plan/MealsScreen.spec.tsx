@@ -43,6 +43,14 @@ it('swaps a meal in its slot', async () => {
   ]);
 });
 
+it('marks a swap made offline as pending', async () => {
+  const { services } = await renderNutrition({ route, ...plannedLunch });
+  await pressControl('Swap lunch');
+  await act(async () => services.connectivity.setOnline(false));
+  await pressControl(/Tofu bowl/);
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
 it('undoes a swap', async () => {
   const { store } = await renderNutrition({ route, ...plannedLunch });
   await pressControl('Swap lunch');

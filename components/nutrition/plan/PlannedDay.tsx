@@ -6,6 +6,7 @@ import { formatGrams, formatKcal } from '../../../lib/nutrition/formatFood';
 import { convertRecipe, RECIPE_SERVING_LABEL } from '../../../lib/nutrition/loggableFoods';
 import {
   getMinDailyKcal,
+  getPlannedMealId,
   isMealLogged,
   listMealAlternatives,
   meetsCarbTarget,
@@ -30,6 +31,7 @@ import { StatusBadge } from '../../ui/StatusBadge';
 import { StyledText } from '../../ui/StyledText';
 import { StandaloneFoodSheet } from '../log/StandaloneFoodSheet';
 import { MEAL_ICONS } from '../mealIcons';
+import { RecordSyncLabel } from '../RecordSyncLabel';
 
 import { RecipeCard } from './RecipeCard';
 import { openPlannedMeal, RecipeRow } from './RecipeRow';
@@ -134,10 +136,12 @@ export function PlannedDay({ date, plan, recipes }: PlannedDayProps): ReactEleme
           servings={servings}
           overline={MEAL_LABELS[meal]}
           status={
-            isLogged && (
+            isLogged ? (
               <Stack align="start">
                 <StatusBadge label="Logged" icon="checkmark-circle" tone="success" />
               </Stack>
+            ) : (
+              <RecordSyncLabel collection="mealPlan" id={getPlannedMealId(plannedMeal)} />
             )
           }
           action={!isNarrow && <Stack gap="none">{buttons}</Stack>}
