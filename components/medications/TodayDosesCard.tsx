@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useLocalValue, useProfile } from '../../lib/accounts/useAccount';
+import { useLocalValue, useMemberProfile } from '../../lib/accounts/useAccount';
 import { listTodayDoseItems, type DoseItem } from '../../lib/medications/doseHistory';
 import { useDoseData } from '../../lib/medications/useDoseData';
 import { NOTIFICATION_PERMISSION } from '../../lib/reminders/notificationPermission';
+import { countDaysBetween } from '../../lib/time/localDate';
 import { getLocalDate } from '../../lib/time/timeZone';
 import { PermissionNotice } from '../reminders/PermissionNotice';
 import { ListItem } from '../ui/ListItem';
@@ -13,6 +14,8 @@ import { TravelQuestion } from './TravelQuestion';
 import { useDoseSheet } from './useDoseSheet';
 
 const MAX_ROW_COUNT = 3;
+/** How long Today invites a member without medications to add one. */
+const INVITATION_DAY_COUNT = 7;
 
 /** Returns the due doses, then the missed ones, then the upcoming ones that share the next time. */
 function selectOpenDoses(items: readonly DoseItem[]): DoseItem[] {
@@ -39,7 +42,7 @@ function summarizeDoses(
   };
 }
 
-export function TodayDosesCard(): ReactElement {
+export function TodayDosesCard(): ReactElement | null {
   const data = useDoseData();
   const { openDose, doseSheet } = useDoseSheet(data);
   const items = listTodayDoseItems(data.medications, data.doseLogs, data.now, data.timeZone);
@@ -52,13 +55,16 @@ export function TodayDosesCard(): ReactElement {
     ),
     data.medications.some(({ active }) => active),
   );
-  const { doseRemindersEnabled } = useProfile();
+  const { doseRemindersEnabled, enrolment } = useMemberProfile();
   const [permission] = useLocalValue(NOTIFICATION_PERMISSION);
   // A new phone skips onboarding, so nothing else asks for the permission there.
   const needsPermission =
     permission === 'undetermined' &&
     doseRemindersEnabled &&
     data.medications.some(({ active, times }) => active && times.length > 0);
+  const isPastInvitation =
+    countDaysBetween(enrolment.startDate, data.today) >= INVITATION_DAY_COUNT;
+  if (data.medications.length === 0 && isPastInvitation) return null;
   return (
     <>
       {needsPermission && (

@@ -35,6 +35,7 @@ async function continueToStep(stepNumber: number) {
 
 async function answerConditionStep() {
   fireEvent.press(await screen.findByRole('radio', { name: /Prediabetes/ }));
+  fireEvent.press(screen.getByRole('radio', { name: 'Yes' }));
   fireEvent.press(screen.getByRole('checkbox'));
   await continueToStep(2);
 }
@@ -91,6 +92,14 @@ it.each([
   await finishRemainingSteps();
 
   expect(await screen.findByText('Keep steady')).toBeOnTheScreen();
+});
+
+it('requires an answer about the meter', async () => {
+  await renderOnboarding();
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Choose yes or no.')).toBeOnTheScreen();
 });
 
 it('requires the privacy notice', async () => {

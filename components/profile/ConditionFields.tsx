@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { Controller, useFormContext } from 'react-hook-form';
 
 import { MAX_DISPLAY_NAME_LENGTH, type ProfileFormValues } from '../../lib/accounts/profileForm';
-import { FormOptionCards, FormTextInput, FormToggleRow } from '../ui/FormFields';
-import { ListCard } from '../ui/ListCard';
+import { FormOptionCards, FormTextInput } from '../ui/FormFields';
+import { OptionChips } from '../ui/OptionChips';
 
-import { CONDITION_OPTIONS } from './profileOptions';
+import { CONDITION_OPTIONS, METER_OPTIONS } from './profileOptions';
 
 export function ConditionFields(): ReactElement {
   const { control } = useFormContext<ProfileFormValues>();
@@ -18,14 +18,22 @@ export function ConditionFields(): ReactElement {
         label="Which fits you best?"
         options={CONDITION_OPTIONS}
       />
-      <ListCard>
-        <FormToggleRow
-          control={control}
-          name="hasMeter"
-          title="I have a glucose meter"
-          subtitle="The programme works without one too"
-        />
-      </ListCard>
+      <Controller
+        control={control}
+        name="hasMeter"
+        rules={{ validate: (hasMeter) => hasMeter !== null || 'Choose yes or no.' }}
+        render={({ field, fieldState }) => (
+          <OptionChips
+            label="Do you have a glucose meter?"
+            hint="The programme works without one too."
+            layout="fill"
+            options={METER_OPTIONS}
+            value={field.value === null ? null : field.value ? 'yes' : 'no'}
+            error={fieldState.error?.message}
+            onChange={(answer) => field.onChange(answer === 'yes')}
+          />
+        )}
+      />
       <FormTextInput
         control={control}
         name="displayName"

@@ -22,6 +22,11 @@ export const CONDITION_OPTIONS = [
   },
 ] as const;
 
+export const METER_OPTIONS = [
+  { value: 'yes', label: 'Yes' },
+  { value: 'no', label: 'No' },
+] as const;
+
 export const SEX_OPTIONS = [
   { value: 'female', label: 'Female' },
   { value: 'male', label: 'Male' },

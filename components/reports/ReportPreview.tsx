@@ -55,7 +55,7 @@ export function ReportPreview({ summary }: { summary: ReportSummary }): ReactEle
           message="Nothing is logged in these dates. The report will say so."
         />
       )}
-      {!isEmpty && !glucose && (
+      {!isEmpty && !glucose && profile.hasMeter && (
         <StyledText color="textSecondary" align="center">
           No glucose readings in these dates.
         </StyledText>

@@ -66,3 +66,9 @@ it('re-renders only the glucose card when a reading is saved', async () => {
     /Good morning|Metformin|carbs|steps|meal|active minutes|lesson|Weight/i,
   );
 });
+
+it('stops asking for medications after the first week', async () => {
+  await renderApp({ profile: { enrolment: { startDate: '2027-01-05', currentWeek: 2 } } });
+
+  expect(screen.queryByText('Add what you take to get reminders')).toBeNull();
+});

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 export async function answerConditionStep(page: Page) {
   await page.getByRole('radio', { name: /Prediabetes/ }).click();
+  await page.getByRole('radio', { name: 'Yes' }).click();
   await page.getByRole('checkbox').click();
 }
 

@@ -20,7 +20,6 @@ export interface ProfileFormValues
       | 'condition'
       | 'sex'
       | 'maternityStatus'
-      | 'hasMeter'
       | 'glucoseUnit'
       | 'weightUnit'
       | 'heightUnit'
@@ -30,6 +29,8 @@ export interface ProfileFormValues
       | 'emergencyNumber'
       | 'privacyAccepted'
     > {
+  /** Null until the member has answered. */
+  hasMeter: boolean | null;
   birthYear: string;
   startWeight: string;
 }
@@ -56,7 +57,7 @@ export function getProfileFormValues(profile: Profile): ProfileFormValues {
     condition: profile.condition,
     sex: profile.sex,
     maternityStatus: profile.maternityStatus,
-    hasMeter: profile.hasMeter,
+    hasMeter: profile.isOnboarded ? profile.hasMeter : null,
     glucoseUnit: profile.glucoseUnit,
     weightUnit,
     heightUnit: profile.heightUnit,
@@ -82,6 +83,7 @@ export function getProfilePatch(
   return {
     ...choices,
     displayName: values.displayName.trim(),
+    hasMeter: values.hasMeter === true,
     maternityStatus: values.sex === 'male' ? 'none' : values.maternityStatus,
     emergencyNumber:
       emergencyNumber === getCountry(values.country).emergencyNumber ? '' : emergencyNumber,

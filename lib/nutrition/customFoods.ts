@@ -45,9 +45,7 @@ export function formatCustomFoodText(food?: Partial<CustomFoodRecord>): CustomFo
 }
 
 /** Returns an error for each figure that cannot fit in the serving's weight. */
-function findWeightErrors(
-  food: Pick<CustomFoodRecord, CustomFoodNumberField>,
-): CustomFoodErrors {
+function findWeightErrors(food: Pick<CustomFoodRecord, CustomFoodNumberField>): CustomFoodErrors {
   const errors: CustomFoodErrors = {};
   const serving = `a ${formatGrams(food.servingG)} serving`;
   const macronutrientsG = roundTo(food.carbsG + (food.proteinG ?? 0) + (food.fatG ?? 0), 6);
