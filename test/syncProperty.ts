@@ -89,7 +89,7 @@ async function createPhone(apiUrl: string, token: string) {
         phone.isReplyLost = false;
       }
     },
-    async listReadings() {
+    async loadReadingSummaries() {
       const readings = await phone.store.loadAllRecords('glucose');
       return readings
         .map(({ id, localDate, note }) => ({ id, localDate, note }))
@@ -164,10 +164,10 @@ export async function assertSyncProperty({ runCount, createMember, expect }: Syn
 
     const newPhone = await createPhone(apiUrl, token);
     for (const phone of [...phones, phones[0], newPhone]) await syncRecords(phone.store, phone.api);
-    const serverReadings = await newPhone.listReadings();
+    const serverReadings = await newPhone.loadReadingSummaries();
     for (const phone of phones) {
       await phone.restartApp();
-      expect(await phone.listReadings()).toEqual(serverReadings);
+      expect(await phone.loadReadingSummaries()).toEqual(serverReadings);
       expect(phone.store.state.getState().outbox.size).toEqual(0);
     }
     for (const id of RECORD_IDS) {

@@ -123,7 +123,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
     router.replace('/glucose/meter-lo');
   }
 
-  async function deleteReading(reading: GlucoseReading): Promise<void> {
+  async function removeReading(reading: GlucoseReading): Promise<void> {
     allowLeave();
     navigateBack();
     await deleteRecord(reading);
@@ -221,7 +221,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
           label="Delete reading"
           icon="trash-outline"
           variant="dangerText"
-          onPress={() => deleteReading(original)}
+          onPress={() => removeReading(original)}
         />
       ) : (
         <Row wraps justify="around" gap="xs">

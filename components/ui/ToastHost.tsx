@@ -117,7 +117,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
-      style={[styles.host, { bottom: insets.bottom + sizes.floatingOffset }]}
+      style={[styles.host, { bottom: insets.bottom + sizes.toastBottomMargin }]}
     >
       <View pointerEvents={onUndo ? 'box-none' : 'none'} style={pageStyles.column}>
         <View

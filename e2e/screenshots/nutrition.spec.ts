@@ -50,7 +50,7 @@ async function createMemberWithMeals() {
   return user;
 }
 
-async function tap(page: Page, name: string | RegExp, role: 'button' | 'tab' = 'button') {
+async function pressControl(page: Page, name: string | RegExp, role: 'button' | 'tab' = 'button') {
   await page.getByRole(role, { name }).first().click();
 }
 
@@ -60,35 +60,35 @@ test('logging food', async ({ page }) => {
   await expect(page.getByText('Repeat a meal')).toBeVisible();
   await captureScreen(page, 'nutrition/log');
 
-  await tap(page, /^Yesterday’s breakfast/);
+  await pressControl(page, /^Yesterday’s breakfast/);
   await captureScreen(page, 'nutrition/repeat');
-  await tap(page, 'Close');
-  await tap(page, 'Quick carbs');
-  await tap(page, 'Add to lunch');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Quick carbs');
+  await pressControl(page, 'Add to lunch');
   await captureScreen(page, 'nutrition/quick-carbs-error');
-  await tap(page, 'Close');
+  await pressControl(page, 'Close');
 
   await page.getByLabel('Search foods').fill('chicken rice steamed');
   await expect(page.getByRole('button', { name: /^Chicken rice, steamed/ }).first()).toBeVisible();
   await captureScreen(page, 'nutrition/results');
-  await tap(page, /^Chicken rice, steamed, \d/);
+  await pressControl(page, /^Chicken rice, steamed, \d/);
   await captureScreen(page, 'nutrition/portion');
   await page.getByLabel('Serving size').selectOption({ label: 'Grams' });
   await page.getByLabel('Grams', { exact: true }).fill('0');
-  await tap(page, 'Add to lunch');
+  await pressControl(page, 'Add to lunch');
   await captureScreen(page, 'nutrition/portion-error');
   await page.getByLabel('Grams', { exact: true }).fill('250');
-  await tap(page, 'Add to lunch');
+  await pressControl(page, 'Add to lunch');
   await expect(page.getByText('In this lunch')).toBeVisible();
   await captureScreen(page, 'nutrition/log-added');
 
   await page.getByLabel('Search foods').fill('zyxquv');
   await expect(page.getByText('No match')).toBeVisible();
   await captureScreen(page, 'nutrition/no-match');
-  await tap(page, 'Add my own food');
+  await pressControl(page, 'Add my own food');
   await page.getByLabel('Serving weight').fill('30');
   await page.getByLabel('Total carbs').fill('45');
-  await tap(page, 'Save food');
+  await pressControl(page, 'Save food');
   await captureScreen(page, 'nutrition/custom-food-error');
 });
 
@@ -97,10 +97,10 @@ test('diary and insights', async ({ page }) => {
   await openApp(page, { user, route: '/nutrition/diary', now: getInstant(0, '12:40') });
   await expect(page.getByRole('button', { name: /^Kaya toast/ })).toBeVisible();
   await captureScreen(page, 'nutrition/diary');
-  await tap(page, /^Kaya toast/);
+  await pressControl(page, /^Kaya toast/);
   await captureScreen(page, 'nutrition/edit');
-  await tap(page, 'Back');
-  await tap(page, /^Meals and my glucose/);
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Meals and my glucose/);
   await expect(page.getByText(/rose about 62/)).toBeVisible();
   await captureScreen(page, 'nutrition/responses');
   await navigateTo(page, '/nutrition/swaps');
@@ -114,21 +114,21 @@ test('meals and recipes', async ({ page }) => {
   await openApp(page, { user: await createMember(), route: '/nutrition/meals' });
   await expect(page.getByRole('button', { name: 'Plan my week' })).toBeVisible();
   await captureScreen(page, 'nutrition/plan-empty');
-  await tap(page, 'Plan my week');
+  await pressControl(page, 'Plan my week');
   await expect(page.getByText('The whole week')).toBeVisible();
-  await tap(page, 'Log breakfast');
-  await tap(page, 'Add to breakfast');
+  await pressControl(page, 'Log breakfast');
+  await pressControl(page, 'Add to breakfast');
   await expect(page.getByText('Logged', { exact: true })).toBeVisible();
   await captureScreen(page, 'nutrition/plan');
-  await tap(page, 'Swap lunch');
+  await pressControl(page, 'Swap lunch');
   await captureScreen(page, 'nutrition/plan-swap');
-  await tap(page, 'Close');
-  await tap(page, 'Shopping', 'tab');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Shopping', 'tab');
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'nutrition/shopping');
-  await tap(page, 'Recipes', 'tab');
+  await pressControl(page, 'Recipes', 'tab');
   await captureScreen(page, 'nutrition/recipes');
-  await tap(page, /Thunder tea rice/);
+  await pressControl(page, /Thunder tea rice/);
   await captureScreen(page, 'nutrition/recipe');
 });
 
@@ -137,9 +137,9 @@ test('empty and failed states', async ({ page }) => {
   await openApp(page, { user: await createMember(), route: '/nutrition/diary' });
   await expect(page.getByText('Nothing is logged for this day.')).toBeVisible();
   await captureScreen(page, 'nutrition/diary-empty');
-  await tap(page, /^Meals and my glucose/);
+  await pressControl(page, /^Meals and my glucose/);
   await captureScreen(page, 'nutrition/responses-empty');
-  await tap(page, 'Log a meal');
+  await pressControl(page, 'Log a meal');
   await captureScreen(page, 'nutrition/log-empty');
   await page.getByLabel('Search foods').fill('laksa');
   await expect(page.getByText('We could not download the food list.')).toBeVisible();

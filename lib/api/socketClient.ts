@@ -19,7 +19,7 @@ export const createSocketClient: CreateSocketClient = ({ apiUrl, token }) => {
   });
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function close(): void {
+  function closeSocket(): void {
     clearTimeout(retryTimer);
     socket.disconnect();
   }
@@ -41,10 +41,10 @@ export const createSocketClient: CreateSocketClient = ({ apiUrl, token }) => {
     isConnected: () => socket.connected,
     open() {
       if (socket.connected) return;
-      close();
+      closeSocket();
       socket.connect();
     },
-    close,
+    close: closeSocket,
     sendEvent: (event, payload) => socket.emitWithAck(event, payload),
     subscribe(event, listener) {
       socket.on(event, listener);

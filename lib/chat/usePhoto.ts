@@ -23,10 +23,10 @@ export function usePhoto(imageUrl: string, size: PhotoSize): PhotoResult {
     if (!uri) photos.loadPhoto(imageUrl, size).then(setUri, () => setHasError(true));
   }, [photos, imageUrl, size, uri, isOnline, attemptCount]);
 
-  function retry(): void {
+  function retryDownload(): void {
     setHasError(false);
     setAttemptCount(attemptCount + 1);
   }
 
-  return { uri, hasError: hasError && !uri, retry };
+  return { uri, hasError: hasError && !uri, retry: retryDownload };
 }

@@ -19,7 +19,7 @@ export const sizes = {
   drawing: 132,
   chart: 190,
   /** Distance from the bottom safe area that clears the tab bar and a page footer. */
-  floatingOffset: 92,
+  toastBottomMargin: 92,
   /** Content width limit on tablets. */
   maxContentWidth: 640,
   maxDialogWidth: 420,

@@ -1,1 +1,1 @@
-export { ExportScreen as default } from '../../../components/reports/ExportScreen';
+export { DataExportScreen as default } from '../../../components/reports/DataExportScreen';

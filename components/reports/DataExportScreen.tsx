@@ -43,7 +43,7 @@ const CONTENTS: ListItemProps[] = [
   },
 ];
 
-export function ExportScreen(): ReactElement {
+export function DataExportScreen(): ReactElement {
   const account = useAccount();
   const isOnline = useIsOnline();
   const { shareFile, isBusy, failure } = useFileShare();
