@@ -60,7 +60,7 @@ test('logging food', async ({ page }) => {
   await expect(page.getByText('Repeat a meal')).toBeVisible();
   await captureScreen(page, 'nutrition/log');
 
-  await pressControl(page, /^Yesterday’s breakfast/);
+  await pressControl(page, /^Yesterday’s lunch/);
   await captureScreen(page, 'nutrition/repeat');
   await pressControl(page, 'Close');
   await pressControl(page, 'Quick carbs');

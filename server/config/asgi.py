@@ -1,5 +1,6 @@
 """The ASGI entry point: Socket.IO on /socket.io, Django on every other path."""
 
+import gc
 from typing import Any
 
 from a2wsgi import WSGIMiddleware
@@ -20,3 +21,5 @@ def create_application() -> Any:
 
 
 application = create_application()
+# Objects from start-up live as long as the process, so garbage collections need not scan them.
+gc.freeze()
