@@ -23,6 +23,17 @@ const CLOCK_JUMPS_MS = {
   '+1 week': 7 * DAY_MS,
 };
 
+const DEVICE_TIME_ZONE = 'device';
+const TIME_ZONE_OPTIONS = [
+  { value: DEVICE_TIME_ZONE, label: 'Device' },
+  { value: 'America/Los_Angeles', label: 'Los Angeles' },
+  { value: 'America/New_York', label: 'New York' },
+  { value: 'Europe/London', label: 'London' },
+  { value: 'Asia/Kolkata', label: 'Kolkata' },
+  { value: 'Asia/Singapore', label: 'Singapore' },
+  { value: 'Australia/Sydney', label: 'Sydney' },
+];
+
 interface DevMenuContentProps {
   services: DevServices;
   onClose: () => void;
@@ -108,13 +119,21 @@ export function DevMenuContent({ services, onClose }: DevMenuContentProps): Reac
           </Row>
         </>
       )}
-      <SectionLabel>{`Clock: ${clock.getNow().toLocaleString()}`}</SectionLabel>
+      <SectionLabel>{`Clock: ${clock.getNow().toLocaleString(undefined, { timeZone: clock.getTimeZone() })}`}</SectionLabel>
       <Row wraps gap="xs">
         {Object.entries(CLOCK_JUMPS_MS).map(([label, jumpMs]) =>
           renderButton(label, () => setClockOffset(clock.getOffsetMs() + jumpMs)),
         )}
         {renderButton('Reset', () => setClockOffset(0))}
       </Row>
+      <OptionChips
+        label="Time zone"
+        options={TIME_ZONE_OPTIONS}
+        value={clock.getTimeZoneOverride() ?? DEVICE_TIME_ZONE}
+        onChange={(zone) =>
+          void runAction(() => clock.setTimeZone(zone === DEVICE_TIME_ZONE ? undefined : zone))
+        }
+      />
       {renderButton('Run daily coaching', runCoaching)}
     </>
   );

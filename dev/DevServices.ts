@@ -20,10 +20,11 @@ export interface DevServices extends Services {
   isMenuHidden?: boolean;
 }
 
-/** Read from `localStorage` under `BROWSER_OPTIONS_KEY`. The end-to-end tests set them. */
+/** Read from `localStorage` under `BROWSER_OPTIONS_KEY`. The clock and the end-to-end tests set them. */
 export interface BrowserOptions {
   apiUrl?: string;
   clockOffsetMs?: number;
+  timeZone?: string;
   fontScale?: number;
   isMenuHidden?: boolean;
 }

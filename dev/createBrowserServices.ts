@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { createSocketClient } from '../lib/api/socketClient';
+import type { Connectivity } from '../lib/services/Connectivity';
 import { createDeviceClock } from '../lib/services/device/createDeviceClock';
 
 import {
@@ -16,33 +17,48 @@ import { BrowserVideoView } from './services/BrowserVideoView';
 import { createBrowserImageSource } from './services/createBrowserImageSource';
 import { createBrowserStorage } from './services/createBrowserStorage';
 import { createFakeBilling } from './services/createFakeBilling';
-import { createFakeClock } from './services/createFakeClock';
+import { createFakeClock, type FakeClock } from './services/createFakeClock';
 import { createFakeConnectivity } from './services/createFakeConnectivity';
 import { createFakeDocumentExporter } from './services/createFakeDocumentExporter';
 import { createFakeNotifier } from './services/createFakeNotifier';
 import { createFakeStepCounter } from './services/createFakeStepCounter';
 import { downloadFakeFile } from './services/downloadFakeFile';
 
-function subscribeToNetwork(listener: () => void): () => void {
-  const controller = new AbortController();
-  window.addEventListener('online', () => listener(), { signal: controller.signal });
-  window.addEventListener('offline', () => listener(), { signal: controller.signal });
-  return () => controller.abort();
+/**
+ * Starts online, whatever `navigator.onLine` says: it is false on a computer without a network,
+ * which still reaches the local API.
+ */
+function createBrowserConnectivity(): Connectivity {
+  const connectivity = createFakeConnectivity();
+  window.addEventListener('online', () => connectivity.setOnline(true));
+  window.addEventListener('offline', () => connectivity.setOnline(false));
+  return connectivity;
+}
+
+/** Keeps the offset and the zone across a reload. */
+function createPersistentClock(options: BrowserOptions): FakeClock {
+  const clock = createFakeClock(createDeviceClock(), options.clockOffsetMs);
+  clock.setTimeZone(options.timeZone);
+  clock.subscribe(() => {
+    const clockOptions = {
+      clockOffsetMs: clock.getOffsetMs(),
+      timeZone: clock.getTimeZoneOverride(),
+    };
+    localStorage.setItem(BROWSER_OPTIONS_KEY, JSON.stringify({ ...options, ...clockOptions }));
+  });
+  return clock;
 }
 
 export function createBrowserServices(): DevServices {
   const options: BrowserOptions = JSON.parse(localStorage.getItem(BROWSER_OPTIONS_KEY) ?? '{}');
-  const clock = createFakeClock(createDeviceClock(), options.clockOffsetMs);
+  const clock = createPersistentClock(options);
   const fakeStepCounter = createFakeStepCounter({ clock });
   return {
     apiUrl: options.apiUrl ?? `http://${location.hostname}:${DEV_API_PORT}`,
     backgroundScheduler: { registerTask: () => undefined },
     billing: createFakeBilling({ clock }),
     clock,
-    connectivity: createFakeConnectivity({
-      isOnline: () => navigator.onLine,
-      subscribe: subscribeToNetwork,
-    }),
+    connectivity: createFakeConnectivity(createBrowserConnectivity()),
     deviceInfo: {
       deviceName: 'Browser',
       countryCode: getLocales()[0].regionCode,

@@ -1,4 +1,4 @@
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BottomSheet } from '../components/ui/BottomSheet';
 import { UiProviders } from '../components/ui/UiProviders';
 
+import { fetchServerClockOffsetMs } from './devApi';
 import { DevMenuContent } from './DevMenuContent';
 import type { DevServices } from './DevServices';
 
@@ -13,6 +14,10 @@ export function createDevMenu(services: DevServices): ComponentType {
   return function DevMenu(): ReactElement {
     const [isOpen, setIsOpen] = useState(false);
     const closeMenu = (): void => setIsOpen(false);
+    // The server's offset outlives the app, and every phone shares it. Offline, the phone keeps its own.
+    useEffect(() => {
+      fetchServerClockOffsetMs(services.apiUrl).then(services.clock.setOffsetMs, () => undefined);
+    }, []);
     if (!isOpen) {
       return (
         <Pressable

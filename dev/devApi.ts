@@ -27,6 +27,10 @@ export async function receiveCode(
   throw new Error(`No code reached ${email}. Check that the Celery worker is running.`);
 }
 
+export async function fetchServerClockOffsetMs(apiUrl: string): Promise<number> {
+  return (await axios.get(`${apiUrl}/dev/clock`)).data.offsetSeconds * 1000;
+}
+
 export async function setServerClock(apiUrl: string, offsetMs: number): Promise<void> {
   await axios.post(`${apiUrl}/dev/clock`, { offsetSeconds: Math.round(offsetMs / 1000) });
 }

@@ -7,6 +7,7 @@ import { registerApp } from '../registerApp';
 
 import { createDevMenu } from './createDevMenu';
 import type { DevHandle, DevServices } from './DevServices';
+import { ignoreSvgAttributeWarning } from './ignoreSvgAttributeWarning';
 
 // The device services import native modules, which the browser must not evaluate.
 /* eslint-disable @typescript-eslint/no-require-imports */
@@ -15,6 +16,8 @@ const services: DevServices =
     ? require('./createBrowserServices').createBrowserServices()
     : require('./createPhoneServices').createPhoneServices();
 /* eslint-enable @typescript-eslint/no-require-imports */
+
+if (Platform.OS === 'web') ignoreSvgAttributeWarning();
 
 const session = registerApp(services, services.isMenuHidden ? undefined : createDevMenu(services));
 

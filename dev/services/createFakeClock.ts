@@ -7,7 +7,10 @@ export interface FakeClock extends Clock {
   setOffsetMs(offsetMs: number): void;
   /** Jumps to `now`, and runs on from there as `baseClock` does. */
   setNow(now: Date | string): void;
-  setTimeZone(timeZone: string): void;
+  /** Returns the zone that `setTimeZone` set, if any. */
+  getTimeZoneOverride(): string | undefined;
+  /** `undefined` restores the zone of `baseClock`. */
+  setTimeZone(timeZone: string | undefined): void;
   /** Notifies subscribers, as a return to the foreground does. */
   emitChange(): void;
 }
@@ -25,6 +28,7 @@ export function createFakeClock(baseClock: Clock, initialOffsetMs = 0): FakeCloc
     setOffsetMs: (offsetMs) => state.setState({ offsetMs }),
     setNow: (now) =>
       state.setState({ offsetMs: new Date(now).getTime() - baseClock.getNow().getTime() }),
+    getTimeZoneOverride: () => state.getState().timeZone,
     setTimeZone: (timeZone) => state.setState({ timeZone }),
     emitChange: () => state.setState({}),
   };

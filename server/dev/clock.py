@@ -12,10 +12,13 @@ def set_clock_offset(offset_seconds: float) -> None:
     caches["shared"].set(OFFSET_KEY, offset_seconds, timeout=None)
 
 
-def get_shifted_time() -> datetime:
+def get_clock_offset() -> float:
     try:
-        offset_seconds = caches["shared"].get(OFFSET_KEY, 0)
+        return caches["shared"].get(OFFSET_KEY, 0)
     except RedisError:
         # Records must save while Redis is down, as they do in production.
-        offset_seconds = 0
-    return datetime.now(UTC) + timedelta(seconds=offset_seconds)
+        return 0
+
+
+def get_shifted_time() -> datetime:
+    return datetime.now(UTC) + timedelta(seconds=get_clock_offset())

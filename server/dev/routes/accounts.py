@@ -10,7 +10,7 @@ from accounts.models import LoginCode
 from accounts.serializers import LoginCodeSerializer
 from common.clock import get_current_time
 from common.serializers import Serializer, validate_input
-from dev.clock import set_clock_offset
+from dev.clock import get_clock_offset, set_clock_offset
 from dev.mailbox import find_newest_code, list_messages
 from dev.views import DevView
 
@@ -52,6 +52,9 @@ class ClockSerializer(Serializer):
 
 
 class ClockView(DevView):
+    def get(self, request: Request) -> Response:
+        return Response({"offsetSeconds": get_clock_offset()})
+
     def post(self, request: Request) -> Response:
         set_clock_offset(validate_input(ClockSerializer, request.data)["offset_seconds"])
         return Response({"now": get_current_time()})

@@ -27,3 +27,9 @@ def test_clock_route_shifts_current_time(anonymous_client, settings, time_machin
     anonymous_client.post("/dev/clock", {"offsetSeconds": 3600})
 
     assert get_current_time() == start_time + timedelta(hours=1)
+
+
+def test_clock_route_reports_offset(anonymous_client):
+    anonymous_client.post("/dev/clock", {"offsetSeconds": 3600})
+
+    assert anonymous_client.get("/dev/clock").json() == {"offsetSeconds": 3600}
