@@ -33,12 +33,12 @@ test('check 7: an unmarked 08:00 dose is due at 09:59 and missed from 10:00', as
   await page.getByRole('button', { name: /^Metformin Tablet/ }).click();
   await page.getByLabel('Amount each time').fill('500');
   await page.getByRole('button', { name: 'Save medication' }).click();
-  await expect(page.getByRole('button', { name: /8:00 am, Upcoming/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /8:00\sam, Upcoming/ })).toBeVisible();
 
   await setClock(page, '09:59');
-  await expect(page.getByRole('button', { name: /8:00 am, Due/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /8:00\sam, Due/ })).toBeVisible();
   await setClock(page, '10:00');
-  await expect(page.getByRole('button', { name: /8:00 am, Missed/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /8:00\sam, Missed/ })).toBeVisible();
   await expect
     .poll(async () => (await listMedications({ client: user.api })).data.results)
     .toMatchObject([{ name: 'Metformin', drugClasses: ['biguanide'], times: ['08:00'] }]);
@@ -49,7 +49,7 @@ test('check 7: Today shows the dose as missed when the app opens at 10:05', asyn
 
   await openApp(page, { user, now: getInstant('10:05') });
 
-  await expect(page.getByRole('button', { name: /^Metformin.*8:00 am, Missed/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Metformin.*8:00\sam, Missed/ })).toBeVisible();
 });
 
 test('marking a dose cancels its follow-up', async ({ page }) => {
@@ -72,7 +72,7 @@ test('the same dose marked on two offline phones is one record', async ({ page, 
   const phones = [page, await secondContext.newPage()];
   for (const [index, phone] of phones.entries()) {
     await openApp(phone, { user, now: getInstant(`08:1${index}`) });
-    await expect(phone.getByRole('button', { name: /8:00 am, Due/ })).toBeVisible();
+    await expect(phone.getByRole('button', { name: /8:00\sam, Due/ })).toBeVisible();
     await setOnline(phone, false);
     await navigateTo(phone, '/medications');
     await phone.getByRole('button', { name: /^Mark taken/ }).click();
@@ -81,7 +81,7 @@ test('the same dose marked on two offline phones is one record', async ({ page, 
 
   for (const phone of phones) {
     await setOnline(phone, true);
-    await expect(phone.getByRole('button', { name: /Taken at \d+:\d+ am$/ })).toBeVisible();
+    await expect(phone.getByRole('button', { name: /Taken at \d+:\d+\sam$/ })).toBeVisible();
   }
 
   expect((await listDoseLogs({ client: user.api })).data.results).toHaveLength(1);

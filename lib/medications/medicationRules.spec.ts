@@ -34,7 +34,7 @@ describe('medication fields', () => {
   });
 
   it('names a repeated time', () => {
-    expect(validateTimes(['08:00', '20:00', '08:00'])).toContain('8:00 am is there twice');
+    expect(validateTimes(['08:00', '20:00', '08:00'])).toContain('8:00\u00A0am is there twice');
   });
 
   it('rejects an empty set of weekdays', () => {

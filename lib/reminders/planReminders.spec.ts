@@ -117,7 +117,7 @@ describe('within half an interval of a taken dose', () => {
   });
 
   it('names the last dose instead of prompting', () => {
-    expect(reminders[0].body).toBe('Last taken at 5:30 am. Open Steadyleaf and check first.');
+    expect(reminders[0].body).toBe('Last taken at 5:30\u00A0am. Open Steadyleaf and check first.');
   });
 
   it('plans no follow-up', () => {

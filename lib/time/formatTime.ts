@@ -10,10 +10,10 @@ const RELATIVE_DAY_NAMES: Record<number, string | undefined> = {
   1: 'Tomorrow',
 };
 
-/** `19:05` becomes `7:05 pm`. */
+/** `19:05` becomes `7:05 pm`, with a no-break space so that the two parts never wrap. */
 export function formatTimeOfDay(timeOfDay: TimeOfDay): string {
   const hour = Number(timeOfDay.slice(0, 2));
-  return `${hour % 12 || 12}:${timeOfDay.slice(3, 5)} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${hour % 12 || 12}:${timeOfDay.slice(3, 5)}\u00A0${hour < 12 ? 'am' : 'pm'}`;
 }
 
 /** Formats the time that clocks showed where the record was logged. */
