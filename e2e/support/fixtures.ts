@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test as baseTest, type Page } from '@playwright/test';
 
+import accounts from '../../dev/accounts.json';
 import { receiveCode } from '../../dev/devApi';
 import {
   BROWSER_DATABASE_NAME,
@@ -66,6 +67,14 @@ export async function signInUser(email: string): Promise<TestUser> {
   const { token } = (await verifyCode({ client, body: { email, code } })).data;
   const api = createApiClient(API_URL, token);
   return { token, api, profile: (await getProfile({ client: api })).data };
+}
+
+const demoSignIns: Partial<Record<keyof typeof accounts, Promise<TestUser>>> = {};
+
+/** A new code voids the address's previous one, so parallel workers may need another attempt. */
+export function signInDemoUser(name: keyof typeof accounts) {
+  const signIn = () => signInUser(accounts[name].email);
+  return (demoSignIns[name] ??= signIn().catch(signIn).catch(signIn));
 }
 
 export async function addRecords({ api }: TestUser, records: RecordInputs) {
@@ -133,6 +142,12 @@ export async function openApp(page: Page, { user, route = '/', now, fontScale }:
 /** Navigates inside the running app, which also works offline. */
 export async function navigateTo(page: Page, route: string) {
   await page.evaluate((path) => steadyleaf.router.navigate(path), route);
+}
+
+/** Also tells the stand-in, because a host without a network fires no `offline` event. */
+export async function setOffline(page: Page, isOffline: boolean) {
+  await page.context().setOffline(isOffline);
+  await page.evaluate((value) => steadyleaf.services.connectivity.setOnline(!value), isOffline);
 }
 
 /** Fails a test whose page throws. */
