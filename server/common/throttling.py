@@ -29,8 +29,10 @@ class RateLimit:
         """Count one event for identity, or raise ThrottledError past the limit."""
         window_seconds = int(self.window.total_seconds())
         window_index, elapsed_seconds = divmod(time(), window_seconds)
-        identity_digest = salted_hmac(self.name, str(identity), algorithm="sha256").hexdigest()
-        key = f"rate:{identity_digest}:{window_index:.0f}"
+        if self.is_shared:
+            # Keeps e-mail addresses and client addresses out of Redis.
+            identity = salted_hmac(self.name, str(identity), algorithm="sha256").hexdigest()
+        key = f"rate:{self.name}:{identity}:{window_index:.0f}"
         cache = caches["shared" if self.is_shared else "default"]
         count = 1 if cache.add(key, 1, timeout=2 * window_seconds) else cache.incr(key)
         if count > self.max_count * settings.RATE_LIMIT_MULTIPLIER:

@@ -16,9 +16,10 @@ from common.serializers import validate_input
 from sync import serializers
 from sync.models import Tombstone
 from sync.operations import Operation, OperationResult, OperationStatus
+from sync.pushes import PushResult
 from sync.registry import get_record_type
 from sync.selectors import TOMBSTONE_COLUMNS_BY_WIRE_NAME, get_changes, get_recent_records
-from sync.services import BatchResult, apply_operations
+from sync.services import apply_operations
 
 # Shared by all threads, like RecordType.serializer.
 _push_serializer = serializers.PushSerializer()
@@ -49,15 +50,17 @@ class SyncView(APIView):
         push = _push_serializer.run_validation(request.data)
         items = [_parse_operation(item) for item in push.pop("operations")]
         operations = [item for item in items if isinstance(item, Operation)]
-        batch = apply_operations(member=get_request_user(request), operations=operations, **push)
+        push_result = apply_operations(
+            member=get_request_user(request), operations=operations, **push
+        )
 
-        batch_results = iter(batch.results)
-        results = [next(batch_results) if isinstance(item, Operation) else item for item in items]
+        applied_results = iter(push_result.results)
+        results = [next(applied_results) if isinstance(item, Operation) else item for item in items]
         return Response(
             {
-                "epoch": batch.epoch,
+                "epoch": push_result.epoch,
                 "results": [_serialize_result(result) for result in results],
-                **_serialize_rows(batch),
+                **_serialize_rows(push_result),
             }
         )
 
@@ -77,10 +80,10 @@ def _serialize_result(result: OperationResult) -> dict[str, Any]:
     return {"status": result.status, "error": describe_error(result.error)}
 
 
-def _serialize_rows(batch: BatchResult) -> dict[str, Any]:
+def _serialize_rows(push_result: PushResult) -> dict[str, Any]:
     records = defaultdict(list)
     tombstones = []
-    for (record_type, _), row in batch.rows.items():
+    for (record_type, _), row in push_result.rows.items():
         if isinstance(row, Tombstone):
             columns = TOMBSTONE_COLUMNS_BY_WIRE_NAME.items()
             tombstones.append({name: getattr(row, column) for name, column in columns})

@@ -1,5 +1,6 @@
 import hashlib
 import secrets
+from copy import deepcopy
 from datetime import timedelta
 
 from django.db.models import QuerySet
@@ -7,6 +8,7 @@ from django.db.models import QuerySet
 from accounts.errors import AccountDeletedError, InvalidTokenError
 from accounts.limits import SESSION_IDLE_LIFETIME
 from accounts.models import DeletedAccountToken, DeviceSession, User
+from common.batching import Batcher
 from common.clock import get_current_time
 
 # Bounds the writes that authentication makes.
@@ -24,15 +26,28 @@ def create_session(*, user: User, device_name: str = "") -> str:
     return token
 
 
+def load_sessions(token_digests: list[str]) -> list[DeviceSession | None]:
+    """Return each digest's session with its user. No two results share a model instance."""
+    queryset = DeviceSession.objects.select_related("user").filter(token_digest__in=token_digests)
+    sessions = {session.token_digest: session for session in queryset}
+    return [
+        deepcopy(sessions.get(digest)) if token_digests.count(digest) > 1 else sessions.get(digest)
+        for digest in token_digests
+    ]
+
+
+# A batch starts after its requests have arrived, so a revocation takes effect at once.
+_session_batcher = Batcher(load_sessions)
+
+
 def authenticate_token(token: str) -> DeviceSession:
     """Return token's session with its user, or raise InvalidTokenError or AccountDeletedError."""
     token_digest = hash_token(token)
-    try:
-        session = DeviceSession.objects.select_related("user").get(token_digest=token_digest)
-    except DeviceSession.DoesNotExist:
+    session = _session_batcher.process_item(token_digest)
+    if session is None:
         if DeletedAccountToken.objects.filter(token_digest=token_digest).exists():
-            raise AccountDeletedError from None
-        raise InvalidTokenError from None
+            raise AccountDeletedError
+        raise InvalidTokenError
 
     now = get_current_time()
     idle_duration = now - session.last_used_at

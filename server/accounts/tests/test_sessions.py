@@ -4,7 +4,7 @@ import pytest
 
 from accounts import tasks
 from accounts.models import DeviceSession
-from accounts.services.sessions import authenticate_token
+from accounts.services.sessions import authenticate_token, hash_token, load_sessions
 from tests.support import create_client
 
 
@@ -83,3 +83,19 @@ def test_other_member_cannot_delete_device(member_client, other_member_client):
     session = authenticate_token(member_client.token)
 
     assert other_member_client.delete(f"/me/devices/{session.id}").status_code == 404
+
+
+def test_batch_gives_each_token_its_own_user(
+    member_client, other_member_client, member, other_member
+):
+    tokens = [other_member_client.token, "unknown", member_client.token]
+
+    sessions = load_sessions([hash_token(token) for token in tokens])
+
+    assert [session and session.user for session in sessions] == [other_member, None, member]
+
+
+def test_requests_with_one_token_do_not_share_a_user_instance(member_client):
+    first_session, second_session = load_sessions([hash_token(member_client.token)] * 2)
+
+    assert first_session.user is not second_session.user
