@@ -18,8 +18,8 @@ from django.db import connection
 WAIT_TIMEOUT_SECONDS = 90
 # The name under which the processes connect, so that a test can cut their connections only.
 APPLICATION_NAME = "steadyleaf-under-test"
-# Production redirects plain HTTP. Uvicorn accepts this header from a proxy on loopback.
-PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
+# Production redirects plain HTTP. It accepts these headers from a proxy on loopback.
+PROXY_HEADERS = {"X-Forwarded-For": "127.0.0.1", "X-Forwarded-Proto": "https"}
 
 
 def wait_until(get_value, description):
@@ -119,11 +119,10 @@ class Process:
         return is_port_open(self.port)
 
 
-class ApiProcess(Process):
-    def __init__(self, environment, application="config.asgi:application"):
+class HttpProcess(Process):
+    def __init__(self, arguments, environment):
         port = find_free_port()
-        command = [sys.executable, "-m", "uvicorn", application, f"--port={port}"]
-        super().__init__([*command, "--no-access-log"], environment, port)
+        super().__init__([sys.executable, "-m", *arguments, f"--port={port}"], environment, port)
         self.url = f"http://127.0.0.1:{port}"
 
     def send_request(self, method, path, token=None, headers=None, **kwargs):
@@ -136,6 +135,22 @@ class ApiProcess(Process):
             allow_redirects=False,
             **kwargs,
         )
+
+
+class ApiProcess(HttpProcess):
+    """The API process of docs/deployment.md."""
+
+    def __init__(self, environment, worker_count=1):
+        options = ["--interface=wsgi", "--blocking-threads=16", f"--workers={worker_count}"]
+        super().__init__(["granian", "config.wsgi:application", *options], environment)
+
+
+class AsgiProcess(HttpProcess):
+    """By default, the socket process of docs/deployment.md, which also serves the API."""
+
+    def __init__(self, environment, application="config.asgi:application", worker_count=1):
+        options = ["--no-access-log", f"--workers={worker_count}"]
+        super().__init__(["uvicorn", application, *options], environment)
 
 
 class RedisProcess(Process):

@@ -3,7 +3,7 @@ import pytest
 from billing.tests.factories import create_active_coach, create_premium_member
 from chat.models import SocketConnection
 from chat.tests.sockets import RecordingSocket
-from tests.processes import ApiProcess, build_production_environment, wait_until
+from tests.processes import AsgiProcess, build_production_environment, wait_until
 from tests.support import JSONClient, create_client
 
 
@@ -41,7 +41,7 @@ def clients_by_role(users_by_role):
 def api_processes(django_db_setup):
     """Two production-configured server processes that share the test database and Redis."""
     environment = build_production_environment()
-    with ApiProcess(environment) as first_process, ApiProcess(environment) as second_process:
+    with AsgiProcess(environment) as first_process, AsgiProcess(environment) as second_process:
         yield first_process, second_process
 
 

@@ -2,7 +2,7 @@ import pytest
 
 from chat.models import Message
 from chat.tests.sockets import RecordingSocket
-from tests.processes import ApiProcess, RedisProcess, build_production_environment
+from tests.processes import AsgiProcess, RedisProcess, build_production_environment
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -22,7 +22,7 @@ def test_restart_in_mid_conversation_loses_and_repeats_nothing(member, coach):
     def record_acknowledgement(reply):
         acknowledged_ids.add(reply["message"]["clientId"])
 
-    with ApiProcess(build_production_environment()) as process:
+    with AsgiProcess(build_production_environment()) as process:
         sender = RecordingSocket.create_for_user(process.url, member).connect()
         reader = RecordingSocket.create_for_user(process.url, coach).connect().join_thread(member)
         for payload in payloads:
@@ -46,7 +46,7 @@ def test_restart_in_mid_conversation_loses_and_repeats_nothing(member, coach):
 def test_reply_is_stored_and_fetched_while_redis_is_down(member, coach):
     with (
         RedisProcess() as redis,
-        ApiProcess(build_production_environment(REDIS_URL=redis.url)) as process,
+        AsgiProcess(build_production_environment(REDIS_URL=redis.url)) as process,
     ):
         member_socket = RecordingSocket.create_for_user(process.url, member).connect()
         coach_socket = RecordingSocket.create_for_user(process.url, coach).connect()

@@ -59,22 +59,25 @@ def push_reading(api, token, record_id):
 
 
 @contextmanager
-def open_socket(api, token, timeout_seconds=WAIT_TIMEOUT_SECONDS):
+def open_socket(sockets, token, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     client = socketio.Client(reconnection=False, handle_sigint=False)
     try:
         client.connect(
-            api.url, auth={"token": token}, transports=["websocket"], wait_timeout=timeout_seconds
+            sockets.url,
+            auth={"token": token},
+            transports=["websocket"],
+            wait_timeout=timeout_seconds,
         )
         yield client
     finally:
         client.disconnect()
 
 
-def send_message(api, token, client_id):
+def send_message(sockets, token, client_id):
     """Connect, send one message and return whether the server acknowledged it."""
     payload = {"text": client_id, "clientId": client_id}
     try:
-        with open_socket(api, token, ATTEMPT_TIMEOUT_SECONDS) as client:
+        with open_socket(sockets, token, ATTEMPT_TIMEOUT_SECONDS) as client:
             return "message" in client.call(
                 "message:send", payload, timeout=ATTEMPT_TIMEOUT_SECONDS
             )

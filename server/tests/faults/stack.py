@@ -12,6 +12,7 @@ from tests.processes import (
     APPLICATION_NAME,
     WAIT_TIMEOUT_SECONDS,
     ApiProcess,
+    AsgiProcess,
     RedisProcess,
     WorkerProcess,
     build_production_environment,
@@ -56,11 +57,12 @@ class Stack(ExitStack):
         )
         self.worker = self.enter_context(WorkerProcess(environment))
         self.api = self.enter_context(ApiProcess(environment))
+        self.sockets = self.enter_context(AsgiProcess(environment))
 
     def recover(self):
         """Undo any fault that a test left in place."""
         self.smtp.is_refusing = False
-        for process in (self.redis, self.worker, self.api):
+        for process in (self.redis, self.worker, self.api, self.sockets):
             process.start()
 
     def cut_database_connections(self):
@@ -85,6 +87,7 @@ class Stack(ExitStack):
 
 FAULTS = {
     "api_killed": lambda stack: stack.api.restart(),
+    "sockets_killed": lambda stack: stack.sockets.restart(),
     "worker_killed": lambda stack: stack.worker.restart(),
     "redis_killed": lambda stack: stack.redis.restart(),
     "database_connections_cut": lambda stack: stack.cut_database_connections(),

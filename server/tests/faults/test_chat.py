@@ -19,7 +19,7 @@ def member(db):
 @pytest.mark.parametrize("fault", FAULTS)
 def test_each_acknowledged_message_is_stored_once(stack, member, member_client, fault):
     acknowledged_ids = write_during_fault(
-        partial(send_message, stack.api, member_client.token), partial(FAULTS[fault], stack)
+        partial(send_message, stack.sockets, member_client.token), partial(FAULTS[fault], stack)
     )
 
     texts = Message.objects.filter(sender=member).values_list("text", flat=True)
@@ -41,13 +41,13 @@ def test_reply_sent_while_redis_is_down_is_fetched_by_sequence(stack, member, me
 
 def test_open_socket_receives_messages_after_redis_restart(stack, member, member_client):
     received_messages = []
-    with open_socket(stack.api, create_client(member.coach).token) as coach_socket:
+    with open_socket(stack.sockets, create_client(member.coach).token) as coach_socket:
         coach_socket.on("message:new", received_messages.append)
         coach_socket.call("join", {"threadId": str(member.id)})
         stack.redis.restart()
 
         def send_and_check_delivery():
-            send_message(stack.api, member_client.token, str(uuid4()))
+            send_message(stack.sockets, member_client.token, str(uuid4()))
             return received_messages
 
         wait_until(send_and_check_delivery, "delivery of message:new")
@@ -56,7 +56,7 @@ def test_open_socket_receives_messages_after_redis_restart(stack, member, member
 
 
 def test_account_deletion_closes_open_socket(stack, member, member_client):
-    with open_socket(stack.api, create_client(member).token) as other_phone_socket:
+    with open_socket(stack.sockets, create_client(member).token) as other_phone_socket:
         wait_until(stack.is_socket_server_subscribed, "subscription to socket events")
         stack.api.send_request("DELETE", "/me", member_client.token)
 

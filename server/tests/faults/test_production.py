@@ -6,7 +6,7 @@ import sys
 import pytest
 import requests
 
-from tests.processes import build_production_environment
+from tests.processes import ApiProcess, build_production_environment
 
 
 def run_manage(settings, arguments, environment):
@@ -44,6 +44,13 @@ def test_dev_route_is_absent(stack, method, path):
 
 def test_plain_http_is_redirected(stack):
     response = requests.get(f"{stack.api.url}/me", allow_redirects=False)
+
+    assert response.headers["Location"].startswith("https://")
+
+
+def test_forwarding_headers_from_unlisted_peer_are_ignored(db):
+    with ApiProcess(build_production_environment(FORWARDED_ALLOW_IPS="192.0.2.1")) as api:
+        response = api.send_request("GET", "/me")
 
     assert response.headers["Location"].startswith("https://")
 
