@@ -1,4 +1,4 @@
-import { listGlucose } from '../lib/api/generated';
+import { listGlucose, listOffScaleReadings } from '../lib/api/generated';
 
 import { createMember, expect, openApp, test, type TestUser } from './support/fixtures';
 import { swipeLeft } from './support/gestures';
@@ -76,6 +76,27 @@ test('a swipe reveals Delete, which removes the reading from the server', async 
   await page.getByText('Delete', { exact: true }).click();
 
   await expect.poll(() => listServerReadings(user)).toEqual([]);
+});
+
+test('a LO saved offline reaches the server, and a swipe deletes it', async ({ page }) => {
+  const user = await createMember();
+  const listServerRecords = async () =>
+    (await listOffScaleReadings({ client: user.api })).data.results;
+  await openApp(page, { user, route: '/vitals' });
+  await page.getByText('No readings yet').waitFor();
+  await page.evaluate(() => steadyleaf.services.connectivity.setOnline(false));
+  await page.getByRole('button', { name: 'Log glucose' }).first().click();
+  await page.getByRole('button', { name: 'My meter says LO' }).click();
+  await page.getByRole('button', { name: 'Save LO and start timer' }).click();
+  await page.getByText('Reading saved').waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.evaluate(() => steadyleaf.services.connectivity.setOnline(true));
+  await expect.poll(listServerRecords).toMatchObject([{ display: 'lo' }]);
+
+  await swipeLeft(page.getByRole('button', { name: /^LO, Very low/ }));
+  await page.getByText('Delete', { exact: true }).click();
+  await expect.poll(listServerRecords).toEqual([]);
 });
 
 test('a reading stays on one line at 320 pt and 200% text', async ({ page }) => {

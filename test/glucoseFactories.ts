@@ -1,5 +1,7 @@
+import type { OffScaleDisplay } from '../lib/api/generated';
 import { classifyGlucose } from '../lib/glucose/classifyGlucose';
 import type { GlucoseReading } from '../lib/glucose/glucoseReading';
+import type { OffScaleReading } from '../lib/glucose/meterReading';
 import { MINUTE_MS } from '../lib/time/localDate';
 import { getLocalStamp } from '../lib/time/timeZone';
 
@@ -28,5 +30,18 @@ export function createGlucoseReading(
     feedback: classifyGlucose(valueMgdl, context),
     ...getLocalStamp(takenAt, TEST_TIME_ZONE),
     ...overrides,
+  };
+}
+
+/** A LO or HI taken `minuteOffset` minutes after `TEST_NOW`, with the id `off-scale:<minuteOffset>`. */
+export function createOffScaleReading(display: OffScaleDisplay, minuteOffset = 0): OffScaleReading {
+  const takenAt = getTestInstant(minuteOffset);
+  return {
+    id: `off-scale:${minuteOffset}`,
+    display,
+    takenAt: takenAt.toISOString(),
+    note: '',
+    lowCause: '',
+    ...getLocalStamp(takenAt, TEST_TIME_ZONE),
   };
 }

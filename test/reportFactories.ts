@@ -31,6 +31,7 @@ const MEAL_PATTERNS = [
 
 export const NO_REPORT_RECORDS: ReportRecords = {
   glucose: [],
+  offScaleReadings: [],
   vitals: [],
   activities: [],
   medications: [],
@@ -91,6 +92,7 @@ export function createDenseHistory(dayCount: number, endDate = TEST_NOW.slice(0,
   return {
     ...createVitalHistory(dayCount, endDate),
     glucose: dates.flatMap(createDayReadings),
+    offScaleReadings: [],
     medications,
     doseLogs: listDoseOccurrences(medications, range)
       .filter((_, index) => index % 23 !== 5)

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { GlucoseUnit } from '../../lib/api/generated';
+import type { GlucoseUnit, OffScaleDisplay } from '../../lib/api/generated';
 import { findEntryConcern } from '../../lib/glucose/glucoseEntry';
 import { useGuidance } from '../../lib/glucose/useGlucose';
 import { Notice } from '../ui/Notice';
@@ -12,11 +11,15 @@ import { UnitCheck } from './UnitCheck';
 interface EntryAdviceProps {
   valueText: string;
   unit: GlucoseUnit;
-  onMeterLo: () => void;
+  onOpenGuidance: (display: OffScaleDisplay) => void;
 }
 
 /** Safety advice for a refused entry, in case the meter really shows that number. */
-export function EntryAdvice({ valueText, unit, onMeterLo }: EntryAdviceProps): ReactElement | null {
+export function EntryAdvice({
+  valueText,
+  unit,
+  onOpenGuidance,
+}: EntryAdviceProps): ReactElement | null {
   const { entry } = useGuidance().text;
   const concern = findEntryConcern(valueText, unit);
   if (!concern) return null;
@@ -44,7 +47,7 @@ export function EntryAdvice({ valueText, unit, onMeterLo }: EntryAdviceProps): R
         message={entry[concern.kind].text}
         action={{
           label: 'See what to do',
-          onPress: isBelow ? onMeterLo : () => router.push('/glucose/meter-hi'),
+          onPress: () => onOpenGuidance(isBelow ? 'lo' : 'hi'),
         }}
       />
     </>

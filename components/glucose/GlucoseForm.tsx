@@ -1,106 +1,57 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { useAccount, useProfile } from '../../lib/accounts/useAccount';
-import type { GlucoseContext } from '../../lib/api/generated';
+import type { OffScaleDisplay } from '../../lib/api/generated';
 import { isLowGlucose } from '../../lib/glucose/classifyGlucose';
-import { getLoggedTime, saveGlucoseReading } from '../../lib/glucose/glucoseActions';
-import { findEntryConcern, MAX_NOTE_LENGTH, validateTakenAt } from '../../lib/glucose/glucoseEntry';
+import { findEntryConcern } from '../../lib/glucose/glucoseEntry';
 import { GLUCOSE_CONTEXT_LABELS, type GlucoseReading } from '../../lib/glucose/glucoseReading';
-import {
-  formatGlucoseValue,
-  GLUCOSE_UNIT_LABELS,
-  parseGlucose,
-} from '../../lib/glucose/glucoseUnits';
-import { addMeterLo } from '../../lib/glucose/meterLo';
-import { useGuidance, useSuggestedContext } from '../../lib/glucose/useGlucose';
+import { GLUCOSE_UNIT_LABELS, parseGlucose } from '../../lib/glucose/glucoseUnits';
+import { OFF_SCALE_LABELS } from '../../lib/glucose/meterReading';
+import { useGuidance } from '../../lib/glucose/useGlucose';
 import { getParsedValue, getValidationResult } from '../../lib/input/parseNumber';
-import { useDeleteRecord } from '../records/useDeleteRecord';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomSheet } from '../ui/BottomSheet';
-import { FormNumberInput, FormOptionChips, FormTextInput } from '../ui/FormFields';
-import { playSuccessHaptic } from '../ui/haptics';
+import { FormNumberInput, FormOptionChips } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
-import { navigateBack } from '../ui/PageHeader';
 import { Row } from '../ui/Row';
-import { useToast } from '../ui/ToastHost';
-import { useDiscardGuard } from '../ui/useDiscardGuard';
 
 import { EntryAdvice } from './EntryAdvice';
-import { TakenAtField } from './TakenAtField';
+import { OffScaleGuidance } from './OffScaleGuidance';
+import { ReadingDetailFields } from './ReadingDetailFields';
 import { UnitCheck } from './UnitCheck';
+import { useGlucoseForm } from './useGlucoseForm';
 
 /** Short labels first, so that the five chips fit on two lines. */
 const CONTEXT_OPTIONS = (
   ['fasting', 'bedtime', 'random', 'before_meal', 'after_meal'] as const
 ).map((value) => ({ value, label: GLUCOSE_CONTEXT_LABELS[value] }));
 
-interface GlucoseFormValues {
-  valueText: string;
-  context: GlucoseContext;
-  /** Null means the moment of saving. */
-  takenAt: Date | null;
-  note: string;
-}
-
 /** Adds a reading, or edits `original`. */
 export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactElement {
-  const account = useAccount();
-  const { clock, createId } = account.services;
-  // Fixed at mount: a repeated press writes the same record again.
-  const [id] = useState(() => original?.id ?? createId());
-  // Fixed at mount: a unit change that arrives by sync must not reinterpret the typed number.
-  const [unit] = useState(useProfile().glucoseUnit);
+  const { form, unit, saveResult, deleteReading } = useGlucoseForm(original);
+  const { control, handleSubmit, getValues, trigger, formState } = form;
   const { text } = useGuidance();
-  const showToast = useToast();
-  const deleteRecord = useDeleteRecord('glucose', 'Reading deleted');
-  const suggestedContext = useSuggestedContext();
-  const [hasNote, setHasNote] = useState(Boolean(original?.note));
   const [refusedText, setRefusedText] = useState('');
   const [isCheckingUnit, setIsCheckingUnit] = useState(false);
   const [hasUnsavedLow, setHasUnsavedLow] = useState(false);
-  const { control, handleSubmit, getValues, formState } = useForm<GlucoseFormValues>({
-    // Partial input such as "1" on the way to "112" must not raise an out-of-range error.
-    reValidateMode: 'onSubmit',
-    defaultValues: {
-      valueText: original ? formatGlucoseValue(original.valueMgdl, unit) : '',
-      context: original?.context ?? suggestedContext,
-      takenAt: original ? new Date(original.takenAt) : null,
-      note: original?.note ?? '',
-    },
-  });
-  const { allowLeave } = useDiscardGuard(formState.isDirty);
+  const [offScaleDisplay, setOffScaleDisplay] = useState<OffScaleDisplay | null>(null);
 
-  async function saveReading(valueMgdl: number): Promise<void> {
+  async function saveValue(valueMgdl: number): Promise<void> {
     setIsCheckingUnit(false);
-    const { context, takenAt, note } = getValues();
-    let reading: GlucoseReading;
-    try {
-      reading = await saveGlucoseReading(
-        account,
-        { id, valueMgdl, context, note, takenAt: takenAt ?? clock.getNow() },
-        original,
-      );
-    } catch {
-      setHasUnsavedLow(!original && isLowGlucose(valueMgdl));
-      showToast({ kind: 'error', message: 'We could not save your reading. Please try again.' });
-      return;
-    }
-    allowLeave();
-    if (
-      original?.valueMgdl === valueMgdl &&
-      original.context === context &&
-      original.takenAt === reading.takenAt
-    ) {
-      showToast({ message: 'Reading updated' });
-      navigateBack();
-      return;
-    }
-    playSuccessHaptic();
-    router.replace({ pathname: '/glucose/result', params: { id: reading.id, source: 'form' } });
+    const isSaved = await saveResult({ valueMgdl, context: getValues('context') });
+    setHasUnsavedLow(!isSaved && !original && isLowGlucose(valueMgdl));
+  }
+
+  async function openGuidance(display: OffScaleDisplay): Promise<void> {
+    // react-hook-form validates mounted fields only, and the guidance unmounts them.
+    await trigger(['takenAt', 'note']);
+    setOffScaleDisplay(display);
+  }
+
+  async function saveOffScale(display: OffScaleDisplay): Promise<void> {
+    if (formState.errors.takenAt || formState.errors.note) setOffScaleDisplay(null);
+    else await saveResult({ display });
   }
 
   const submitForm = handleSubmit(
@@ -111,22 +62,20 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
         valueMgdl !== original?.valueMgdl &&
         findEntryConcern(valueText, unit)?.kind === 'ambiguousUnit';
       if (needsUnitCheck) setIsCheckingUnit(true);
-      else await saveReading(valueMgdl);
+      else await saveValue(valueMgdl);
     },
     () => setRefusedText(getValues('valueText')),
   );
 
-  /** A meter that shows LO gives no number to save, so the guidance replaces the form. */
-  function startMeterLoFlow(): void {
-    addMeterLo(account);
-    allowLeave();
-    router.replace('/glucose/meter-lo');
-  }
-
-  async function removeReading(reading: GlucoseReading): Promise<void> {
-    allowLeave();
-    navigateBack();
-    await deleteRecord(reading);
+  if (offScaleDisplay) {
+    return (
+      <OffScaleGuidance
+        display={offScaleDisplay}
+        hasEditedTime={getValues('takenAt') !== null}
+        onSave={original ? undefined : () => saveOffScale(offScaleDisplay)}
+        onBack={() => setOffScaleDisplay(null)}
+      />
+    );
   }
 
   return (
@@ -152,7 +101,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
         autoFocus={!original}
       />
       {formState.errors.valueText && (
-        <EntryAdvice valueText={refusedText} unit={unit} onMeterLo={startMeterLoFlow} />
+        <EntryAdvice valueText={refusedText} unit={unit} onOpenGuidance={openGuidance} />
       )}
       {hasUnsavedLow && (
         <Notice
@@ -170,73 +119,25 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
         layout="fill"
         options={CONTEXT_OPTIONS}
       />
-      <Controller
-        control={control}
-        name="takenAt"
-        rules={{
-          validate: (takenAt) =>
-            !takenAt ||
-            takenAt.getTime() === Date.parse(original?.takenAt ?? '') ||
-            validateTakenAt(takenAt, clock.getNow()),
-        }}
-        render={({ field, fieldState }) => (
-          <TakenAtField
-            value={field.value}
-            onChange={field.onChange}
-            original={original && getLoggedTime(original)}
-            error={fieldState.error?.message}
-            action={
-              !hasNote && (
-                <ActionButton
-                  label="Note"
-                  aria-label="Add a note"
-                  icon="add"
-                  variant="text"
-                  isCompact
-                  onPress={() => setHasNote(true)}
-                />
-              )
-            }
-          />
-        )}
-      />
-      {hasNote && (
-        <FormTextInput
-          control={control}
-          name="note"
-          rules={{
-            maxLength: {
-              value: MAX_NOTE_LENGTH,
-              message: `Keep your note to ${MAX_NOTE_LENGTH} characters or fewer.`,
-            },
-          }}
-          label="Note"
-          placeholder="What you ate, or how you feel"
-          multiline
-          autoFocus={!original?.note}
-        />
-      )}
+      <ReadingDetailFields control={control} original={original} />
       {original ? (
         <ActionButton
           label="Delete reading"
           icon="trash-outline"
           variant="dangerText"
-          onPress={() => removeReading(original)}
+          onPress={() => deleteReading(original)}
         />
       ) : (
         <Row wraps justify="around" gap="xs">
-          <ActionButton
-            label="My meter says LO"
-            variant="text"
-            isCompact
-            onPress={startMeterLoFlow}
-          />
-          <ActionButton
-            label="My meter says HI"
-            variant="text"
-            isCompact
-            onPress={() => router.push('/glucose/meter-hi')}
-          />
+          {(['lo', 'hi'] as const).map((display) => (
+            <ActionButton
+              key={display}
+              label={`My meter says ${OFF_SCALE_LABELS[display]}`}
+              variant="text"
+              isCompact
+              onPress={() => openGuidance(display)}
+            />
+          ))}
         </Row>
       )}
       <BottomSheet
@@ -244,7 +145,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
         isOpen={isCheckingUnit}
         onClose={() => setIsCheckingUnit(false)}
       >
-        <UnitCheck valueText={getValues('valueText')} onConfirm={saveReading} />
+        <UnitCheck valueText={getValues('valueText')} onConfirm={saveValue} />
       </BottomSheet>
     </PageContainer>
   );

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useProfile } from '../../lib/accounts/useAccount';
-import { useRecordsInRange } from '../../lib/accounts/useRecords';
 import type { GlucoseContext } from '../../lib/api/generated';
 import { buildGlucoseChart, describeGlucoseChart } from '../../lib/glucose/glucoseChart';
 import {
@@ -9,6 +8,8 @@ import {
   formatReadingPercent,
 } from '../../lib/glucose/glucoseStatistics';
 import { formatGlucoseValue } from '../../lib/glucose/glucoseUnits';
+import { isMeasured } from '../../lib/glucose/meterReading';
+import { useMeterReadingsInRange } from '../../lib/glucose/useGlucose';
 import { formatNumber } from '../../lib/input/parseNumber';
 import type { DateRange } from '../../lib/time/localDate';
 import { ChartCard, DAY_RANGE_OPTIONS } from '../charts/ChartCard';
@@ -17,6 +18,7 @@ import { BottomSheet } from '../ui/BottomSheet';
 
 import { FeedbackDistribution } from './FeedbackDistribution';
 import { GlucosePatterns } from './GlucosePatterns';
+import { OffScaleNote } from './OffScaleNote';
 
 interface GlucoseOverviewProps {
   range: DateRange;
@@ -33,10 +35,12 @@ export function GlucoseOverview({
   context,
 }: GlucoseOverviewProps): ReactElement {
   const { glucoseUnit: unit } = useProfile();
-  const { records, isLoading } = useRecordsInRange('glucose', range);
+  const { records, isLoading } = useMeterReadingsInRange(range);
   const [showsPatterns, setShowsPatterns] = useState(false);
   const { statistics, chartData } = useMemo(() => {
-    const readings = context ? records.filter((reading) => reading.context === context) : records;
+    const readings = context
+      ? records.filter((reading) => isMeasured(reading) && reading.context === context)
+      : records;
     return {
       statistics: calculateGlucoseStatistics(readings),
       chartData: buildGlucoseChart(readings, range, unit, context),
@@ -65,9 +69,10 @@ export function GlucoseOverview({
       drawing="glucose"
       isLoading={isLoading}
     >
+      {statistics && <FeedbackDistribution counts={statistics.feedbackCounts} />}
+      {!context && <OffScaleNote readings={records} />}
       {statistics && (
         <>
-          <FeedbackDistribution counts={statistics.feedbackCounts} />
           <ActionButton
             label="See patterns"
             icon="analytics"

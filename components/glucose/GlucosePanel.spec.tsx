@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createGlucoseReading, createOffScaleReading } from '../../test/glucoseFactories';
 import { pressControl } from '../../test/pressControl';
 import { renderApp } from '../../test/renderApp';
 
@@ -122,4 +122,47 @@ it('offers no edit or delete for a read-only account', async () => {
   expect(await screen.findByText('100 mg/dL')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^100 mg/ })).toBeNull();
   expect(screen.queryByText('Delete', { includeHiddenElements: true })).toBeNull();
+});
+
+describe('with a LO', () => {
+  function renderWithLo(glucose = READINGS, minuteOffset = -120) {
+    const offScaleReadings = [createOffScaleReading('lo', minuteOffset)];
+    return renderApp({ route: '/vitals', records: { glucose, offScaleReadings } });
+  }
+
+  it('lists it in time order among the readings', async () => {
+    await renderWithLo();
+
+    const titles = await screen.findAllByText(/^(\d+ mg\/dL|LO)$/);
+
+    expect(titles.map((title) => title.props.children)).toEqual([
+      '100 mg/dL',
+      'LO',
+      '120 mg/dL',
+      '200 mg/dL',
+    ]);
+  });
+
+  it('says that the chart and the average leave it out', async () => {
+    await renderWithLo();
+
+    expect(await screen.findByText('The meter showed LO once')).toBeOnTheScreen();
+  });
+
+  it('offers it as an older entry when there is no other reading', async () => {
+    await renderWithLo([], -200 * DAY_MINUTES);
+
+    await pressControl('Show older entries');
+
+    expect(await screen.findByText('LO')).toBeOnTheScreen();
+  });
+
+  it('deletes it from its edit form', async () => {
+    const { getAccount } = await renderWithLo([]);
+
+    await pressControl(/^LO, Very low/);
+    await pressControl('Delete reading');
+
+    expect(getAccount().store.getRecords('offScaleReadings')).toEqual([]);
+  });
 });

@@ -8,9 +8,8 @@ import {
   GLUCOSE_CONTEXT_LABELS,
   GLUCOSE_CONTEXTS,
   LOW_CAUSE_LABELS,
-  type GlucoseReading,
 } from '../../lib/glucose/glucoseReading';
-import { formatGlucose } from '../../lib/glucose/glucoseUnits';
+import { formatReading, isMeasured, type MeterReading } from '../../lib/glucose/meterReading';
 import { getTrailingRange } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
 import { HistoryList } from '../records/HistoryList';
@@ -29,7 +28,7 @@ const FILTER_OPTIONS: Option<ContextFilter>[] = [
   ...GLUCOSE_CONTEXTS.map((value) => ({ value, label: `${GLUCOSE_CONTEXT_LABELS[value]} only` })),
 ];
 
-const getTakenAt = (reading: GlucoseReading): string => reading.takenAt;
+const getTakenAt = (reading: MeterReading): string => reading.takenAt;
 
 /** The Glucose tab: chart, figures and history. Mount it in a `PageContainer` in list mode. */
 export function GlucosePanel(): ReactElement {
@@ -41,15 +40,15 @@ export function GlucosePanel(): ReactElement {
   const range = useMemo(() => getTrailingRange(today, dayCount), [dayCount, today]);
   const context = filter === 'all' ? null : filter;
   const matchesFilter = useCallback(
-    (reading: GlucoseReading) => !context || reading.context === context,
+    (reading: MeterReading) => !context || (isMeasured(reading) && reading.context === context),
     [context],
   );
 
-  function describeRecord(reading: GlucoseReading): RecordDescription {
+  function describeRecord(reading: MeterReading): RecordDescription {
     const cause =
       reading.lowCause && `Likely cause: ${LOW_CAUSE_LABELS[reading.lowCause].toLowerCase()}`;
     return {
-      title: formatGlucose(reading.valueMgdl, glucoseUnit),
+      title: formatReading(reading, glucoseUnit),
       subtitle: describeReadingTime(reading, today, reading.localDate),
       note: [cause, reading.note].filter(Boolean).join(' · '),
       badge: getGlucoseStatus(reading),
@@ -62,6 +61,7 @@ export function GlucosePanel(): ReactElement {
   return (
     <HistoryList
       collection="glucose"
+      secondCollection="offScaleReadings"
       startDate={range.startDate}
       getInstant={getTakenAt}
       matches={matchesFilter}

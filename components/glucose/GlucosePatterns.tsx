@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { GlucoseUnit } from '../../lib/api/generated';
 import { GENERAL_MAXIMUM_MGDL, LOW_THRESHOLD_MGDL } from '../../lib/glucose/classifyGlucose';
-import { GLUCOSE_CONTEXT_LABELS, type GlucoseReading } from '../../lib/glucose/glucoseReading';
+import { GLUCOSE_CONTEXT_LABELS } from '../../lib/glucose/glucoseReading';
 import {
   calculateGlucoseStatistics,
   calculateStatisticsByContext,
@@ -14,6 +14,7 @@ import {
 } from '../../lib/glucose/glucoseStatistics';
 import { formatGlucose, formatGlucoseValue } from '../../lib/glucose/glucoseUnits';
 import { listLowEpisodes } from '../../lib/glucose/lowEpisodes';
+import type { MeterReading } from '../../lib/glucose/meterReading';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -55,7 +56,7 @@ export function GlucosePatterns({
   readings,
   unit,
 }: {
-  readings: readonly GlucoseReading[];
+  readings: readonly MeterReading[];
   unit: GlucoseUnit;
 }): ReactElement | null {
   const overall = calculateGlucoseStatistics(readings);

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { useLocalValue, useProfile } from '../../lib/accounts/useAccount';
-import { useRecordsInRange, useRecordSyncState } from '../../lib/accounts/useRecords';
+import { useRecordSyncState } from '../../lib/accounts/useRecords';
 import type { GlucoseFeedback } from '../../lib/api/generated';
-import { classifyGlucose, isLowGlucose } from '../../lib/glucose/classifyGlucose';
 import { describeReadingTime } from '../../lib/glucose/describeReading';
 import { STARTED_LOW_IDS } from '../../lib/glucose/glucoseActions';
 import {
@@ -12,11 +11,17 @@ import {
   LAB_TEST_WINDOW_DAYS,
   type ReadingAssessment,
 } from '../../lib/glucose/glucoseAdvice';
-import type { GlucoseReading } from '../../lib/glucose/glucoseReading';
-import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
+import { GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
 import type { GuidanceText } from '../../lib/glucose/guidanceText';
-import { METER_LO_READINGS } from '../../lib/glucose/meterLo';
-import { useGuidance } from '../../lib/glucose/useGlucose';
+import {
+  classifyReading,
+  formatReadingValue,
+  getReadingCollection,
+  isLowReading,
+  isMeasured,
+  type MeterReading,
+} from '../../lib/glucose/meterReading';
+import { useGuidance, useMeterReadingsInRange } from '../../lib/glucose/useGlucose';
 import { useActiveDrugClasses } from '../../lib/medications/useActiveDrugClasses';
 import { addLocalDays } from '../../lib/time/localDate';
 import { useNow, useToday } from '../../lib/time/useClock';
@@ -58,30 +63,20 @@ export function GlucoseResultScreen({
   );
 }
 
-function useAssessment(reading: GlucoseReading): ReadingAssessment {
+function useAssessment(reading: MeterReading): ReadingAssessment {
   const profile = useProfile();
   const drugClasses = useActiveDrugClasses();
-  const [meterLoReadings] = useLocalValue(METER_LO_READINGS);
   const [startedLowIds] = useLocalValue(STARTED_LOW_IDS);
   const now = useNow();
   const today = useToday();
   // The extra days cover readings that were logged in another time zone.
-  const { records: readings } = useRecordsInRange('glucose', {
+  const { records: readings } = useMeterReadingsInRange({
     startDate: addLocalDays(reading.localDate, -LAB_TEST_WINDOW_DAYS - 1),
     endDate: addLocalDays(today, 2),
   });
   return useMemo(
-    () =>
-      assessReading({
-        reading,
-        readings,
-        meterLoReadings,
-        startedLowIds,
-        profile,
-        drugClasses,
-        now,
-      }),
-    [drugClasses, meterLoReadings, now, profile, reading, readings, startedLowIds],
+    () => assessReading({ reading, readings, startedLowIds, profile, drugClasses, now }),
+    [drugClasses, now, profile, reading, readings, startedLowIds],
   );
 }
 
@@ -95,21 +90,15 @@ function selectHeadline(
   return headlines[tense][feedback];
 }
 
-function GlucoseResult({
-  reading,
-  title,
-}: {
-  reading: GlucoseReading;
-  title: string;
-}): ReactElement {
+function GlucoseResult({ reading, title }: { reading: MeterReading; title: string }): ReactElement {
   const { glucoseUnit } = useProfile();
   const { text, emergencyNumber } = useGuidance();
   const today = useToday();
-  const syncState = useRecordSyncState('glucose', reading.id);
+  const syncState = useRecordSyncState(getReadingCollection(reading), reading.id);
   const assessment = useAssessment(reading);
   const { activeLow, episode, causeReading, adviceKeys } = assessment;
-  const feedback = classifyGlucose(reading.valueMgdl, reading.context);
-  const isLow = isLowGlucose(reading.valueMgdl);
+  const feedback = classifyReading(reading);
+  const isLow = isLowReading(reading);
   const { icon, tone } = getGlucoseStatus(reading);
   const openNewReading = (): void => router.replace('/glucose/new');
 
@@ -138,8 +127,8 @@ function GlucoseResult({
           variant="hero"
           align="start"
           color={tone}
-          value={formatGlucoseValue(reading.valueMgdl, glucoseUnit)}
-          unit={GLUCOSE_UNIT_LABELS[glucoseUnit]}
+          value={formatReadingValue(reading, glucoseUnit)}
+          unit={isMeasured(reading) ? GLUCOSE_UNIT_LABELS[glucoseUnit] : undefined}
         />
         <Row wraps justify="between" gap="xs">
           <StyledText variant="caption" color={tone}>
@@ -151,7 +140,7 @@ function GlucoseResult({
       {activeLow && (
         <LowTreatment emergency={activeLow.emergency} recheckAt={activeLow.recheckAt} />
       )}
-      {!isLow && feedback !== 'very_high' && (
+      {isMeasured(reading) && !isLow && feedback !== 'very_high' && (
         <SurfaceCard>
           <GlucoseScale reading={reading} unit={glucoseUnit} />
         </SurfaceCard>

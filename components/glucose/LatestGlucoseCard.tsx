@@ -1,18 +1,20 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { useProfile } from '../../lib/accounts/useAccount';
-import { useRecords, useRecordSyncState } from '../../lib/accounts/useRecords';
+import { useRecordSyncState } from '../../lib/accounts/useRecords';
 import { describeReadingTime } from '../../lib/glucose/describeReading';
-import { findLatestReading, type GlucoseReading } from '../../lib/glucose/glucoseReading';
-import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
-import type { ActiveLow } from '../../lib/glucose/lowFlow';
-import { isMeterLo } from '../../lib/glucose/meterLo';
-import { useActiveLow } from '../../lib/glucose/useGlucose';
-import type { RecordSyncState } from '../../lib/store/records';
-import { formatTimeOfDay } from '../../lib/time/formatTime';
-import { getZonedTimeOfDay } from '../../lib/time/timeZone';
-import { useNow, useTimeZone, useToday } from '../../lib/time/useClock';
+import { GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
+import {
+  findLatestReading,
+  formatReading,
+  formatReadingValue,
+  getReadingCollection,
+  isMeasured,
+  type MeterReading,
+} from '../../lib/glucose/meterReading';
+import { useActiveLow, useMeterReadings } from '../../lib/glucose/useGlucose';
+import { useNow, useToday } from '../../lib/time/useClock';
 import { SYNC_STATE_LABELS, SyncStateLabel } from '../records/SyncStateLabel';
 import { ActionButton } from '../ui/ActionButton';
 import { Divider } from '../ui/Divider';
@@ -20,7 +22,7 @@ import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
-import { StatusBadge, type StatusBadgeProps } from '../ui/StatusBadge';
+import { StatusBadge } from '../ui/StatusBadge';
 import { StatValue } from '../ui/StatValue';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
@@ -32,10 +34,8 @@ import { RecheckCountdown } from './RecheckCountdown';
 
 export function LatestGlucoseCard(): ReactElement | null {
   const { hasMeter } = useProfile();
-  const activeLow = useActiveLow();
-  const reading = findLatestReading(useRecords('glucose'), useNow());
-  if (activeLow && isMeterLo(activeLow.reading)) return <MeterLoSummary activeLow={activeLow} />;
-  if (reading) return <ReadingSummary reading={reading} activeLow={activeLow} />;
+  const reading = findLatestReading(useMeterReadings(), useNow());
+  if (reading) return <ReadingSummary reading={reading} />;
   if (!hasMeter) return null;
   return (
     <ListCard>
@@ -49,70 +49,17 @@ export function LatestGlucoseCard(): ReactElement | null {
   );
 }
 
-function MeterLoSummary({ activeLow }: { activeLow: ActiveLow }): ReactElement {
-  const { valueMgdl, takenAt } = activeLow.reading;
-  const timeZone = useTimeZone();
-  return (
-    <SummaryCard
-      valueText="LO"
-      status={getGlucoseStatus({ valueMgdl, context: 'random' })}
-      timeText={formatTimeOfDay(getZonedTimeOfDay(new Date(takenAt), timeZone))}
-      syncState="synced"
-      activeLow={activeLow}
-      onOpen={() => router.push('/glucose/meter-lo')}
-    />
-  );
-}
-
-function ReadingSummary({
-  reading,
-  activeLow,
-}: {
-  reading: GlucoseReading;
-  activeLow: ActiveLow | null;
-}): ReactElement {
+function ReadingSummary({ reading }: { reading: MeterReading }): ReactElement {
   const { glucoseUnit } = useProfile();
-  const syncState = useRecordSyncState('glucose', reading.id);
-  const today = useToday();
-  return (
-    <SummaryCard
-      valueText={formatGlucoseValue(reading.valueMgdl, glucoseUnit)}
-      unitLabel={GLUCOSE_UNIT_LABELS[glucoseUnit]}
-      status={getGlucoseStatus(reading)}
-      timeText={describeReadingTime(reading, today)}
-      syncState={syncState}
-      activeLow={activeLow}
-      onOpen={() => router.push({ pathname: '/glucose/result', params: { id: reading.id } })}
-    >
-      {!activeLow && <GlucoseScale reading={reading} unit={glucoseUnit} />}
-    </SummaryCard>
-  );
-}
-
-interface SummaryCardProps {
-  valueText: string;
-  unitLabel?: string;
-  status: StatusBadgeProps;
-  timeText: string;
-  syncState: RecordSyncState;
-  activeLow: ActiveLow | null;
-  onOpen: () => void;
-  children?: ReactNode;
-}
-
-function SummaryCard({
-  valueText,
-  unitLabel,
-  status,
-  timeText,
-  syncState,
-  activeLow,
-  onOpen,
-  children,
-}: SummaryCardProps): ReactElement {
+  const activeLow = useActiveLow();
+  const syncState = useRecordSyncState(getReadingCollection(reading), reading.id);
+  const timeText = describeReadingTime(reading, useToday());
+  const status = getGlucoseStatus(reading);
+  const openResult = (): void =>
+    router.push({ pathname: '/glucose/result', params: { id: reading.id } });
   const accessibleName = [
     'Latest glucose',
-    unitLabel ? `${valueText} ${unitLabel}` : valueText,
+    formatReading(reading, glucoseUnit),
     status.label,
     timeText,
     SYNC_STATE_LABELS[syncState],
@@ -122,7 +69,7 @@ function SummaryCard({
 
   return (
     <SurfaceCard>
-      <Touchable aria-label={accessibleName} onPress={onOpen}>
+      <Touchable aria-label={accessibleName} onPress={openResult}>
         <Stack gap="xxs">
           <Row wraps justify="between" gap="xs">
             <StyledText variant="caption">{timeText}</StyledText>
@@ -132,13 +79,15 @@ function SummaryCard({
             <StatValue
               variant="hero"
               align="start"
-              value={valueText}
-              unit={unitLabel}
+              value={formatReadingValue(reading, glucoseUnit)}
+              unit={isMeasured(reading) ? GLUCOSE_UNIT_LABELS[glucoseUnit] : undefined}
               color={activeLow ? status.tone : undefined}
             />
             <SyncStateLabel state={syncState} />
           </Row>
-          {children}
+          {!activeLow && isMeasured(reading) && (
+            <GlucoseScale reading={reading} unit={glucoseUnit} />
+          )}
         </Stack>
       </Touchable>
       {activeLow && (
@@ -153,7 +102,7 @@ function SummaryCard({
           <ActionButton
             label={activeLow.emergency ? 'Get help now' : 'See what to do'}
             variant={activeLow.emergency ? 'danger' : 'secondary'}
-            onPress={onOpen}
+            onPress={openResult}
           />
         </>
       )}

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useAccount } from '../../lib/accounts/useAccount';
-import {
-  LOW_CAUSE_LABELS,
-  type GlucoseReading,
-  type LowCause,
-} from '../../lib/glucose/glucoseReading';
+import { LOW_CAUSE_LABELS, type LowCause } from '../../lib/glucose/glucoseReading';
+import { getReadingCollection, type MeterReading } from '../../lib/glucose/meterReading';
 import { OptionChips } from '../ui/OptionChips';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { useToast } from '../ui/ToastHost';
@@ -15,14 +12,14 @@ const LOW_CAUSE_OPTIONS = (Object.keys(LOW_CAUSE_LABELS) as LowCause[]).map((val
   label: LOW_CAUSE_LABELS[value],
 }));
 
-/** Saves the answer on `reading`, the first low of its episode. */
-export function LowCausePrompt({ reading }: { reading: GlucoseReading }): ReactElement {
+/** Saves the answer on `reading`, a low of the episode. */
+export function LowCausePrompt({ reading }: { reading: MeterReading }): ReactElement {
   const { store } = useAccount();
   const showToast = useToast();
 
   function saveCause(lowCause: LowCause): void {
     store
-      .saveRecord('glucose', { ...reading, lowCause })
+      .saveRecord(getReadingCollection(reading), { ...reading, lowCause })
       .catch(() =>
         showToast({ kind: 'error', message: 'We could not save that. Please try again.' }),
       );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { mergeLoadStatuses, type LoadStatus } from '../../lib/accounts/loadStatus';
 import { useRecord } from '../../lib/accounts/useRecords';
-import type { GlucoseReading } from '../../lib/glucose/glucoseReading';
+import type { MeterReading } from '../../lib/glucose/meterReading';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { PageContainer } from '../ui/PageContainer';
@@ -10,13 +11,25 @@ import { Skeleton } from '../ui/Skeleton';
 
 interface ReadingLoaderProps {
   readingId: string;
-  children: (reading: GlucoseReading) => ReactElement;
+  children: (reading: MeterReading) => ReactElement;
 }
 
 /** Renders `children` with the reading, or a page for its loading, error or missing state. */
-export function ReadingLoader({ readingId, children }: ReadingLoaderProps): ReactElement {
-  const { record, isLoading, hasError, retry } = useRecord('glucose', readingId);
-  if (record) return children(record);
+export function ReadingLoader(props: ReadingLoaderProps): ReactElement {
+  // Searched first, because a search for an unknown id loads the whole collection.
+  const offScaleSearch = useRecord('offScaleReadings', props.readingId);
+  if (offScaleSearch.record) return props.children(offScaleSearch.record);
+  return <MeasuredReadingLoader {...props} offScaleSearch={offScaleSearch} />;
+}
+
+function MeasuredReadingLoader({
+  readingId,
+  children,
+  offScaleSearch,
+}: ReadingLoaderProps & { offScaleSearch: LoadStatus }): ReactElement {
+  const search = useRecord('glucose', readingId);
+  if (search.record) return children(search.record);
+  const { isLoading, hasError, retry } = mergeLoadStatuses(search, offScaleSearch);
   return (
     <PageContainer title="Reading">
       {isLoading && <Skeleton variant="card" count={2} />}

@@ -1,9 +1,9 @@
 import type { GlucoseFeedback } from '../../lib/api/generated';
-import { classifyGlucose } from '../../lib/glucose/classifyGlucose';
-import { GLUCOSE_FEEDBACK_LABELS, type GlucoseReading } from '../../lib/glucose/glucoseReading';
+import { GLUCOSE_FEEDBACK_LABELS } from '../../lib/glucose/glucoseReading';
+import { classifyReading, type MeterReading } from '../../lib/glucose/meterReading';
 import type { StatusBadgeProps } from '../ui/StatusBadge';
 
-const FEEDBACK_APPEARANCES: Record<GlucoseFeedback, Omit<StatusBadgeProps, 'label'>> = {
+export const FEEDBACK_APPEARANCES: Record<GlucoseFeedback, Omit<StatusBadgeProps, 'label'>> = {
   severe_low: { icon: 'alert-circle', tone: 'severeLow' },
   low: { icon: 'arrow-down-circle', tone: 'low' },
   in_range: { icon: 'checkmark-circle', tone: 'inRange' },
@@ -11,10 +11,7 @@ const FEEDBACK_APPEARANCES: Record<GlucoseFeedback, Omit<StatusBadgeProps, 'labe
   very_high: { icon: 'warning', tone: 'veryHigh' },
 };
 
-export function getGlucoseStatus({
-  valueMgdl,
-  context,
-}: Pick<GlucoseReading, 'valueMgdl' | 'context'>): StatusBadgeProps {
-  const feedback = classifyGlucose(valueMgdl, context);
+export function getGlucoseStatus(reading: MeterReading): StatusBadgeProps {
+  const feedback = classifyReading(reading);
   return { ...FEEDBACK_APPEARANCES[feedback], label: GLUCOSE_FEEDBACK_LABELS[feedback] };
 }

@@ -3,7 +3,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../lib/accounts/useAccount';
 import { useHasFullHistory } from '../../lib/accounts/useRecords';
-import type { StoredRecord, TimeSeriesName } from '../../lib/store/records';
+import type { TimeSeriesName } from '../../lib/store/records';
 import { spacing } from '../../lib/theme/tokens';
 import { formatRelativeDate } from '../../lib/time/formatTime';
 import { useToday } from '../../lib/time/useClock';
@@ -22,12 +22,13 @@ import {
   type DaySection,
   type HistoryQuery,
   type HistoryRecord,
+  type QueryRecord,
 } from './useRecordHistory';
 
 interface HistoryListProps<Name extends TimeSeriesName> extends HistoryQuery<Name> {
-  describeRecord: (record: StoredRecord<Name>) => RecordDescription;
+  describeRecord: (record: QueryRecord<Name>) => RecordDescription;
   /** Opens a form that has a Delete button. Without it, each row shows its own delete button. */
-  onEdit?: (record: StoredRecord<Name>) => void;
+  onEdit?: (record: QueryRecord<Name>) => void;
   /** Toast text, for example "Reading deleted". */
   deletedMessage: string;
   /** Scrolls with the list. Its children are stacked with the page's gap. */
@@ -52,6 +53,10 @@ export function HistoryList<Name extends TimeSeriesName>({
   const today = useToday();
   const hasFullHistory = useHasFullHistory();
   const deleteRecord = useDeleteRecord(query.collection, deletedMessage);
+  const deleteSecondRecord = useDeleteRecord(
+    query.secondCollection ?? query.collection,
+    deletedMessage,
+  );
   const {
     sections,
     isLoading,
@@ -60,9 +65,16 @@ export function HistoryList<Name extends TimeSeriesName>({
     hasOlderRecords,
     isLoadingOlder,
     loadOlderRecords,
+    getCollection,
   } = useRecordHistory(query);
   const isReady = !isLoading && !hasError;
   const isEmpty = isReady && sections.length === 0 && !hasOlderRecords;
+
+  function removeRecord(record: HistoryRecord<Name>): Promise<boolean> {
+    return getCollection(record) === query.collection
+      ? deleteRecord(record)
+      : deleteSecondRecord(record);
+  }
 
   const footer = (
     <Stack style={styles.footer}>
@@ -110,12 +122,12 @@ export function HistoryList<Name extends TimeSeriesName>({
       renderItem={({ item: record, index, section }) => (
         <HistoryRow
           {...describeRecord(record)}
-          collection={query.collection}
+          collection={getCollection(record)}
           recordId={record.id}
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
           onEdit={onEdit && !isReadOnly ? () => onEdit(record) : undefined}
-          onDelete={isReadOnly ? undefined : () => deleteRecord(record)}
+          onDelete={isReadOnly ? undefined : () => removeRecord(record)}
         />
       )}
     />

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { mergeLoadStatuses, type LoadStatus } from '../../lib/accounts/loadStatus';
 import { useAccount } from '../../lib/accounts/useAccount';
 import { useRecords, useRecordsInRange } from '../../lib/accounts/useRecords';
 import type { RecordFields, StoredRecord, TimeSeriesName } from '../../lib/store/records';
@@ -14,14 +15,19 @@ const LATEST_DATE = '9999-12-31';
 export type HistoryRecord<Name extends TimeSeriesName> = StoredRecord<Name> &
   Required<RecordFields>;
 
+/** The union of each collection's record. `StoredRecord` of a union keeps only the shared fields. */
+export type QueryRecord<Name extends TimeSeriesName> = { [Key in Name]: StoredRecord<Key> }[Name];
+
 export interface HistoryQuery<Name extends TimeSeriesName> {
   collection: Name;
+  /** Its records are listed among those of `collection`. */
+  secondCollection?: Name;
   /** The list starts with the records from this date on; older ones load on demand. */
   startDate: LocalDate;
   /** Must keep its identity between renders. */
-  getInstant: (record: StoredRecord<Name>) => string;
+  getInstant: (record: QueryRecord<Name>) => string;
   /** Selects a subset of the collection. Must keep its identity between renders. */
-  matches?: (record: StoredRecord<Name>) => boolean;
+  matches?: (record: QueryRecord<Name>) => boolean;
 }
 
 export interface DaySection<Name extends TimeSeriesName> {
@@ -29,15 +35,20 @@ export interface DaySection<Name extends TimeSeriesName> {
   data: HistoryRecord<Name>[];
 }
 
-interface RecordHistory<Name extends TimeSeriesName> {
+interface CollectionHistory<Name extends TimeSeriesName> {
+  records: HistoryRecord<Name>[];
+  loadStatus: LoadStatus;
+  oldestDate: LocalDate;
+  hasOlderRecords: boolean;
+}
+
+interface RecordHistory<Name extends TimeSeriesName> extends LoadStatus {
   /** Newest first, by day and within each day. */
   sections: DaySection<Name>[];
-  isLoading: boolean;
-  hasError: boolean;
-  retry: () => void;
   hasOlderRecords: boolean;
   isLoadingOlder: boolean;
   loadOlderRecords: () => Promise<void>;
+  getCollection: (record: HistoryRecord<Name>) => Name;
 }
 
 const matchAll = (): boolean => true;
@@ -60,27 +71,16 @@ function groupByDay<Name extends TimeSeriesName>(
   );
 }
 
-export function useRecordHistory<Name extends TimeSeriesName>({
-  collection,
-  startDate: initialStartDate,
-  getInstant,
-  matches = matchAll,
-}: HistoryQuery<Name>): RecordHistory<Name> {
+function useCollectionHistory<Name extends TimeSeriesName>(
+  collection: Name,
+  startDate: LocalDate,
+  matches: (record: StoredRecord<Name>) => boolean,
+): CollectionHistory<Name> {
   const { store } = useAccount();
-  const showToast = useToast();
-  const [extendedStartDate, setExtendedStartDate] = useState(LATEST_DATE);
-  const [isLoadingOlder, setIsLoadingOlder] = useState(false);
-  const startDate = extendedStartDate < initialStartDate ? extendedStartDate : initialStartDate;
-
   const { records, ...loadStatus } = useRecordsInRange(collection, {
     startDate,
     endDate: LATEST_DATE,
   });
-  const sections = useMemo(
-    () => groupByDay(records.filter(matches) as HistoryRecord<Name>[], getInstant),
-    [getInstant, matches, records],
-  );
-
   const loadedRecords = useRecords(collection) as HistoryRecord<Name>[];
   const loadedSince = useStore(
     store.state,
@@ -90,6 +90,31 @@ export function useRecordHistory<Name extends TimeSeriesName>({
   const hasOlderRecords =
     oldestDate.slice(0, 7) < loadedSince ||
     loadedRecords.some((record) => record.localDate < startDate && matches(record));
+  return { records: records as HistoryRecord<Name>[], loadStatus, oldestDate, hasOlderRecords };
+}
+
+export function useRecordHistory<Name extends TimeSeriesName>({
+  collection,
+  secondCollection = collection,
+  startDate: initialStartDate,
+  getInstant,
+  matches = matchAll,
+}: HistoryQuery<Name>): RecordHistory<Name> {
+  const { store } = useAccount();
+  const showToast = useToast();
+  const [extendedStartDate, setExtendedStartDate] = useState(LATEST_DATE);
+  const [isLoadingOlder, setIsLoadingOlder] = useState(false);
+  const startDate = extendedStartDate < initialStartDate ? extendedStartDate : initialStartDate;
+  const first = useCollectionHistory(collection, startDate, matches);
+  const second = useCollectionHistory(secondCollection, startDate, matches);
+  // The set removes the duplicates that arise when both are the same collection.
+  const sections = useMemo(
+    () =>
+      groupByDay([...new Set([...first.records, ...second.records])].filter(matches), getInstant),
+    [first.records, getInstant, matches, second.records],
+  );
+  const secondRecords = useMemo(() => new Set(second.records), [second.records]);
+  const [oldestDate] = [first.oldestDate, second.oldestDate].sort();
 
   /** Skips empty pages, so that one request always ends with a record or at the start of history. */
   async function loadOlderRecords(): Promise<void> {
@@ -100,9 +125,13 @@ export function useRecordHistory<Name extends TimeSeriesName>({
       while (!hasMatch && pageStartDate > oldestDate) {
         const endDate = addLocalDays(pageStartDate, -1);
         pageStartDate = addLocalDays(pageStartDate, -PAGE_DAY_COUNT);
-        hasMatch = (
-          await store.loadRecordsInRange(collection, { startDate: pageStartDate, endDate })
-        ).some(matches);
+        for (const name of new Set([collection, secondCollection])) {
+          const records = await store.loadRecordsInRange(name, {
+            startDate: pageStartDate,
+            endDate,
+          });
+          hasMatch ||= records.some(matches);
+        }
       }
       setExtendedStartDate(pageStartDate);
       if (!hasMatch) showToast({ kind: 'info', message: 'There is nothing older.' });
@@ -112,5 +141,12 @@ export function useRecordHistory<Name extends TimeSeriesName>({
     setIsLoadingOlder(false);
   }
 
-  return { sections, ...loadStatus, hasOlderRecords, isLoadingOlder, loadOlderRecords };
+  return {
+    sections,
+    ...mergeLoadStatuses(first.loadStatus, second.loadStatus),
+    hasOlderRecords: first.hasOlderRecords || second.hasOlderRecords,
+    isLoadingOlder,
+    loadOlderRecords,
+    getCollection: (record) => (secondRecords.has(record) ? secondCollection : collection),
+  };
 }

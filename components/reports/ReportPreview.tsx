@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { describeOffScaleCounts } from '../../lib/glucose/describeReading';
 import { formatReadingPercent } from '../../lib/glucose/glucoseStatistics';
 import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../lib/glucose/glucoseUnits';
 import { formatNumber } from '../../lib/input/parseNumber';
@@ -17,7 +18,7 @@ import { StyledText } from '../ui/StyledText';
 function listFigures(summary: ReportSummary): [string, string][] {
   const {
     profile,
-    glucose,
+    readings,
     lowEpisodes,
     latestHba1c,
     latestWeight,
@@ -26,9 +27,11 @@ function listFigures(summary: ReportSummary): [string, string][] {
     steps,
     adherence,
   } = summary;
+  const offScaleText = describeOffScaleCounts(readings);
   const figures: ([string, string] | null | undefined)[] = [
-    glucose && ['Glucose readings', formatNumber(glucose.readingCount)],
-    glucose && ['Low episodes', String(lowEpisodes.length)],
+    readings.length === 0 ? null : ['Glucose readings', formatNumber(readings.length)],
+    readings.length === 0 ? null : ['Low episodes', String(lowEpisodes.length)],
+    offScaleText === null ? null : ['Meter showed', offScaleText],
     latestHba1c && [
       `HbA1c, ${formatReportDate(latestHba1c.localDate)}`,
       formatVital(latestHba1c, profile),
@@ -45,7 +48,7 @@ function listFigures(summary: ReportSummary): [string, string][] {
 }
 
 export function ReportPreview({ summary }: { summary: ReportSummary }): ReactElement {
-  const { glucose, profile, isEmpty } = summary;
+  const { glucose, readings, profile, isEmpty } = summary;
   const figures = listFigures(summary);
   return (
     <>
@@ -55,7 +58,7 @@ export function ReportPreview({ summary }: { summary: ReportSummary }): ReactEle
           message="Nothing is logged in these dates. The report will say so."
         />
       )}
-      {!isEmpty && !glucose && profile.hasMeter && (
+      {!isEmpty && readings.length === 0 && profile.hasMeter && (
         <StyledText color="textSecondary" align="center">
           No glucose readings in these dates.
         </StyledText>

@@ -58,6 +58,9 @@ test('meter LO with acarbose and a sulfonylurea', async ({ page }) => {
   await openApp(page, { user: await createMember({}, { medications }), route: '/glucose/new' });
   await page.getByRole('button', { name: 'My meter says LO' }).click();
   await captureScreen(page, 'glucose/meter-lo');
+  await page.getByRole('button', { name: 'Save LO and start timer' }).click();
+  await page.getByText('Reading saved').waitFor();
+  await captureScreen(page, 'glucose/meter-lo-saved');
   await page.getByRole('button', { name: 'Back' }).click();
   await captureScreen(page, 'glucose/today-meter-lo');
 });

@@ -4,7 +4,8 @@ import { getEntryStamp, type LoggedTime } from '../time/entryStamp';
 
 import { classifyGlucose } from './classifyGlucose';
 import type { GlucoseReading } from './glucoseReading';
-import { shouldStartLowFlow } from './lowFlow';
+import { findActiveLow, shouldStartLowFlow, type ActiveLow } from './lowFlow';
+import { getReadingCollection, type MeterReading, type OffScaleReading } from './meterReading';
 
 const MAX_STARTED_LOW_COUNT = 10;
 
@@ -14,52 +15,52 @@ export const STARTED_LOW_IDS: LocalValue<string[]> = {
   defaultValue: [],
 };
 
-export interface GlucoseEntry extends Pick<
-  GlucoseReading,
-  'id' | 'valueMgdl' | 'context' | 'note'
-> {
-  takenAt: Date;
+export type ReadingResult =
+  Pick<GlucoseReading, 'valueMgdl' | 'context'> | Pick<OffScaleReading, 'display'>;
+
+export type ReadingEntry = ReadingResult & { id: string; note: string; takenAt: Date };
+
+export function getLoggedTime({ takenAt, localDate, utcOffsetMinutes }: MeterReading): LoggedTime {
+  return { instant: takenAt, localDate, utcOffsetMinutes };
 }
 
-export function getLoggedTime({
-  takenAt,
-  localDate,
-  utcOffsetMinutes,
-}: GlucoseReading): LoggedTime {
-  return { instant: takenAt, localDate, utcOffsetMinutes };
+/** The non-React counterpart of `useActiveLow`. */
+export function getActiveLow({ store, localState, services }: Account): ActiveLow | null {
+  return findActiveLow(
+    [...store.getRecords('glucose'), ...store.getRecords('offScaleReadings')],
+    localState.getValue(STARTED_LOW_IDS),
+    services.clock.getNow(),
+  );
 }
 
 /** Saves a new reading, or an edit of `original`. */
 export async function saveGlucoseReading(
   account: Account,
-  entry: GlucoseEntry,
-  original?: GlucoseReading,
-): Promise<GlucoseReading> {
+  entry: ReadingEntry,
+  original?: MeterReading,
+): Promise<MeterReading> {
   const { store, localState, services } = account;
-  const { id, valueMgdl, context, note, takenAt } = entry;
+  const { id, note, takenAt } = entry;
   const isTimeUnchanged = original && Date.parse(original.takenAt) === takenAt.getTime();
-  const reading: GlucoseReading = {
-    id,
-    valueMgdl,
-    context,
+  const details = {
     note: note.trim(),
     lowCause: original?.lowCause ?? '',
-    feedback: classifyGlucose(valueMgdl, context),
     takenAt: isTimeUnchanged ? original.takenAt : takenAt.toISOString(),
     ...getEntryStamp(takenAt, services.clock.getTimeZone(), original && getLoggedTime(original)),
   };
+  const reading: MeterReading =
+    'display' in entry
+      ? { ...entry, ...details }
+      : { ...entry, ...details, feedback: classifyGlucose(entry.valueMgdl, entry.context) };
 
   // Written first, because the reminder planner reads it when the record store changes.
   const startedLowIds = localState.getValue(STARTED_LOW_IDS);
   const otherIds = startedLowIds.filter((lowId) => lowId !== id);
   if (shouldStartLowFlow(reading, services.clock.getNow())) {
-    await localState.setValue(
-      STARTED_LOW_IDS,
-      [...otherIds, reading.id].slice(-MAX_STARTED_LOW_COUNT),
-    );
-  } else if (!isTimeUnchanged && startedLowIds.includes(reading.id)) {
+    await localState.setValue(STARTED_LOW_IDS, [...otherIds, id].slice(-MAX_STARTED_LOW_COUNT));
+  } else if (!isTimeUnchanged && startedLowIds.includes(id)) {
     await localState.setValue(STARTED_LOW_IDS, otherIds);
   }
-  await store.saveRecord('glucose', reading);
+  await store.saveRecord(getReadingCollection(reading), reading);
   return reading;
 }

@@ -12,7 +12,6 @@ function getAssessment(
   return assessReading({
     reading,
     readings: [...earlierReadings, reading],
-    meterLoReadings: [],
     startedLowIds,
     profile: { condition: 'type2', maternityStatus: 'none', ...profile },
     drugClasses: new Set(drugClasses),

@@ -3,12 +3,17 @@ import { hasLowRisk } from '../medications/lowRisk';
 import type { DrugClass } from '../medications/types';
 import { DAY_MS, HOUR_MS } from '../time/localDate';
 
-import { classifyGlucose, isLowGlucose } from './classifyGlucose';
 import type guidanceTemplates from './content/guidance.json';
-import { findLatestReading, type FlowReading, type GlucoseReading } from './glucoseReading';
 import { listLowEpisodes, type LowEpisode } from './lowEpisodes';
 import { findActiveLow, type ActiveLow } from './lowFlow';
-import { isMeterLo } from './meterLo';
+import {
+  classifyReading,
+  findLatestReading,
+  getComparableMgdl,
+  isLowReading,
+  isMeasured,
+  type MeterReading,
+} from './meterReading';
 
 /** From this value the very-high advice is urgent. */
 const URGENT_HIGH_MGDL = 300;
@@ -22,10 +27,9 @@ const CURRENT_READING_AGE_MS = HOUR_MS;
 export type AdviceKey = keyof typeof guidanceTemplates.advice;
 
 export interface AssessmentInput {
-  reading: GlucoseReading;
+  reading: MeterReading;
   /** Includes `reading` and the `LAB_TEST_WINDOW_DAYS` before it. */
-  readings: readonly GlucoseReading[];
-  meterLoReadings: readonly FlowReading[];
+  readings: readonly MeterReading[];
   startedLowIds: readonly string[];
   profile: Pick<Profile, 'condition' | 'maternityStatus'>;
   drugClasses: ReadonlySet<DrugClass>;
@@ -37,9 +41,9 @@ export interface ReadingAssessment {
   /** Set while `reading` is the low being treated. */
   activeLow: ActiveLow | null;
   /** The episode that `reading` belongs to or ends. */
-  episode: LowEpisode<FlowReading> | null;
-  /** The episode's first saved reading, which stores its likely cause. */
-  causeReading: GlucoseReading | null;
+  episode: LowEpisode | null;
+  /** The reading of the episode that stores its likely cause: the first, unless another has one. */
+  causeReading: MeterReading | null;
   /** `reading` is current and ends a low episode. */
   isRecovery: boolean;
   /** Most urgent first. */
@@ -47,8 +51,10 @@ export interface ReadingAssessment {
 }
 
 function needsLabTest({ reading, readings, profile }: AssessmentInput): boolean {
-  const isRaisedFasting = ({ context, valueMgdl }: GlucoseReading): boolean =>
-    context === 'fasting' && valueMgdl >= LAB_TEST_THRESHOLD_MGDL;
+  const isRaisedFasting = (candidate: MeterReading): boolean =>
+    isMeasured(candidate) &&
+    candidate.context === 'fasting' &&
+    candidate.valueMgdl >= LAB_TEST_THRESHOLD_MGDL;
   if (profile.condition !== 'prediabetes' || !isRaisedFasting(reading)) return false;
   return readings.some(
     (other) =>
@@ -62,18 +68,19 @@ function needsLabTest({ reading, readings, profile }: AssessmentInput): boolean 
 function needsBedtimeCaution({ reading, profile, drugClasses }: AssessmentInput): boolean {
   return (
     hasLowRisk(profile, drugClasses) &&
+    isMeasured(reading) &&
     reading.context === 'bedtime' &&
-    !isLowGlucose(reading.valueMgdl) &&
+    !isLowReading(reading) &&
     reading.valueMgdl < BEDTIME_CAUTION_MGDL
   );
 }
 
 export function assessReading(input: AssessmentInput): ReadingAssessment {
-  const { reading, startedLowIds, profile, drugClasses, now } = input;
-  const readings = [...input.readings, ...input.meterLoReadings];
-  const feedback = classifyGlucose(reading.valueMgdl, reading.context);
-  const isLow = isLowGlucose(reading.valueMgdl);
+  const { reading, readings, startedLowIds, profile, drugClasses, now } = input;
+  const feedback = classifyReading(reading);
+  const isLow = isLowReading(reading);
   const isVeryHigh = feedback === 'very_high';
+  const isUrgentHigh = getComparableMgdl(reading) >= URGENT_HIGH_MGDL;
   const isLatest = findLatestReading(readings, now)?.id === reading.id;
   const isRecent = now.getTime() - Date.parse(reading.takenAt) <= CURRENT_READING_AGE_MS;
   const activeLow = isLatest ? findActiveLow(readings, startedLowIds, now) : null;
@@ -83,16 +90,16 @@ export function assessReading(input: AssessmentInput): ReadingAssessment {
       ({ readings: lows, recovery }) =>
         recovery?.id === reading.id || lows.some(({ id }) => id === reading.id),
     ) ?? null;
-  const causeId = episode?.readings.find((low) => !isMeterLo(low))?.id;
-  const causeReading = input.readings.find(({ id }) => id === causeId) ?? null;
+  const causeReading =
+    episode && (episode.readings.find((low) => low.lowCause) ?? episode.readings[0]);
   const isRecovery = isCurrent && !isLow && episode !== null;
   const hasBedtimeCaution = needsBedtimeCaution(input);
   const hasLabTest = needsLabTest(input);
   const isPregnant = profile.maternityStatus === 'pregnant';
 
   const conditions: Record<AdviceKey, boolean> = {
-    urgentHigh: reading.valueMgdl >= URGENT_HIGH_MGDL,
-    veryHigh: isVeryHigh && reading.valueMgdl < URGENT_HIGH_MGDL,
+    urgentHigh: isUrgentHigh,
+    veryHigh: isVeryHigh && !isUrgentHigh,
     warningSigns: isVeryHigh && !drugClasses.has('sglt2_inhibitor'),
     pastLow: isLow && !activeLow && isLatest,
     pastSevereLow: !activeLow && episode?.isSevere === true,

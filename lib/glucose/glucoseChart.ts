@@ -11,9 +11,10 @@ import {
   VERY_HIGH_THRESHOLD_MGDL,
 } from './classifyGlucose';
 import { describeReadingTime } from './describeReading';
-import { GLUCOSE_FEEDBACK_LABELS, type GlucoseReading } from './glucoseReading';
+import { GLUCOSE_FEEDBACK_LABELS } from './glucoseReading';
 import type { GlucoseStatistics } from './glucoseStatistics';
 import { formatGlucose, formatGlucoseValue } from './glucoseUnits';
+import { isMeasured, type MeterReading } from './meterReading';
 
 /** A longer interval means a day without readings, which the line must not bridge. */
 const MAX_LINE_GAP_MS = 36 * HOUR_MS;
@@ -29,16 +30,16 @@ export const FEEDBACK_FILLS: Record<GlucoseFeedback, ColorName> = {
   very_high: 'veryHighFill',
 };
 
-/** Plots in mg/dL and labels the axis in `unit`. A null `context` draws the flat 70–180 band. */
+/** Plots the measured values in mg/dL and labels the axis in `unit`. A null `context` draws the flat 70–180 band. */
 export function buildGlucoseChart(
-  readings: readonly GlucoseReading[],
+  readings: readonly MeterReading[],
   range: DateRange,
   unit: GlucoseUnit,
   context: GlucoseContext | null,
 ): ChartData {
   const maximumMgdl = getTargetMaximumMgdl(context ?? 'random');
   const bandLabel = `${formatGlucoseValue(LOW_THRESHOLD_MGDL, unit)}–${formatGlucose(maximumMgdl, unit)}`;
-  const points = readings.map((reading) => {
+  const points = readings.filter(isMeasured).map((reading) => {
     const feedback = classifyGlucose(reading.valueMgdl, reading.context);
     return {
       timeMs: getChartTime(reading.takenAt, reading.utcOffsetMinutes),

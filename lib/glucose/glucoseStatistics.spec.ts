@@ -1,4 +1,4 @@
-import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createGlucoseReading, createOffScaleReading } from '../../test/glucoseFactories';
 
 import {
   calculateGlucoseStatistics,
@@ -96,4 +96,37 @@ it.each([
   [100, '100%'],
 ])('formats a share of %d as %s', (percent, expectedText) => {
   expect(formatReadingPercent(percent)).toBe(expectedText);
+});
+
+describe('with LO and HI', () => {
+  const OFF_SCALE_READINGS = [createOffScaleReading('lo'), createOffScaleReading('hi')];
+  const READINGS = [...createReadings([100, 120]), ...OFF_SCALE_READINGS];
+
+  it('leaves them out of the mean, median and extremes', () => {
+    expect(calculateGlucoseStatistics(READINGS)).toMatchObject({
+      meanMgdl: 110,
+      medianMgdl: 110,
+      minimumMgdl: 100,
+      maximumMgdl: 120,
+    });
+  });
+
+  it('counts them as out of range', () => {
+    expect(calculateGlucoseStatistics(READINGS)).toMatchObject({
+      readingCount: 4,
+      percentInRange: 50,
+      feedbackCounts: { severe_low: 1, very_high: 1 },
+      flatBandPercents: { below54: 25, from70To180: 50, above250: 25 },
+    });
+  });
+
+  it('does not count them towards the 30 values of the standard deviation', () => {
+    const statistics = calculateGlucoseStatistics([...createSequence(29), ...OFF_SCALE_READINGS]);
+
+    expect(statistics.standardDeviationMgdl).toBeNull();
+  });
+
+  it('returns null without a measured value', () => {
+    expect(calculateGlucoseStatistics(OFF_SCALE_READINGS)).toBeNull();
+  });
 });

@@ -2,13 +2,13 @@ import type { GlucoseContext, GlucoseFeedback } from '../api/generated';
 import { HOUR_MS, MINUTE_MS } from '../time/localDate';
 
 import {
-  classifyGlucose,
   GENERAL_MAXIMUM_MGDL,
   isLowGlucose,
   SEVERE_LOW_THRESHOLD_MGDL,
   VERY_HIGH_THRESHOLD_MGDL,
 } from './classifyGlucose';
-import { GLUCOSE_CONTEXTS, type GlucoseReading } from './glucoseReading';
+import { GLUCOSE_CONTEXTS } from './glucoseReading';
+import { classifyReading, getComparableMgdl, isMeasured, type MeterReading } from './meterReading';
 
 export const MINIMUM_VARIABILITY_COUNT = 30;
 
@@ -16,18 +16,19 @@ export const MINIMUM_VARIABILITY_COUNT = 30;
 export const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
 export type DayPeriod = (typeof DAY_PERIODS)[number];
 
-type ContextReading = Pick<GlucoseReading, 'valueMgdl' | 'context'>;
-
-/** Percentages run from 0 to 100 and are not rounded. */
+/**
+ * Counts and percentages include LO and HI. Every `…Mgdl` figure and the CV use measured values only.
+ * Percentages run from 0 to 100 and are not rounded.
+ */
 export interface GlucoseStatistics {
   readingCount: number;
   meanMgdl: number;
   medianMgdl: number;
   minimumMgdl: number;
   maximumMgdl: number;
-  /** Sample (n − 1) standard deviation. Null under `MINIMUM_VARIABILITY_COUNT` readings. */
+  /** Sample (n − 1) standard deviation. Null under `MINIMUM_VARIABILITY_COUNT` values. */
   standardDeviationMgdl: number | null;
-  /** Coefficient of variation. Null under `MINIMUM_VARIABILITY_COUNT` readings. */
+  /** Coefficient of variation. Null under `MINIMUM_VARIABILITY_COUNT` values. */
   cvPercent: number | null;
   /** Share of readings within the target range of their own context. */
   percentInRange: number;
@@ -41,39 +42,38 @@ export interface GroupStatistics<Key> {
   statistics: GlucoseStatistics;
 }
 
-export function countFeedback(
-  readings: readonly ContextReading[],
-): Record<GlucoseFeedback, number> {
+export function countFeedback(readings: readonly MeterReading[]): Record<GlucoseFeedback, number> {
   const counts = { severe_low: 0, low: 0, in_range: 0, high: 0, very_high: 0 };
-  for (const { valueMgdl, context } of readings) counts[classifyGlucose(valueMgdl, context)] += 1;
+  for (const reading of readings) counts[classifyReading(reading)] += 1;
   return counts;
 }
 
-/** Returns null for an empty list. */
+/** Returns null when no reading has a measured value. */
 export function calculateGlucoseStatistics(
-  readings: readonly ContextReading[],
+  readings: readonly MeterReading[],
 ): GlucoseStatistics | null {
   const readingCount = readings.length;
-  if (readingCount === 0) return null;
+  const comparableValues = Float64Array.from(readings, getComparableMgdl).sort();
+  const values = comparableValues.filter(Number.isFinite);
+  const valueCount = values.length;
+  if (valueCount === 0) return null;
 
-  const values = Float64Array.from(readings, (reading) => reading.valueMgdl).sort();
-  const meanMgdl = values.reduce((sum, value) => sum + value, 0) / readingCount;
+  const meanMgdl = values.reduce((sum, value) => sum + value, 0) / valueCount;
   const squaredDeviationSum = values.reduce((sum, value) => sum + (value - meanMgdl) ** 2, 0);
   const standardDeviationMgdl =
-    readingCount < MINIMUM_VARIABILITY_COUNT
+    valueCount < MINIMUM_VARIABILITY_COUNT
       ? null
-      : Math.sqrt(squaredDeviationSum / (readingCount - 1));
+      : Math.sqrt(squaredDeviationSum / (valueCount - 1));
   const feedbackCounts = countFeedback(readings);
   const getPercent = (matches: (value: number) => boolean): number =>
-    (100 * values.filter(matches).length) / readingCount;
+    (100 * comparableValues.filter(matches).length) / readingCount;
 
   return {
     readingCount,
     meanMgdl,
-    medianMgdl:
-      (values[Math.floor((readingCount - 1) / 2)] + values[Math.floor(readingCount / 2)]) / 2,
+    medianMgdl: (values[Math.floor((valueCount - 1) / 2)] + values[Math.floor(valueCount / 2)]) / 2,
     minimumMgdl: values[0],
-    maximumMgdl: values[readingCount - 1],
+    maximumMgdl: values[valueCount - 1],
     standardDeviationMgdl,
     cvPercent: standardDeviationMgdl === null ? null : (100 * standardDeviationMgdl) / meanMgdl,
     percentInRange: (100 * feedbackCounts.in_range) / readingCount,
@@ -88,7 +88,7 @@ export function calculateGlucoseStatistics(
   };
 }
 
-function calculateGroupStatistics<Reading extends ContextReading, Key>(
+function calculateGroupStatistics<Reading extends MeterReading, Key>(
   readings: readonly Reading[],
   keys: readonly Key[],
   getKey: (reading: Reading) => Key,
@@ -102,16 +102,20 @@ function calculateGroupStatistics<Reading extends ContextReading, Key>(
   });
 }
 
-/** Omits contexts without readings. */
+/** Omits LO and HI, which have no context, and contexts without readings. */
 export function calculateStatisticsByContext(
-  readings: readonly ContextReading[],
+  readings: readonly MeterReading[],
 ): GroupStatistics<GlucoseContext>[] {
-  return calculateGroupStatistics(readings, GLUCOSE_CONTEXTS, (reading) => reading.context);
+  return calculateGroupStatistics(
+    readings.filter(isMeasured),
+    GLUCOSE_CONTEXTS,
+    (reading) => reading.context,
+  );
 }
 
-/** Uses the wall-clock time at which each reading was logged. Omits periods without readings. */
+/** Uses the wall-clock time at which each reading was logged. Omits periods without a measured value. */
 export function calculateStatisticsByDayPeriod(
-  readings: readonly (ContextReading & Pick<GlucoseReading, 'takenAt' | 'utcOffsetMinutes'>)[],
+  readings: readonly MeterReading[],
 ): GroupStatistics<DayPeriod>[] {
   return calculateGroupStatistics(readings, DAY_PERIODS, ({ takenAt, utcOffsetMinutes }) => {
     const hour = ((Date.parse(takenAt) + utcOffsetMinutes * MINUTE_MS) / HOUR_MS) % 24;

@@ -1,26 +1,29 @@
 import { HOUR_MS } from '../time/localDate';
 
-import { isLowGlucose, SEVERE_LOW_THRESHOLD_MGDL } from './classifyGlucose';
-import { sortReadings, type TimedReading } from './glucoseReading';
+import {
+  classifyReading,
+  compareReadingValues,
+  isLowReading,
+  sortReadings,
+  type MeterReading,
+} from './meterReading';
 
 /** Longest interval between two consecutive readings of one episode, inclusive. */
 export const EPISODE_GAP_MS = HOUR_MS;
 
-export interface LowEpisode<Reading> {
+export interface LowEpisode {
   /** The low readings, oldest first. Never empty. */
-  readings: Reading[];
-  lowestMgdl: number;
+  readings: MeterReading[];
+  lowestReading: MeterReading;
   isSevere: boolean;
   /** The reading of 70 mg/dL or more that followed within `EPISODE_GAP_MS`. */
-  recovery: Reading | null;
+  recovery: MeterReading | null;
 }
 
 /** Groups low readings into episodes, oldest first. `readings` may be in any order. */
-export function listLowEpisodes<Reading extends TimedReading>(
-  readings: readonly Reading[],
-): LowEpisode<Reading>[] {
-  const episodes: LowEpisode<Reading>[] = [];
-  let openEpisode: LowEpisode<Reading> | null = null;
+export function listLowEpisodes(readings: readonly MeterReading[]): LowEpisode[] {
+  const episodes: LowEpisode[] = [];
+  let openEpisode: LowEpisode | null = null;
   let previousMs = -Infinity;
 
   for (const reading of sortReadings(readings)) {
@@ -28,23 +31,20 @@ export function listLowEpisodes<Reading extends TimedReading>(
     if (takenAtMs - previousMs > EPISODE_GAP_MS) openEpisode = null;
     previousMs = takenAtMs;
 
-    if (!isLowGlucose(reading.valueMgdl)) {
+    if (!isLowReading(reading)) {
       if (openEpisode) openEpisode.recovery = reading;
       openEpisode = null;
       continue;
     }
     if (!openEpisode) {
-      openEpisode = {
-        readings: [],
-        lowestMgdl: reading.valueMgdl,
-        isSevere: false,
-        recovery: null,
-      };
+      openEpisode = { readings: [], lowestReading: reading, isSevere: false, recovery: null };
       episodes.push(openEpisode);
     }
     openEpisode.readings.push(reading);
-    openEpisode.lowestMgdl = Math.min(openEpisode.lowestMgdl, reading.valueMgdl);
-    openEpisode.isSevere = openEpisode.lowestMgdl < SEVERE_LOW_THRESHOLD_MGDL;
+    if (compareReadingValues(reading, openEpisode.lowestReading) < 0) {
+      openEpisode.lowestReading = reading;
+    }
+    openEpisode.isSevere = classifyReading(openEpisode.lowestReading) === 'severe_low';
   }
   return episodes;
 }

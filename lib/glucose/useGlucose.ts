@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 
 import { getEmergencyNumber } from '../accounts/countries';
+import { mergeLoadStatuses, type LoadStatus } from '../accounts/loadStatus';
 import { useLocalValue, useProfile } from '../accounts/useAccount';
-import { useRecords } from '../accounts/useRecords';
+import { useRecords, useRecordsInRange } from '../accounts/useRecords';
 import type { GlucoseContext } from '../api/generated';
 import { useActiveDrugClasses } from '../medications/useActiveDrugClasses';
+import type { DateRange } from '../time/localDate';
 import { getLocalDate, getZonedTimeOfDay } from '../time/timeZone';
 import { useNow, useTimeZone } from '../time/useClock';
 
@@ -12,17 +14,33 @@ import { STARTED_LOW_IDS } from './glucoseActions';
 import { suggestContext } from './glucoseEntry';
 import { buildGuidanceText, type GuidanceText, type LowTreatmentKind } from './guidanceText';
 import { findActiveLow, type ActiveLow } from './lowFlow';
-import { METER_LO_READINGS } from './meterLo';
+import type { MeterReading } from './meterReading';
+
+/** Returns the loaded measured and off-scale readings, unordered. */
+export function useMeterReadings(): MeterReading[] {
+  const measured = useRecords('glucose');
+  const offScale = useRecords('offScaleReadings');
+  return useMemo(() => [...measured, ...offScale], [measured, offScale]);
+}
+
+/** `useRecordsInRange` over the measured and the off-scale readings. */
+export function useMeterReadingsInRange(
+  range: DateRange,
+): LoadStatus & { records: MeterReading[] } {
+  const measured = useRecordsInRange('glucose', range);
+  const offScale = useRecordsInRange('offScaleReadings', range);
+  const records = useMemo(
+    () => [...measured.records, ...offScale.records],
+    [measured.records, offScale.records],
+  );
+  return { records, ...mergeLoadStatuses(measured, offScale) };
+}
 
 export function useActiveLow(): ActiveLow | null {
-  const readings = useRecords('glucose');
-  const [meterLoReadings] = useLocalValue(METER_LO_READINGS);
+  const readings = useMeterReadings();
   const [startedLowIds] = useLocalValue(STARTED_LOW_IDS);
   const now = useNow();
-  return useMemo(
-    () => findActiveLow([...readings, ...meterLoReadings], startedLowIds, now),
-    [meterLoReadings, now, readings, startedLowIds],
-  );
+  return useMemo(() => findActiveLow(readings, startedLowIds, now), [now, readings, startedLowIds]);
 }
 
 export function useGuidance(): {

@@ -1,7 +1,5 @@
 import type { Account } from '../accounts/Account';
-import { STARTED_LOW_IDS } from '../glucose/glucoseActions';
-import { findActiveLow } from '../glucose/lowFlow';
-import { METER_LO_READINGS } from '../glucose/meterLo';
+import { getActiveLow } from '../glucose/glucoseActions';
 import { TIPS_SOURCE } from '../lessons/contentSources';
 import { loadTipLookup } from '../lessons/dailyTip';
 import { listTodayDoseItems } from '../medications/doseHistory';
@@ -26,11 +24,6 @@ async function loadReminderInput(account: Account): Promise<ReminderInput> {
   const getTip = hasTips ? await loadTipLookup(account) : null;
   const now = services.clock.getNow();
   const startDate = addLocalDays(getToday(services.clock), -DOSE_LOG_DAY_COUNT);
-  const activeLow = findActiveLow(
-    [...store.getRecords('glucose'), ...localState.getValue(METER_LO_READINGS)],
-    localState.getValue(STARTED_LOW_IDS),
-    now,
-  );
   return {
     now,
     timeZone: services.clock.getTimeZone(),
@@ -38,7 +31,7 @@ async function loadReminderInput(account: Account): Promise<ReminderInput> {
     doseLogs: store.getRecords('doseLogs').filter(({ localDate }) => localDate >= startDate),
     snoozes: localState.getValue(SNOOZES),
     settings: profileStore.getProfile(),
-    recheckAt: activeLow?.recheckAt ?? null,
+    recheckAt: getActiveLow(account)?.recheckAt ?? null,
     getTipText: (date) => getTip?.(date)?.text ?? null,
   };
 }

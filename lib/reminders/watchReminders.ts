@@ -1,7 +1,6 @@
 import { shallow } from 'zustand/shallow';
 
 import type { Account } from '../accounts/Account';
-import { METER_LO_READINGS } from '../glucose/meterLo';
 import { NOTIFICATION_PERMISSION } from './notificationPermission';
 import { refreshReminders } from './refreshReminders';
 import { SNOOZES } from './snoozes';
@@ -11,8 +10,8 @@ function listPlannerSources({ store, localState, profileStore }: Account): unkno
     store.getRecords('medications'),
     store.getRecords('doseLogs'),
     store.getRecords('glucose'),
+    store.getRecords('offScaleReadings'),
     profileStore.getProfile(),
-    localState.getValue(METER_LO_READINGS),
     localState.getValue(SNOOZES),
     localState.getValue(NOTIFICATION_PERMISSION),
   ];

@@ -1,7 +1,7 @@
 import { parse } from 'papaparse';
 
 import { createProfile } from '../../test/createProfile';
-import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createGlucoseReading, createOffScaleReading } from '../../test/glucoseFactories';
 import {
   createScheduledLog,
   createTestInsulin,
@@ -79,4 +79,10 @@ it('names the date of a dose that was taken after midnight', () => {
     localTime: '00:20',
     note: 'Taken on 2027-01-12',
   });
+});
+
+it('exports LO without a number or a unit', () => {
+  const [row] = buildRows({ offScaleReadings: [createOffScaleReading('lo')] });
+
+  expect(row).toMatchObject({ localTime: '10:00', value: 'LO', unit: '' });
 });

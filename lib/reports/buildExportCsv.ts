@@ -3,6 +3,7 @@ import { unparse } from 'papaparse';
 import type { Message, Profile } from '../api/generated';
 import { GLUCOSE_CONTEXT_LABELS } from '../glucose/glucoseReading';
 import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../glucose/glucoseUnits';
+import { getContextLabel, OFF_SCALE_LABELS } from '../glucose/meterReading';
 import type { DoseLog } from '../medications/types';
 import { sumFoodLogs } from '../nutrition/totals';
 import type { CollectionName, StoredRecord } from '../store/records';
@@ -66,6 +67,12 @@ const SUMMARIZERS: {
     item: GLUCOSE_CONTEXT_LABELS[reading.context],
     value: formatGlucoseValue(reading.valueMgdl, glucoseUnit),
     unit: GLUCOSE_UNIT_LABELS[glucoseUnit],
+  }),
+  offScaleReadings: (reading) => ({
+    instant: reading.takenAt,
+    item: getContextLabel(reading),
+    value: OFF_SCALE_LABELS[reading.display],
+    unit: '',
   }),
   vitals: summarizeVital,
   activities: ({ performedAt, kind, minutes }) => ({

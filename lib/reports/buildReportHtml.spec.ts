@@ -1,5 +1,5 @@
 import { createProfile, TEST_NOW, TEST_TIME_ZONE } from '../../test/createProfile';
-import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createGlucoseReading, createOffScaleReading } from '../../test/glucoseFactories';
 import {
   createScheduledLog,
   createTestInsulin,
@@ -248,4 +248,30 @@ it('escapes markup in every text that a member types', () => {
   };
 
   expect(buildHtml(records, {}, { memberName: text, questions: text })).not.toContain('<img');
+});
+
+describe('with LO and HI', () => {
+  const offScaleReadings = [
+    createOffScaleReading('lo', -60),
+    createOffScaleReading('hi', -DAY_MINUTES),
+  ];
+  const glucose = [createGlucoseReading(50, -45), createGlucoseReading(110, -30)];
+
+  it('gives LO as the lowest value of its episode', () => {
+    expect(buildPages({ glucose, offScaleReadings })[0]).toContain('LO 12 Jan, 9:00 am');
+  });
+
+  it('leaves them out of the mean', () => {
+    expect(buildPages({ glucose, offScaleReadings })[0]).toContain('80 mean, mg/dL');
+  });
+
+  it('lists them in the logbook', () => {
+    expect(buildPages({ glucose, offScaleReadings })[1]).toMatch(
+      /HI Above meter’s range[^]*LO Below meter’s range/,
+    );
+  });
+
+  it('reports them when no reading has a value', () => {
+    expect(buildPages({ offScaleReadings })[0]).toContain('The meter showed LO once and HI once');
+  });
 });

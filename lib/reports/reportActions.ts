@@ -17,7 +17,14 @@ export const MAX_QUESTIONS_LENGTH = 500;
 export const REPORT_NAME: LocalValue<string | null> = { name: 'reportName', defaultValue: null };
 export const REPORT_QUESTIONS: LocalValue<string> = { name: 'reportQuestions', defaultValue: '' };
 
-const TIME_SERIES = ['glucose', 'vitals', 'activities', 'doseLogs', 'foodLogs'] as const;
+const TIME_SERIES = [
+  'glucose',
+  'offScaleReadings',
+  'vitals',
+  'activities',
+  'doseLogs',
+  'foodLogs',
+] as const;
 
 export function getReportRange({ rangeStart, rangeEnd }: Report): DateRange {
   return { startDate: rangeStart, endDate: rangeEnd };
@@ -49,6 +56,7 @@ export async function loadReportRecords(
 
   return {
     glucose: store.getRecords('glucose'),
+    offScaleReadings: store.getRecords('offScaleReadings'),
     vitals: needsOlderVitals ? await store.loadAllRecords('vitals') : vitals,
     activities: store.getRecords('activities'),
     medications: store.getRecords('medications'),

@@ -2,6 +2,7 @@ import type { Profile } from '../api/generated';
 import type { GlucoseReading } from '../glucose/glucoseReading';
 import { calculateGlucoseStatistics, type GlucoseStatistics } from '../glucose/glucoseStatistics';
 import { listLowEpisodes, type LowEpisode } from '../glucose/lowEpisodes';
+import type { MeterReading, OffScaleReading } from '../glucose/meterReading';
 import { calculateAdherence, type Adherence } from '../medications/adherence';
 import { listMedicationsInUse } from '../medications/scheduleChanges';
 import type { DoseLog, Medication } from '../medications/types';
@@ -21,6 +22,7 @@ import {
 
 export interface ReportRecords {
   glucose: readonly GlucoseReading[];
+  offScaleReadings: readonly OffScaleReading[];
   vitals: readonly Vital[];
   activities: readonly Activity[];
   medications: readonly Medication[];
@@ -40,9 +42,11 @@ export interface ReportSummary extends ReportScope {
   today: LocalDate;
   /** The records of `range`, and the medications in use during it. */
   records: ReportRecords;
+  /** The measured and off-scale readings of `range`. */
+  readings: MeterReading[];
   isEmpty: boolean;
   glucose: GlucoseStatistics | null;
-  lowEpisodes: LowEpisode<GlucoseReading>[];
+  lowEpisodes: LowEpisode[];
   /** The latest by the end of `range`, however old. */
   latestHba1c: Vital | undefined;
   latestWeight: Vital | undefined;
@@ -61,13 +65,15 @@ export function summarizeReport(allRecords: ReportRecords, scope: ReportScope): 
     items.filter((item) => isDateInRange(item.localDate, range));
   const records = {
     glucose: selectInRange(allRecords.glucose),
+    offScaleReadings: selectInRange(allRecords.offScaleReadings),
     vitals: selectInRange(allRecords.vitals),
     activities: selectInRange(allRecords.activities),
     doseLogs: selectInRange(allRecords.doseLogs),
     foodLogs: selectInRange(allRecords.foodLogs),
     medications: listMedicationsInUse(allRecords.medications, range),
   };
-  const { glucose, vitals, activities, doseLogs, foodLogs, medications } = records;
+  const { vitals, activities, doseLogs, foodLogs, medications } = records;
+  const readings = [...records.glucose, ...records.offScaleReadings];
   const vitalsByEndDate = allRecords.vitals.filter((vital) => vital.localDate <= range.endDate);
   const today = getLocalDate(now, timeZone);
 
@@ -75,9 +81,12 @@ export function summarizeReport(allRecords: ReportRecords, scope: ReportScope): 
     ...scope,
     today,
     records,
-    isEmpty: [glucose, vitals, activities, doseLogs, foodLogs].every((items) => items.length === 0),
-    glucose: calculateGlucoseStatistics(glucose),
-    lowEpisodes: listLowEpisodes(glucose),
+    readings,
+    isEmpty: [readings, vitals, activities, doseLogs, foodLogs].every(
+      (items) => items.length === 0,
+    ),
+    glucose: calculateGlucoseStatistics(readings),
+    lowEpisodes: listLowEpisodes(readings),
     latestHba1c: findLatestVital(vitalsByEndDate, 'hba1c'),
     latestWeight: findLatestVital(vitalsByEndDate, 'weight'),
     weight: calculateChangeStatistics(selectVitals(vitals, 'weight')),

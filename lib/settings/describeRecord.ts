@@ -20,6 +20,11 @@ const PRESENTERS: { [Name in CollectionName]: RecordPresenter<Name> } = {
     describe: ({ valueMgdl }, { glucoseUnit }) => formatGlucose(valueMgdl, glucoseUnit),
     getRoute: ({ id }) => `/glucose/${id}`,
   },
+  offScaleReadings: {
+    label: 'Glucose reading',
+    describe: ({ display }) => display.toUpperCase(),
+    getRoute: ({ id }) => `/glucose/${id}`,
+  },
   medications: {
     label: 'Medication',
     describe: (medication) =>

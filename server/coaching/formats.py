@@ -1,6 +1,7 @@
 """Formats figures in the member's units. A no-break space keeps each beside its unit."""
 
 from datetime import date
+from math import isinf
 
 from accounts.choices import GlucoseUnit
 from accounts.models import User
@@ -9,6 +10,8 @@ MGDL_PER_MMOL = 18
 
 
 def format_glucose(value_mgdl: float, member: User) -> str:
+    if isinf(value_mgdl):
+        return "LO" if value_mgdl < 0 else "HI"
     if member.glucose_unit == GlucoseUnit.MMOL:
         return f"{value_mgdl / MGDL_PER_MMOL:.1f}\u00a0mmol/L"
     return f"{value_mgdl:.0f}\u00a0mg/dL"

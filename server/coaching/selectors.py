@@ -1,3 +1,4 @@
+from bisect import insort
 from collections.abc import Iterator
 from datetime import datetime, timedelta
 from typing import Any
@@ -17,7 +18,8 @@ from coaching.snapshot import (
     Reading,
     Snapshot,
 )
-from glucose.models import GlucoseReading
+from glucose.models import GlucoseReading, OffScaleReading
+from glucose.rules import OFF_SCALE_COMPARABLE_MGDL
 from lessons.models import LessonProgress
 from medications.models import DoseLog, Medication
 from nutrition.models import FoodLog
@@ -37,7 +39,7 @@ def list_due_member_ids(now: datetime) -> list[UUID]:
 
 
 def load_snapshots(members: list[User], now: datetime) -> list[Snapshot]:
-    """Load what the rules read as of now, in seven queries. Members need `enrolment` loaded."""
+    """Load what the rules read as of now, in eight queries. Members need `enrolment` loaded."""
     snapshots = {
         member.id: Snapshot(member, now, member.enrolment.start_date) for member in members
     }
@@ -62,6 +64,11 @@ def load_snapshots(members: list[User], now: datetime) -> list[Snapshot]:
 
     for snapshot, values in read_series(GlucoseReading, "taken_at", *Reading._fields):
         snapshot.readings.append(Reading(*values))
+
+    for snapshot, (taken_at, local_date, display) in read_series(
+        OffScaleReading, "taken_at", *("taken_at", "local_date", "display")
+    ):
+        insort(snapshot.readings, Reading(taken_at, local_date, OFF_SCALE_COMPARABLE_MGDL[display]))
 
     for snapshot, (vital_type, *values) in read_series(
         VitalReading,

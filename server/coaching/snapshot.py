@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from accounts.choices import Condition, MaternityStatus
 from accounts.models import User
+from glucose.choices import GlucoseContext
 from glucose.rules import HIGH_MAX_MGDL, list_low_episode_starts
 from medications.choices import DrugClass
 
@@ -19,8 +20,9 @@ LOW_RISK_CLASSES = {DrugClass.INSULIN, DrugClass.SULFONYLUREA, DrugClass.MEGLITI
 class Reading(NamedTuple):
     taken_at: datetime
     local_date: date
-    value_mgdl: int
-    context: str
+    # Infinite for a meter's LO or HI: see OFF_SCALE_COMPARABLE_MGDL.
+    value_mgdl: float
+    context: str = GlucoseContext.RANDOM
 
 
 class DailyValue(NamedTuple):

@@ -1833,6 +1833,155 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /off-scale-readings:
+    get:
+      operationId: listOffScaleReadings
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: endDate
+        schema:
+          type: string
+          format: date
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: startDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - off-scale-readings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOffScaleReadingList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: createOffScaleReading
+      tags:
+      - off-scale-readings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OffScaleReadingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OffScaleReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /off-scale-readings/{id}:
+    get:
+      operationId: getOffScaleReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - off-scale-readings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OffScaleReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    put:
+      operationId: updateOffScaleReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - off-scale-readings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OffScaleReadingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OffScaleReading'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteOffScaleReading
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        required: true
+      tags:
+      - off-scale-readings
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /progress:
     get:
       operationId: listProgress
@@ -2846,6 +2995,7 @@ components:
     Collection:
       enum:
       - glucose
+      - offScaleReadings
       - medications
       - doseLogs
       - vitals
@@ -4719,6 +4869,101 @@ components:
           minLength: 1
     'Null':
       type: 'null'
+    OffScaleDisplay:
+      enum:
+      - lo
+      - hi
+      type: string
+    OffScaleReading:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        version:
+          type: string
+          readOnly: true
+        revision:
+          type: integer
+          readOnly: true
+        modifiedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        partitions:
+          type: array
+          items:
+            type: string
+          readOnly: true
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        display:
+          $ref: '#/components/schemas/OffScaleDisplay'
+        takenAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 500
+        lowCause:
+          oneOf:
+          - $ref: '#/components/schemas/LowCause'
+          - $ref: '#/components/schemas/Blank'
+      required:
+      - display
+      - id
+      - localDate
+      - lowCause
+      - modifiedAt
+      - note
+      - partitions
+      - revision
+      - takenAt
+      - utcOffsetMinutes
+      - version
+    OffScaleReadingRequest:
+      type: object
+      description: |-
+        Base of a record's serializer. Meta.fields lists the type's own fields only.
+
+        Reads bypass to_representation for speed, so every field must map to one model column. A
+        JSONField column stores its field's wire representation.
+      properties:
+        id:
+          type: string
+          pattern: ^[A-Za-z0-9_:.-]{1,128}$
+        localDate:
+          type: string
+          format: date
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+        display:
+          $ref: '#/components/schemas/OffScaleDisplay'
+        takenAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          maxLength: 500
+        lowCause:
+          oneOf:
+          - $ref: '#/components/schemas/LowCause'
+          - $ref: '#/components/schemas/Blank'
+      required:
+      - display
+      - takenAt
     OperationAction:
       enum:
       - upsert
@@ -4922,6 +5167,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Medication'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedOffScaleReadingList:
+      type: object
+      required:
+      - next
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OffScaleReading'
         next:
           type:
           - string
@@ -5492,6 +5751,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/GlucoseReading'
+        offScaleReadings:
+          type: array
+          items:
+            $ref: '#/components/schemas/OffScaleReading'
         medications:
           type: array
           items:

@@ -17,6 +17,11 @@ class GlucoseFeedback(models.TextChoices):
     VERY_HIGH = "very_high"
 
 
+class OffScaleDisplay(models.TextChoices):
+    LO = "lo"
+    HI = "hi"
+
+
 class LowCause(models.TextChoices):
     LATE_MEAL = "late_meal"
     ACTIVITY = "activity"

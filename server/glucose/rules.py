@@ -2,8 +2,9 @@
 
 from collections.abc import Iterable
 from datetime import datetime, timedelta
+from math import inf
 
-from glucose.choices import GlucoseContext, GlucoseFeedback
+from glucose.choices import GlucoseContext, GlucoseFeedback, OffScaleDisplay
 
 SEVERE_LOW_BELOW_MGDL = 54
 LOW_BELOW_MGDL = 70
@@ -12,9 +13,11 @@ POST_MEAL_MAX_MGDL = 180
 HIGH_MAX_MGDL = 250
 PRE_MEAL_CONTEXTS = (GlucoseContext.FASTING, GlucoseContext.BEFORE_MEAL)
 LOW_EPISODE_MAX_GAP = timedelta(minutes=60)
+# LO and HI have no value. These order them outside every measured value, and cannot be averaged.
+OFF_SCALE_COMPARABLE_MGDL: dict[str, float] = {OffScaleDisplay.LO: -inf, OffScaleDisplay.HI: inf}
 
 
-def classify_glucose(value_mgdl: int, context: str) -> GlucoseFeedback:
+def classify_glucose(value_mgdl: float, context: str) -> GlucoseFeedback:
     if value_mgdl < SEVERE_LOW_BELOW_MGDL:
         return GlucoseFeedback.SEVERE_LOW
     if value_mgdl < LOW_BELOW_MGDL:
@@ -26,7 +29,7 @@ def classify_glucose(value_mgdl: int, context: str) -> GlucoseFeedback:
     return GlucoseFeedback.VERY_HIGH
 
 
-def list_low_episode_starts(readings: Iterable[tuple[datetime, int]]) -> list[datetime]:
+def list_low_episode_starts(readings: Iterable[tuple[datetime, float]]) -> list[datetime]:
     """Return the start of each low episode in (taken_at, value_mgdl) readings.
 
     Lows at most 60 minutes apart with no recovery between them are one episode.

@@ -1,6 +1,6 @@
 from typing import Any
 
-from glucose.models import GlucoseReading
+from glucose.models import GlucoseReading, OffScaleReading
 from glucose.rules import classify_glucose
 from sync.record_serializer import RecordSerializer
 
@@ -13,3 +13,9 @@ class GlucoseReadingSerializer(RecordSerializer):
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         return {**attrs, "feedback": classify_glucose(attrs["value_mgdl"], attrs["context"])}
+
+
+class OffScaleReadingSerializer(RecordSerializer):
+    class Meta:
+        model = OffScaleReading
+        fields = ["display", "taken_at", "note", "low_cause"]

@@ -6,6 +6,7 @@ import {
   SEVERE_LOW_THRESHOLD_MGDL,
   VERY_HIGH_THRESHOLD_MGDL,
 } from '../../glucose/classifyGlucose';
+import { describeOffScaleCounts } from '../../glucose/describeReading';
 import { GLUCOSE_CONTEXT_LABELS, type GlucoseReading } from '../../glucose/glucoseReading';
 import {
   calculateStatisticsByContext,
@@ -100,22 +101,45 @@ function createBandTable({ flatBandPercents }: GlucoseStatistics, unit: GlucoseU
   ];
 }
 
-export function createGlucoseSection({ glucose, records, profile }: ReportSummary): Section {
-  if (!glucose) {
+export function createGlucoseSection({
+  glucose,
+  records,
+  readings,
+  profile,
+}: ReportSummary): Section {
+  if (readings.length === 0) {
     return createSection(
       [createHeading('Glucose')],
       [createParagraph('No readings in these dates.')],
     );
   }
   const unit = profile.glucoseUnit;
-  const dayCount = new Set(records.glucose.map((reading) => reading.localDate)).size;
-  const detail = `${formatCount(glucose.readingCount, 'reading')} on ${formatCount(dayCount, 'day')}. Percentages are shares of readings, not of time`;
-  return createSection(
-    [createHeading('Glucose', detail)],
-    [
+  const dayCount = new Set(readings.map((reading) => reading.localDate)).size;
+  const detail = `${formatCount(readings.length, 'reading')} on ${formatCount(dayCount, 'day')}. Percentages are shares of readings, not of time`;
+  const offScaleText = describeOffScaleCounts(readings);
+  const blocks: Block[] = [];
+  if (offScaleText) {
+    blocks.push(
+      createParagraph(
+        `The meter showed ${offScaleText} (outside its range, so no value).`,
+        'strong',
+      ),
+    );
+  }
+  if (offScaleText && glucose) {
+    blocks.push(
+      createParagraph(
+        'These count in the overall percentages, and are left out of the mean, median, SD, CV, context table and plot.',
+        'muted',
+      ),
+    );
+  }
+  if (glucose) {
+    blocks.push(
       createFigures(glucose, unit),
       createColumns(createContextTable(records.glucose, unit), createBandTable(glucose, unit)),
       createTimeOfDayPlot(records.glucose, glucose.maximumMgdl, unit),
-    ],
-  );
+    );
+  }
+  return createSection([createHeading('Glucose', detail)], blocks);
 }

@@ -1,12 +1,14 @@
 import type { GlucoseUnit } from '../../api/generated';
-import { classifyGlucose, isLowGlucose } from '../../glucose/classifyGlucose';
+import { GLUCOSE_FEEDBACK_LABELS } from '../../glucose/glucoseReading';
+import { GLUCOSE_UNIT_LABELS } from '../../glucose/glucoseUnits';
 import {
-  GLUCOSE_CONTEXT_LABELS,
-  GLUCOSE_FEEDBACK_LABELS,
+  classifyReading,
+  formatReadingValue,
+  getContextLabel,
+  isLowReading,
   sortReadings,
-  type GlucoseReading,
-} from '../../glucose/glucoseReading';
-import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../glucose/glucoseUnits';
+  type MeterReading,
+} from '../../glucose/meterReading';
 import { sumInsulinByDate, type InsulinTotals } from '../../medications/doseHistory';
 import { isMarked } from '../../medications/doseOccurrences';
 import { isInsulinKind } from '../../medications/drugClasses';
@@ -62,16 +64,16 @@ function groupByDate<Item extends { localDate: LocalDate }>(
   return itemsByDate;
 }
 
-function createGlucoseEntry(reading: GlucoseReading, unit: GlucoseUnit): LogbookEntry {
-  const { valueMgdl, context, takenAt, utcOffsetMinutes, note } = reading;
-  const feedback = classifyGlucose(valueMgdl, context);
+function createGlucoseEntry(reading: MeterReading, unit: GlucoseUnit): LogbookEntry {
+  const { takenAt, utcOffsetMinutes, note } = reading;
+  const feedback = classifyReading(reading);
   const status = feedback === 'in_range' ? '' : ` · ${GLUCOSE_FEEDBACK_LABELS[feedback]}`;
   return {
     instantMs: Date.parse(takenAt),
     time: formatClockTime(takenAt, utcOffsetMinutes),
-    value: formatGlucoseValue(valueMgdl, unit),
-    text: `${GLUCOSE_CONTEXT_LABELS[context]}${status}${note ? ` “${note}”` : ''}`,
-    isAlert: isLowGlucose(valueMgdl),
+    value: formatReadingValue(reading, unit),
+    text: `${getContextLabel(reading)}${status}${note ? ` “${note}”` : ''}`,
+    isAlert: isLowReading(reading),
   };
 }
 
@@ -175,10 +177,10 @@ function describeCarbTotal(foodLogs: FoodLogRecord[]): string {
 }
 
 /** Has no groups when the range holds no reading, food or insulin. */
-export function createLogbookSection({ records, profile }: ReportSummary): Section {
+export function createLogbookSection({ records, readings, profile }: ReportSummary): Section {
   const unit = profile.glucoseUnit;
   const insulinLogs = records.doseLogs.filter((log) => isInsulinKind(log.kind) && isMarked(log));
-  const readingsByDate = groupByDate(sortReadings(records.glucose));
+  const readingsByDate = groupByDate(sortReadings(readings));
   const foodLogsByDate = groupByDate(records.foodLogs);
   const insulinLogsByDate = groupByDate(insulinLogs);
   const insulinTotalsByDate = sumInsulinByDate(insulinLogs);

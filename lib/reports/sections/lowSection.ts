@@ -1,7 +1,8 @@
 import { LOW_THRESHOLD_MGDL, SEVERE_LOW_THRESHOLD_MGDL } from '../../glucose/classifyGlucose';
-import { LOW_CAUSE_LABELS, type GlucoseReading } from '../../glucose/glucoseReading';
+import { LOW_CAUSE_LABELS } from '../../glucose/glucoseReading';
 import { formatGlucose, formatGlucoseValue } from '../../glucose/glucoseUnits';
 import type { LowEpisode } from '../../glucose/lowEpisodes';
+import { formatReadingValue } from '../../glucose/meterReading';
 import type { GlucoseUnit } from '../../api/generated';
 import { formatClockTime, formatLocalDate } from '../../time/formatTime';
 import { formatCount } from '../../vitals/formatVital';
@@ -22,7 +23,7 @@ const FIRST_PAGE_EPISODE_COUNT = 15;
 const VALUE_WIDTH_PX = 30;
 
 function createEpisodeCells(
-  { readings, lowestMgdl, isSevere }: LowEpisode<GlucoseReading>,
+  { readings, lowestReading, isSevere }: LowEpisode,
   unit: GlucoseUnit,
 ): Cell[] {
   const { localDate, takenAt, utcOffsetMinutes } = readings[0];
@@ -30,7 +31,7 @@ function createEpisodeCells(
   const when = `${formatLocalDate(localDate, 'd MMM')}, ${formatClockTime(takenAt, utcOffsetMinutes)}`;
   return [
     {
-      text: formatGlucoseValue(lowestMgdl, unit),
+      text: formatReadingValue(lowestReading, unit),
       widthPx: VALUE_WIDTH_PX,
       className: isSevere ? 'alert number' : 'strong number',
     },
@@ -41,7 +42,7 @@ function createEpisodeCells(
   ];
 }
 
-function createEpisodeRows(episodes: LowEpisode<GlucoseReading>[], unit: GlucoseUnit): Block[] {
+function createEpisodeRows(episodes: LowEpisode[], unit: GlucoseUnit): Block[] {
   return Array.from({ length: Math.ceil(episodes.length / COLUMN_COUNT) }, (_, rowIndex) =>
     createRow(
       episodes
@@ -54,7 +55,7 @@ function createEpisodeRows(episodes: LowEpisode<GlucoseReading>[], unit: Glucose
 /** `latest` goes on page one. `earlier` has no rows unless there are more episodes than fit there. */
 export function createLowSections({
   lowEpisodes,
-  glucose,
+  readings,
   profile,
 }: ReportSummary): Record<'latest' | 'earlier', Section> {
   const unit = profile.glucoseUnit;
@@ -72,7 +73,7 @@ export function createLowSections({
       ),
     );
   }
-  if (glucose && lowEpisodes.length === 0)
+  if (readings.length > 0 && lowEpisodes.length === 0)
     rows.push(createParagraph(`No reading was under ${lowLimit}.`));
 
   const severeText = `${severeCount || 'none'} under ${formatGlucoseValue(SEVERE_LOW_THRESHOLD_MGDL, unit)}${severeCount > 0 ? ' (on black)' : ''}`;

@@ -13,7 +13,7 @@
 # Safety
 
 severe_low:
-  when: A reading under 54 mg/dL (3.0 mmol/L) in the last 7 days. Once for each episode.
+  when: A reading under 54 mg/dL (3.0 mmol/L), or LO on the meter, in the last 7 days. Once for each episode.
   title: A serious low
   text:
     - On {date} you logged {reading}. That is a serious low. Please call your doctor today, even if you feel well now, and keep fast sugar within reach.
@@ -41,7 +41,7 @@ repeated_lows:
   opens: /reports
 
 repeated_very_highs:
-  when: Readings over 250 mg/dL (13.9 mmol/L), more than an hour apart, in 7 days.
+  when: Readings over 250 mg/dL (13.9 mmol/L) or HI on the meter, more than an hour apart, in 7 days.
   title: Very high readings
   text:
     - You have had {reading_count} readings over {threshold} in 7 days, up to {highest}. Please follow your care plan and contact your doctor today.

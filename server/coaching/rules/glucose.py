@@ -1,4 +1,5 @@
 from datetime import timedelta
+from math import isfinite
 from statistics import fmean
 
 from coaching.formats import format_glucose
@@ -45,7 +46,10 @@ def find_persistent_highs(snapshot: Snapshot) -> Finding | None:
     day_count = len({reading.local_date for reading in highs})
     if day_count < MIN_HIGH_DAY_COUNT or len(highs) < MIN_HIGH_SHARE * len(readings):
         return None
-    mean_mgdl = fmean(reading.value_mgdl for reading in readings)
+    values_mgdl = [reading.value_mgdl for reading in readings if isfinite(reading.value_mgdl)]
+    if not values_mgdl:
+        return None
+    mean_mgdl = fmean(values_mgdl)
     return Finding("persistent_highs", {"mean": format_glucose(mean_mgdl, snapshot.member)})
 
 

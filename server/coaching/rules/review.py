@@ -1,4 +1,5 @@
 from datetime import date
+from math import inf
 from statistics import fmean
 
 from accounts.rules import PROGRAMME_WEEK_COUNT
@@ -47,10 +48,13 @@ def find_weekly_review(snapshot: Snapshot) -> Finding | None:
         feedbacks = [classify_glucose(reading.value_mgdl, reading.context) for reading in readings]
         in_range_count = feedbacks.count(GlucoseFeedback.IN_RANGE)
         values["in_range"] = f"{in_range_count} of {len(readings)}"
-        values["mean"] = format_glucose(fmean(row.value_mgdl for row in readings), member)
-        # "0 of 7 in range" hides progress that the mean shows, but a low flatters the mean.
-        has_low = any(reading.value_mgdl < LOW_BELOW_MGDL for reading in readings)
-        details.append("in_range" if has_low or 2 * in_range_count >= len(readings) else "mean")
+        # "0 of 7 in range" hides progress that the mean shows, but a low or a HI biases the mean.
+        is_mean_biased = any(not LOW_BELOW_MGDL <= row.value_mgdl < inf for row in readings)
+        if is_mean_biased or 2 * in_range_count >= len(readings):
+            details.append("in_range")
+        else:
+            values["mean"] = format_glucose(fmean(row.value_mgdl for row in readings), member)
+            details.append("mean")
 
     if not snapshot.has_safety_event:
         details.append("full_week" if day_count >= MIN_FULL_WEEK_DAY_COUNT else "quiet_week")

@@ -103,5 +103,5 @@ def _describe_very_highs(
     )
 
 
-def _get_value(reading: Reading) -> int:
+def _get_value(reading: Reading) -> float:
     return reading.value_mgdl

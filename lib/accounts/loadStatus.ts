@@ -1,0 +1,15 @@
+import type { useRecordsInRange } from './useRecords';
+
+export type LoadStatus = Omit<ReturnType<typeof useRecordsInRange>, 'records'>;
+
+export function mergeLoadStatuses(first: LoadStatus, second: LoadStatus): LoadStatus {
+  const hasError = first.hasError || second.hasError;
+  return {
+    hasError,
+    isLoading: !hasError && (first.isLoading || second.isLoading),
+    retry() {
+      first.retry();
+      second.retry();
+    },
+  };
+}
