@@ -1,12 +1,16 @@
 import type { Profile } from '../api/generated';
 
-/** ISO 3166-1 alpha-2 code, name, and the number that reaches an ambulance. */
+/**
+ * ISO 3166-1 alpha-2 code, name, and the number that reaches an ambulance. Each number is a medical
+ * or general emergency number in ITU-T E.129, GOV.UK's travel advice or Android's `eccdata.txt`,
+ * except Sri Lanka's: those lists give 110, and 1990 is its national ambulance service, Suwa Seriya.
+ */
 const COUNTRY_ROWS = `
 AR Argentina 107|AU Australia 000|AT Austria 112|BH Bahrain 999|BD Bangladesh 999|BE Belgium 112
 BT Bhutan 112|BR Brazil 192|BN Brunei 991|BG Bulgaria 112|KH Cambodia 119|CA Canada 911|CL Chile 131
 CN China 120|CO Colombia 123|HR Croatia 112|CY Cyprus 112|CZ Czechia 112|DK Denmark 112|EG Egypt 123
 EE Estonia 112|FJ Fiji 911|FI Finland 112|FR France 112|DE Germany 112|GH Ghana 112|GR Greece 112
-HK Hong Kong 999|HU Hungary 112|IS Iceland 112|IN India 112|ID Indonesia 112|IE Ireland 112
+HK Hong Kong 999|HU Hungary 112|IS Iceland 112|IN India 112|ID Indonesia 118|IE Ireland 112
 IL Israel 101|IT Italy 112|JM Jamaica 110|JP Japan 119|JO Jordan 911|KE Kenya 999|KW Kuwait 112
 LV Latvia 112|LT Lithuania 112|LU Luxembourg 112|MY Malaysia 999|MV Maldives 102|MT Malta 112
 MU Mauritius 114|MX Mexico 911|NP Nepal 102|NL Netherlands 112|NZ New Zealand 111|NG Nigeria 112
