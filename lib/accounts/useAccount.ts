@@ -63,15 +63,25 @@ export interface ContentResult<Content> {
 
 /** Shows the stored copy at once and revalidates it. `source` must keep its identity between renders. */
 export function useContent<Content>(source: ContentSource<Content>): ContentResult<Content> {
-  const { content: cache } = useAccount();
+  const { content: cache, sync } = useAccount();
   const isOnline = useIsOnline();
   const entry = useStore(cache.state, (entries) => entries[source.name]);
   const loadContent = useCallback(() => {
-    void cache.loadContent(source).then(() => cache.refreshContent(source));
+    void cache.loadContent(source).then(async (content) => {
+      if (content !== undefined) await cache.refreshContent(source);
+    });
   }, [cache, source]);
   useEffect(loadContent, [loadContent, isOnline]);
 
   const content = entry?.content as Content | undefined;
   const hasError = entry?.hasError ?? false;
+  // A successful sync shows that a stalled network has recovered, which no connectivity event does.
+  useEffect(() => {
+    if (!hasError) return undefined;
+    return sync.state.subscribe((current, previous) => {
+      if (current.lastSyncedAt !== previous.lastSyncedAt) loadContent();
+    });
+  }, [hasError, loadContent, sync]);
+
   return { content, isLoading: content === undefined && !hasError, hasError, retry: loadContent };
 }

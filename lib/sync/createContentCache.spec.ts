@@ -58,3 +58,41 @@ it('makes no request for loadStoredContent without a copy', async () => {
 
   expect(source.fetchContent).not.toHaveBeenCalled();
 });
+
+it('shares one failing request among concurrent callers', async () => {
+  const source = createSource();
+  source.fetchContent.mockImplementation(() => new Promise((_, reject) => setTimeout(reject, 20)));
+  const { content } = await createTestPhone().signIn();
+
+  await Promise.all([
+    content.refreshContent(source),
+    content.loadContent(source),
+    content.loadContent(source),
+  ]);
+
+  expect(source.fetchContent).toHaveBeenCalledTimes(1);
+});
+
+it('clears the error while a retry is pending', async () => {
+  const source = createSource();
+  const { content } = await createTestPhone().signIn();
+  await content.loadContent(source);
+  const requestStarted = new Promise((resolve) =>
+    source.fetchContent.mockImplementation(() => new Promise(resolve)),
+  );
+
+  void content.loadContent(source);
+  await requestStarted;
+
+  expect(content.state.getState().guides).toEqual({ hasError: false });
+});
+
+it('keeps the error when loadStoredContent finds no copy', async () => {
+  const source = createSource();
+  const { content } = await createTestPhone().signIn();
+  await content.loadContent(source);
+
+  await content.loadStoredContent(source);
+
+  expect(content.state.getState().guides).toEqual({ hasError: true });
+});

@@ -40,6 +40,10 @@ export interface ContentCache {
   refreshContent<Content>(source: ContentSource<Content>): Promise<void>;
 }
 
+function getDownloadKey({ name, variant }: ContentSource<unknown>): string {
+  return `${name}/${variant ?? ''}`;
+}
+
 export function createContentCache(
   storage: AccountStorage,
   client: ApiClient,
@@ -48,11 +52,21 @@ export function createContentCache(
   const state: ContentCache['state'] = createStore(() => ({}));
   const lastChecks = new Map<string, { variant?: string; checkedAtMs: number }>();
   const downloadQueues = new Map<string, TaskQueue>();
+  const pendingDownloads = new Map<string, Promise<void>>();
 
-  function enqueueDownload(name: string, task: () => Promise<void>): Promise<void> {
-    const enqueueTask = downloadQueues.get(name) ?? createTaskQueue();
-    downloadQueues.set(name, enqueueTask);
-    return enqueueTask(task);
+  /** Joins a pending download of the same variant. Variants share a stored value, so they queue. */
+  function shareDownload(
+    source: ContentSource<unknown>,
+    download: () => Promise<void>,
+  ): Promise<void> {
+    const key = getDownloadKey(source);
+    const pendingDownload = pendingDownloads.get(key);
+    if (pendingDownload) return pendingDownload;
+    const enqueueTask = downloadQueues.get(source.name) ?? createTaskQueue();
+    downloadQueues.set(source.name, enqueueTask);
+    const result = enqueueTask(download).finally(() => pendingDownloads.delete(key));
+    pendingDownloads.set(key, result);
+    return result;
   }
 
   function getContent<Content>({ name }: ContentSource<Content>): Content | undefined {
@@ -62,7 +76,9 @@ export function createContentCache(
   async function readStoredContent<Content>(source: ContentSource<Content>): Promise<void> {
     if (getContent(source) !== undefined) return;
     const content = await storage.readValue(`content/${source.name}`).catch(() => undefined);
-    if (getContent(source) === undefined) state.setState({ [source.name]: { content } });
+    if (content !== undefined && getContent(source) === undefined) {
+      state.setState({ [source.name]: { content } });
+    }
   }
 
   async function downloadContent(source: ContentSource<unknown>, etag?: string): Promise<void> {
@@ -93,17 +109,21 @@ export function createContentCache(
     async loadContent(source) {
       await readStoredContent(source);
       if (getContent(source) !== undefined) return getContent(source);
-      await enqueueDownload(source.name, async () => {
+      state.setState({ [source.name]: { hasError: false } });
+      try {
+        // A pending revalidation can end in 304, which brings no content.
+        await pendingDownloads.get(getDownloadKey(source));
         await readStoredContent(source);
-        if (getContent(source) === undefined) await downloadContent(source);
-      }).catch(() => {
+        if (getContent(source) === undefined)
+          await shareDownload(source, () => downloadContent(source));
+      } catch {
         if (getContent(source) === undefined) state.setState({ [source.name]: { hasError: true } });
-      });
+      }
       return getContent(source);
     },
 
     refreshContent: (source) =>
-      enqueueDownload(source.name, async () => {
+      shareDownload(source, async () => {
         const lastCheck = lastChecks.get(source.name);
         const ageMs = lastCheck ? clock.getNow().getTime() - lastCheck.checkedAtMs : Infinity;
         if (lastCheck?.variant === source.variant && ageMs < HOUR_MS) return;
