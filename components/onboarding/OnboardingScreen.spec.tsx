@@ -82,7 +82,10 @@ it.each([
   ['a goal under a BMI of 20', () => fillBodyStep({ 'Weight today': '60' })],
   [
     'pregnancy',
-    () => (fillBodyStep(), fireEvent.press(screen.getByRole('radio', { name: 'Pregnant' }))),
+    () => (
+      fillBodyStep({ 'Year of birth': '1992' }),
+      fireEvent.press(screen.getByRole('radio', { name: 'Pregnant' }))
+    ),
   ],
 ])('plans a steady weight for %s', async (_, fillStep) => {
   await renderOnboarding();

@@ -57,8 +57,7 @@ const STEPS = [
   },
   {
     title: 'Your medications',
-    introduction:
-      'Add what you take, insulin too, and we will remind you. You can also do this later.',
+    introduction: 'We remind you at each dose. If you take none, just continue.',
     content: <MedicationSetupList />,
   },
   {

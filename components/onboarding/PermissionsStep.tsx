@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
+import type { ProfileFormValues } from '../../lib/accounts/profileForm';
 import { useAccount, useLocalValue } from '../../lib/accounts/useAccount';
 import {
   enableNotifications,
@@ -49,6 +51,7 @@ function PermissionCard(props: PermissionCardProps): ReactElement {
 export function PermissionsStep(): ReactElement {
   const account = useAccount();
   const [notificationPermission] = useLocalValue(NOTIFICATION_PERMISSION);
+  const hasMeter = useWatch<ProfileFormValues, 'hasMeter'>({ name: 'hasMeter' });
   const [stepStatus] = useLocalValue(STEP_SYNC_STATUS);
   return (
     <>
@@ -56,7 +59,11 @@ export function PermissionsStep(): ReactElement {
         icon="notifications"
         tone="medication"
         title="Reminders"
-        subtitle="For doses, a recheck after a low, and one tip a day"
+        subtitle={
+          hasMeter
+            ? 'For doses, a recheck after a low, and one tip a day'
+            : 'For doses and one tip a day'
+        }
         status={notificationPermission ?? 'undetermined'}
         buttonLabel="Turn on reminders"
         offMessage="Reminders are off. You can turn them on later in Settings."

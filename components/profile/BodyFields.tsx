@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { parseHeightCm, parseHeightFeet, parseInches } from '../../lib/accounts/height';
-import { parseBirthYear, type ProfileFormValues } from '../../lib/accounts/profileForm';
+import {
+  isMaternityRelevant,
+  parseBirthYear,
+  type ProfileFormValues,
+} from '../../lib/accounts/profileForm';
 import { useProfile } from '../../lib/accounts/useAccount';
 import { getValidationResult } from '../../lib/input/parseNumber';
 import { useToday } from '../../lib/time/useClock';
@@ -67,13 +71,13 @@ function HeightFields(): ReactElement {
 /** `isOnboarding` adds the unit choices, which otherwise are in Settings. */
 export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean }): ReactElement {
   const { control, setValue } = useFormContext<ProfileFormValues>();
-  const [heightUnit, weightUnit, sex, maternityStatus] = useWatch({
+  const [heightUnit, weightUnit, sex, birthYear, maternityStatus] = useWatch({
     control,
-    name: ['heightUnit', 'weightUnit', 'sex', 'maternityStatus'],
+    name: ['heightUnit', 'weightUnit', 'sex', 'birthYear', 'maternityStatus'],
   });
   const { startWeightKg } = useProfile();
   const currentYear = Number(useToday().slice(0, 4));
-  const canBePregnant = sex === 'female' || sex === 'other';
+  const canBePregnant = isMaternityRelevant({ sex, birthYear, maternityStatus }, currentYear);
   return (
     <>
       <HeightFields />

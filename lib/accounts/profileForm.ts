@@ -9,6 +9,7 @@ import { formatHeightText, parseHeightCm, parseHeightFeet, type HeightText } fro
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 const MINIMUM_AGE = 18;
 const MAXIMUM_AGE = 120;
+const MAXIMUM_MATERNITY_AGE = 59;
 
 /** The answers of onboarding and of the profile screen. Numbers are the text as typed. */
 export interface ProfileFormValues
@@ -44,6 +45,22 @@ export function parseBirthYear(text: string, currentYear: number): ParseResult {
   if (!year.isValid) return { isValid: false, message: 'Enter the year with 4 digits, like 1965.' };
   if (year.value <= currentYear - MINIMUM_AGE) return year;
   return { isValid: false, message: 'Steadyleaf is for adults aged 18 or older.' };
+}
+
+/** An earlier answer other than `none` keeps the question on screen, so that it can be changed. */
+export function isMaternityRelevant(
+  {
+    sex,
+    birthYear,
+    maternityStatus,
+  }: Pick<ProfileFormValues, 'sex' | 'birthYear' | 'maternityStatus'>,
+  currentYear: number,
+): boolean {
+  if (sex !== 'female' && sex !== 'other') return false;
+  const year = parseBirthYear(birthYear, currentYear);
+  return (
+    maternityStatus !== 'none' || !year.isValid || currentYear - year.value <= MAXIMUM_MATERNITY_AGE
+  );
 }
 
 export function validateEmergencyNumber(text: string): true | string {

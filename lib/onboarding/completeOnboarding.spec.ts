@@ -44,3 +44,15 @@ it('is not undone by a slow profile reply from before it', async () => {
 
   expect(account.profileStore.getProfile().isOnboarded).toBe(true);
 });
+
+it('needs no first download afterwards', async () => {
+  const { server, account } = await signInNewMember();
+  server.handlers['PATCH /me'] = () => ({ data: createProfile() });
+  await account.store.applyPull({ records: {} }, account.store.state.getState().position.cursor, {
+    hasRecentRecords: false,
+  });
+
+  await completeOnboarding(account, answers);
+
+  expect(account.store.state.getState().position.hasRecentRecords).toBe(true);
+});

@@ -11,7 +11,7 @@ export async function completeOnboarding(
   account: Account,
   values: ProfileFormValues,
 ): Promise<void> {
-  const { api, localState, profileStore, services, sync } = account;
+  const { api, localState, profileStore, services, store, sync } = account;
   const now = services.clock.getNow();
   const timeZone = services.clock.getTimeZone();
   const patch = getProfilePatch(values, now.getFullYear());
@@ -21,6 +21,9 @@ export async function completeOnboarding(
   // Saved first, because the server can finish onboarding although its reply is lost.
   await saveStartWeighIn(account, Number(patch.startWeightKg));
   await sync.runExclusiveTask(async () => {
+    // A new member has no records to wait for, so the app opens even if no sync has succeeded.
+    const { cursor } = store.state.getState().position;
+    await store.applyPull({ records: {} }, cursor, { hasRecentRecords: true });
     const response = await updateProfile({ client: api, body: { ...patch, timeZone, hba1cUnit } });
     await profileStore.confirmProfile(response.data);
   });
