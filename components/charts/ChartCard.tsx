@@ -82,7 +82,7 @@ export function ChartCard<Range>({
           ) : (
             <EmptyState
               drawing={drawing}
-              message="Add more readings to see a chart. It needs two in these days."
+              message="Add more readings. A chart needs at least two."
             />
           )}
           {children}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRecordSyncState } from '../../lib/accounts/useRecords';
 import type { CollectionName } from '../../lib/store/records';
 import { useTheme } from '../../lib/theme/ThemeProvider';
-import { radius, spacing } from '../../lib/theme/tokens';
+import { borderWidths, radius, spacing } from '../../lib/theme/tokens';
 import { Divider } from '../ui/Divider';
 import { IconButton } from '../ui/IconButton';
 import { ListItem, type ListItemProps } from '../ui/ListItem';
@@ -44,7 +44,7 @@ export function HistoryRow({
   onEdit,
   onDelete,
 }: HistoryRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const syncState = useRecordSyncState(collection, recordId);
   const item = (
     <ListItem
@@ -84,6 +84,12 @@ export function HistoryRow({
         { backgroundColor: colors.card },
         isFirst && styles.first,
         isLast && styles.last,
+        isLargeText && {
+          borderColor: colors.divider,
+          borderWidth: borderWidths.thin,
+          borderTopWidth: isFirst ? borderWidths.thin : 0,
+          borderBottomWidth: isLast ? borderWidths.thin : 0,
+        },
       ]}
     >
       {!isFirst && <Divider />}

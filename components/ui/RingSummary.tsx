@@ -23,6 +23,10 @@ interface RingSummaryProps {
   onPress: () => void;
 }
 
+function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) (?=(?:kg|lb|g|min)\b)/g, '$1\u00A0');
+}
+
 /** One of the rings that share a `Row stacksWhenNarrow` on Today. */
 export function RingSummary({
   label,
@@ -49,7 +53,7 @@ export function RingSummary({
           {value}
         </StyledText>
         <StyledText variant="caption" align={align}>
-          {caption}
+          {joinNumbersToUnits(caption)}
         </StyledText>
       </Stack>
     </Touchable>
@@ -58,12 +62,10 @@ export function RingSummary({
 
 const styles = StyleSheet.create({
   column: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignSelf: 'flex-start',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

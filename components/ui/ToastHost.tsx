@@ -105,8 +105,10 @@ export function ToastHost(): ReactElement | null {
   if (!state) throw new Error('ToastHost requires a ToastProvider ancestor');
   const { toast, activeHostId, registerHost, dismissToast } = state;
   useEffect(() => registerHost(hostId), [hostId, registerHost]);
+  // A toast from before a sheet opened would cover the sheet's fields.
+  const [earlierToast] = useState(toast);
 
-  if (!toast || activeHostId !== hostId) return null;
+  if (!toast || toast === earlierToast || activeHostId !== hostId) return null;
   const { message, kind = 'success', onUndo } = toast;
 
   function handleUndo(): void {
