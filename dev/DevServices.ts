@@ -1,6 +1,7 @@
 import type { router } from 'expo-router';
 
 import type { Session } from '../lib/accounts/createSession';
+import type { PermissionStatus } from '../lib/services/PermissionStatus';
 import type { Services } from '../lib/services/Services';
 
 import type { FakeBilling } from './services/createFakeBilling';
@@ -20,11 +21,12 @@ export interface DevServices extends Services {
   isMenuHidden?: boolean;
 }
 
-/** Read from `localStorage` under `BROWSER_OPTIONS_KEY`. The clock and the end-to-end tests set them. */
+/** Read from `localStorage` under `BROWSER_OPTIONS_KEY`. The stand-ins and the end-to-end tests set them. */
 export interface BrowserOptions {
   apiUrl?: string;
   clockOffsetMs?: number;
   timeZone?: string;
+  stepPermission?: PermissionStatus;
   fontScale?: number;
   isMenuHidden?: boolean;
 }

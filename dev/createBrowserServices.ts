@@ -35,24 +35,32 @@ function createBrowserConnectivity(): Connectivity {
   return connectivity;
 }
 
+function loadOptions(): BrowserOptions {
+  return JSON.parse(localStorage.getItem(BROWSER_OPTIONS_KEY) ?? '{}');
+}
+
+function saveOptions(update: BrowserOptions): void {
+  localStorage.setItem(BROWSER_OPTIONS_KEY, JSON.stringify({ ...loadOptions(), ...update }));
+}
+
 /** Keeps the offset and the zone across a reload. */
 function createPersistentClock(options: BrowserOptions): FakeClock {
   const clock = createFakeClock(createDeviceClock(), options.clockOffsetMs);
   clock.setTimeZone(options.timeZone);
-  clock.subscribe(() => {
-    const clockOptions = {
-      clockOffsetMs: clock.getOffsetMs(),
-      timeZone: clock.getTimeZoneOverride(),
-    };
-    localStorage.setItem(BROWSER_OPTIONS_KEY, JSON.stringify({ ...options, ...clockOptions }));
-  });
+  clock.subscribe(() =>
+    saveOptions({ clockOffsetMs: clock.getOffsetMs(), timeZone: clock.getTimeZoneOverride() }),
+  );
   return clock;
 }
 
 export function createBrowserServices(): DevServices {
-  const options: BrowserOptions = JSON.parse(localStorage.getItem(BROWSER_OPTIONS_KEY) ?? '{}');
+  const options = loadOptions();
   const clock = createPersistentClock(options);
-  const fakeStepCounter = createFakeStepCounter({ clock });
+  const fakeStepCounter = createFakeStepCounter({
+    clock,
+    initialPermission: options.stepPermission,
+    onPermissionChange: (stepPermission) => saveOptions({ stepPermission }),
+  });
   return {
     apiUrl: options.apiUrl ?? `http://${location.hostname}:${DEV_API_PORT}`,
     backgroundScheduler: { registerTask: () => undefined },

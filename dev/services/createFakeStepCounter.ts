@@ -12,28 +12,41 @@ export interface FakeStepCounter extends StepCounter {
   setPermissionStatus(status: PermissionStatus): void;
 }
 
-export function createFakeStepCounter({ clock }: { clock: Clock }): FakeStepCounter {
+interface FakeStepCounterOptions {
+  clock: Clock;
+  initialPermission?: PermissionStatus;
+  onPermissionChange?: (status: PermissionStatus) => void;
+}
+
+export function createFakeStepCounter({
+  clock,
+  initialPermission = 'undetermined',
+  onPermissionChange,
+}: FakeStepCounterOptions): FakeStepCounter {
   const stepCountsByDate = new Map<LocalDate, number>();
-  let permissionStatus: PermissionStatus = 'undetermined';
+  let permissionStatus = initialPermission;
+
+  function setPermissionStatus(status: PermissionStatus): void {
+    permissionStatus = status;
+    onPermissionChange?.(status);
+  }
 
   return {
     sourceName: 'Motion & Fitness',
     getPermissionStatus: async () => permissionStatus,
     async requestPermission() {
-      if (permissionStatus === 'undetermined') permissionStatus = 'granted';
+      if (permissionStatus === 'undetermined') setPermissionStatus('granted');
       return permissionStatus;
     },
     countSteps: async (start) =>
       stepCountsByDate.get(getLocalDate(start, clock.getTimeZone())) ?? 0,
     /** Acts as a member who grants the permission in the system settings. */
     async openSettings() {
-      if (permissionStatus === 'denied') permissionStatus = 'granted';
+      if (permissionStatus === 'denied') setPermissionStatus('granted');
     },
     setStepCount(stepCount, localDate = getToday(clock)) {
       stepCountsByDate.set(localDate, stepCount);
     },
-    setPermissionStatus(status) {
-      permissionStatus = status;
-    },
+    setPermissionStatus,
   };
 }

@@ -144,12 +144,6 @@ export async function navigateTo(page: Page, route: string) {
   await page.evaluate((path) => steadyleaf.router.navigate(path), route);
 }
 
-/** Also tells the stand-in, because a host without a network fires no `offline` event. */
-export async function setOffline(page: Page, isOffline: boolean) {
-  await page.context().setOffline(isOffline);
-  await page.evaluate((value) => steadyleaf.services.connectivity.setOnline(!value), isOffline);
-}
-
 /** Fails a test whose page throws. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {

@@ -11,7 +11,6 @@ import {
   createEmail,
   createMember,
   openApp,
-  setOffline,
   signInDemoUser,
   signInUser,
   type TestUser,
@@ -106,5 +105,5 @@ export async function openAppInState(page: Page, user: TestUser | undefined, sta
   await openApp(page, { user });
   await waitForStartUp(page);
   await page.waitForLoadState('networkidle');
-  if (state === 'offline') await setOffline(page, true);
+  if (state === 'offline') await page.context().setOffline(true);
 }
