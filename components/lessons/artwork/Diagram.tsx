@@ -10,7 +10,16 @@ import { Row } from '../../ui/Row';
 import { Stack } from '../../ui/Stack';
 import { StyledText } from '../../ui/StyledText';
 
-import { DIAGRAM_DEFINITIONS, type DiagramDefinition } from './diagramDefinitions';
+import { BEHAVIOUR_DIAGRAMS } from './behaviourDiagrams';
+import type { DiagramDefinition } from './diagramDefinition';
+import { GRAPH_DIAGRAMS } from './graphDiagrams';
+import { INSTRUCTION_DIAGRAMS } from './instructionDiagrams';
+
+const DIAGRAM_DEFINITIONS: Record<DiagramName, DiagramDefinition> = {
+  ...BEHAVIOUR_DIAGRAMS,
+  ...GRAPH_DIAGRAMS,
+  ...INSTRUCTION_DIAGRAMS,
+};
 
 interface DiagramProps {
   name: DiagramName;
