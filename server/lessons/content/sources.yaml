@@ -17,7 +17,7 @@ if-then-plans: "Gollwitzer PM and Sheeran P. Implementation intentions and goal 
 injection-technique: "Frid AH and others. New insulin delivery recommendations. Mayo Clinic Proceedings, 2016."
 long-term-habits: "Wing RR and Phelan S. Long-term weight loss maintenance. American Journal of Clinical Nutrition, 2005."
 low-glucose: "Seaquist ER and others. Hypoglycemia and diabetes: a report of a workgroup of the American Diabetes Association and the Endocrine Society. Diabetes Care, 2013."
-national-dpp: "Ely EK and others. A national effort to prevent type 2 diabetes: participant-level evaluation of CDC's National Diabetes Prevention Program. Diabetes Care, 2017."
+national-dpp: "Ely EK and others. A national effort to prevent type 2 diabetes: participant-level evaluation of CDC’s National Diabetes Prevention Program. Diabetes Care, 2017."
 portion-size: "Hollands GJ and others. Portion, package or tableware size for changing selection and consumption of food, alcohol and tobacco. Cochrane Database of Systematic Reviews, 2015."
 problem-solving: "Hill-Briggs F and Gemmell L. Problem solving in diabetes self-management and control: a systematic review of the literature. The Diabetes Educator, 2007."
 processed-food: "Hall KD and others. Ultra-processed diets cause excess calorie intake and weight gain. Cell Metabolism, 2019."

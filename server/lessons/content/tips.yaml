@@ -1,4 +1,4 @@
-# One entry for each of the 112 programme days, following the week's lesson. Day 113 starts again at 1.
+# One entry for each of the 112 programme days, following the week’s lesson. Day 113 starts again at 1.
 # Where a day lists several tips, a member gets the first one whose "audience" list describes them.
 
 # Week 1: small changes
@@ -78,7 +78,7 @@
 33: Sore knees? Walking in a pool, cycling and chair exercises all work your muscles with less strain.
 34: Three songs last about ten minutes. Dancing in the kitchen is real exercise.
 35:
-  - {audience: [prediabetes], text: "One brisk walk helps your insulin work better for up to two days. Today's walk is still helping tomorrow."}
+  - {audience: [prediabetes], text: "One brisk walk helps your insulin work better for up to two days. Today’s walk is still helping tomorrow."}
   - {audience: [type2], text: "Look at your feet when you take your socks off. A mirror on the floor shows you the soles."}
   - {audience: [insulin_start], text: "An active day can bring on a low hours later, even at night. Keep fast sugar beside your bed."}
 
@@ -105,11 +105,11 @@
 46: Try not to go more than two days without moving. A short walk keeps the benefit topped up.
 47: Add a little spice to a walk. Go briskly to one lamp post, and easily to the next.
 48:
-  - {kind: nudge, link: vitals, text: "Look at last week's activity. Could you add five minutes to one walk this week?"}
+  - {kind: nudge, link: vitals, text: "Look at last week’s activity. Could you add five minutes to one walk this week?"}
 49:
-  - {audience: [prediabetes], text: "Muscle is where most of a meal's glucose goes. Two short strength sessions a week give it more room."}
+  - {audience: [prediabetes], text: "Muscle is where most of a meal’s glucose goes. Two short strength sessions a week give it more room."}
   - {audience: [type2], text: "Shake out your shoes before you put them on. A small stone can rub without you feeling it."}
-  - {audience: [insulin_start], link: guide-starting-insulin, text: "Move each injection a finger's width from the last. Tell your nurse if you feel a lump."}
+  - {audience: [insulin_start], link: guide-starting-insulin, text: "Move each injection a finger’s width from the last. Tell your nurse if you feel a lump."}
 
 # Week 8: cues
 50: Put the fruit bowl where the biscuit tin was. Your hand already knows the way.
@@ -127,10 +127,10 @@
 
 # Week 9: problem solving
 57: When something goes wrong twice, ask what happened just before. The answer is often hours earlier.
-58: Give a plan a when and a where. "After lunch, round the block" beats "more walking".
-59: Cook once and eat twice. Box tomorrow's lunch before you serve tonight's dinner.
+58: Give a plan a when and a where. “After lunch, round the block” beats “more walking”.
+59: Cook once and eat twice. Box tomorrow’s lunch before you serve tonight’s dinner.
 60: Keep one meal in the cupboard for hard days. Tinned beans, tinned tomatoes and spices take ten minutes.
-61: How sure are you about this week's plan, out of ten? If it is under seven, make the plan smaller.
+61: How sure are you about this week’s plan, out of ten? If it is under seven, make the plan smaller.
 62:
   - {kind: tutorial, link: guide-doctor-report, text: "Seeing your doctor soon? You can turn your logs into a report to take along."}
 63:
@@ -146,7 +146,7 @@
   - {audience: [south_asia], text: "Tandoori roti in place of butter naan is an easy trade. The curry is the star anyway."}
   - {audience: [us], text: "Free refills add up fast. Ask for water or unsweetened tea, and refill all you like."}
   - Ask for a jug of water as you sit down. You will sip it without thinking.
-67: Be the first at the table to order. Other people's choices are catching.
+67: Be the first at the table to order. Other people’s choices are catching.
 68: One dessert and two spoons. The first few bites are the best ones anyway.
 69: Serve a takeaway onto a plate, and put the rest in the fridge before you start.
 70:
@@ -156,15 +156,15 @@
 
 # Week 11: thoughts
 71: Would you say it to a friend? If not, you do not have to say it to yourself.
-72: Add the word "yet". "I have not found an exercise that I like, yet."
-73: Listen for "always" and "never" in your thoughts. They are hardly ever true.
+72: Add the word “yet”. “I have not found an exercise that I like, yet.”
+73: Listen for “always” and “never” in your thoughts. They are hardly ever true.
 74: Tonight, name three things that went well. Small ones count.
 75: Food is not good or bad, and eating it does not make you either. Some foods are for every day, and some for sometimes.
 76: Compare yourself with the person you were three months ago, and with nobody else.
 77:
   - {audience: [prediabetes], text: "Family history loads the dice, but it does not throw them. Habits help even when diabetes runs in the family."}
   - {audience: [type2], text: "A blood sugar result is like a weather report. It helps you plan, and it says nothing about your worth."}
-  - {audience: [insulin_start], text: "Using insulin is like wearing glasses. It supplies what your body needs, and it is nobody's fault."}
+  - {audience: [insulin_start], text: "Using insulin is like wearing glasses. It supplies what your body needs, and it is nobody’s fault."}
 
 # Week 12: slips
 78: You never have to wait for Monday. The next meal is a fresh start.
@@ -185,9 +185,9 @@
 # Week 13: sleep
 85: Get up at the same time tomorrow, however you sleep. It is the strongest signal that your body clock gets.
 86: Step outside within an hour of waking. Morning light helps you feel sleepy at night.
-87: Half of the caffeine in a three o'clock coffee is still with you at eight. Try making lunch your last cup.
+87: Half of the caffeine in a three o’clock coffee is still with you at eight. Try making lunch your last cup.
 88: Charge your phone out of reach of the bed. You will still hear the alarm.
-89: Busy mind at bedtime? Write tomorrow's list on paper, and let the paper hold it.
+89: Busy mind at bedtime? Write tomorrow’s list on paper, and let the paper hold it.
 90: Has anyone said that you snore loudly or gasp in your sleep? It is worth telling your doctor.
 91:
   - {audience: [prediabetes], text: "An early night is prevention too. Seven to eight hours is linked with the lowest risk of diabetes."}
@@ -207,7 +207,7 @@
   - {audience: [insulin_start], text: "Insulin straight from the fridge can sting. Let a new pen reach room temperature first."}
 
 # Week 15: other people
-99: '"It looks lovely, and I am full, thank you." Say it with a smile, and no more is needed.'
+99: '“It looks lovely, and I am full, thank you.” Say it with a smile, and no more is needed.'
 100: Next time you meet a friend, suggest a walk. People often talk more easily side by side.
 101: Bring a dish that suits you to the next gathering. There will be at least one thing that you can fill up on.
 102: At a buffet, walk the whole table before you take a plate. Save your space for what is special.
@@ -228,6 +228,6 @@
 110: Keep weekends a little like weekdays. A similar breakfast and one walk are enough.
 111: Teach someone one thing that you have learned. Explaining it makes it yours.
 112:
-  - {audience: [prediabetes], text: "Put next year's blood test in your calendar today. Then carry on with your three best habits."}
+  - {audience: [prediabetes], text: "Put next year’s blood test in your calendar today. Then carry on with your three best habits."}
   - {audience: [type2], text: "Eyes, feet and kidneys need a check about once a year. Is one of yours due?"}
   - {audience: [insulin_start], link: reports, text: "New habits can change how much insulin you need. Book a review, and take your report along."}

@@ -40,7 +40,7 @@ sections:
     icon: medkit
     blocks:
       - bullets:
-          - The same day, if you were under <glucose 54> or needed someone's help.
+          - The same day, if you were under <glucose 54> or needed someone’s help.
           - Soon, if you have two lows in a week, have one at night, or no longer feel them coming.
           - Soon, if you have a low and take no diabetes medicine.
       - Keep fast sugar in your bag, in your car and by your bed. If you use insulin, ask whether you should have glucagon at home.

@@ -32,7 +32,7 @@ sections:
           - A missed dose, or insulin that is out of date or got too hot.
           - Illness, infection, pain, stress or poor sleep.
           - Steroid tablets or injections.
-          - The body's own release of glucose before dawn.
+          - The body’s own release of glucose before dawn.
   - heading: Signs that build slowly
     icon: eye
     blocks:

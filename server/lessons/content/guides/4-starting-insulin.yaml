@@ -23,7 +23,7 @@ sections:
       - steps:
           - Wash your hands. Check the name and the date on the pen.
           - If it is a cloudy insulin, roll and tip it gently until it is evenly milky.
-          - Fit a new needle. Do the air test in your pen's leaflet, until a drop appears.
+          - Fit a new needle. Do the air test in your pen’s leaflet, until a drop appears.
           - Dial the dose that you were prescribed.
           - Push the needle straight in, press the button fully, and count slowly to ten.
           - Put the needle in a sharps box. Mark the dose as taken.
@@ -33,7 +33,7 @@ sections:
     blocks:
       - diagram: injection-sites
         legend: ["Belly, two fingers or more from the navel", Upper outer thighs]
-      - The upper buttocks and the backs of the arms can be used too. Keep a finger's width from your last spot. Using one place again and again causes lumps, where insulin works unevenly. If you find one, tell your nurse before you change sites, because insulin may then work more strongly.
+      - The upper buttocks and the backs of the arms can be used too. Keep a finger’s width from your last spot. Using one place again and again causes lumps, where insulin works unevenly. If you find one, tell your nurse before you change sites, because insulin may then work more strongly.
   - heading: Storing it
     icon: snow
     blocks:

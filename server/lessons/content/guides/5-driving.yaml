@@ -8,7 +8,7 @@ sections:
     blocks:
       - steps:
           - Pull over as soon as it is safe. Do not try to get home first.
-          - Switch off the engine. Move out of the driver's seat if you safely can.
+          - Switch off the engine. Move out of the driver’s seat if you safely can.
           - Have 15 g of fast sugar, such as 4 glucose tablets, and check after 15 minutes. Repeat if you are under <glucose 70>. On acarbose, voglibose or miglitol, it must be glucose.
           - Have a snack. Wait 45 minutes after you are back over <glucose 90>, and check once more before you drive.
       - emergency: Call <emergency number> if you are still low after three rounds, or you feel confused or drowsy.
@@ -27,7 +27,7 @@ sections:
     icon: hand-left
     blocks:
       - Do not drive when your sight is blurred, or when you are very sleepy or unwell with high blood sugar.
-      - warning: Stop driving and talk to your doctor if you no longer feel lows coming, have had one at the wheel, or needed someone's help with one. Ask too if your feet are too numb to feel the pedals.
+      - warning: Stop driving and talk to your doctor if you no longer feel lows coming, have had one at the wheel, or needed someone’s help with one. Ask too if your feet are too numb to feel the pedals.
   - heading: Your licence
     icon: card
     blocks:

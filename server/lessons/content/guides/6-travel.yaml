@@ -10,7 +10,7 @@ sections:
           - Ask your doctor for a letter that lists your medicines by their generic names. Brands differ between countries.
           - Crossing time zones with insulin or a sulfonylurea? Ask for a written plan for the days that you fly.
           - Check that your insurance covers diabetes, and that your medicines are allowed in.
-          - Look up the emergency number, and how to say "I have diabetes" and "I need sugar".
+          - Look up the emergency number, and how to say “I have diabetes” and “I need sugar”.
   - heading: In your hand luggage
     icon: briefcase
     blocks:
@@ -23,8 +23,8 @@ sections:
   - heading: On the way
     icon: airplane
     blocks:
-      - Tell security staff about your supplies. If you wear a sensor or pump, check its maker's advice about scanners. On board, drink water and move your legs every hour or two. If you use mealtime insulin, wait until the food is in front of you.
-      - When your phone changes time zone, Steadyleaf asks whether your reminders should keep home time or move to local time. They keep home time until you answer. Choose what your care team's plan says, and look at when you last took each dose.
+      - Tell security staff about your supplies. If you wear a sensor or pump, check its maker’s advice about scanners. On board, drink water and move your legs every hour or two. If you use mealtime insulin, wait until the food is in front of you.
+      - When your phone changes time zone, Steadyleaf asks whether your reminders should keep home time or move to local time. They keep home time until you answer. Choose what your care team’s plan says, and look at when you last took each dose.
   - heading: While you are there
     icon: sunny
     blocks:

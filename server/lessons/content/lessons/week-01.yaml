@@ -12,13 +12,13 @@ sections:
   - heading: Your goals for 16 weeks
     icon: flag
     blocks:
-      - text: This programme follows a large study called the Diabetes Prevention Program. It asked people for just two things. Lose 7% of your weight, and move for 150 minutes a week.
+      - text: This programme follows a large study called the Diabetes Prevention Program. It gave people two main goals. Lose 7% of your weight, and move for 150 minutes a week.
         audience: [weight_loss]
       - figures:
           - {value: <weight to lose>, caption: "to lose, little by little"}
           - {value: <activity goal>, caption: of movement a week}
         audience: [weight_loss]
-      - text: Your goal is <goal weight>. It may sound too small to matter. But some of the first fat to go is in and around your liver, right where it gets in insulin's way. Up to <weight 0.5> a week is a good pace, and it is fine to need longer than 16 weeks.
+      - text: Your goal is <goal weight>. It may sound too small to matter. But some of the first fat to go is in and around your liver, right where it gets in insulin’s way. Up to <weight 0.5> a week is a good pace, and it is fine to need longer than 16 weeks.
         audience: [weight_loss]
       - text: This programme follows a large study called the Diabetes Prevention Program. Your version is about eating well and moving often. Both help insulin work, whatever the scale says.
         audience: [keep_steady]
@@ -49,13 +49,13 @@ sections:
       - Some weeks will go badly. That is normal, and there is a whole lesson about it. Keep taking any medicines as prescribed. These habits work alongside them.
 examples:
   us:
-    - Small can look like this. Park at the far end of the lot. Order unsweetened iced tea in place of soda. Walk one lap of the block after dinner. Your burger night and your family's recipes can all stay.
+    - Small can look like this. Park at the far end of the lot. Order unsweetened iced tea in place of soda. Walk one lap of the block after dinner. Your burger night and your family’s recipes can all stay.
   intl:
     - Small can look like this. Get off the bus one stop early. Put a jug of water on the table in place of juice. Walk to the corner and back after dinner. Bread, pasta and Sunday lunch can all stay.
   south_asia:
-    - Small can look like this. Take one spoon less sugar in your chai. Add a katori of sabzi to lunch. Walk around the lane or terrace after dinner. Roti, rice and your family's recipes can all stay.
+    - Small can look like this. Take one spoon less sugar in your chai. Add a katori of sabzi to lunch. Walk around the lane or terrace after dinner. Roti, rice and your family’s recipes can all stay.
   singapore:
-    - Small can look like this. Order your kopi siew dai. Alight one bus stop early. Take a round of the void deck or park connector after dinner. The hawker centre and your family's recipes can all stay.
+    - Small can look like this. Order your kopi siew dai. Alight one bus stop early. Take a round of the void deck or park connector after dinner. The hawker centre and your family’s recipes can all stay.
 conditions:
   prediabetes:
     - The study was made for people like you. Over about three years, those who changed their habits were 58% less likely to develop type 2 diabetes. For people aged 60 and over, it was 71%. Prediabetes is an early warning, and you have heard it in time.
@@ -64,12 +64,12 @@ conditions:
   insulin_start:
     - Needing insulin does not mean that you failed. The body often makes less over time, and you are topping it up. New habits can make insulin work more strongly, so tell your care team about this programme. Please read the guide to lows this week.
 action:
-  text: Finish this sentence on paper. "I want to be well so that I can…" Put it where you will see it each morning. Then take one ten-minute walk and log it.
+  text: Finish this sentence on paper. “I want to be well so that I can…” Put it where you will see it each morning. Then take one ten-minute walk and log it.
   button: Log a walk
   link: log-activity
 sources: [dpp-trial, dpp-lifestyle, national-dpp, ada-activity]
 quiz:
-  - question: What is insulin's main job?
+  - question: What is insulin’s main job?
     options: [It breaks down sugar in the stomach, It lets glucose into your cells, It carries extra sugar out in urine]
     answer: B
     explanation: Insulin is the key that lets glucose leave the blood and enter your cells, where it is used as fuel.

@@ -5,8 +5,8 @@ sections:
   - heading: Memory is a poor witness
     icon: search
     blocks:
-      - What did you eat last Tuesday? Almost nobody knows. We remember the meals and forget the extras, like the biscuit with tea or the last bites from a child's plate.
-      - Writing things down fixes that. In study after study, people who keep track do better than people who do not. It works even before you try to change anything, because it makes you pause and notice.
+      - What did you eat last Tuesday? Almost nobody knows. We remember the meals and forget the extras, like the biscuit with tea or the last bites from a child’s plate.
+      - Writing things down fixes that. In studies, people who keep track tend to do better than people who do not. It can help even before you try to change anything, because it makes you pause and notice.
       - A detective collects clues and does not scold them. Your log is the same. There are no good or bad entries, only useful ones.
   - heading: Log it while it is fresh
     icon: create
@@ -32,7 +32,7 @@ sections:
     icon: water
     audience: [meter]
     blocks:
-      - A reading is most useful when it answers something, such as "What does my breakfast do?" Check just before the meal, then two hours after the first bite. Wash and dry your hands first, since a trace of fruit can push the number up.
+      - A reading is most useful when it answers something, such as “What does my breakfast do?” Check just before the meal, then two hours after the first bite. Wash and dry your hands first, since a trace of fruit can push the number up.
       - figures:
           - {value: <glucose 70-130>, caption: in range before a meal}
           - {value: <glucose 70-180>, caption: in range after a meal}
@@ -72,7 +72,7 @@ quiz:
     answer: A
     explanation: Details fade within hours. A rough entry now is worth more than an exact one that never gets made.
   - question: The scale is up by <weight 1> since yesterday. What is the most likely reason?
-    options: [New fat from last night's dinner, New muscle from yesterday's walk, A change in body water]
+    options: [New fat from last night’s dinner, New muscle from yesterday’s walk, A change in body water]
     answer: C
     explanation: Overnight changes are mostly water. Fat and muscle change far more slowly, so watch the trend over weeks.
   - question: You ate far more than you planned. What helps most?

@@ -47,7 +47,7 @@ examples:
     - Cai png and nasi padang make it easy. Ask for less rice, two vegetables, and one tofu, tempeh or fish dish. With yong tau foo, fill half the bowl with greens and mushrooms, and ask for half the noodles.
 conditions:
   prediabetes:
-    - You do not need "diabetic" foods or a separate meal. This plate is good for everyone at your table. Diabetes runs in families, so your children and your brothers and sisters gain from it too.
+    - You do not need “diabetic” foods or a separate meal. This plate is good for everyone at your table. Diabetes runs in families, so your children and your brothers and sisters gain from it too.
   type2:
     - The plate keeps your carbs about the same from meal to meal, which makes blood sugar easier to predict. If you have kidney disease, ask your doctor or dietitian how much protein is right for you.
   insulin_start:

@@ -9,9 +9,9 @@ sections:
       - Starch does not taste sweet, but it is a long chain of glucose. Your body unclips that chain within minutes. This is why a big bowl of plain rice can raise blood sugar more than a biscuit does.
       - bars:
           - {caption: A cup of cooked rice, value: 45}
-          - {caption: A can of cola, value: 37}
+          - {caption: A can of cola, value: 38}
           - {caption: A medium banana, value: 27}
-          - {caption: A slice of bread, value: 14}
+          - {caption: A slice of white bread, value: 12}
           - {caption: A cup of raw broccoli, value: 6}
         unit: Grams of carbs
   - heading: Spread them through the day
@@ -27,7 +27,7 @@ sections:
   - heading: Choose the slow ones
     icon: leaf
     blocks:
-      - The closer a food is to how it grew, the more slowly it tends to digest. Grinding and juicing do your stomach's work in advance.
+      - The closer a food is to how it grew, the more slowly it tends to digest. Grinding and juicing do your stomach’s work in advance.
       - swaps:
           - {before: Fruit juice, after: The whole fruit}
           - {before: Sweet cereal, after: Rolled oats with nuts}
@@ -41,14 +41,14 @@ sections:
           - Find the serving size, and compare it with what you really eat.
           - Read the carbohydrate line. It already includes the sugars.
           - Check the fibre. Between two similar foods, pick the one with more.
-      - Be wary of "no added sugar" on the front. A sugar-free biscuit is still made of flour.
+      - Be wary of “no added sugar” on the front. A sugar-free biscuit is still made of flour.
       - warning: Cutting carbs can cause lows with insulin or a sulfonylurea, so talk to your care team before a big change. Sugar that treats a low is medicine. Never hold it back to meet a target.
         audience: [low_risk]
-      - warning: Do not go very low-carb or "keto" while you take an SGLT2 inhibitor. It can cause ketoacidosis, a dangerous build-up of acid, even when blood sugar looks fine.
+      - warning: Do not go very low-carb or “keto” while you take an SGLT2 inhibitor. It can cause ketoacidosis, a dangerous build-up of acid, even when blood sugar looks fine.
         audience: [sglt2]
 examples:
   us:
-    - A large bagel has about as many carbs as four slices of bread. A 20-ounce soda has about 65 g, which is more than a whole meal. Try an English muffin with peanut butter, and sparkling water with lime.
+    - A medium bagel has more carbs than four slices of bread. A 20-ounce soda has about 65 g, which is more than a whole meal. Try an English muffin with peanut butter, and sparkling water with lime.
   intl:
     - A restaurant bowl of pasta can hold two or three cups, at about 40 g of carbs each. A glass of orange juice has about 25 g. Try a smaller bowl with a salad, and eat the orange.
   south_asia:
@@ -71,7 +71,7 @@ quiz:
   - question: Which of these has the most carbs?
     options: [A slice of bread, A cup of cooked rice, A medium banana]
     answer: B
-    explanation: A cup of rice has about 45 g, a banana about 27 g and a slice of bread about 14 g. Sweetness is a poor guide.
+    explanation: A cup of rice has about 45 g, a banana about 27 g and a slice of bread about 12 g. Sweetness is a poor guide.
   - question: Which line on a label says most about blood sugar?
     options: [Sugars, Added sugars, Calories, Carbohydrate]
     answer: D
@@ -80,7 +80,7 @@ quiz:
     options: [They raise blood sugar about as much, They raise it about half as much, They hardly raise it at all]
     answer: A
     explanation: Natural or not, they are mostly sugar. Enjoy a little, and count it in the same way.
-  - question: What is the easiest way for your body to handle a day's carbs?
+  - question: What is the easiest way for your body to handle a day’s carbs?
     options: [Saved up for the evening, Spread across your meals, Taken mostly as drinks]
     answer: B
     explanation: Like a sink with a slow drain, your body copes better with several smaller amounts than with one big one.

@@ -6,7 +6,7 @@ sections:
     icon: barbell
     blocks:
       - After a meal, much of the glucose in your blood ends up in your muscles. The more you use them, the more room they have for it.
-      - From middle age, we lose a little muscle every year unless we ask it to stay. Happily, it listens at any age. Even people in their nineties have grown stronger with a few weeks of practice. The reward shows up in daily life, in easier stairs, lighter shopping bags and steadier feet.
+      - From middle age, we lose a little muscle every year unless we ask it to stay. Happily, it listens at any age. Even people in their nineties have grown stronger in eight weeks of supervised training. The reward shows up in daily life, in easier stairs, lighter shopping bags and steadier feet.
   - heading: Four moves, no gym
     icon: body
     blocks:

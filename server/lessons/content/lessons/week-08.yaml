@@ -17,11 +17,11 @@ sections:
           - {before: Biscuits on the counter, after: Biscuits on a high shelf and fruit in view}
           - {before: Eating from the packet, after: A portion in a small bowl}
           - {before: Serving dishes on the table, after: Only the vegetables on the table}
-      - Dozens of experiments agree that people eat more from bigger packs and portions, mostly without noticing. The easiest place to decide is the shop. Go after a meal, with a list. You say no once there, in place of every night at home.
+      - A review of many experiments found that people tend to eat more from bigger packs and portions. The easiest place to decide is the shop. Go after a meal, with a list. You say no once there, in place of every night at home.
   - heading: Keep the reward
     icon: gift
     blocks:
-      - A habit is easier to replace than to erase. Ask what it really gives you. The three o'clock snack may be a break from your desk. The late one may be a way to say that the day is done.
+      - A habit is easier to replace than to erase. Ask what it really gives you. The three o’clock snack may be a break from your desk. The late one may be a way to say that the day is done.
       - Then find something else that pays the same reward, such as mint tea, a shower or a call to a friend. Cravings rise and fall like a wave, so give one ten minutes. If a plain meal sounds good too, you are really hungry, and you should eat.
       - warning: Sudden hunger with shaking or sweating can be a low. Do not wait that out. Check if you can, and treat it straight away. Keep your fast sugar easy to reach.
         audience: [low_risk]
@@ -33,7 +33,7 @@ sections:
           - After I clear the dinner plates, I will put on my shoes.
           - While the kettle boils, I will do ten heel raises.
           - When I unpack the shopping, I will wash the salad.
-      - In one study, a new habit took about two months to feel automatic, and much longer for some people. Missing a single day made no real difference. Just pick it up at the next cue.
+      - In one study, a new habit typically took about two months to feel automatic, and over eight for some people. Missing a single day made no real difference. Just pick it up at the next cue.
 examples:
   us:
     - The drive-through on the way home is a strong cue. Try a different route, and keep some almonds in the car. If you buy snacks in bulk, split them into small bags as soon as you unpack.
@@ -47,9 +47,9 @@ conditions:
   prediabetes:
     - Prediabetes usually has no symptoms, so your body will not remind you about it. Let your home do the reminding. A fruit bowl and a pair of shoes by the door work every day, without nagging.
   type2:
-    - Cues help with medicines too. Link each one to something that never moves, such as breakfast or brushing your teeth. A weekly pill box shows at a glance whether you have taken today's tablets.
+    - Cues help with medicines too. Link each one to something that never moves, such as breakfast or brushing your teeth. A weekly pill box shows at a glance whether you have taken today’s tablets.
   insulin_start:
-    - Give your insulin a fixed cue and a fixed home, out of children's reach. Then make marking it in the app the last step of the routine. If you use two kinds, keep them apart and read the label each time.
+    - Give your insulin a fixed cue and a fixed home, out of children’s reach. Then make marking it in the app the last step of the routine. If you use two kinds, keep them apart and read the label each time.
 action:
   text: Walk through your kitchen as if you were a visitor. Move one tempting food out of sight, and put one helpful thing where you cannot miss it.
   button: Plan my meals

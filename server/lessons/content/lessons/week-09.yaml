@@ -6,7 +6,7 @@ sections:
     icon: construct
     blocks:
       - You are halfway through the programme. By now, something is probably not working. The walk keeps getting skipped, or the evenings keep going astray.
-      - It is tempting to say "I must try harder." But if a door kept sticking, you would not blame your arm. You would look for where it rubs. Problem solving is a skill like cooking, and it has a recipe.
+      - It is tempting to say “I must try harder.” But if a door kept sticking, you would not blame your arm. You would look for where it rubs. Problem solving is a skill like cooking, and it has a recipe.
       - steps:
           - Describe the problem exactly.
           - List your options, even the silly ones.
@@ -25,7 +25,7 @@ sections:
     icon: pin
     blocks:
       - Maya lists ideas without judging them. She could go to bed earlier, keep soup at work, pack leftovers, or eat an apple on the bus. She picks leftovers, because it is the easiest.
-      - Then she writes it as an if-then plan. "If I am clearing up dinner, then I will box tomorrow's lunch first." Across many studies, people who plan in this way are more likely to follow through. The deciding is already done.
+      - Then she writes it as an if-then plan. “If I am clearing up dinner, then I will box tomorrow’s lunch first.” Across many studies, people who plan in this way are more likely to follow through. The deciding is already done.
       - Last, she asks how sure she is, from zero to ten. Seven or more is good. Anything less means that the plan is too big, so she would shrink it to two days a week.
   - heading: Treat it as an experiment
     icon: flask
@@ -34,13 +34,13 @@ sections:
       - Some problems are too big to solve alone, such as pain, money worries or caring for someone. Asking for help is a real option, and it belongs on your list.
 examples:
   us:
-    - Say that late shifts end at the drive-through. The early link is an empty fridge. The plan could be "If it is Sunday, then I will freeze three portions of bean chili." The backup is a small order with a side salad.
+    - Say that late shifts end at the drive-through. The early link is an empty fridge. The plan could be “If it is Sunday, then I will freeze three portions of bean chili.” The backup is a small order with a side salad.
   intl:
-    - Say that your walks stop when the evenings turn dark. The early link is leaving them until after work. The plan could be "If I have finished lunch, then I will walk for ten minutes." The backup is the stairs at home.
+    - Say that your walks stop when the evenings turn dark. The early link is leaving them until after work. The plan could be “If I have finished lunch, then I will walk for ten minutes.” The backup is the stairs at home.
   south_asia:
-    - Say that dinner is at ten, and by seven you are reaching for pakoras. The early link is the long gap after lunch. The plan could be "If it is five o'clock, then I will have sprouts chaat or roasted chana."
+    - Say that dinner is at ten, and by seven you are reaching for pakoras. The early link is the long gap after lunch. The plan could be “If it is five o’clock, then I will have sprouts chaat or roasted chana.”
   singapore:
-    - Say that the afternoon storm keeps cancelling your walk. The early link is having only an outdoor route. The plan could be "If it is raining, then I will do three rounds of the mall before I take the train."
+    - Say that the afternoon storm keeps cancelling your walk. The early link is having only an outdoor route. The plan could be “If it is raining, then I will do three rounds of the mall before I take the train.”
 conditions:
   prediabetes:
     - With no symptoms to push you, the usual problem is that other things come first. Give your plan a place in your calendar, as you would for a visit to the doctor. Then keep the appointment.

@@ -5,10 +5,10 @@ sections:
   - heading: Decide before you smell it
     icon: map
     blocks:
-      - Eating out is one of life's pleasures, and for many of us it is simply how lunch happens. You do not have to give it up. It does help to know what you are walking into.
+      - Eating out is one of life’s pleasures, and for many of us it is simply how lunch happens. You do not have to give it up. It does help to know what you are walking into.
       - When researchers measured meals from independent restaurants in three American cities, the average held about 1,200 calories. That is more than half of what many adults need in a day.
-      - So make your choice early. Look at the menu before you go, or think of your order on the way. Eat as usual beforehand. If you skip lunch to save up, hunger will do the ordering. At the table, order first, before other people's choices sway you.
-  - heading: Learn the menu's language
+      - So make your choice early. Look at the menu before you go, or think of your order on the way. Eat as usual beforehand. If you skip lunch to save up, hunger will do the ordering. At the table, order first, before other people’s choices sway you.
+  - heading: Learn the menu’s language
     icon: book
     blocks:
       - Menus tell you how a dish was made, if you know the code. Crispy usually means fried. Sticky, glazed and sweet-and-sour mean sugar.
@@ -27,7 +27,7 @@ sections:
           - Half the rice, please.
           - May I have the sauce on the side?
           - Could you bring a box with the meal?
-      - If you were raised never to waste food, the box is your friend. Pack part of a large meal before you begin, and you have tomorrow's lunch. With a takeaway, serve it onto a plate, so that you can see how much there is.
+      - If you were raised never to waste food, the box is your friend. Pack part of a large meal before you begin, and you have tomorrow’s lunch. With a takeaway, serve it onto a plate, so that you can see how much there is.
   - heading: Pick your favourite part
     icon: star
     blocks:

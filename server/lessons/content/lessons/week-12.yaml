@@ -12,7 +12,7 @@ sections:
   - heading: Beware the second step
     icon: footsteps
     blocks:
-      - One big meal or one idle week does very little harm. The trouble comes from what we tell ourselves next. "I have broken it now, so I may as well carry on until Monday."
+      - One big meal or one idle week does very little harm. The trouble comes from what we tell ourselves next. “I have broken it now, so I may as well carry on until Monday.”
       - Try the sums. You eat about 90 meals a month. If five of them go astray, the other 85 still count in full.
       - If you dropped one egg, you would not throw the rest of the box on the floor. The next choice is always a fresh one, and it is never more than a few hours away.
       - The opposite mistake is to punish yourself. Skipping meals or doing double exercise leaves you hungry and sore, which sets up the next slip. There is no debt to repay. Just go back to normal.
@@ -22,7 +22,7 @@ sections:
     icon: refresh
     blocks:
       - steps:
-          - Name it plainly. "I slipped. That is normal."
+          - Name it plainly. “I slipped. That is normal.”
           - Restart at the very next meal, not next week.
           - Do one easy thing today, such as a five-minute walk.
           - Ask what set it off, and what you could try next time.
@@ -41,7 +41,7 @@ sections:
         audience: [weight_loss]
 examples:
   us:
-    - The stretch from Thanksgiving to New Year's is about five weeks long, but it holds only a handful of real feasts. Enjoy those, and keep the days between them ordinary. Send the leftover pie home with your guests.
+    - The stretch from Thanksgiving to New Year’s is about five weeks long, but it holds only a handful of real feasts. Enjoy those, and keep the days between them ordinary. Send the leftover pie home with your guests.
   intl:
     - The first day home from a holiday decides a lot. Before you leave, put soup and vegetables in the freezer. Then your first meal back is an ordinary one, and the holiday does not drift on for another fortnight.
   south_asia:
@@ -68,7 +68,7 @@ quiz:
   - question: What usually turns a slip into a long break?
     options: [Deciding that all is lost, The sugar in that one meal, Logging what happened]
     answer: A
-    explanation: One meal does little. The thought "I may as well carry on" is what keeps a slip going.
+    explanation: One meal does little. The thought “I may as well carry on” is what keeps a slip going.
   - question: What is a tiny version of a habit for?
     options: [It gives the same benefit in less time, It keeps the habit alive on hard days, It makes up for missed days]
     answer: B

@@ -6,10 +6,10 @@ sections:
     icon: moon
     blocks:
       - Have you noticed that after a poor night, you want toast and not salad? That is chemistry. Short sleep turns up hunger, and makes sweet and starchy food more tempting.
-      - It stiffens insulin's locks as well. When healthy young men were allowed only four hours in bed for six nights, their bodies cleared glucose much more slowly. After they caught up on sleep, they recovered.
+      - It stiffens insulin’s locks as well. When healthy young men were allowed only four hours in bed for six nights, their bodies handled glucose less well than when they were rested.
       - figures:
           - {value: 7–8 hours, caption: is linked with the lowest risk of type 2 diabetes}
-          - {value: 1 time, caption: "to get up, every day of the week"}
+          - {value: Same time, caption: "to get up, every day of the week"}
   - heading: Good sleep starts in the morning
     icon: sunny
     blocks:
@@ -26,7 +26,7 @@ sections:
     blocks:
       - A plane does not drop straight onto the runway, and neither does your mind. Give it half an hour to come down.
       - steps:
-          - Write tomorrow's jobs on paper, so that your head can let go of them.
+          - Write tomorrow’s jobs on paper, so that your head can let go of them.
           - Dim the lights, and put your phone out of reach.
           - Do something quiet, such as reading, prayer or gentle stretches.
           - Keep the bedroom dark and as cool as is comfortable.
@@ -49,7 +49,7 @@ examples:
     - Late suppers and warm nights both cut into sleep. Kopi and teh are strong, so make lunch your last cup. A lukewarm shower and a fan help you cool down. Thick curtains keep out the corridor lights.
 conditions:
   prediabetes:
-    - People who often sleep under six hours are more likely to develop type 2 diabetes. Staying up late to fit everything in has a cost. Count an early night as part of your programme, just like a walk.
+    - People who often sleep under seven hours are more likely to develop type 2 diabetes. Staying up late to fit everything in has a cost. Count an early night as part of your programme, just like a walk.
   type2:
     - Blood sugar can be higher at breakfast than at bedtime, though you ate nothing. Before dawn, hormones tell the liver to release fuel for the day. You did nothing wrong. If it happens often, mention it to your doctor.
   insulin_start:
@@ -61,7 +61,7 @@ action:
 sources: [sleep-duration, sleep-debt, ada-standards]
 quiz:
   - question: What does short sleep tend to do?
-    options: [It lowers blood sugar by using more energy, It raises hunger and weakens insulin's effect, It affects mood but not blood sugar]
+    options: [It lowers blood sugar by using more energy, It raises hunger and weakens insulin’s effect, It affects mood but not blood sugar]
     answer: B
     explanation: After short nights, the body handles glucose less well, and sweet or starchy food is more tempting.
   - question: Which habit does most to set your body clock?

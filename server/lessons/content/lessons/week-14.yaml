@@ -36,7 +36,7 @@ sections:
     icon: people
     blocks:
       - Write your worries down and sort them into two piles. For those that you can do something about, choose one small step. For the rest, look for comfort. Talk to a friend, pray, garden, or play some music.
-      - Then find one thing to drop or hand over this week. "I cannot take that on right now" is a full answer.
+      - Then find one thing to drop or hand over this week. “I cannot take that on right now” is a full answer.
       - Looking after your health can be a strain in itself. If you feel worn out by it, or worry fills most of your days, tell your doctor. Support helps, and asking for it is common.
 examples:
   us:

@@ -2,7 +2,7 @@ week: 15
 title: Family, friends and feasts
 summary: How to say no to more food and yes to the people you love.
 sections:
-  - heading: Food is how we say "I love you"
+  - heading: Food is how we say “I love you”
     icon: heart
     blocks:
       - When your aunt puts another helping on your plate, she is not trying to harm you. She is saying that you matter to her. That is why refusing feels so rude, and why facts about carbs rarely help.
@@ -15,7 +15,7 @@ sections:
           - {before: I am not allowed that, after: "It looks lovely. I am full, thank you"}
           - {before: I really should not, after: "No, thank you. I would love some tea"}
           - {before: "Oh, go on then", after: "Could I take a piece home?"}
-      - Notice that "I should not" sounds like a request to be talked round. Say your line, smile, and then ask the other person a question. If they offer again, use the very same words. Most people stop by the third time.
+      - Notice that “I should not” sounds like a request to be talked round. Say your line, smile, and then ask the other person a question. If they offer again, use the very same words. Most people stop by the third time.
   - heading: Go to the party
     icon: sparkles
     blocks:
@@ -31,10 +31,10 @@ sections:
   - heading: Give your helpers a job
     icon: people
     blocks:
-      - Some people push food. Others police it, and ask "Should you be eating that?" Both usually care and do not know how to help. So tell them, at a quiet moment and not across the table.
+      - Some people push food. Others police it, and ask “Should you be eating that?” Both usually care and do not know how to help. So tell them, at a quiet moment and not across the table.
       - diagram: circle
         legend: [You, "A walking partner, a cook and a good listener"]
-      - Ask for one clear thing. "Would you walk with me on Tuesdays?" works better than "Please support me." To the food police, try "I know that you worry. It helps me more when you notice what I do well."
+      - Ask for one clear thing. “Would you walk with me on Tuesdays?” works better than “Please support me.” To the food police, try “I know that you worry. It helps me more when you notice what I do well.”
       - If someone else cooks for you, invite them in. Show them the balanced plate, and choose one recipe together.
       - Remember to say thank you when someone gets it right. People repeat what gets noticed, and your changes may soon become theirs.
 examples:
@@ -48,13 +48,13 @@ examples:
     - At steamboat, choose the clear soup and load up on greens, mushrooms and tofu. When you go visiting, pick your one favourite kueh in each home and ask for plain tea. At a banquet, pass on the last noodle course.
 conditions:
   prediabetes:
-    - People may say, "But you are not even ill." You can answer, "That is how I plan to keep it." Your close relatives may share your risk, so encourage them to ask their own doctor about a test.
+    - People may say, “But you are not even ill.” You can answer, “That is how I plan to keep it.” Your close relatives may share your risk, so encourage them to ask their own doctor about a test.
   type2:
     - Well-meaning friends may offer cures, from bitter gourd juice to costly powders. Thank them, and ask your pharmacist before you try any. Some clash with medicines, and none is a reason to stop yours.
   insulin_start:
     - Do not skip insulin because other people are around. Inject at the table or somewhere private, as you prefer. Show one or two people close to you the guide to lows, so that they know what to do.
 action:
-  text: Ask one person for one clear kind of help. Then say your "no, thank you" line aloud three times, so that it is ready when you need it.
+  text: Ask one person for one clear kind of help. Then say your “no, thank you” line aloud three times, so that it is ready when you need it.
   button: Find a dish to share
   link: recipes
 sources: [social-support, dpp-lifestyle, ada-psychosocial]

@@ -5,7 +5,7 @@ sections:
   - heading: Look back down the hill
     icon: trophy
     blocks:
-      - Sixteen weeks ago, you finished a sentence that began "I want to be well so that I can…" Find it if you still have it. Is it still true? Has any of it started to happen?
+      - Sixteen weeks ago, you finished a sentence that began “I want to be well so that I can…” Find it if you still have it. Is it still true? Has any of it started to happen?
       - Numbers tell only part of the story. Perhaps the stairs are easier, or your old drink now tastes too sweet. Perhaps you slipped and came back, which may be the most useful thing of all.
       - text: If you have not reached <goal weight>, you are in good company. The study gave people about six months, and many needed longer. Every bit that you keep off still helps. If you have reached it, holding steady is the new goal.
         audience: [weight_loss]
@@ -65,7 +65,7 @@ quiz:
     options: [Three simple habits on most days, Every tip from all 16 lessons, Strict weekdays and free weekends]
     answer: A
     explanation: A few habits that fit your life, all through the week, outlast a long or strict list.
-  - question: What is your "smoke alarm" for?
+  - question: What is your “smoke alarm” for?
     options: [Telling you when you have failed, Catching a drift while it is small, Replacing your check-ups]
     answer: B
     explanation: It is a signal that you choose in advance, so that you can act early. You still need your check-ups.

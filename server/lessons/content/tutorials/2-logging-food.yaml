@@ -14,7 +14,7 @@ sections:
     icon: bulb
     blocks:
       - bullets:
-          - Your diary adds up the day's carbs and calories for you.
+          - Your diary adds up the day’s carbs and calories for you.
           - Had the same as yesterday? Tap it under Repeat a meal.
           - A dish marked as an estimate was worked out from a typical recipe. Yours may differ.
           - Cannot find something? Tap Add my own food, and copy the numbers from its label.

@@ -7,7 +7,7 @@ sections:
     icon: footsteps
     blocks:
       - If you allow it, your phone counts your steps while you carry it. Your goal is <step goal> a day, and you can change it in Settings.
-      - Left your phone at home, or prefer not to share motion data? Type the day's steps under Vitals. A number that you type always wins over the phone's.
+      - Left your phone at home, or prefer not to share motion data? Tap the plus button on Today, then Steps, and type the day’s total. A number that you type always wins over the phone’s.
   - heading: Activity minutes
     icon: stopwatch
     blocks:
