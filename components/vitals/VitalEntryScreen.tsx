@@ -3,14 +3,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import { isBloodPressureCrisis } from '../../lib/vitals/bloodPressure';
 import { formatVital } from '../../lib/vitals/formatVital';
-import { useHasRecentVeryHighGlucose, useWeightStatus } from '../../lib/vitals/useWeightStatus';
-import {
-  getBloodPressure,
-  selectVitals,
-  type Vital,
-  type VitalType,
-} from '../../lib/vitals/vitalRecords';
-import { findNewMilestone, type WeightMilestone } from '../../lib/vitals/weightGoal';
+import { loadNewMilestone } from '../../lib/vitals/loadNewMilestone';
+import { useHasRecentVeryHighGlucose } from '../../lib/vitals/useWeightStatus';
+import { getBloodPressure, type Vital, type VitalType } from '../../lib/vitals/vitalRecords';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
@@ -28,23 +23,15 @@ interface VitalEntryScreenProps {
 
 /** The form, then guidance for a very high blood pressure or a celebration for a weight milestone. */
 export function VitalEntryScreen({ type, original }: VitalEntryScreenProps): ReactElement {
-  const { store } = useAccount();
+  const account = useAccount();
   const profile = useProfile();
-  const { goal } = useWeightStatus();
   const hasVeryHighGlucose = useHasRecentVeryHighGlucose();
   const showToast = useToast();
   const [result, setResult] = useState<ReactNode>(null);
 
-  function findReachedMilestone(vital: Vital): WeightMilestone | undefined {
-    if (original || goal.kind !== 'lose' || hasVeryHighGlucose) return undefined;
-    const weights = selectVitals(store.getRecords('vitals'), 'weight');
-    if (weights.at(-1)?.id !== vital.id) return undefined;
-    const earlierWeightsKg = weights.slice(0, -1).map(({ value1 }) => value1);
-    return findNewMilestone(goal, vital.value1, Math.min(goal.startWeightKg, ...earlierWeightsKg));
-  }
-
-  function handleSaved(vital: Vital): void {
-    const milestone = findReachedMilestone(vital);
+  async function handleSaved(vital: Vital): Promise<void> {
+    const canCelebrate = type === 'weight' && !original && !hasVeryHighGlucose;
+    const milestone = canCelebrate ? await loadNewMilestone(account, vital) : undefined;
     if (milestone) {
       setResult(<MilestoneCelebration milestone={milestone} />);
     } else if (vital.type === 'bp' && isBloodPressureCrisis(getBloodPressure(vital))) {

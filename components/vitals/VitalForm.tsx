@@ -17,7 +17,7 @@ import { VitalFields } from './VitalFields';
 interface VitalFormProps {
   type: VitalType;
   original?: Vital;
-  onSaved: (vital: Vital) => void;
+  onSaved: (vital: Vital) => Promise<void>;
 }
 
 export function VitalForm({ type, original, onSaved }: VitalFormProps): ReactElement {
@@ -41,7 +41,7 @@ export function VitalForm({ type, original, onSaved }: VitalFormProps): ReactEle
       return;
     }
     allowLeave();
-    onSaved(vital);
+    await onSaved(vital);
   }
 
   async function deleteVital(vital: Vital): Promise<void> {
