@@ -22,7 +22,8 @@ export function FigureTiles({ figures }: { figures: ContentFigure[] }): ReactEle
           style={[styles.tile, { backgroundColor: colors.brandTint }]}
         >
           <StyledText variant="subtitle" color="brand" align="center">
-            {value}
+            {/* A tile is too narrow for a number and a long unit, so the unit may wrap. */}
+            {value.replace('\u00a0', ' ')}
           </StyledText>
           <StyledText variant="caption" color="textPrimary" align="center">
             {caption}

@@ -6,6 +6,7 @@ import type { Condition, Region } from '../../lib/api/generated';
 import { estimateReadingMinutes, type PersonalLesson } from '../../lib/lessons/personalize';
 import { WEEK_COUNT, type WeekState } from '../../lib/lessons/programme';
 import { calculatePassingScore } from '../../lib/lessons/quiz';
+import { useQuizDraft } from '../../lib/lessons/quizDraft';
 import { ActionButton } from '../ui/ActionButton';
 import { HeroCard } from '../ui/HeroCard';
 import { PageContainer } from '../ui/PageContainer';
@@ -41,24 +42,34 @@ interface LessonReaderProps {
   weekState: WeekState;
 }
 
-function QuizInvitation({
-  lesson: { week, quiz },
-  weekState: { progress },
-}: LessonReaderProps): ReactElement {
+function QuizInvitation({ lesson, weekState: { progress } }: LessonReaderProps): ReactElement {
+  const { week, quiz } = lesson;
+  const answerCount = useQuizDraft(lesson).answers.length;
+
+  function getInvitation(): { message: string; label: string } {
+    if (answerCount > 0) {
+      return {
+        message: `You have answered ${answerCount} of ${quiz.length} questions.`,
+        label: 'Continue the quiz',
+      };
+    }
+    return {
+      message:
+        progress?.status === 'completed'
+          ? `Your best score is ${progress.quizScore} of ${progress.questionCount}. It stays, however you do this time.`
+          : `${quiz.length} quick questions. Get ${calculatePassingScore(quiz.length)} right to complete the lesson.`,
+      label: progress ? 'Take the quiz again' : 'Take the quiz',
+    };
+  }
+
+  const { message, label } = getInvitation();
   return (
     <SurfaceCard>
       <StyledText variant="subtitle" role="heading">
-        See what stuck
+        Check what you learned
       </StyledText>
-      <StyledText color="textSecondary">
-        {progress?.status === 'completed'
-          ? `Your best score is ${progress.quizScore} of ${progress.questionCount}. It stays, however you do this time.`
-          : `${quiz.length} quick questions. Get ${calculatePassingScore(quiz.length)} right to complete the lesson.`}
-      </StyledText>
-      <ActionButton
-        label={progress ? 'Take the quiz again' : 'Take the quiz'}
-        onPress={() => router.push(`/lessons/${week}/quiz`)}
-      />
+      <StyledText color="textSecondary">{message}</StyledText>
+      <ActionButton label={label} onPress={() => router.push(`/lessons/${week}/quiz`)} />
     </SurfaceCard>
   );
 }

@@ -9,6 +9,7 @@ import {
   WEEK_COUNT,
   type WeekState,
 } from '../../lib/lessons/programme';
+import { useQuizDraft } from '../../lib/lessons/quizDraft';
 import { useLesson } from '../../lib/lessons/useLessons';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { opacities, radius, spacing } from '../../lib/theme/tokens';
@@ -57,6 +58,7 @@ function useHeroContent(weekStates: WeekState[]): HeroContent | null {
   const today = useToday();
   const next = findNextWeek(weekStates);
   const { lesson } = useLesson(next?.status === 'locked' ? next.week - 1 : next?.week);
+  const hasQuizDraft = useQuizDraft(lesson).answers.length > 0;
   if (!next) {
     return {
       overline: 'Programme complete',
@@ -66,7 +68,6 @@ function useHeroContent(weekStates: WeekState[]): HeroContent | null {
     };
   }
   if (!lesson) return null;
-  const openLesson = (): void => router.push(`/lessons/${lesson.week}`);
   if (next.status === 'locked') {
     return {
       overline: `Week ${next.week} opens ${formatUnlockDate(next.unlockDate, today)}`,
@@ -79,7 +80,12 @@ function useHeroContent(weekStates: WeekState[]): HeroContent | null {
     overline: `Week ${next.week} of ${WEEK_COUNT} · ${estimateReadingMinutes(lesson)}\u00a0min`,
     title: lesson.title,
     message: lesson.summary,
-    action: { label: next.progress ? 'Continue lesson' : 'Start lesson', onPress: openLesson },
+    action: hasQuizDraft
+      ? { label: 'Continue the quiz', onPress: () => router.push(`/lessons/${next.week}/quiz`) }
+      : {
+          label: next.progress ? 'Continue lesson' : 'Start lesson',
+          onPress: () => router.push(`/lessons/${next.week}`),
+        },
   };
 }
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { LessonProgress } from '../../lib/lessons/programme';
 import { createLessonHandlers, createProgress } from '../../test/lessonFactories';
 import { pressControl } from '../../test/pressControl';
-import { renderApp } from '../../test/renderApp';
+import { renderApp, renderPhone } from '../../test/renderApp';
 
 function renderQuiz(progress: LessonProgress[] = []) {
   return renderApp({
@@ -56,6 +57,39 @@ it('stores the score when the last answer is checked', async () => {
   await checkAnswer('Correct');
 
   expect(getAccount().store.getRecords('progress')).toMatchObject([{ quizScore: 5 }]);
+});
+
+it('resumes after the last checked answer when the app restarts', async () => {
+  const phone = await renderQuiz();
+  await answerQuiz(1, 1);
+  await checkAnswer('Wrong');
+
+  screen.unmount();
+  await phone.restartSession();
+  await renderPhone(phone, '/lessons/1/quiz');
+
+  expect(await screen.findByText('Question 3 of 5')).toBeOnTheScreen();
+});
+
+it('counts the answers given before the member left', async () => {
+  await renderQuiz();
+  await answerQuiz(1, 2);
+  await pressControl('Back');
+
+  await pressControl(/Quiz: 2 of 5 answered/);
+  await answerQuiz(3, 3);
+
+  expect(await screen.findByText('You got 4 of 5')).toBeOnTheScreen();
+});
+
+it('starts from the first question after a finished attempt', async () => {
+  await renderQuiz();
+  await answerQuiz(1);
+
+  act(() => router.replace('/lessons/1'));
+  await pressControl('Take the quiz again');
+
+  expect(await screen.findByText('Question 1 of 5')).toBeOnTheScreen();
 });
 
 it('marks the right answer and explains it after a wrong one', async () => {

@@ -5,6 +5,7 @@ import { describeApiError } from '../../lib/api/apiFailure';
 import type { PersonalLesson } from '../../lib/lessons/personalize';
 import type { LessonProgress } from '../../lib/lessons/programme';
 import { countCorrectAnswers, saveQuizAttempt } from '../../lib/lessons/quiz';
+import { useQuizDraft } from '../../lib/lessons/quizDraft';
 import { useToast } from '../ui/ToastHost';
 
 import { LessonGate } from './LessonGate';
@@ -20,19 +21,22 @@ function Quiz({
 }): ReactElement {
   const account = useAccount();
   const showToast = useToast();
-  const [answers, setAnswers] = useState<number[]>([]);
+  const draft = useQuizDraft(lesson);
+  const [answers, setAnswers] = useState(draft.answers);
   const [isSaving, setIsSaving] = useState(false);
   const { week, quiz } = lesson;
 
-  function saveScore(allAnswers: number[]): Promise<void> {
+  async function saveScore(allAnswers: number[]): Promise<void> {
     const quizScore = countCorrectAnswers(quiz, allAnswers);
-    return saveQuizAttempt(account, { week, quizScore, questionCount: quiz.length });
+    await saveQuizAttempt(account, { week, quizScore, questionCount: quiz.length });
+    draft.saveAnswers([]);
   }
 
-  /** A member can leave once the last answer is marked. `submitAnswer` reports a failed write. */
+  /** A member can leave once an answer is marked. `submitAnswer` reports a failed score write. */
   function checkAnswer(chosenIndex: number): void {
-    if (answers.length === quiz.length - 1)
-      saveScore([...answers, chosenIndex]).catch(() => undefined);
+    const nextAnswers = [...answers, chosenIndex];
+    if (nextAnswers.length < quiz.length) draft.saveAnswers(nextAnswers);
+    else saveScore(nextAnswers).catch(() => undefined);
   }
 
   /** The last answer leads to the result only once the score is stored. */

@@ -161,7 +161,7 @@ export function ActivitySummaryCard({
         <TimeChart data={chartData} summary={chartSummary} />
       )}
       {goalWeekCount > 0 && (
-        <StyledText color="textSecondary">{`Weeks with ${goalMinutes} minutes or more: ${goalWeekCount}.`}</StyledText>
+        <StyledText color="textSecondary">{`You reached ${goalMinutes} minutes in ${goalWeekCount} of these weeks.`}</StyledText>
       )}
     </SummaryCard>
   );

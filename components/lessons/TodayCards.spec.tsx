@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { createLessonHandlers, createTip } from '../../test/lessonFactories';
+import { createLessonHandlers, createProgress, createTip } from '../../test/lessonFactories';
 import { pressControl } from '../../test/pressControl';
 import { renderApp } from '../../test/renderApp';
 
@@ -35,4 +35,28 @@ it('opens the next lesson', async () => {
   await pressControl(/Title 1/);
 
   expect(await screen.findByText('Body text')).toBeOnTheScreen();
+});
+
+it("leads to this week's action while the next lesson is locked", async () => {
+  await renderApp({
+    handlers: createLessonHandlers(),
+    records: { progress: [createProgress({ quizScore: 5 })] },
+  });
+
+  await pressControl(/Title 2/);
+
+  expect(await screen.findByText('Action 1')).toBeOnTheScreen();
+});
+
+it('downloads the tips again after the next successful sync', async () => {
+  const fetchTips = jest.fn().mockReturnValue({ status: 503 });
+  const { getAccount, services } = await renderApp({ handlers: { 'GET /tips': fetchTips } });
+  fetchTips.mockReturnValue({ data: { tips: TIPS } });
+
+  await act(async () => {
+    services.clock.setNow('2027-01-12T02:05:00Z');
+    await getAccount().sync.syncNow();
+  });
+
+  expect(await screen.findByText('Tip 1')).toBeOnTheScreen();
 });

@@ -16,3 +16,7 @@ export function describeWeekStatus(
   const score = `${progress.quizScore} of ${progress.questionCount}`;
   return status === 'completed' ? `Quiz ${score}` : `Quiz ${score}, try again`;
 }
+
+export function describeQuizDraft(answerCount: number, questionCount: number): string {
+  return `Quiz: ${answerCount} of ${questionCount} answered`;
+}
