@@ -9,12 +9,10 @@ import { IconTile } from '../ui/IconTile';
 import { StyledText } from '../ui/StyledText';
 import { Touchable } from '../ui/Touchable';
 
-import { LOG_TARGETS } from './logTargets';
+import type { LogTarget } from './logTargets';
 
-export function QuickLogButtons({ hasMeter }: { hasMeter: boolean }): ReactElement {
+export function QuickLogButtons({ targets }: { targets: LogTarget[] }): ReactElement {
   const { colors, isNarrow } = useTheme();
-  const { glucose, food, dose, weight, activity } = LOG_TARGETS;
-  const targets = hasMeter ? [glucose, food, dose, weight] : [weight, activity, food, dose];
   const badgeColors = { backgroundColor: colors.brand, borderColor: colors.canvas };
   return (
     <View style={styles.grid}>

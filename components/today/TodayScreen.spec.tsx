@@ -3,7 +3,9 @@ import { act, screen } from 'expo-router/testing-library';
 import { createFakeChat } from '../../test/createFakeChat';
 import { createGlucoseReading } from '../../test/glucoseFactories';
 import { createTestMedication } from '../../test/medicationFactories';
+import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
+import { createActivity, createVital } from '../../test/vitalFactories';
 
 const renderText = jest.spyOn(jest.requireActual('../ui/StyledText'), 'StyledText');
 
@@ -20,6 +22,66 @@ it('offers activity instead of glucose to a member without a meter', async () =>
 
   expect(screen.getAllByRole('button', { name: 'Log activity' })).not.toHaveLength(0);
   expect(screen.queryByText(/glucose/i)).toBeNull();
+});
+
+describe('without a meter', () => {
+  const profile = { hasMeter: false, condition: 'prediabetes' } as const;
+
+  it.each([
+    [96.5, 'Weight · Yesterday, 96.5 kg, 3.5 kg down, Start 100.0 kg, Goal 93.0 kg'],
+    [101, 'Weight · Yesterday, 101.0 kg, Start 100.0 kg, Goal 93.0 kg'],
+    [92, 'Weight · Yesterday, 92.0 kg, Goal reached, Start 100.0 kg, Goal 93.0 kg'],
+  ])('leads with a weight of %d kg', async (weightKg, expectedLabel) => {
+    await renderApp({ profile, records: { vitals: [createVital('weight', weightKg, 1)] } });
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('shows no loss goal in pregnancy', async () => {
+    await renderApp({
+      profile: { ...profile, maternityStatus: 'pregnant' },
+      records: { vitals: [createVital('weight', 96.5)] },
+    });
+
+    expect(screen.getByLabelText('Weight · Today, 96.5 kg, Keep steady')).toBeOnTheScreen();
+  });
+
+  it('does not praise a loss beside a very high reading', async () => {
+    await renderApp({
+      profile,
+      records: {
+        vitals: [createVital('weight', 96.5)],
+        glucose: [createGlucoseReading(290, -600)],
+      },
+    });
+
+    expect(screen.queryByText('3.5 kg down')).toBeNull();
+  });
+
+  it('offers a weigh-in when the last one is a week old', async () => {
+    await renderApp({ profile, records: { vitals: [createVital('weight', 99, 7)] } });
+
+    await pressButton('Weigh in this week');
+
+    expect(await screen.findByLabelText('Your weight')).toBeOnTheScreen();
+  });
+
+  it("shows the week's active minutes", async () => {
+    await renderApp({ profile, records: { activities: [createActivity(45, 1)] } });
+
+    expect(screen.getByLabelText('Active minutes: 45 min, of 150 a week')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Log steps', []],
+    ['Log dose', [createTestMedication()]],
+  ])('offers "%s" according to the medication list', async (expectedLabel, medications) => {
+    await renderApp({ profile, records: { medications } });
+
+    expect(screen.getByRole('button', { name: /^Log (steps|dose)$/ })).toHaveAccessibleName(
+      expectedLabel,
+    );
+  });
 });
 
 it.each([

@@ -2,9 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useMemberProfile } from '../../lib/accounts/useAccount';
 import { WEEK_COUNT } from '../../lib/lessons/programme';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { countDaysBetween } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
+import { useExpectsDoses } from '../../lib/today/useExpectsDoses';
 import { useGreeting } from '../../lib/today/useGreeting';
 import { useHasSafetyNudge } from '../../lib/today/useHasSafetyNudge';
 import { CoachNudgeCard } from '../chat/CoachNudgeCard';
@@ -16,13 +18,16 @@ import { CarbRing } from '../nutrition/CarbRing';
 import { TodayMealsCard } from '../nutrition/TodayMealsCard';
 import { SyncNotice } from '../sync/SyncNotice';
 import { PageContainer } from '../ui/PageContainer';
-
 import { Row } from '../ui/Row';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { ActivityCard } from '../vitals/ActivityCard';
+import { ActivityRing } from '../vitals/ActivityRing';
+import { LatestWeightCard } from '../vitals/LatestWeightCard';
 import { StepsRing } from '../vitals/StepsRing';
 import { WeightRing } from '../vitals/WeightRing';
+
 import { LogMenuButton } from './LogMenuButton';
+import { listQuickLogTargets } from './logTargets';
 import { QuickLogButtons } from './QuickLogButtons';
 
 /** Separate from the cards, so that the clock's tick re-renders none of them. */
@@ -43,36 +48,39 @@ function TodayPage({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function ProgressRings(): ReactElement {
+function ProgressRings({ hasMeter }: { hasMeter: boolean }): ReactElement {
+  const { isNarrow } = useTheme();
   return (
     <SurfaceCard>
-      <Row stacksWhenNarrow align="start" gap="xs">
+      <Row stacksWhenNarrow align="start" gap={isNarrow ? 'md' : 'xs'}>
         <StepsRing />
         <CarbRing />
-        <WeightRing />
+        {hasMeter ? <WeightRing /> : <ActivityRing />}
       </Row>
     </SurfaceCard>
   );
 }
 
-/** A member without a meter sees weight and activity first. */
+/** Leads with the latest glucose reading or, for a member without a meter, the latest weight. */
 export function TodayScreen(): ReactElement {
   const { hasMeter } = useMemberProfile();
+  const expectsDoses = useExpectsDoses();
   const hasSafetyNudge = useHasSafetyNudge();
   return (
     <TodayPage>
       <SyncNotice />
-      {hasMeter ? <LatestGlucoseCard /> : <ProgressRings />}
+      {hasMeter ? <LatestGlucoseCard /> : <LatestWeightCard />}
       {hasSafetyNudge && <CoachNudgeCard />}
-      <QuickLogButtons hasMeter={hasMeter} />
-      {!hasMeter && <ActivityCard />}
-      <TodayDosesCard />
-      {hasMeter ? <ProgressRings /> : <LatestGlucoseCard />}
+      <QuickLogButtons targets={listQuickLogTargets({ hasMeter, expectsDoses })} />
+      {expectsDoses && <TodayDosesCard />}
+      <ProgressRings hasMeter={hasMeter} />
+      {!hasMeter && <LatestGlucoseCard />}
       {!hasSafetyNudge && <CoachNudgeCard />}
+      <NextLessonCard />
       <TodayMealsCard />
       {hasMeter && <ActivityCard />}
-      <NextLessonCard />
       <DailyTipCard />
+      {!expectsDoses && <TodayDosesCard />}
     </TodayPage>
   );
 }

@@ -23,3 +23,16 @@ export const LOG_TARGETS = {
   },
   hba1c: { label: 'HbA1c', icon: 'flask', tone: 'brand', route: '/vitals/new?type=hba1c' },
 } satisfies Record<string, LogTarget>;
+
+export function listQuickLogTargets({
+  hasMeter,
+  expectsDoses,
+}: {
+  hasMeter: boolean;
+  expectsDoses: boolean;
+}): LogTarget[] {
+  const { glucose, food, dose, weight, activity, steps } = LOG_TARGETS;
+  return hasMeter
+    ? [glucose, food, expectsDoses ? dose : activity, weight]
+    : [weight, activity, food, expectsDoses ? dose : steps];
+}

@@ -13,6 +13,12 @@ import { SurfaceCard } from '../ui/SurfaceCard';
 
 import { StepCounterNotice } from './StepCounterNotice';
 
+function describeStepProgress(stepCount: number, stepGoal: number): string {
+  if (stepCount === 0) return `The goal is ${formatNumber(stepGoal)}`;
+  if (stepCount >= stepGoal) return 'Goal reached';
+  return `${formatNumber(stepGoal - stepCount)} to go`;
+}
+
 export function StepsTodayCard(): ReactElement {
   const { isNarrow } = useTheme();
   const { isReadOnly, services } = useAccount();
@@ -21,7 +27,6 @@ export function StepsTodayCard(): ReactElement {
   if (!record && (isCountingOff || isReadOnly)) return <StepCounterNotice />;
 
   const stepCount = record?.value1 ?? 0;
-  const goalText = formatNumber(stepGoal);
   return (
     <>
       <StepCounterNotice />
@@ -42,11 +47,7 @@ export function StepsTodayCard(): ReactElement {
               value={formatNumber(stepCount)}
               unit="steps"
             />
-            <StyledText variant="caption">
-              {stepCount >= stepGoal
-                ? `Goal of ${goalText} reached`
-                : `${formatNumber(stepGoal - stepCount)} more to reach ${goalText}`}
-            </StyledText>
+            <StyledText variant="caption">{describeStepProgress(stepCount, stepGoal)}</StyledText>
           </Stack>
         </Row>
         {!record && (

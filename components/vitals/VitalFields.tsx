@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
+import { useProfile } from '../../lib/accounts/useAccount';
 import { useRecordsInRange } from '../../lib/accounts/useRecords';
 import { getValidationResult } from '../../lib/input/parseNumber';
 import { formatLocalDate } from '../../lib/time/formatTime';
@@ -15,11 +16,14 @@ import {
   type VitalFormContext,
   type VitalFormValues,
 } from '../../lib/vitals/vitalInput';
+import { HBA1C_UNIT_OPTIONS } from '../profile/profileOptions';
+import { useUpdateProfile } from '../settings/useUpdateProfile';
 import { FormNumberInput } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
+import { OptionChips } from '../ui/OptionChips';
 
 import { EntryTimeField } from './EntryTimeField';
-import { LastWeightCard } from './LastWeightCard';
+import { PreviousWeighInCard } from './PreviousWeighInCard';
 
 interface FieldsProps {
   control: Control<VitalFormValues>;
@@ -121,6 +125,21 @@ function StepFields({ control, context }: FieldsProps): ReactElement {
   );
 }
 
+/** The choice is the profile's unit, so charts and reports follow it. */
+function Hba1cUnitField(): ReactElement {
+  const { hba1cUnit } = useProfile();
+  const updateProfile = useUpdateProfile();
+  return (
+    <OptionChips
+      label="The unit on your lab report"
+      layout="fill"
+      options={HBA1C_UNIT_OPTIONS}
+      value={hba1cUnit}
+      onChange={(unit) => void updateProfile({ hba1cUnit: unit })}
+    />
+  );
+}
+
 export function VitalFields(props: FieldsProps): ReactElement {
   const { control, context } = props;
   const { weightUnit, hba1cUnit } = context.units;
@@ -135,7 +154,7 @@ export function VitalFields(props: FieldsProps): ReactElement {
             hint={guidance.hints.weight}
           />
           <TimeField control={control} context={context} label="When" />
-          {!context.original && <LastWeightCard />}
+          {!context.original && <PreviousWeighInCard />}
         </>
       );
     case 'hba1c':
@@ -145,9 +164,9 @@ export function VitalFields(props: FieldsProps): ReactElement {
             {...props}
             label="Your HbA1c result"
             unit={HBA1C_UNIT_LABELS[hba1cUnit]}
-            hint="If your lab uses the other unit, change it in Settings."
             isInteger={hba1cUnit === 'mmolmol'}
           />
+          {!context.original && <Hba1cUnitField />}
           <TimeField control={control} context={context} label="Day of the test" mode="date" />
         </>
       );

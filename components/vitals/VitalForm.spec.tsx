@@ -162,6 +162,19 @@ describe('weight', () => {
     expect(await screen.findByText('You are 5% lighter')).toBeOnTheScreen();
   });
 
+  it('does not celebrate a milestone that an unloaded month had reached', async () => {
+    await renderApp({
+      route: WEIGHT_FORM,
+      profile: { enrolment: { startDate: '2026-09-01', currentWeek: 16 } },
+      records: { vitals: [createVital('weight', 94.8, 90), createVital('weight', 95.4, 3)] },
+      prepare: (phone) => phone.restartSession(),
+    });
+
+    await saveFields({ 'Your weight': '94.9' });
+
+    expect(await screen.findByText('Saved 94.9 kg')).toBeOnTheScreen();
+  });
+
   it('does not celebrate a loss beside a very high reading', async () => {
     await renderApp({
       route: WEIGHT_FORM,
@@ -277,4 +290,13 @@ it('restores the device count when a manual total is deleted before the next ste
   await act(() => syncSteps(account));
 
   expect(account.store.getRecords('vitals')).toMatchObject([{ value1: 9000 }]);
+});
+
+it('takes an HbA1c result in the unit chosen on the form', async () => {
+  await renderApp({ route: '/vitals/new?type=hba1c' });
+  fireEvent.press(await screen.findByRole('radio', { name: 'mmol/mol' }));
+
+  await saveFields({ 'Your HbA1c result': '43' });
+
+  expect(await screen.findByText('Saved 43 mmol/mol')).toBeOnTheScreen();
 });

@@ -5,13 +5,12 @@ import { useMemberProfile } from '../../lib/accounts/useAccount';
 import { ActionButton } from '../ui/ActionButton';
 import { PageContainer } from '../ui/PageContainer';
 
-import { openNewEntry } from './vitalRoutes';
-import { VITALS_TAB_OPTIONS, VitalsTabs } from './VitalsTabs';
+import { listVitalsTabs, openNewEntry } from './vitalRoutes';
+import { VitalsTabs } from './VitalsTabs';
 
 export function VitalsScreen({ requestedTab }: { requestedTab?: string }): ReactElement {
-  const { hasMeter } = useMemberProfile();
-  const defaultTab = hasMeter ? 'glucose' : 'weight';
-  const tab = VITALS_TAB_OPTIONS.find(({ value }) => value === requestedTab)?.value ?? defaultTab;
+  const tabs = listVitalsTabs(useMemberProfile().hasMeter);
+  const tab = tabs.find((candidate) => candidate === requestedTab) ?? tabs[0];
   return (
     <PageContainer
       title="Vitals"

@@ -1,10 +1,10 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useProfile } from '../../lib/accounts/useAccount';
 import { spacing } from '../../lib/theme/tokens';
 import { VITAL_LABELS } from '../../lib/vitals/vitalRecords';
 import { GlucosePanel } from '../glucose/GlucosePanel';
-import type { Option } from '../ui/option';
 import { OptionChips } from '../ui/OptionChips';
 import { pageStyles } from '../ui/pageStyles';
 
@@ -12,17 +12,14 @@ import { ActivityPanel } from './ActivityPanel';
 import { BloodPressurePanel } from './BloodPressurePanel';
 import { Hba1cPanel } from './Hba1cPanel';
 import { StepsPanel } from './StepsPanel';
-import type { VitalsTab } from './vitalRoutes';
+import { listVitalsTabs, type VitalsTab } from './vitalRoutes';
 import { WeightPanel } from './WeightPanel';
 
-export const VITALS_TAB_OPTIONS: readonly Option<VitalsTab>[] = [
-  { value: 'glucose', label: 'Glucose' },
-  { value: 'weight', label: VITAL_LABELS.weight },
-  { value: 'hba1c', label: VITAL_LABELS.hba1c },
-  { value: 'bp', label: VITAL_LABELS.bp },
-  { value: 'steps', label: VITAL_LABELS.steps },
-  { value: 'activity', label: 'Activity' },
-];
+const TAB_LABELS: Record<VitalsTab, string> = {
+  ...VITAL_LABELS,
+  glucose: 'Glucose',
+  activity: 'Activity',
+};
 
 const PANELS: Record<VitalsTab, ComponentType> = {
   glucose: GlucosePanel,
@@ -40,6 +37,7 @@ interface VitalsTabsProps {
 
 /** The tab chips and the selected tab's list, for `PageContainer` in list mode. */
 export function VitalsTabs({ tab, onTabChange }: VitalsTabsProps): ReactElement {
+  const { hasMeter } = useProfile();
   const Panel = PANELS[tab];
   return (
     <>
@@ -48,7 +46,7 @@ export function VitalsTabs({ tab, onTabChange }: VitalsTabsProps): ReactElement 
           label="Measure"
           isLabelHidden
           layout="scroll"
-          options={VITALS_TAB_OPTIONS}
+          options={listVitalsTabs(hasMeter).map((value) => ({ value, label: TAB_LABELS[value] }))}
           value={tab}
           onChange={onTabChange}
         />

@@ -2,70 +2,76 @@ import type { ReactElement } from 'react';
 
 import { useProfile } from '../../lib/accounts/useAccount';
 import { useTheme } from '../../lib/theme/ThemeProvider';
+import { useToday } from '../../lib/time/useClock';
+import {
+  describeLostWeight,
+  describeRemainingWeight,
+  describeWeighInDate,
+} from '../../lib/vitals/describeWeight';
 import guidance from '../../lib/vitals/guidance.json';
-import { useHasRecentVeryHighGlucose, useWeightStatus } from '../../lib/vitals/useWeightStatus';
+import { useWeightStatus } from '../../lib/vitals/useWeightStatus';
 import {
   calculateWeightProgress,
   listWeightMilestones,
   type KeepSteadyGoal,
   type LossGoal,
 } from '../../lib/vitals/weightGoal';
-import { formatWeight } from '../../lib/vitals/weightUnits';
+import { formatWeight, formatWeightValue } from '../../lib/vitals/weightUnits';
 import { Divider } from '../ui/Divider';
 import { IconTile } from '../ui/IconTile';
-import { Notice } from '../ui/Notice';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
+import { StatValue } from '../ui/StatValue';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 
+import { WeightLossWarning } from './WeightLossWarning';
 import { WeightMilestones } from './WeightMilestones';
 
-/** A smaller loss from the start weight is within daily fluctuation. */
-const NOTABLE_LOSS_RATIO = 0.01;
-
-interface GoalProps<Goal> {
-  goal: Goal;
-  currentWeightKg: number;
-}
-
-function LossGoalCard({ goal, currentWeightKg }: GoalProps<LossGoal>): ReactElement {
+function CurrentWeight({ caption }: { caption: string }): ReactElement {
   const { isNarrow } = useTheme();
   const { weightUnit } = useProfile();
-  const { percent, lostKg, remainingKg, isReached } = calculateWeightProgress(
-    goal,
-    currentWeightKg,
+  const { currentWeightKg, latestWeighIn } = useWeightStatus();
+  const today = useToday();
+  return (
+    <Stack flex={!isNarrow} gap="xxs">
+      <StyledText variant="caption">{describeWeighInDate(latestWeighIn, today)}</StyledText>
+      <StatValue
+        variant="heading"
+        align="start"
+        value={formatWeightValue(currentWeightKg, weightUnit)}
+        unit={weightUnit}
+      />
+      <StyledText variant="caption">{caption}</StyledText>
+    </Stack>
   );
+}
 
-  function describeProgress(): string {
-    if (isReached) return 'Goal reached. Holding it is the next step.';
-    if (percent === 0) return `${formatWeight(remainingKg, weightUnit)} to go, one week at a time.`;
-    const separator = isNarrow ? '\n' : ', ';
-    return `${formatWeight(lostKg, weightUnit)} down${separator}${formatWeight(remainingKg, weightUnit)} to go`;
-  }
-
+function LossGoalCard({ goal }: { goal: LossGoal }): ReactElement {
+  const { weightUnit } = useProfile();
+  const { currentWeightKg } = useWeightStatus();
+  const progress = calculateWeightProgress(goal, currentWeightKg);
+  const goalLabel = goal.isSetByCoach ? 'Coach’s goal' : 'Goal';
   return (
     <SurfaceCard>
       <Row stacksWhenNarrow gap="md">
         <ProgressRing
           size="lg"
           tone="weight"
-          progress={percent / 100}
-          text={`${percent}%`}
+          progress={progress.percent / 100}
+          text={`${progress.percent}%`}
           label="Progress to goal weight"
         />
-        <Stack flex={!isNarrow} gap="xxs">
-          <StyledText variant="caption">
-            {goal.isSetByCoach ? 'Goal set by coach' : 'The 7% goal'}
-          </StyledText>
-          <StyledText variant="heading" isBold numberOfLines={1} adjustsFontSizeToFit>
-            {formatWeight(goal.goalWeightKg, weightUnit)}
-          </StyledText>
-          <StyledText variant="caption">{describeProgress()}</StyledText>
-        </Stack>
+        <CurrentWeight caption={describeLostWeight(progress, weightUnit) ?? 'One week at a time'} />
       </Row>
       <Divider />
+      <Row wraps justify="between" align="baseline" gap="xs">
+        <StyledText
+          isBold
+        >{`${goalLabel}: ${formatWeight(goal.goalWeightKg, weightUnit)}`}</StyledText>
+        <StyledText variant="caption">{describeRemainingWeight(progress, weightUnit)}</StyledText>
+      </Row>
       <WeightMilestones
         milestones={listWeightMilestones(goal, currentWeightKg)}
         unit={weightUnit}
@@ -74,39 +80,29 @@ function LossGoalCard({ goal, currentWeightKg }: GoalProps<LossGoal>): ReactElem
   );
 }
 
-function KeepSteadyCard({ goal, currentWeightKg }: GoalProps<KeepSteadyGoal>): ReactElement {
-  const { isNarrow } = useTheme();
+function KeepSteadyCard({ goal }: { goal: KeepSteadyGoal }): ReactElement {
   const { weightUnit } = useProfile();
   return (
     <SurfaceCard>
       <Row stacksWhenNarrow gap="md">
         <IconTile icon="leaf" tone="weight" size="lg" />
-        <Stack flex={!isNarrow} gap="xxs">
-          <StyledText variant="title">Keep steady</StyledText>
-          <StyledText variant="caption">
-            {`Now ${formatWeight(currentWeightKg, weightUnit)} · started at ${formatWeight(goal.startWeightKg, weightUnit)}`}
-          </StyledText>
-        </Stack>
+        <CurrentWeight caption={`Started at ${formatWeight(goal.startWeightKg, weightUnit)}`} />
       </Row>
-      <StyledText>{guidance.keepSteady[goal.reason]}</StyledText>
+      <Divider />
+      <Stack gap="xxs">
+        <StyledText isBold>Keep steady</StyledText>
+        <StyledText color="textSecondary">{guidance.keepSteady[goal.reason]}</StyledText>
+      </Stack>
     </SurfaceCard>
   );
 }
 
 export function WeightGoalCard(): ReactElement {
-  const { goal, currentWeightKg } = useWeightStatus();
-  const hasVeryHighGlucose = useHasRecentVeryHighGlucose();
-  const hasLostWeight = currentWeightKg <= goal.startWeightKg * (1 - NOTABLE_LOSS_RATIO);
+  const { goal } = useWeightStatus();
   return (
     <>
-      {hasVeryHighGlucose && hasLostWeight && (
-        <Notice tone="warning" {...guidance.weightLossWithHighGlucose} />
-      )}
-      {goal.kind === 'lose' ? (
-        <LossGoalCard goal={goal} currentWeightKg={currentWeightKg} />
-      ) : (
-        <KeepSteadyCard goal={goal} currentWeightKg={currentWeightKg} />
-      )}
+      <WeightLossWarning />
+      {goal.kind === 'lose' ? <LossGoalCard goal={goal} /> : <KeepSteadyCard goal={goal} />}
     </>
   );
 }

@@ -4,6 +4,13 @@ import type { Vital, VitalType } from '../../lib/vitals/vitalRecords';
 
 export type VitalsTab = 'glucose' | VitalType | 'activity';
 
+/** In display order. The first is the default. */
+export function listVitalsTabs(hasMeter: boolean): VitalsTab[] {
+  return hasMeter
+    ? ['glucose', 'weight', 'hba1c', 'bp', 'steps', 'activity']
+    : ['weight', 'steps', 'activity', 'hba1c', 'bp', 'glucose'];
+}
+
 export function openVitalsTab(tab: VitalsTab): void {
   router.navigate({ pathname: '/vitals', params: { tab } });
 }

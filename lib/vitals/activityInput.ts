@@ -3,7 +3,8 @@ import type { Services } from '../services/Services';
 import { getEntryStamp } from '../time/entryStamp';
 import { parseActivityMinutes, type Activity, type ActivityKind } from './activity';
 
-const DEFAULT_ACTIVITY = { kind: 'walk', minutes: 30 } as const;
+/** The first lesson's action. */
+const DEFAULT_ACTIVITY = { kind: 'walk', minutes: 10 } as const;
 
 export interface ActivityFormValues {
   kind: ActivityKind;

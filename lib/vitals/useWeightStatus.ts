@@ -5,7 +5,7 @@ import { useRecords, useRecordsInRange } from '../accounts/useRecords';
 import { VERY_HIGH_THRESHOLD_MGDL } from '../glucose/classifyGlucose';
 import { getTrailingRange } from '../time/localDate';
 import { useToday } from '../time/useClock';
-import { findLatestVital } from './vitalRecords';
+import { findLatestVital, type Vital } from './vitalRecords';
 import { resolveWeightGoal, type WeightGoal } from './weightGoal';
 
 const VERY_HIGH_LOOKBACK_DAY_COUNT = 14;
@@ -14,15 +14,16 @@ export interface WeightStatus {
   goal: WeightGoal;
   /** The latest weigh-in, or the start weight before the first. */
   currentWeightKg: number;
+  latestWeighIn: Vital | undefined;
 }
 
 export function useWeightStatus(): WeightStatus {
   const profile = useMemberProfile();
   const vitals = useRecords('vitals');
-  const latestWeight = useMemo(() => findLatestVital(vitals, 'weight'), [vitals]);
+  const latestWeighIn = useMemo(() => findLatestVital(vitals, 'weight'), [vitals]);
   const goal = resolveWeightGoal(profile);
   if (!goal) throw new Error(`User ${profile.id} has no startWeightKg or heightCm`);
-  return { goal, currentWeightKg: latestWeight?.value1 ?? profile.startWeightKg };
+  return { goal, latestWeighIn, currentWeightKg: latestWeighIn?.value1 ?? profile.startWeightKg };
 }
 
 /** Weight loss beside very high readings can be a symptom, so it is never celebrated. */

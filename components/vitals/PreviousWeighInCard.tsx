@@ -9,7 +9,7 @@ import { findLatestVital } from '../../lib/vitals/vitalRecords';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 
-export function LastWeightCard(): ReactElement | null {
+export function PreviousWeighInCard(): ReactElement | null {
   const profile = useProfile();
   const today = useToday();
   const latest = findLatestVital(useRecords('vitals'), 'weight');
