@@ -2,11 +2,13 @@
 
 import subprocess
 import sys
+from contextlib import closing
+from http.client import HTTPConnection
 
 import pytest
 import requests
 
-from tests.processes import ApiProcess, build_production_environment
+from tests.processes import PROXY_HEADERS, ApiProcess, build_production_environment
 
 
 def run_manage(settings, arguments, environment):
@@ -53,6 +55,13 @@ def test_forwarding_headers_from_unlisted_peer_are_ignored(db):
         response = api.send_request("GET", "/me")
 
     assert response.headers["Location"].startswith("https://")
+
+
+def test_refusal_reaches_a_client_that_sends_its_whole_body_first(stack, settings):
+    with closing(HTTPConnection("127.0.0.1", stack.api.port)) as connection:
+        connection.request("POST", "/sync", b" " * (settings.MAX_BODY_BYTES + 1), PROXY_HEADERS)
+
+        assert connection.getresponse().status == 413
 
 
 def test_health_answers_over_plain_http(stack):
