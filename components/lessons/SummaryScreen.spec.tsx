@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import type { Profile } from '../../lib/api/generated';
+import { createGlucoseReading, createOffScaleReading } from '../../test/glucoseFactories';
 import { renderApp } from '../../test/renderApp';
 
 const LOGGED_AT = '2026-12-20T02:00:00.000Z';
@@ -71,4 +72,16 @@ it('prompts for a first entry when nothing is logged', async () => {
   await renderApp({ route: '/lessons/summary' });
 
   expect(await screen.findByRole('button', { name: 'Go to Today' })).toBeOnTheScreen();
+});
+
+it("counts a meter's HI as a reading out of range", async () => {
+  await renderApp({
+    route: '/lessons/summary',
+    records: {
+      glucose: [createGlucoseReading(100, -60)],
+      offScaleReadings: [createOffScaleReading('hi', -30)],
+    },
+  });
+
+  expect(await screen.findByLabelText('50% of readings in range')).toBeOnTheScreen();
 });

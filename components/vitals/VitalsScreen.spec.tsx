@@ -1,7 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { HOUR_MS } from '../../lib/time/localDate';
-import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createGlucoseReading, createOffScaleReading } from '../../test/glucoseFactories';
 import { createTestInsulin } from '../../test/medicationFactories';
 import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
@@ -110,6 +110,17 @@ describe('weight goal', () => {
 
     expect(await screen.findByText('Keep steady')).toBeOnTheScreen();
     expect(screen.queryByText(/55\.8/)).toBeNull();
+  });
+
+  it("refers a loss beside a meter's HI to a doctor", async () => {
+    const records = {
+      vitals: [createVital('weight', 96)],
+      offScaleReadings: [createOffScaleReading('hi', -600)],
+    };
+
+    await renderApp({ route: '/vitals?tab=weight', records });
+
+    expect(await screen.findByText('Please tell your doctor')).toBeOnTheScreen();
   });
 
   it('refers a loss beside a very high reading to a doctor', async () => {

@@ -35,7 +35,10 @@ test('quiz', async ({ page }) => {
   await captureScreen(page, 'lessons/quiz-question');
   await page.getByRole('button', { name: 'Check answer' }).click();
   await captureScreen(page, 'lessons/quiz-explanation');
-  await page.getByRole('button', { name: 'Next question' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Lessons' }).click();
+  await captureScreen(page, 'lessons/list-quiz-unfinished');
+  await page.getByRole('button', { name: 'Continue the quiz' }).click();
   await answerQuiz(page, quiz.slice(1), 2);
   await captureScreen(page, 'lessons/quiz-retry');
   await page.getByRole('button', { name: 'Try again' }).click();

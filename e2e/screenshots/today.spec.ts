@@ -1,4 +1,7 @@
 import accounts from '../../dev/accounts.json';
+import { getLocalDate } from '../../lib/time/timeZone';
+import { TEST_TIME_ZONE } from '../../test/createProfile';
+import { createActivity, createVital } from '../../test/vitalFactories';
 import { createMember, navigateTo, openApp, signInUser, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -21,6 +24,28 @@ test('Today without a meter', async ({ page }) => {
   await navigateTo(page, '/unknown');
   await captureScreen(page, 'today/not-found');
 });
+
+for (const { name, profile, daysAgo } of [
+  { name: 'no-meter-filled', profile: {}, daysAgo: 1 },
+  { name: 'no-meter-large-text', profile: { largeText: true }, daysAgo: 9 },
+]) {
+  test(`Today without a meter: ${name}`, async ({ page }) => {
+    const today = getLocalDate(new Date(), TEST_TIME_ZONE);
+    const user = await createMember(
+      { hasMeter: false, condition: 'prediabetes', ...profile },
+      {
+        vitals: [
+          createVital('weight', 97.4, daysAgo, {}, today),
+          createVital('steps', 4320, 0, {}, today),
+        ],
+        activities: [createActivity(45, 0, {}, today)],
+      },
+    );
+    await openApp(page, { user });
+    await page.getByText('2.6 kg down').waitFor();
+    await captureScreen(page, `today/${name}`);
+  });
+}
 
 test('Today on a new phone', async ({ page }) => {
   await page.route('**/sync*', () => undefined);

@@ -1,4 +1,5 @@
 import { calculateGlucoseStatistics, countFeedback } from '../glucose/glucoseStatistics';
+import type { MeterReading } from '../glucose/meterReading';
 import type { StoredRecord } from '../store/records';
 import {
   addLocalDays,
@@ -19,7 +20,7 @@ const MIN_VERY_HIGH_COUNT = 2;
 export interface SummaryRecords {
   activities: readonly StoredRecord<'activities'>[];
   foodLogs: readonly StoredRecord<'foodLogs'>[];
-  glucose: readonly StoredRecord<'glucose'>[];
+  glucose: readonly MeterReading[];
   vitals: readonly StoredRecord<'vitals'>[];
 }
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useRecordsInRange } from '../accounts/useRecords';
+import { useMeterReadingsInRange } from '../glucose/useGlucose';
 import type { DateRange } from '../time/localDate';
 
 import { summarizeProgramme, type ProgrammeSummary } from './programmeSummary';
@@ -16,7 +17,7 @@ interface SummaryResult {
 export function useProgrammeSummary(range: DateRange): SummaryResult {
   const activities = useRecordsInRange('activities', range);
   const foodLogs = useRecordsInRange('foodLogs', range);
-  const glucose = useRecordsInRange('glucose', range);
+  const glucose = useMeterReadingsInRange(range);
   const vitals = useRecordsInRange('vitals', range);
   const results = [activities, foodLogs, glucose, vitals];
   const summary = useMemo(

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
 import { useMemberProfile } from '../accounts/useAccount';
-import { useRecords, useRecordsInRange } from '../accounts/useRecords';
-import { VERY_HIGH_THRESHOLD_MGDL } from '../glucose/classifyGlucose';
+import { useRecords } from '../accounts/useRecords';
+import { classifyReading } from '../glucose/meterReading';
+import { useMeterReadingsInRange } from '../glucose/useGlucose';
 import { getTrailingRange } from '../time/localDate';
 import { useToday } from '../time/useClock';
 import { findLatestVital, type Vital } from './vitalRecords';
@@ -29,6 +30,6 @@ export function useWeightStatus(): WeightStatus {
 /** Weight loss beside very high readings can be a symptom, so it is never celebrated. */
 export function useHasRecentVeryHighGlucose(): boolean {
   const range = getTrailingRange(useToday(), VERY_HIGH_LOOKBACK_DAY_COUNT);
-  const { records } = useRecordsInRange('glucose', range);
-  return records.some((reading) => reading.valueMgdl > VERY_HIGH_THRESHOLD_MGDL);
+  const { records } = useMeterReadingsInRange(range);
+  return records.some((reading) => classifyReading(reading) === 'very_high');
 }

@@ -23,7 +23,7 @@ export interface StepStatistics {
   dayCount: number;
   /** Over the days that have a record. Today is unfinished, so it counts only when it is alone. */
   dailyMean: number;
-  bestDayCount: number;
+  maxStepCount: number;
   goalDayCount: number;
 }
 
@@ -66,7 +66,7 @@ export function calculateStepStatistics(
   return {
     dayCount: vitals.length,
     dailyMean: Math.round(calculateMean(averagedDays.map((vital) => vital.value1))),
-    bestDayCount: Math.max(...vitals.map((vital) => vital.value1)),
+    maxStepCount: Math.max(...vitals.map((vital) => vital.value1)),
     goalDayCount: vitals.filter((vital) => vital.value1 >= stepGoal).length,
   };
 }

@@ -22,16 +22,16 @@ export function prepareStepsChart(input: ChartInput): PreparedChart {
   };
   if (statistics === null) return { data, figures: [], summary: '' };
 
-  const { dayCount, dailyMean, bestDayCount, goalDayCount } = statistics;
+  const { dayCount, dailyMean, maxStepCount, goalDayCount } = statistics;
   return {
     data,
     figures: [
       { value: formatNumber(dailyMean), label: 'daily average' },
-      { value: formatNumber(bestDayCount), label: 'best day' },
+      { value: formatNumber(maxStepCount), label: 'best day' },
       { value: String(goalDayCount), label: goalDayCount === 1 ? 'day at goal' : 'days at goal' },
     ],
     summary:
       `Steps chart, ${formatCount(dayCount, 'day')}: average ${formatNumber(dailyMean)} a day, ` +
-      `best day ${formatNumber(bestDayCount)}. Goal of ${goalText} reached on ${formatCount(goalDayCount, 'day')}.`,
+      `best day ${formatNumber(maxStepCount)}. Goal of ${goalText} reached on ${formatCount(goalDayCount, 'day')}.`,
   };
 }
