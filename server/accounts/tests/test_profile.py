@@ -144,3 +144,9 @@ def test_database_rejects_weight_out_of_range(member):
 
 def test_coach_profile_has_same_fields_as_member(coach_client, member_client):
     assert coach_client.get("/me").json().keys() == member_client.get("/me").json().keys()
+
+
+def test_new_member_has_the_default_activity_goals(member_client):
+    profile = member_client.get("/me").json()
+
+    assert (profile["stepGoal"], profile["weeklyActivityMinutes"]) == (7000, 150)
