@@ -2,16 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { listIngredients, searchDrugs, type DrugSuggestion } from '../../lib/medications/drugList';
+import { listIngredients } from '../../lib/medications/drugList';
 import { joinWithAnd, KIND_LABELS } from '../../lib/medications/formatMedication';
 import type { MedicationFormValues } from '../../lib/medications/medicationForm';
 import { MAX_NAME_LENGTH, validateName } from '../../lib/medications/medicationRules';
+import { searchDrugs, type DrugSuggestion } from '../../lib/medications/searchDrugs';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { TextInputField } from '../ui/TextInputField';
+import { IngredientQuestion } from './IngredientQuestion';
 
 interface DrugNameFieldProps {
   control: Control<MedicationFormValues>;
+  isTablet: boolean;
   onNameChange: (name: string) => void;
 }
 
@@ -20,22 +23,23 @@ function describeSuggestion({ name, product }: DrugSuggestion): string {
   return product.kind ? KIND_LABELS[product.kind] : '';
 }
 
-/** Low and high guidance depends on the ingredients, so the member sees what was recognised. */
 function describeIngredients(name: string): string {
   if (name.trim() === '') return 'Start typing, then pick from the list or keep your own words.';
   const ingredients = listIngredients(name);
-  if (ingredients.length === 0)
-    return 'Not in our list? That is fine. Add the ingredient from the box, so our safety tips fit you.';
-  return `Contains ${joinWithAnd(ingredients)}. If the box lists more, add them to the name.`;
+  if (ingredients.length === 0) return 'This name is not in our list. You can still use it.';
+  return `Contains ${joinWithAnd(ingredients)}. Check this against the box.`;
 }
 
-export function DrugNameField({ control, onNameChange }: DrugNameFieldProps): ReactElement {
+export function DrugNameField({ control, isTablet, onNameChange }: DrugNameFieldProps): ReactElement {
   const {
     field: { ref, value: name, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'name', rules: { validate: validateName } });
   const [isSuggesting, setIsSuggesting] = useState(false);
   const suggestions = isSuggesting ? searchDrugs(name.slice(0, MAX_NAME_LENGTH)) : [];
+  const isPrefixOfSuggestion = suggestions.some((suggestion) =>
+    suggestion.name.toLowerCase().startsWith(name.trim().toLowerCase()),
+  );
 
   function changeName(nextName: string, isTyped: boolean): void {
     onChange(nextName);
@@ -82,6 +86,9 @@ export function DrugNameField({ control, onNameChange }: DrugNameFieldProps): Re
             />
           )}
         </ListCard>
+      )}
+      {isTablet && !isPrefixOfSuggestion && (
+        <IngredientQuestion name={name} onNameChange={(nextName) => changeName(nextName, false)} />
       )}
     </>
   );

@@ -95,6 +95,7 @@ export function MedicationFields({
       <Stack>
         <DrugNameField
           control={control}
+          isTablet={kind === 'oral'}
           onNameChange={(nextName) =>
             original ? clearInheritedAmount(original, nextName) : applyDrugDefaults(nextName)
           }

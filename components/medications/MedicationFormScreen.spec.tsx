@@ -61,6 +61,28 @@ describe('adding a medication offline', () => {
     expect(listMedications()).toMatchObject([{ name: 'Bitter gourd capsule', times: [] }]);
   });
 
+  it('takes the classes of an unknown brand from the chosen ingredients', async () => {
+    const listMedications = await renderForm('new');
+    await fillForm('Sugarex M', '2');
+    await pressControl('Metformin', 'checkbox');
+    await pressControl('Glimepiride', 'checkbox');
+
+    await pressControl('Save medication');
+
+    expect(listMedications()).toMatchObject([
+      { name: 'Sugarex M (glimepiride + metformin)', drugClasses: ['biguanide', 'sulfonylurea'] },
+    ]);
+  });
+
+  it('offers the ingredients of any unknown name on request', async () => {
+    await renderForm('new');
+    await fillForm('Sugarex', '2');
+
+    await pressControl('It is a diabetes tablet');
+
+    expect(screen.getByRole('checkbox', { name: 'Gliclazide' })).not.toBeChecked();
+  });
+
   it('defaults a weekly drug to one weekday', async () => {
     const listMedications = await renderForm('new');
     await fillForm('Trulicity', '1,5');

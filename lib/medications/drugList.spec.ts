@@ -2,8 +2,9 @@ import drugClassCases from '../../server/contracts/drug_class_cases.json';
 import drugProducts from '../../server/medications/content/drugs.json';
 import { createTestMedication } from '../../test/medicationFactories';
 import { getActiveDrugClasses, getDrugKey, resolveDrugClasses } from './drugClasses';
-import { matchDrugProducts, searchDrugs } from './drugList';
+import { listIngredients, matchDrugProducts } from './drugList';
 import { stopMedication } from './scheduleEdits';
+import { searchDrugs } from './searchDrugs';
 
 const names = drugProducts.flatMap((product) => product.names);
 
@@ -19,6 +20,37 @@ describe('drug list', () => {
       ),
     );
     expect(mismatches).toEqual([]);
+  });
+
+  it('resolves each alias to its own product alone', () => {
+    const mismatches = drugProducts.flatMap((product) =>
+      (product.aliases ?? []).filter(
+        (alias) => matchDrugProducts(alias).length !== 1 || matchDrugProducts(alias)[0] !== product,
+      ),
+    );
+    expect(mismatches).toEqual([]);
+  });
+
+  it('adds the ingredients of each suffix to each name', () => {
+    const mismatches = drugProducts.flatMap(({ names, aliases = [], suffixes = {}, ingredients }) =>
+      Object.entries(suffixes).flatMap(([suffix, addedIngredients]) =>
+        [...names, ...aliases]
+          .map((name) => `${name} ${suffix}`)
+          .filter(
+            (name) =>
+              listIngredients(name).sort().join() !==
+              [...ingredients, ...addedIngredients].sort().join(),
+          ),
+      ),
+    );
+    expect(mismatches).toEqual([]);
+  });
+
+  it.each([
+    ['Lantus insulin', 'Insulin glargine'],
+    ['Ozempic (semaglutide)', 'Semaglutide injection'],
+  ])('resolves %s to one product', (name, expectedName) => {
+    expect(matchDrugProducts(name).map((product) => product.names[0])).toEqual([expectedName]);
   });
 
   it('suggests each name first when it is typed in full', () => {

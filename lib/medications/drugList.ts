@@ -1,5 +1,3 @@
-import MiniSearch from 'minisearch';
-
 import drugProducts from '../../server/medications/content/drugs.json';
 import type { DrugClass, MedicationKind } from './types';
 
@@ -9,6 +7,8 @@ export interface DrugProduct {
   names: string[];
   /** Recognised in free text, but never suggested. */
   aliases?: string[];
+  /** The ingredients that a suffix adds to any of the names, as `M` adds metformin. */
+  suffixes?: Record<string, string[]>;
   ingredients: string[];
   drugClasses: DrugClass[];
   /** Null when the aliases do not tell the form, as in "Humulin". */
@@ -16,94 +16,108 @@ export interface DrugProduct {
   isWeekly?: boolean;
 }
 
-export interface DrugSuggestion {
-  name: string;
-  product: DrugProduct;
+export const DRUG_PRODUCTS = drugProducts as DrugProduct[];
+
+interface NamePattern {
+  words: string[];
+  products: DrugProduct[];
 }
 
-const PRODUCTS = drugProducts as DrugProduct[];
-const MAX_SUGGESTION_COUNT = 5;
-const MIN_QUERY_LENGTH = 2;
+/** A word this short is a suffix, and counts only directly after the word that it belongs to. */
+const MAX_SUFFIX_LENGTH = 2;
+/** The unit of `1 g` or `8 pm` would otherwise read as a suffix. */
+const TIME_OR_GRAMS_PATTERN = /\d ?[ap]m\b|(?:^|[^\d.])(?:[12]|[01]\.5) ?gm?\b/g;
+/** Short words that tell the release form or strength, and add no ingredient. */
+const FORM_WORDS = 'sr er xr mr pr cr ir xl od md dt ds ls ld mg tab usp ip hcl'.split(' ');
+const COMBINATION_WORD_PATTERN = /^([a-z]{1,3}|plus|trio|total|rapid|gold)$/;
 
-/** `Glycomet-GP2` becomes `glycomet`, `gp`, `2`. */
-function splitIntoWords(text: string): string[] {
+/** `Glycomet™-GP2` becomes `glycomet`, `gp`, `2`. */
+export function splitIntoWords(text: string): string[] {
   return (
     text
+      .replace(/™/g, ' ')
       .normalize('NFKC')
       .toLowerCase()
+      .replace(TIME_OR_GRAMS_PATTERN, ' ')
       .match(/[a-z]+|\d+/g) ?? []
   );
 }
 
-function createDrugIndex() {
-  const suggestions = PRODUCTS.flatMap((product) =>
-    product.names.map((name): DrugSuggestion => ({ name, product })),
-  );
-  const nameSearch = new MiniSearch({ fields: ['name'], tokenize: splitIntoWords });
-  nameSearch.addAll(suggestions.map(({ name }, id) => ({ id, name })));
-
-  const patterns = PRODUCTS.flatMap((product) =>
-    [...product.names, ...(product.aliases ?? [])].map((name) => ({
-      words: splitIntoWords(name),
-      product,
-    })),
-  );
-  return { suggestions, nameSearch, patterns };
+function isLetterWord(word: string): boolean {
+  return word >= 'a';
 }
 
-let drugIndex: ReturnType<typeof createDrugIndex> | undefined;
-
-function getDrugIndex(): ReturnType<typeof createDrugIndex> {
-  return (drugIndex ??= createDrugIndex());
+function listPatterns(product: DrugProduct): NamePattern[] {
+  const variants = Object.entries(product.suffixes ?? {}).map(([suffix, ingredients]) => ({
+    words: [suffix.toLowerCase()],
+    products: DRUG_PRODUCTS.filter(({ names }) => ingredients.includes(names[0]?.toLowerCase())),
+  }));
+  return [...product.names, ...(product.aliases ?? [])].flatMap((name) => {
+    const words = splitIntoWords(name);
+    return [{ words: [], products: [] }, ...variants].map((variant) => ({
+      words: [...words, ...variant.words],
+      products: [product, ...variant.products],
+    }));
+  });
 }
 
-/** Names that start with `query` come first (exact, then single generics); the rest rank by relevance. */
-export function searchDrugs(query: string): DrugSuggestion[] {
-  const queryText = splitIntoWords(query).join(' ');
-  if (queryText.length < MIN_QUERY_LENGTH) return [];
-  const { suggestions, nameSearch } = getDrugIndex();
-  const results = nameSearch
-    .search(queryText, {
-      prefix: true,
-      fuzzy: (word) => (word.length > 3 ? 0.25 : false),
-      maxFuzzy: 2,
-      combineWith: 'AND',
-    })
-    .map(({ id }) => id as number);
-  const hasPrefix = (id: number): boolean =>
-    splitIntoWords(suggestions[id].name).join(' ').startsWith(queryText);
-  const getRank = (id: number): number => {
-    const { name, product } = suggestions[id];
-    if (splitIntoWords(name).join(' ') === queryText) return 0;
-    return 2 * product.ingredients.length + (name === product.names[0] ? 0 : 1);
-  };
-  const prefixResults = results
-    .filter(hasPrefix)
-    .sort((first, second) => getRank(first) - getRank(second) || first - second);
-  return [...new Set([...prefixResults, ...results])]
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map((id) => suggestions[id]);
+let patterns: NamePattern[] | undefined;
+
+function containsPattern(words: string[], pattern: NamePattern): boolean {
+  return pattern.words.every((word, index) => {
+    if (!words.includes(word)) return false;
+    if (index === 0 || word.length > MAX_SUFFIX_LENGTH || !isLetterWord(word)) return true;
+    return ` ${words.filter(isLetterWord).join(' ')} `.includes(
+      ` ${pattern.words[index - 1]} ${word} `,
+    );
+  });
+}
+
+/** The most specific name wins, so `Glycomet GP 2` is the combination and not plain `Glycomet`. */
+function matchPatterns(words: string[]): NamePattern[] {
+  patterns ??= DRUG_PRODUCTS.flatMap(listPatterns);
+  const matches = patterns.filter((pattern) => containsPattern(words, pattern));
+  return matches.filter(
+    (match) =>
+      !matches.some(
+        (other) =>
+          other.words.length > match.words.length &&
+          match.words.every((word) => other.words.includes(word)),
+      ),
+  );
 }
 
 /**
- * Returns the products that free text names. The most specific name wins, so `Glycomet GP 2` is
- * the combination and not plain `Glycomet`. Typos are not corrected here, because many real
+ * Returns the products that free text names. Typos are not corrected here, because many real
  * brands are one letter away from an unrelated drug.
  */
 export function matchDrugProducts(text: string): DrugProduct[] {
-  const words = splitIntoWords(text);
-  const containsAll = (superset: string[], subset: string[]): boolean =>
-    subset.every((word) => superset.includes(word));
-  const matches = getDrugIndex().patterns.filter((pattern) => containsAll(words, pattern.words));
-  const specificMatches = matches.filter(
-    (match) =>
-      !matches.some(
-        (other) => other.words.length > match.words.length && containsAll(other.words, match.words),
-      ),
+  const products = [
+    ...new Set(matchPatterns(splitIntoWords(text)).flatMap((pattern) => pattern.products)),
+  ];
+  // In `Lantus insulin`, the word without a form only repeats the class of the brand.
+  return products.filter(
+    ({ kind, drugClasses }) =>
+      kind !== null ||
+      !products.some((other) => other.kind !== null && other.drugClasses.includes(drugClasses[0])),
   );
-  return [...new Set(specificMatches.map((match) => match.product))];
 }
 
 export function listIngredients(text: string): string[] {
   return [...new Set(matchDrugProducts(text).flatMap((product) => product.ingredients))];
+}
+
+/** True when a known name has an unknown suffix or the prefix `Tri`, which can stand for an ingredient. */
+export function hasUnknownSuffix(text: string): boolean {
+  const words = splitIntoWords(text);
+  const knownWords = matchPatterns(words).flatMap((pattern) => pattern.words);
+  if (words.includes('tri') && !knownWords.includes('tri')) return true;
+  return words
+    .filter((word) => isLetterWord(word) && !FORM_WORDS.includes(word))
+    .some(
+      (word, index, letterWords) =>
+        knownWords.includes(letterWords[index - 1]) &&
+        !knownWords.includes(word) &&
+        COMBINATION_WORD_PATTERN.test(word),
+    );
 }
