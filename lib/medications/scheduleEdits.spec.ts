@@ -1,3 +1,4 @@
+import scheduleEditCases from '../../server/contracts/schedule_edit_cases.json';
 import {
   createScheduledLog,
   createTestInsulin,
@@ -8,6 +9,7 @@ import { listDoseItems } from './doseHistory';
 import { listDoseOccurrences } from './doseOccurrences';
 import { listMedicationChanges, listMedicationsInUse } from './scheduleChanges';
 import {
+  ALL_WEEKDAYS,
   archiveMedication,
   editMedication,
   moveScheduleToZone,
@@ -193,4 +195,21 @@ describe('21:00 New York insulin on a phone in London', () => {
     );
     expect(listInstants(moved)).toEqual(['2027-01-13T02:00:00.000Z', '2027-01-13T21:00:00.000Z']);
   });
+});
+
+it.each(scheduleEditCases)('selects the first day times of an edit: $case', (editCase) => {
+  const { storedTimes, storedWeekdays = ALL_WEEKDAYS, editedAt, times } = editCase;
+  const stored = createTestInsulin({
+    timeZone: 'America/New_York',
+    times: storedTimes,
+    weekdays: storedWeekdays,
+  });
+
+  const edited = editMedication(
+    stored,
+    { ...stored, times, weekdays: ALL_WEEKDAYS },
+    createContext(`2027-01-12T${editedAt}:00-05:00`),
+  );
+
+  expect(edited.firstDayTimes).toEqual(editCase.expectedFirstDayTimes);
 });

@@ -3,7 +3,7 @@
 The app sends every field. These defaults serve REST clients that send the basic fields only.
 """
 
-from datetime import timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 from rest_framework.exceptions import ValidationError
@@ -17,6 +17,7 @@ from medications.selectors import find_medication, has_marked_dose
 from medications.serializers import ScheduleSerializer
 
 REGIMEN_COLUMNS = ["dose_amount", "dose_unit", "times", "weekdays", "time_zone"]
+MISSED_AFTER = timedelta(hours=2)
 
 
 def complete_medication(medication: Medication) -> None:
@@ -52,8 +53,7 @@ def _continue_history(medication: Medication, stored: Medication | None) -> None
         medication.previous_schedules = stored.previous_schedules
         return
 
-    local_now = get_current_time().astimezone(ZoneInfo(medication.time_zone))
-    today = local_now.date()
+    today = get_current_time().astimezone(ZoneInfo(medication.time_zone)).date()
     if stored:
         medication.previous_schedules = [
             *stored.previous_schedules,
@@ -63,14 +63,45 @@ def _continue_history(medication: Medication, stored: Medication | None) -> None
         medication.start_date = today + timedelta(days=1)
         medication.first_day_times = medication.times
         return
-    current_minute = local_now.time().replace(second=0, microsecond=0)
-    existing_times = []
-    if stored and stored.active:
-        existing_times = stored.first_day_times if stored.start_date == today else stored.times
     medication.start_date = today
-    medication.first_day_times = [
-        time for time in medication.times if time >= current_minute or time in existing_times
+    medication.first_day_times = _list_first_day_times(
+        medication, existing_times=_list_dose_times(stored, today) if stored else []
+    )
+
+
+def _get_dose_instant(medication: Medication, local_date: date, dose_time: time) -> datetime:
+    return datetime.combine(local_date, dose_time, ZoneInfo(medication.time_zone)).astimezone(UTC)
+
+
+def _list_dose_times(medication: Medication, local_date: date) -> list[time]:
+    """Return the times at which the latest schedule of medication has a dose on local_date."""
+    if local_date.isoweekday() not in medication.weekdays:
+        return []
+    times = medication.first_day_times if medication.start_date == local_date else medication.times
+    return [
+        dose_time
+        for dose_time in times
+        if medication.stopped_at is None
+        or _get_dose_instant(medication, local_date, dose_time) <= medication.stopped_at
     ]
+
+
+def _list_first_day_times(medication: Medication, *, existing_times: list[time]) -> list[time]:
+    """Apply the app's rule; both sides run contracts/schedule_edit_cases.json.
+
+    A past time yields a dose only if existing_times has it, or if it is still due and replaces
+    one of existing_times.
+    """
+    now = get_current_time()
+    kept_times, due_times = [], []
+    for dose_time in sorted(medication.times):
+        elapsed = now - _get_dose_instant(medication, medication.start_date, dose_time)
+        if dose_time in existing_times or elapsed < timedelta(minutes=1):
+            kept_times.append(dose_time)
+        elif elapsed < MISSED_AFTER:
+            due_times.append(dose_time)
+    replaced_count = max(0, len(existing_times) - len(kept_times))
+    return sorted(kept_times + due_times[:replaced_count])
 
 
 def _starts_new_schedule(medication: Medication, stored: Medication) -> bool:

@@ -3,7 +3,7 @@ from datetime import date, timedelta
 import pytest
 from django.db import IntegrityError
 
-from medications.models import Medication
+from medications.models import ALL_WEEKDAYS, Medication
 from medications.selectors import get_active_drug_classes
 from tests.support import (
     build_operation,
@@ -107,6 +107,29 @@ def test_edit_without_history_starts_tomorrow_after_a_marked_dose(member, member
     medication = member_client.put("/medications/glargine", build_medication(doseAmount=12)).json()
 
     assert date.fromisoformat(medication["startDate"]) == today + timedelta(days=1)
+
+
+@pytest.mark.parametrize(
+    "case", read_contract("schedule_edit_cases.json"), ids=lambda case: case["case"]
+)
+def test_edit_without_history_selects_first_day_times(member, member_client, time_machine, case):
+    time_machine.move_to(f"2027-01-12T{case['editedAt']}:00-05:00", tick=False)
+    daily_fields = {"timeZone": "America/New_York", "weekdays": ALL_WEEKDAYS}
+    create_record(
+        member,
+        "medications",
+        id="glargine",
+        startDate="2027-01-01",
+        timeZone="America/New_York",
+        times=case["storedTimes"],
+        weekdays=case.get("storedWeekdays", ALL_WEEKDAYS),
+    )
+
+    response = member_client.put(
+        "/medications/glargine", build_medication(times=case["times"], **daily_fields)
+    )
+
+    assert response.json()["firstDayTimes"] == case["expectedFirstDayTimes"]
 
 
 def test_rename_without_history_adds_no_schedule(member, member_client):
