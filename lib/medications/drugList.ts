@@ -47,18 +47,34 @@ function isLetterWord(word: string): boolean {
   return word >= 'a';
 }
 
-function listPatterns(product: DrugProduct): NamePattern[] {
-  const variants = Object.entries(product.suffixes ?? {}).map(([suffix, ingredients]) => ({
-    words: [suffix.toLowerCase()],
-    products: DRUG_PRODUCTS.filter(({ names }) => ingredients.includes(names[0]?.toLowerCase())),
+function listNamePatterns(product: DrugProduct): NamePattern[] {
+  return [...product.names, ...(product.aliases ?? [])].map((name) => ({
+    words: splitIntoWords(name),
+    products: [product],
   }));
-  return [...product.names, ...(product.aliases ?? [])].flatMap((name) => {
-    const words = splitIntoWords(name);
-    return [{ words: [], products: [] }, ...variants].map((variant) => ({
-      words: [...words, ...variant.words],
-      products: [product, ...variant.products],
+}
+
+function listSuffixPatterns(product: DrugProduct): NamePattern[] {
+  return Object.entries(product.suffixes ?? {}).flatMap(([suffix, ingredients]) => {
+    const addedProducts = DRUG_PRODUCTS.filter(({ names }) =>
+      ingredients.includes(names[0]?.toLowerCase()),
+    );
+    return listNamePatterns(product).map(({ words }) => ({
+      words: [...words, suffix.toLowerCase()],
+      products: [product, ...addedProducts],
     }));
   });
+}
+
+/** A listed name replaces the suffix pattern with the same words. */
+function createPatterns(): NamePattern[] {
+  const getKey = ({ words }: NamePattern): string => [...words].sort().join();
+  const namePatterns = DRUG_PRODUCTS.flatMap(listNamePatterns);
+  const nameKeys = new Set(namePatterns.map(getKey));
+  return [
+    ...namePatterns,
+    ...DRUG_PRODUCTS.flatMap(listSuffixPatterns).filter((pattern) => !nameKeys.has(getKey(pattern))),
+  ];
 }
 
 let patterns: NamePattern[] | undefined;
@@ -75,7 +91,7 @@ function containsPattern(words: string[], pattern: NamePattern): boolean {
 
 /** The most specific name wins, so `Glycomet GP 2` is the combination and not plain `Glycomet`. */
 function matchPatterns(words: string[]): NamePattern[] {
-  patterns ??= DRUG_PRODUCTS.flatMap(listPatterns);
+  patterns ??= createPatterns();
   const matches = patterns.filter((pattern) => containsPattern(words, pattern));
   return matches.filter(
     (match) =>
