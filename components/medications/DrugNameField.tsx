@@ -30,7 +30,11 @@ function describeIngredients(name: string): string {
   return `Contains ${joinWithAnd(ingredients)}. Check this against the box.`;
 }
 
-export function DrugNameField({ control, isTablet, onNameChange }: DrugNameFieldProps): ReactElement {
+export function DrugNameField({
+  control,
+  isTablet,
+  onNameChange,
+}: DrugNameFieldProps): ReactElement {
   const {
     field: { ref, value: name, onChange, onBlur },
     fieldState,

@@ -84,7 +84,7 @@ export function MedicationsScreen(): ReactElement {
             hasMarkAllButton
           />
           {hasSchedule && doseRemindersEnabled && (
-            <ReminderDelayWarning advice="Check your doses here each day." />
+            <ReminderDelayWarning channel="doses" advice="Check your doses here each day." />
           )}
           {insulins.length > 0 && (
             <>

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useLocalValue, useMemberProfile } from '../../lib/accounts/useAccount';
+import { useMemberProfile } from '../../lib/accounts/useAccount';
 import { listTodayDoseItems, type DoseItem } from '../../lib/medications/doseHistory';
 import { useDoseData } from '../../lib/medications/useDoseData';
-import { NOTIFICATION_PERMISSION } from '../../lib/reminders/notificationPermission';
 import { countDaysBetween } from '../../lib/time/localDate';
 import { getLocalDate } from '../../lib/time/timeZone';
-import { PermissionNotice } from '../reminders/PermissionNotice';
+import { DoseRemindersOffNotice } from '../reminders/DoseRemindersOffNotice';
 import { ListItem } from '../ui/ListItem';
 import { TodayDoseList } from './TodayDoseList';
 import { TravelQuestion } from './TravelQuestion';
@@ -56,10 +55,7 @@ export function TodayDosesCard(): ReactElement | null {
     data.medications.some(({ active }) => active),
   );
   const { doseRemindersEnabled, enrolment } = useMemberProfile();
-  const [permission] = useLocalValue(NOTIFICATION_PERMISSION);
-  // A new phone skips onboarding, so nothing else asks for the permission there.
-  const needsPermission =
-    permission === 'undetermined' &&
+  const expectsReminders =
     doseRemindersEnabled &&
     data.medications.some(({ active, times }) => active && times.length > 0);
   const isPastInvitation =
@@ -67,9 +63,7 @@ export function TodayDosesCard(): ReactElement | null {
   if (data.medications.length === 0 && isPastInvitation) return null;
   return (
     <>
-      {needsPermission && (
-        <PermissionNotice message="This phone cannot remind you of your doses yet." />
-      )}
+      {expectsReminders && <DoseRemindersOffNotice />}
       <TravelQuestion data={data} />
       <TodayDoseList
         items={openItems.slice(0, MAX_ROW_COUNT)}

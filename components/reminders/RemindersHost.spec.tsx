@@ -155,6 +155,50 @@ describe('permission', () => {
   });
 });
 
+describe('a muted Android channel', () => {
+  it.each([
+    ['/', { doses: 'blocked' }, 'Dose reminders are off'],
+    ['/medications', { doses: 'silent' }, 'Dose reminders are silent'],
+    ['/settings/reminders', { recheck: 'blocked' }, 'Recheck reminders are off'],
+  ])('on %s, %j shows "%s"', async (route, channelStatuses, expectedTitle) => {
+    await renderWithMetformin(route, { channelStatuses });
+
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('is named beside the recheck countdown', async () => {
+    const { getAccount, clock } = await renderWithMetformin('/', {
+      channelStatuses: { recheck: 'silent' },
+    });
+    const reading = { id: 'low', valueMgdl: 62, context: 'random', note: '' };
+    await act(() => saveGlucoseReading(getAccount(), { ...reading, takenAt: clock.getNow() }));
+
+    await act(async () => router.push('/glucose/low'));
+
+    expect(await screen.findByText('Recheck reminders are silent')).toBeOnTheScreen();
+  });
+
+  it('links to the settings of that channel', async () => {
+    const { notifier } = await renderWithMetformin('/', { channelStatuses: { doses: 'blocked' } });
+
+    await pressControl('Open phone settings');
+
+    expect(notifier.openedSettings).toEqual(['doses']);
+  });
+
+  it('stops warning when the member returns with it switched on', async () => {
+    const { notifier, clock } = await renderWithMetformin('/', {
+      channelStatuses: { doses: 'blocked' },
+    });
+    await screen.findByText('Dose reminders are off');
+    notifier.channelStatuses = {};
+
+    await act(async () => clock.emitChange());
+
+    expect(screen.queryByText('Dose reminders are off')).toBeNull();
+  });
+});
+
 describe('without exact alarms', () => {
   it('still schedules the recheck 15 minutes after a low', async () => {
     const { getAccount, notifier, clock } = await renderWithMetformin('/', {

@@ -1,6 +1,8 @@
 import type { Clock } from '../../lib/services/Clock';
 import type {
+  ChannelStatus,
   LocalNotification,
+  NotificationChannel,
   NotificationResponse,
   Notifier,
 } from '../../lib/services/Notifier';
@@ -10,7 +12,9 @@ export interface FakeNotifier extends Notifier {
   permission: PermissionStatus;
   /** The member's answer to the next permission prompt. */
   promptResult: PermissionStatus;
-  openedSettings: ('notifications' | 'exactAlarms')[];
+  /** A channel without an entry is audible. */
+  channelStatuses: Partial<Record<NotificationChannel, ChannelStatus>>;
+  openedSettings: ('notifications' | 'exactAlarms' | NotificationChannel)[];
   /** Simulates a tap on the notification with `id`, or on its Snooze action. */
   respondToNotification(id: string, action: NotificationResponse['action']): void;
 }
@@ -26,6 +30,7 @@ export function createFakeNotifier({ clock }: { clock: Pick<Clock, 'getNow'> }):
   const notifier: FakeNotifier = {
     permission: 'granted',
     promptResult: 'granted',
+    channelStatuses: {},
     openedSettings: [],
     hasExactAlarmSetting: false,
     getPermission: async () => notifier.permission,
@@ -33,6 +38,7 @@ export function createFakeNotifier({ clock }: { clock: Pick<Clock, 'getNow'> }):
       if (notifier.permission === 'undetermined') notifier.permission = notifier.promptResult;
       return notifier.permission;
     },
+    getChannelStatus: async (channel) => notifier.channelStatuses[channel] ?? 'audible',
     async scheduleNotification(notification) {
       notificationsById.set(notification.id, notification);
     },
@@ -52,6 +58,7 @@ export function createFakeNotifier({ clock }: { clock: Pick<Clock, 'getNow'> }):
       listeners.forEach((listener) => listener({ action, notification }));
     },
     openNotificationSettings: async () => void notifier.openedSettings.push('notifications'),
+    openChannelSettings: async (channel) => void notifier.openedSettings.push(channel),
     openExactAlarmSettings: async () => void notifier.openedSettings.push('exactAlarms'),
   };
   return notifier;

@@ -6,6 +6,7 @@ import { listTodayDoseItems } from '../medications/doseHistory';
 import { createTaskQueue } from '../store/createTaskQueue';
 import { addLocalDays } from '../time/localDate';
 import { getToday } from '../time/useClock';
+import { refreshChannelStatuses } from './channelStatuses';
 import { refreshNotificationPermission } from './notificationPermission';
 import { planReminders, type ReminderInput } from './planReminders';
 import { reconcileReminders, type ReconcileOptions } from './reconcileReminders';
@@ -65,5 +66,6 @@ export function refreshReminders(
       now: input.now,
       isDoseUnanswered: (doseKey) => unansweredKeys.includes(doseKey),
     });
+    await refreshChannelStatuses(account);
   });
 }

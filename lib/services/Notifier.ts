@@ -3,6 +3,9 @@ import type { PermissionStatus } from './PermissionStatus';
 /** One Android channel each, so that muting tips leaves dose reminders on. */
 export type NotificationChannel = 'doses' | 'recheck' | 'tips' | 'messages';
 
+/** What the member chose for one channel in Android's settings. Always `audible` on iOS. */
+export type ChannelStatus = 'audible' | 'silent' | 'blocked';
+
 export interface LocalNotification {
   /** Scheduling an id that is already pending replaces that notification. */
   id: string;
@@ -27,6 +30,7 @@ export interface Notifier {
   hasExactAlarmSetting: boolean;
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  getChannelStatus(channel: NotificationChannel): Promise<ChannelStatus>;
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   /** Cancels every pending notification and dismisses every delivered one. */
@@ -40,6 +44,8 @@ export interface Notifier {
    */
   subscribeToResponses(listener: (response: NotificationResponse) => void): () => void;
   openNotificationSettings(): Promise<void>;
+  /** Android only. */
+  openChannelSettings(channel: NotificationChannel): Promise<void>;
   /** Resolves when the member returns to the app. */
   openExactAlarmSettings(): Promise<void>;
 }

@@ -1,12 +1,17 @@
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 
 import { createDeviceNotifier } from './createDeviceNotifier';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'android', Version: 34 } }));
-jest.mock('expo-constants', () => ({}));
-jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'com.example.app' } } }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { CHANNEL_NOTIFICATION_SETTINGS: 'channel-settings' },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
+  AndroidImportance: { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
+  getNotificationChannelAsync: jest.fn(),
   PermissionStatus: { GRANTED: 'granted' },
   getPermissionsAsync: jest.fn(),
   SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -85,4 +90,27 @@ it.each([
   Notifications.getPermissionsAsync.mockResolvedValue(permission);
 
   expect(await createDeviceNotifier().getPermission()).toBe(expectedStatus);
+});
+
+it.each([
+  [{ importance: Notifications.AndroidImportance.NONE }, 'blocked'],
+  [{ importance: Notifications.AndroidImportance.MIN }, 'silent'],
+  [{ importance: Notifications.AndroidImportance.LOW }, 'silent'],
+  [{ importance: Notifications.AndroidImportance.DEFAULT }, 'audible'],
+  [null, 'audible'],
+])('reports the channel %j as %s', async (channel, expectedStatus) => {
+  Notifications.getNotificationChannelAsync.mockResolvedValue(channel);
+
+  expect(await createDeviceNotifier().getChannelStatus('doses')).toBe(expectedStatus);
+});
+
+it('opens the settings of one channel', async () => {
+  await createDeviceNotifier().openChannelSettings('recheck');
+
+  expect(startActivityAsync).toHaveBeenCalledWith('channel-settings', {
+    extra: {
+      'android.provider.extra.APP_PACKAGE': 'com.example.app',
+      'android.provider.extra.CHANNEL_ID': 'recheck',
+    },
+  });
 });

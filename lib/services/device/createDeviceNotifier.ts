@@ -3,7 +3,7 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { LocalNotification, NotificationChannel, Notifier } from '../Notifier';
+import type { ChannelStatus, LocalNotification, NotificationChannel, Notifier } from '../Notifier';
 import type { PermissionStatus } from '../PermissionStatus';
 
 const DOSE_CATEGORY_ID = 'dose';
@@ -14,8 +14,8 @@ const MIN_TRIGGER_DELAY_MS = 2000;
 
 // Android fixes a channel's importance when it is created, so a change needs a new channel id.
 const CHANNELS: Record<NotificationChannel, Notifications.NotificationChannelInput> = {
-  doses: { name: 'Daily reminders', importance: Notifications.AndroidImportance.HIGH },
-  recheck: { name: 'Recheck timer', importance: Notifications.AndroidImportance.MAX },
+  doses: { name: 'Dose reminders', importance: Notifications.AndroidImportance.HIGH },
+  recheck: { name: 'Recheck reminders', importance: Notifications.AndroidImportance.MAX },
   tips: { name: 'Daily tip', importance: Notifications.AndroidImportance.LOW },
   messages: { name: 'Messages', importance: Notifications.AndroidImportance.DEFAULT },
 };
@@ -85,6 +85,16 @@ export function createDeviceNotifier(): Notifier {
       return isAllowed(await Notifications.requestPermissionsAsync()) ? 'granted' : 'denied';
     },
 
+    async getChannelStatus(channel): Promise<ChannelStatus> {
+      if (Platform.OS !== 'android') return 'audible';
+      await registration;
+      // The result is null before Android 8, which has no channels.
+      const settings = await Notifications.getNotificationChannelAsync(channel);
+      const { NONE, MIN, LOW } = Notifications.AndroidImportance;
+      if (settings?.importance === NONE) return 'blocked';
+      return settings && [MIN, LOW].includes(settings.importance) ? 'silent' : 'audible';
+    },
+
     async scheduleNotification(notification) {
       await registration;
       await Notifications.scheduleNotificationAsync({
@@ -135,6 +145,15 @@ export function createDeviceNotifier(): Notifier {
     },
 
     openNotificationSettings: () => Linking.openSettings(),
+
+    async openChannelSettings(channel) {
+      await startActivityAsync(ActivityAction.CHANNEL_NOTIFICATION_SETTINGS, {
+        extra: {
+          'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package,
+          'android.provider.extra.CHANNEL_ID': channel,
+        },
+      });
+    },
 
     async openExactAlarmSettings() {
       await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
