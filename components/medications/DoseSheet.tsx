@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
 
 import { useLocalValue, useProfile } from '../../lib/accounts/useAccount';
 import { formatDueTime } from '../../lib/medications/describeDose';
+import { getLoggedTime } from '../../lib/medications/doseLogs';
 import { getDoseStatus } from '../../lib/medications/doseOccurrences';
 import { listTakenDoses } from '../../lib/medications/takenDoses';
 import { DOSE_UNIT_LABELS, INJECTION_SITE_LABELS } from '../../lib/medications/formatMedication';
 import { validateTakenAt } from '../../lib/medications/medicationRules';
 import type { DoseData } from '../../lib/medications/useDoseData';
 import { NOTIFICATION_PERMISSION } from '../../lib/reminders/notificationPermission';
+import { EntryTimeInput } from '../records/EntryTimeInput';
 import { useDeleteRecord } from '../records/useDeleteRecord';
 import { useSnooze } from '../reminders/useSnooze';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomSheet } from '../ui/BottomSheet';
 import {
   FormCheckboxRow,
-  FormDateTimeInput,
   FormNumberInput,
   FormOptionChips,
   FormSelectInput,
@@ -141,13 +143,20 @@ export function DoseSheet(props: DoseSheetProps): ReactElement {
         rules={{ required: 'Choose when you took it.' }}
       />
       {form.timeChoice === 'other' && (
-        <FormDateTimeInput
+        <Controller
           control={control}
           name="otherTime"
-          label="Taken at"
-          isLabelHidden
-          maximumDate={data.now}
           rules={{ validate: form.validateOtherTime }}
+          render={({ field, fieldState }) => (
+            <EntryTimeInput
+              label="Taken at"
+              isLabelHidden
+              original={getLoggedTime(existingLog)}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
         />
       )}
       <FormNumberInput

@@ -1,3 +1,4 @@
+import { getEntryStamp, type LoggedTime } from '../time/entryStamp';
 import { MINUTE_MS } from '../time/localDate';
 import { getLocalStamp, getUtcOffsetMinutes } from '../time/timeZone';
 import { getScheduleDay, type DoseOccurrence } from './doseOccurrences';
@@ -30,6 +31,11 @@ export function createSkippedLog(occurrence: DoseOccurrence, timeZone: string): 
   };
 }
 
+export function getLoggedTime(log: DoseLog | undefined): LoggedTime | undefined {
+  if (!log?.takenAt) return undefined;
+  return { instant: log.takenAt, localDate: log.localDate, utcOffsetMinutes: log.utcOffsetMinutes };
+}
+
 export function createTakenLog(
   { medication, occurrence, existingLog, amount, takenAtMs }: DoseEntry,
   injectionSite: DoseLog['injectionSite'],
@@ -47,7 +53,10 @@ export function createTakenLog(
     Math.abs(Date.parse(existingLog.takenAt) - takenAtMs) < MINUTE_MS;
   if (existingLog && isSameMinute) return { ...existingLog, ...takenFields };
 
-  const stamp = getLocalStamp(takenAt, timeZone);
+  // A dose marked "on time" after a trip shows its schedule's time, not that of the phone's new zone.
+  const entryZone =
+    takenAtMs === occurrence?.scheduledAtMs ? occurrence.schedule.timeZone : timeZone;
+  const stamp = getEntryStamp(takenAt, entryZone, getLoggedTime(existingLog));
   const scheduledLog = existingLog?.scheduleTime
     ? existingLog
     : occurrence && createSkippedLog(occurrence, timeZone);
