@@ -75,9 +75,9 @@ interface DoseDayCardProps {
 }
 
 function DoseDayCard({ day, today, onOpenDose }: DoseDayCardProps): ReactElement {
-  const insulinTexts = (day.insulinTotals ? listInsulinTotals(day.insulinTotals) : [])
-    .filter(({ units }) => units > 0)
-    .map(({ label, units }) => `${label} ${formatDoseAmount(units, 'units')}`);
+  const insulinTexts = listInsulinTotals(day.insulinTotals).map(
+    ({ label, units }) => `${label} ${formatDoseAmount(units, 'units')}`,
+  );
   return (
     <Stack style={styles.day}>
       <Row wraps justify="between" align="baseline" gap="xs">

@@ -29,6 +29,7 @@ export function DoseListItem({ item, viewpoint, onPress }: DoseListItemProps): R
       subtitle={
         <>
           <StyledText variant="caption">{details.join(' · ')}</StyledText>
+          {dose.noteText ? <StyledText variant="caption">{dose.noteText}</StyledText> : null}
           {dose.takenText ? <StyledText variant="caption">{dose.takenText}</StyledText> : null}
           <SyncStateLabel state={syncState} />
         </>
@@ -37,6 +38,7 @@ export function DoseListItem({ item, viewpoint, onPress }: DoseListItemProps): R
       aria-label={[
         dose.name,
         ...details,
+        dose.noteText,
         dose.takenText || badge.label,
         SYNC_STATE_LABELS[syncState],
       ]

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { sumInsulinByDate, type InsulinTotals } from '../../lib/medications/doseHistory';
+import { sumInsulinTakenOn } from '../../lib/medications/doseHistory';
 import { listInsulinTotals } from '../../lib/medications/formatMedication';
 import type { Medication } from '../../lib/medications/types';
 import type { DoseData } from '../../lib/medications/useDoseData';
@@ -14,8 +14,6 @@ import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { LastTakenText } from './LastTakenText';
 
-const NO_UNITS: InsulinTotals = { basalUnits: 0, mealtimeUnits: 0, premixedUnits: 0 };
-
 interface InsulinCardProps {
   insulins: readonly Medication[];
   data: DoseData;
@@ -24,26 +22,25 @@ interface InsulinCardProps {
 
 export function InsulinCard({ insulins, data, onLogDose }: InsulinCardProps): ReactElement {
   const { isNarrow } = useTheme();
-  const totals = sumInsulinByDate(data.doseLogs).get(data.today) ?? NO_UNITS;
-  const shownTotals = listInsulinTotals(totals).filter(
-    ({ kind, units }) => units > 0 || insulins.some((insulin) => insulin.kind === kind),
-  );
+  const totals = listInsulinTotals(sumInsulinTakenOn(data.today, data.doseLogs, data.timeZone));
   return (
     <SurfaceCard>
-      <Row wraps justify="around">
-        {shownTotals.map(({ label, units }) => (
-          <StatValue
-            key={label}
-            value={String(units)}
-            unit={units === 1 ? 'unit' : 'units'}
-            label={`${label} today`}
-            color="medication"
-          />
-        ))}
-      </Row>
-      {insulins.map((insulin) => (
+      {totals.length > 0 && (
+        <Row wraps justify="around">
+          {totals.map(({ label, units }) => (
+            <StatValue
+              key={label}
+              value={String(units)}
+              unit={units === 1 ? 'unit' : 'units'}
+              label={`${label} today`}
+              color="medication"
+            />
+          ))}
+        </Row>
+      )}
+      {insulins.map((insulin, index) => (
         <Stack key={insulin.id}>
-          <Divider />
+          {(index > 0 || totals.length > 0) && <Divider />}
           <Row stacksWhenNarrow>
             <Stack gap="none" flex={!isNarrow}>
               <StyledText isBold>{insulin.name}</StyledText>

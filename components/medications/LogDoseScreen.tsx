@@ -20,7 +20,7 @@ export function LogDoseScreen(): ReactElement {
   if (activeMedications.length === 0) {
     return (
       <PageContainer title="Log a dose">
-        <NoMedicationsState />
+        <NoMedicationsState hasPastMedications={data.medications.length > 0} />
       </PageContainer>
     );
   }

@@ -32,6 +32,7 @@ import { Notice } from '../ui/Notice';
 import type { Option } from '../ui/option';
 import { Stack } from '../ui/Stack';
 import { DrugNameField } from './DrugNameField';
+import { ScheduleStartNotice } from './ScheduleStartNotice';
 import { TimesField } from './TimesField';
 import type { MedicationForm } from './useMedicationForm';
 
@@ -46,6 +47,7 @@ const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, index) => ({
 }));
 const FREQUENCY_OPTIONS: Option<Frequency>[] = [
   { value: 'daily', label: 'Every day' },
+  { value: 'weekly', label: 'Once a week' },
   { value: 'weekdays', label: 'Certain days' },
   { value: 'as_needed', label: 'As needed' },
 ];
@@ -64,7 +66,9 @@ export function MedicationFields({
   const appliedDefaults = useRef(getDrugDefaults('', today));
   const isWeeklyDrug = matchDrugProducts(name).some((product) => product.isWeekly);
   const isMoreThanWeekly =
-    frequency === 'daily' || (frequency === 'weekdays' && weekdays.length * times.length > 1);
+    frequency === 'daily' ||
+    (frequency === 'weekly' && times.length > 1) ||
+    (frequency === 'weekdays' && weekdays.length * times.length > 1);
   const zoneText =
     original && original.timeZone !== timeZone
       ? ` (${formatZoneName(original.timeZone)} time)`
@@ -78,7 +82,7 @@ export function MedicationFields({
     if (next.kind !== previous.kind) setValue('kind', next.kind);
     if (next.frequency !== previous.frequency) {
       setValue('frequency', next.frequency);
-      setValue('weekdays', next.weekdays);
+      setValue('weekday', next.weekday);
     }
   }
 
@@ -140,6 +144,18 @@ export function MedicationFields({
         layout="fill"
         options={FREQUENCY_OPTIONS}
       />
+      {frequency === 'weekly' && (
+        <FormOptionChips
+          control={control}
+          name="weekday"
+          label="Which day"
+          options={WEEKDAY_OPTIONS}
+          rules={{
+            validate: (value, values) =>
+              values.frequency !== 'weekly' || value !== null || 'Choose a day.',
+          }}
+        />
+      )}
       {frequency === 'weekdays' && (
         <FormMultiOptionChips
           control={control}
@@ -160,6 +176,7 @@ export function MedicationFields({
       {frequency !== 'as_needed' && (
         <TimesField control={control} label={`At what time${zoneText}`} />
       )}
+      <ScheduleStartNotice control={control} original={original} />
     </Stack>
   );
 }

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useRecordSyncState } from '../../lib/accounts/useRecords';
-import { formatRegimen } from '../../lib/medications/formatMedication';
+import { useRecords, useRecordSyncState } from '../../lib/accounts/useRecords';
+import { formatDayAndTime, formatRegimen } from '../../lib/medications/formatMedication';
+import { findNextDose } from '../../lib/medications/nextDose';
+import { ALL_WEEKDAYS } from '../../lib/medications/scheduleEdits';
 import type { Medication } from '../../lib/medications/types';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { getLocalDate } from '../../lib/time/timeZone';
-import { useToday } from '../../lib/time/useClock';
+import { useNow, useTimeZone, useToday } from '../../lib/time/useClock';
 import { SyncStateLabel } from '../records/SyncStateLabel';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
@@ -16,13 +18,26 @@ interface MedicationListProps {
   onOpen?: (medication: Medication) => void;
 }
 
+function NextDoseText({ medication }: { medication: Medication }): ReactElement | null {
+  const now = useNow();
+  const timeZone = useTimeZone();
+  const nextDose = findNextDose(medication, { now, doseLogs: useRecords('doseLogs') });
+  if (!nextDose) return null;
+  return (
+    <StyledText variant="caption" color="medication">
+      {`Next ${formatDayAndTime(nextDose.scheduledAtMs, now, timeZone)}`}
+    </StyledText>
+  );
+}
+
 function MedicationRow({
   medication,
   onOpen,
 }: Pick<MedicationListProps, 'onOpen'> & { medication: Medication }): ReactElement {
   const today = useToday();
   const syncState = useRecordSyncState('medications', medication.id);
-  const { stoppedAt, startDate, timeZone } = medication;
+  const { stoppedAt, startDate, timeZone, weekdays } = medication;
+  const isDaily = weekdays.length === ALL_WEEKDAYS.length;
   return (
     <ListItem
       title={medication.name}
@@ -32,7 +47,8 @@ function MedicationRow({
           {stoppedAt && (
             <StyledText variant="caption">{`Stopped on ${formatLocalDate(getLocalDate(new Date(stoppedAt), timeZone), 'd MMMM yyyy')}`}</StyledText>
           )}
-          {!stoppedAt && startDate > today && (
+          {!stoppedAt && !isDaily && <NextDoseText medication={medication} />}
+          {!stoppedAt && isDaily && startDate > today && (
             <StyledText
               variant="caption"
               color="medication"

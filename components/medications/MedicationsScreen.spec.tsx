@@ -68,6 +68,21 @@ describe('dose status', () => {
     expect(await screen.findByText('0 of 1 taken')).toBeOnTheScreen();
   });
 
+  it('does not count an upcoming dose as one more to mark', async () => {
+    const medications = ['Amlodipine', 'Losartan', 'Aspirin'].map((name) =>
+      createTestMedication({ id: name, name }),
+    );
+
+    await renderMedications(
+      '08:05',
+      [...medications, createTestMedication({ times: ['20:00'] })],
+      [],
+      '/',
+    );
+
+    expect(await screen.findByText('Today’s doses')).toBeOnTheScreen();
+  });
+
   it('labels adherence as self-reported', async () => {
     const occurrences = listDoseOccurrences([metformin], {
       startDate: '2027-01-01',
@@ -231,6 +246,26 @@ describe('insulin', () => {
     expect(await screen.findByLabelText('10.5 units Mealtime today')).toBeOnTheScreen();
   });
 
+  it('counts a dose taken after midnight in the total of that day', async () => {
+    const [occurrence] = listOccurrencesOn(glargine, '2027-01-11');
+
+    await renderMedications(
+      '08:00',
+      [glargine],
+      [createScheduledLog(occurrence, '2027-01-12T00:20:00Z')],
+    );
+
+    expect(await screen.findByLabelText('10 units Basal today')).toBeOnTheScreen();
+  });
+
+  it('shows the unmarked basal dose of last night on Today', async () => {
+    await renderMedications('08:00', [glargine], [], '/');
+
+    expect(
+      await screen.findByRole('button', { name: /Yesterday, 9:00\spm, Missed/ }),
+    ).toBeOnTheScreen();
+  });
+
   it.each(['0.4', '101'])('refuses %s units', async (amountText) => {
     const { listLogs } = await renderMedications('12:00', [bolus]);
 
@@ -294,5 +329,34 @@ describe('insulin', () => {
     await pressControl('Log dose: NovoRapid');
 
     expect(screen.getByText('Last time: left thigh')).toBeOnTheScreen();
+  });
+});
+
+describe('a weekly injection due on Friday', () => {
+  const ozempic = createTestMedication({
+    id: 'ozempic',
+    name: 'Ozempic',
+    kind: 'other',
+    doseAmount: 0.5,
+    weekdays: [5],
+  });
+  const earlyLog = createScheduledLog(
+    listOccurrencesOn(ozempic, '2027-01-15')[0],
+    '2027-01-12T09:00:00Z',
+  );
+
+  it.each([
+    ['unmarked', [], 'Next on Fri 15 January at 8:00 am'],
+    ['taken early', [earlyLog], 'Next on Fri 22 January at 8:00 am'],
+  ])('shows its next dose when %s', async (_, doseLogs, expectedText) => {
+    await renderMedications('12:00', [ozempic], doseLogs);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows a dose taken three days early as the last one', async () => {
+    await renderMedications('12:00', [ozempic], [earlyLog], '/medications/log');
+
+    expect(await screen.findByText('Last taken at 9:00 am')).toBeOnTheScreen();
   });
 });

@@ -73,7 +73,7 @@ export function MedicationsScreen(): ReactElement {
         />
       )}
       {activeMedications.length === 0 ? (
-        <NoMedicationsState />
+        <NoMedicationsState hasPastMedications={medications.length > 0} />
       ) : (
         <>
           <SectionLabel>Today</SectionLabel>

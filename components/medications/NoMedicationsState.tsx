@@ -3,11 +3,15 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '../ui/EmptyState';
 
-export function NoMedicationsState(): ReactElement {
+export function NoMedicationsState({
+  hasPastMedications,
+}: {
+  hasPastMedications: boolean;
+}): ReactElement {
   return (
     <EmptyState
       drawing="medication"
-      title="No medications yet"
+      title={hasPastMedications ? 'No current medications' : 'No medications yet'}
       message="Add what you take, and we will remind you when a dose is due."
       action={{
         label: 'Add a medication',

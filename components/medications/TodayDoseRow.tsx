@@ -5,11 +5,10 @@ import { formatDueTime, formatLastTaken } from '../../lib/medications/describeDo
 import type { DoseItem } from '../../lib/medications/doseHistory';
 import type { DoseOccurrence } from '../../lib/medications/doseOccurrences';
 import { findRecentDose } from '../../lib/medications/doseSafety';
-import { isInsulinKind } from '../../lib/medications/drugClasses';
 import { formatDoseAmount } from '../../lib/medications/formatMedication';
 import type { DoseData } from '../../lib/medications/useDoseData';
-
-import { spacing } from '../../lib/theme/tokens';
+import { useTheme } from '../../lib/theme/ThemeProvider';
+import { sizes, spacing } from '../../lib/theme/tokens';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { HOUR_MS } from '../../lib/time/localDate';
 import { ActionButton } from '../ui/ActionButton';
@@ -42,6 +41,7 @@ function UnmarkedDoseControls({
   showsMissedAdvice,
   onOpen,
 }: TodayDoseRowProps & { occurrence: DoseOccurrence }): ReactElement | null {
+  const { isNarrow } = useTheme();
   const { medication, schedule, scheduledAtMs } = occurrence;
   const nowMs = data.now.getTime();
   const isMissed = item.status === 'missed';
@@ -54,8 +54,7 @@ function UnmarkedDoseControls({
   );
   // A missed dose has its own advice, so it names a recent dose without the warning.
   const hasWarning = recentDose !== undefined && !isMissed;
-  const showsLastTaken =
-    !hasWarning && (recentDose !== undefined || isInsulinKind(medication.kind));
+  const showsLastTaken = !hasWarning && (recentDose !== undefined || medication.kind !== 'oral');
   const hasPendingAmount =
     (medication.doseAmount !== schedule.doseAmount || medication.doseUnit !== schedule.doseUnit) &&
     medication.startDate > data.today;
@@ -65,11 +64,20 @@ function UnmarkedDoseControls({
 
   return (
     <Stack style={styles.controls}>
-      {showsLastTaken && <LastTakenText medication={medication} data={data} />}
-      {hasPendingAmount && (
-        <StyledText variant="caption">
-          {`Your change to ${formatDoseAmount(medication.doseAmount, medication.doseUnit)} starts on ${formatLocalDate(medication.startDate, 'EEEE')}.`}
-        </StyledText>
+      {(showsLastTaken || hasPendingAmount || showsMissedAdvice) && (
+        <Stack gap="xxs" style={[styles.captions, !isNarrow && styles.indented]}>
+          {showsLastTaken && <LastTakenText medication={medication} data={data} />}
+          {hasPendingAmount && (
+            <StyledText variant="caption">
+              {`Your change to ${formatDoseAmount(medication.doseAmount, medication.doseUnit)} starts on ${formatLocalDate(medication.startDate, 'EEEE')}.`}
+            </StyledText>
+          )}
+          {showsMissedAdvice && (
+            <StyledText variant="caption" color="warning">
+              {MISSED_DOSE_ADVICE}
+            </StyledText>
+          )}
+        </Stack>
       )}
       {hasWarning && (
         <Notice
@@ -78,7 +86,6 @@ function UnmarkedDoseControls({
           message="That is close to this dose. If you are unsure, ask your pharmacist or doctor."
         />
       )}
-      {showsMissedAdvice && <StyledText variant="caption">{MISSED_DOSE_ADVICE}</StyledText>}
       {hasButtons && (
         <Row stacksWhenNarrow>
           <ActionButton
@@ -114,4 +121,8 @@ export function TodayDoseRow(props: TodayDoseRowProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ controls: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  controls: { paddingBottom: spacing.sm },
+  captions: { marginTop: -spacing.xs },
+  indented: { paddingLeft: sizes.tile + spacing.sm },
+});

@@ -46,7 +46,9 @@ export function TodayDosesCard(): ReactElement | null {
   const { openDose, doseSheet } = useDoseSheet(data);
   const items = listTodayDoseItems(data.medications, data.doseLogs, data.now, data.timeZone);
   const openItems = selectOpenDoses(items);
-  const hiddenCount = openItems.length - MAX_ROW_COUNT;
+  const hiddenCount = openItems
+    .slice(MAX_ROW_COUNT)
+    .filter(({ status }) => status !== 'upcoming').length;
   const summary = summarizeDoses(
     items.filter(
       ({ occurrence, atMs }) =>

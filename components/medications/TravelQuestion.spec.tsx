@@ -7,7 +7,7 @@ import {
   createUnscheduledLog,
 } from '../../test/medicationFactories';
 import { pressControl } from '../../test/pressControl';
-import { renderApp } from '../../test/renderApp';
+import { pickDateTime, renderApp } from '../../test/renderApp';
 
 const HOME_ZONE = 'America/New_York';
 const insulin = createTestInsulin({ timeZone: HOME_ZONE });
@@ -78,4 +78,64 @@ it('does not call the zone of the trip home time after the return', async () => 
 
   expect(screen.getByText('Keep London time')).toBeOnTheScreen();
   expect(screen.getByText('Move back to home time')).toBeOnTheScreen();
+});
+
+it('says how a move changes the gap between doses', async () => {
+  await renderInLondon();
+
+  expect(screen.getByText(/one gap between doses 5 hours shorter/)).toBeOnTheScreen();
+});
+
+it('links to the emergency number', async () => {
+  await renderInLondon();
+
+  await pressControl('Check my emergency number');
+
+  expect(screen).toHavePathname('/settings/region');
+});
+
+describe('when a dose of today is already due in the old zone', () => {
+  async function renderAfterReturn() {
+    const medications = [createTestInsulin({ timeZone: 'Europe/London' })];
+    await renderApp({ now: '2027-01-12T21:30:00Z', timeZone: HOME_ZONE, records: { medications } });
+  }
+
+  it('offers the move from tomorrow', async () => {
+    await renderAfterReturn();
+
+    expect(screen.getByText('9:00 pm here, from tomorrow')).toBeOnTheScreen();
+  });
+
+  it('says after the move that the dose keeps its time', async () => {
+    await renderAfterReturn();
+
+    await pressControl(/Move to local time/);
+
+    expect(screen.getByText(/doses of Insulin glargine stay on London time/)).toBeOnTheScreen();
+  });
+});
+
+describe('a dose from a trip', () => {
+  const tripInsulin = createTestInsulin({ timeZone: 'Europe/London', times: [] });
+
+  it('is edited on the clock where it was logged', async () => {
+    const phone = await renderApp({
+      route: '/medications/history',
+      now: '2027-01-12T15:00:00Z',
+      timeZone: HOME_ZONE,
+      records: {
+        medications: [tripInsulin],
+        doseLogs: [createUnscheduledLog(tripInsulin, '2027-01-10T02:00:00Z')],
+      },
+    });
+    await pressControl(/^Insulin glargine.*Taken/);
+    await pressControl(/^Taken at, time/);
+    await pickDateTime('2027-01-10T02:30');
+
+    await pressControl('Save changes');
+
+    expect(phone.getAccount().store.getRecords('doseLogs')).toMatchObject([
+      { takenAt: '2027-01-10T02:30:00.000Z', localDate: '2027-01-10', utcOffsetMinutes: 0 },
+    ]);
+  });
 });

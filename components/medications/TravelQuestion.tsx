@@ -1,18 +1,19 @@
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { useAccount, useLocalValue } from '../../lib/accounts/useAccount';
-import { getScheduledAtMs } from '../../lib/medications/doseOccurrences';
 import { formatZoneName, joinWithAnd } from '../../lib/medications/formatMedication';
 import { moveScheduleToZone } from '../../lib/medications/scheduleEdits';
 import {
-  getZoneChoiceLabels,
+  describeZoneChoices,
   HOME_TIME_KEPT_IN,
   listOtherZoneMedications,
   selectExampleMedication,
+  type ZoneChoice,
 } from '../../lib/medications/travel';
 import type { DoseData } from '../../lib/medications/useDoseData';
 import { formatTimeOfDay } from '../../lib/time/formatTime';
-import { getZonedTimeOfDay } from '../../lib/time/timeZone';
+import { ActionButton } from '../ui/ActionButton';
 import { Divider } from '../ui/Divider';
 import { ListItem } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
@@ -21,12 +22,31 @@ import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { useToast } from '../ui/ToastHost';
 import { LastTakenText } from './LastTakenText';
+import { PendingMoveNotice } from './PendingMoveNotice';
 import { useSaveWithUndo } from './useSaveWithUndo';
 
 interface TravelQuestionProps {
   data: DoseData;
   /** After the member keeps home time, shows a notice from which the answer can be changed. */
   showsAnswer?: boolean;
+}
+
+function ZoneChoiceItem({
+  choice,
+  onPress,
+}: {
+  choice: ZoneChoice;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <ListItem
+      icon={choice.isHome ? 'home' : 'airplane'}
+      tone="medication"
+      title={choice.label}
+      subtitle={choice.timeText}
+      onPress={onPress}
+    />
+  );
 }
 
 /** Asks whether schedules follow the phone into another zone. Home time holds until answered. */
@@ -38,7 +58,7 @@ export function TravelQuestion({
   const showToast = useToast();
   const saveMedications = useSaveWithUndo('medications');
   const [keptInZone, setKeptInZone] = useLocalValue(HOME_TIME_KEPT_IN);
-  const { now, today, timeZone, doseLogs } = data;
+  const { now, timeZone, doseLogs } = data;
   const medications = listOtherZoneMedications(data.medications, now, timeZone);
 
   // An answer lasts for one stay, so the next trip to the same zone asks again.
@@ -60,7 +80,7 @@ export function TravelQuestion({
     );
   }
 
-  if (medications.length === 0) return null;
+  if (medications.length === 0) return <PendingMoveNotice data={data} />;
   const scheduleZoneName = joinWithAnd([
     ...new Set(medications.map((medication) => formatZoneName(medication.timeZone))),
   ]);
@@ -77,9 +97,7 @@ export function TravelQuestion({
   }
 
   const example = selectExampleMedication(medications);
-  const { keepLabel, moveLabel } = getZoneChoiceLabels(example, timeZone);
-  const [time] = example.times;
-  const keptInstant = new Date(getScheduledAtMs(today, time, example.timeZone));
+  const { keep, move, gapText } = describeZoneChoices(example, timeZone, { now, doseLogs });
   return (
     <SurfaceCard>
       <Stack gap="xxs">
@@ -89,32 +107,25 @@ export function TravelQuestion({
         <StyledText>{`Your doses stay on ${scheduleZoneName} time until you choose.`}</StyledText>
       </Stack>
       <Stack gap="none">
-        <StyledText isBold>{`${example.name}, ${formatTimeOfDay(time)}`}</StyledText>
+        <StyledText isBold>{`${example.name}, ${formatTimeOfDay(example.times[0])}`}</StyledText>
         <LastTakenText medication={example} data={data} />
       </Stack>
       <Stack gap="none">
         <Divider />
-        <ListItem
-          icon="home"
-          tone="medication"
-          title={keepLabel}
-          subtitle={`${formatTimeOfDay(getZonedTimeOfDay(keptInstant, timeZone))} here`}
-          onPress={() => saveKeptInZone(timeZone)}
-        />
+        <ZoneChoiceItem choice={keep} onPress={() => saveKeptInZone(timeZone)} />
         <Divider />
-        <ListItem
-          icon="airplane"
-          tone="medication"
-          title={moveLabel}
-          subtitle={`${formatTimeOfDay(time)} here`}
-          onPress={moveToLocalTime}
-        />
+        <ZoneChoiceItem choice={move} onPress={moveToLocalTime} />
         <Divider />
       </Stack>
       <StyledText variant="caption">
-        This applies to all your doses. Moving changes the gap between two of them, so ask your
-        pharmacist if you are unsure.
+        {`This applies to all your doses. Moving makes one gap between doses ${gapText}, so ask your pharmacist if you are unsure.`}
       </StyledText>
+      <ActionButton
+        isCompact
+        variant="text"
+        label="Check my emergency number"
+        onPress={() => router.push('/settings/region')}
+      />
     </SurfaceCard>
   );
 }

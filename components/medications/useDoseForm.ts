@@ -4,7 +4,11 @@ import { getParsedValue, getValidationResult } from '../../lib/input/parseNumber
 import { listDoseItems } from '../../lib/medications/doseHistory';
 import { getScheduleInForce } from '../../lib/medications/doseLogs';
 import type { DoseOccurrence } from '../../lib/medications/doseOccurrences';
-import { findNearbyOccurrence, type DoseEntry } from '../../lib/medications/doseSafety';
+import {
+  findNearbyOccurrence,
+  NEARBY_DAY_COUNT,
+  type DoseEntry,
+} from '../../lib/medications/doseSafety';
 import { isInsulinKind } from '../../lib/medications/drugClasses';
 import { parseDoseAmount, validateTakenAt } from '../../lib/medications/medicationRules';
 import type { DoseLog, DoseUnit } from '../../lib/medications/types';
@@ -13,9 +17,6 @@ import { useServices } from '../../lib/services/ServicesContext';
 import { addLocalDays } from '../../lib/time/localDate';
 import { getLocalDate } from '../../lib/time/timeZone';
 import { useDoseActions } from './useDoseActions';
-
-/** Half of a weekly interval, rounded up. */
-const NEARBY_DAY_COUNT = 4;
 
 export type DoseTarget = Pick<DoseEntry, 'medication' | 'occurrence' | 'existingLog'>;
 export type TimeChoice = 'now' | 'scheduled' | 'other';

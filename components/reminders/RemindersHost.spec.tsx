@@ -173,7 +173,7 @@ describe('a muted Android channel', () => {
     const reading = { id: 'low', valueMgdl: 62, context: 'random', note: '' };
     await act(() => saveGlucoseReading(getAccount(), { ...reading, takenAt: clock.getNow() }));
 
-    await act(async () => router.push('/glucose/low'));
+    await act(async () => router.push('/glucose/result?id=low'));
 
     expect(await screen.findByText('Recheck reminders are silent')).toBeOnTheScreen();
   });

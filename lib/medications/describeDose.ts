@@ -14,20 +14,26 @@ export interface Viewpoint {
   timeZone: string;
 }
 
-/** The time on the phone's clock, with the day unless it is today and the home time if it differs. */
-export function formatDueTime(
+/** The time on the phone's clock, with the day unless it is today, and the schedule's if it differs. */
+function describeDueTime(
   { scheduledAtMs, schedule, time }: DoseOccurrence,
   { today, timeZone }: Viewpoint,
-): string {
+): { localText: string; zoneText: string } {
   const scheduledAt = new Date(scheduledAtMs);
   const { localDate, utcOffsetMinutes } = getLocalStamp(scheduledAt, timeZone);
   const localTime = getTimeOfDay(scheduledAt, utcOffsetMinutes);
   const dayText = localDate === today ? '' : `${formatRelativeDate(localDate, today)}, `;
-  const isHomeTime = localTime !== time && schedule.timeZone !== timeZone;
-  const homeText = isHomeTime
-    ? ` (${formatTimeOfDay(time)} in ${formatZoneName(schedule.timeZone)})`
-    : '';
-  return dayText + formatTimeOfDay(localTime) + homeText;
+  const isOtherZone = localTime !== time && schedule.timeZone !== timeZone;
+  return {
+    localText: dayText + formatTimeOfDay(localTime),
+    zoneText: isOtherZone ? `${formatTimeOfDay(time)} in ${formatZoneName(schedule.timeZone)}` : '',
+  };
+}
+
+/** `2:00 am (9:00 pm in New York)`. */
+export function formatDueTime(occurrence: DoseOccurrence, viewpoint: Viewpoint): string {
+  const { localText, zoneText } = describeDueTime(occurrence, viewpoint);
+  return zoneText ? `${localText} (${zoneText})` : localText;
 }
 
 export interface DoseDescription {
@@ -36,6 +42,8 @@ export interface DoseDescription {
   amountText: string;
   /** The schedule's wall-clock time, or the time of an unscheduled dose. */
   timeText: string;
+  /** `Unscheduled`, or the schedule's own time if it follows another zone than the phone. */
+  noteText: string;
   /** When a scheduled dose was really taken, if that differs from its time. */
   takenText: string;
 }
@@ -53,8 +61,8 @@ export function describeDoseItem(
     : '';
   const scheduleTime = occurrence?.time ?? log?.scheduleTime;
   const loggedScheduleText = scheduleTime ? formatTimeOfDay(scheduleTime) : '';
-  const scheduleText =
-    occurrence && viewpoint ? formatDueTime(occurrence, viewpoint) : loggedScheduleText;
+  const dueTime = occurrence && viewpoint && describeDueTime(occurrence, viewpoint);
+  const scheduleText = dueTime?.localText ?? loggedScheduleText;
   const takenAtText = log?.takenAt
     ? formatClockTime(
         log.takenAt,
@@ -68,7 +76,8 @@ export function describeDoseItem(
     kind: log?.kind ?? occurrence?.medication.kind ?? 'other',
     amountText:
       log?.amount != null ? formatDoseAmount(log.amount, log.doseUnit) : scheduledAmountText,
-    timeText: scheduleText || `${takenAtText}, unscheduled`,
+    timeText: scheduleText || takenAtText,
+    noteText: scheduleText ? (dueTime?.zoneText ?? '') : 'Unscheduled',
     takenText:
       scheduleText && takenAtText && takenAtText !== scheduleText ? `Taken at ${takenAtText}` : '',
   };

@@ -1,5 +1,6 @@
 import {
   createScheduledLog,
+  createTestInsulin,
   createTestMedication,
   createUnscheduledLog,
   listOccurrencesOn,
@@ -47,4 +48,11 @@ describe('a weekly dose missed on Monday at 08:00', () => {
     const edited = editMedication(weekly, { ...weekly, weekdays: [2] }, context);
     expect(listTodayStatuses(edited, '2027-01-12T09:00:00Z')).toEqual(['due']);
   });
+});
+
+it.each([
+  ['2027-01-12T08:59:00Z', ['missed', 'upcoming']],
+  ['2027-01-12T09:00:00Z', ['upcoming']],
+])('at %s, lists an unmarked 21:00 basal insulin as %j', (instant, expectedStatuses) => {
+  expect(listTodayStatuses(createTestInsulin(), instant)).toEqual(expectedStatuses);
 });

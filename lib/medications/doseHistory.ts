@@ -24,6 +24,8 @@ import type { DoseLog, Medication } from './types';
 const CARRY_OVER_MS = 6 * HOUR_MS;
 /** An unmarked weekly dose stays this long, which is less than half of its interval. */
 const WEEKLY_CARRY_OVER_DAY_COUNT = 3;
+/** An unmarked bedtime basal dose stays until the morning, which is half of its interval. */
+const BASAL_CARRY_OVER_MS = 12 * HOUR_MS;
 /** Doses further from now than this skip the slow zone conversion. */
 const MAX_DAY_LENGTH_MS = 25 * HOUR_MS;
 
@@ -70,24 +72,30 @@ export function listDoseItems(
   return items.sort((first, second) => first.atMs - second.atMs);
 }
 
-/** True for a recent dose of a current once-weekly schedule, with no other dose taken in its place. */
-function isOverdueWeeklyDose(
-  { medication, schedule, scheduledAtMs }: DoseOccurrence,
+/** Returns 0 for a dose that needs no longer carry-over than any other. */
+function getOverdueWindowMs({ medication, schedule }: DoseOccurrence): number {
+  if (schedule.times.length !== 1) return 0;
+  if (schedule.weekdays.length === 1) return WEEKLY_CARRY_OVER_DAY_COUNT * DAY_MS;
+  return medication.kind === 'insulin_basal' ? BASAL_CARRY_OVER_MS : 0;
+}
+
+/** True for a recent weekly or once-daily basal dose, with no other dose taken in its place. */
+function isOverdueDose(
+  occurrence: DoseOccurrence,
   doseLogs: readonly DoseLog[],
   now: Date,
 ): boolean {
-  const windowMs = WEEKLY_CARRY_OVER_DAY_COUNT * DAY_MS;
+  const { medication, schedule, scheduledAtMs } = occurrence;
+  const windowMs = getOverdueWindowMs(occurrence);
   const elapsedMs = now.getTime() - scheduledAtMs;
-  const isWeekly = schedule.weekdays.length * schedule.times.length === 1;
-  if (!isWeekly || !isSameRegimen(schedule, medication) || elapsedMs < 0 || elapsedMs >= windowMs)
-    return false;
+  if (elapsedMs < 0 || elapsedMs >= windowMs || !isSameRegimen(schedule, medication)) return false;
   const lastDose = findLastDose(indexTakenDoses(doseLogs), medication);
   return !lastDose || lastDose.takenAtMs < scheduledAtMs - windowMs;
 }
 
 /**
  * Returns the doses of today's date, those of other dates that fall on today (a schedule kept on
- * home time) or came due in the last hours, and overdue weekly doses. An unmarked dose of a
+ * home time) or came due in the last hours, and overdue doses. An unmarked dose of a
  * stopped medication is left out, so that nothing prompts for it.
  */
 export function listTodayDoseItems(
@@ -105,7 +113,7 @@ export function listTodayDoseItems(
     ({ date, atMs, occurrence, log }) => {
       if (occurrence && !log) {
         if (!occurrence.medication.active) return false;
-        if (isOverdueWeeklyDose(occurrence, doseLogs, now)) return true;
+        if (isOverdueDose(occurrence, doseLogs, now)) return true;
       }
       const elapsedMs = now.getTime() - atMs;
       return (
@@ -145,6 +153,22 @@ export function sumInsulinByDate(doseLogs: readonly DoseLog[]): Map<LocalDate, I
     totalsByDate.set(localDate, totals);
   }
   return totalsByDate;
+}
+
+/** Counts by the time of the injection, so that it agrees with "last taken" after midnight or a flight. */
+export function sumInsulinTakenOn(
+  date: LocalDate,
+  doseLogs: readonly DoseLog[],
+  timeZone: string,
+): InsulinTotals | undefined {
+  const logs = doseLogs.filter(
+    ({ kind, takenAt }) =>
+      isInsulinKind(kind) &&
+      takenAt !== null &&
+      Math.abs(Date.parse(takenAt) - Date.parse(date)) < 2 * DAY_MS &&
+      getLocalDate(new Date(takenAt), timeZone) === date,
+  );
+  return sumInsulinByDate(logs.map((log) => ({ ...log, localDate: date }))).get(date);
 }
 
 export interface DoseDay {

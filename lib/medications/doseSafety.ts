@@ -6,6 +6,8 @@ import type { DoseLog, Medication, MedicationKind, Schedule } from './types';
 
 /** How far back the dose checks and "last taken" look. */
 export const DOSE_LOOKBACK_DAY_COUNT = 30;
+/** How far a dose can be from the scheduled one that it counts as: half a week, rounded up. */
+export const NEARBY_DAY_COUNT = 4;
 
 const WEEK_MS = 7 * DAY_MS;
 /** A closer dose in another entry of the same drug is a duplicate entry, not a split regimen. */

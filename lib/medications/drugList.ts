@@ -73,7 +73,9 @@ function createPatterns(): NamePattern[] {
   const nameKeys = new Set(namePatterns.map(getKey));
   return [
     ...namePatterns,
-    ...DRUG_PRODUCTS.flatMap(listSuffixPatterns).filter((pattern) => !nameKeys.has(getKey(pattern))),
+    ...DRUG_PRODUCTS.flatMap(listSuffixPatterns).filter(
+      (pattern) => !nameKeys.has(getKey(pattern)),
+    ),
   ];
 }
 

@@ -83,12 +83,17 @@ export function formatMoment(instantMs: number, now: Date, timeZone: string): st
   return `${/\d/.test(dateText) ? `on ${dateText}` : dateText.toLowerCase()} ${timeText}`;
 }
 
-export function listInsulinTotals(
-  totals: InsulinTotals,
-): { kind: MedicationKind; label: string; units: number }[] {
+/** Like `formatMoment`, with `today` spelled out. */
+export function formatDayAndTime(instantMs: number, now: Date, timeZone: string): string {
+  return formatMoment(instantMs, now, timeZone).replace(/^at /, 'today at ');
+}
+
+/** Omits the kinds without units. */
+export function listInsulinTotals(totals?: InsulinTotals): { label: string; units: number }[] {
+  if (!totals) return [];
   return [
-    { kind: 'insulin_basal', label: 'Basal', units: totals.basalUnits },
-    { kind: 'insulin_bolus', label: 'Mealtime', units: totals.mealtimeUnits },
-    { kind: 'insulin_premixed', label: 'Premixed', units: totals.premixedUnits },
-  ];
+    { label: 'Basal', units: totals.basalUnits },
+    { label: 'Mealtime', units: totals.mealtimeUnits },
+    { label: 'Premixed', units: totals.premixedUnits },
+  ].filter(({ units }) => units > 0);
 }

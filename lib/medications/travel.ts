@@ -1,8 +1,12 @@
 import type { LocalValue } from '../store/openLocalState';
-import { getUtcOffsetMinutes } from '../time/timeZone';
-import { listSchedules } from './doseOccurrences';
+import { formatRelativeDate, formatTimeOfDay } from '../time/formatTime';
+import { HOUR_MS } from '../time/localDate';
+import { getLocalDate, getUtcOffsetMinutes, getZonedTimeOfDay } from '../time/timeZone';
+import type { DoseItem } from './doseHistory';
+import { getScheduledAtMs, listSchedules } from './doseOccurrences';
 import { isInsulinKind } from './drugClasses';
-import { formatZoneName } from './formatMedication';
+import { formatZoneName, joinWithAnd } from './formatMedication';
+import { moveScheduleToZone, type EditContext } from './scheduleEdits';
 import type { Medication } from './types';
 
 /** Returns the scheduled medications whose clock differs from the phone's at `now`. */
@@ -35,15 +39,51 @@ export function selectExampleMedication(medications: readonly Medication[]): Med
   );
 }
 
+export interface ZoneChoice {
+  label: string;
+  /** The first dose time of the medication under this choice, on the phone's clock. */
+  timeText: string;
+  isHome: boolean;
+}
+
 /** Home is the zone in which `medication` was added, so the labels also hold on the way back. */
-export function getZoneChoiceLabels(
+export function describeZoneChoices(
   medication: Medication,
   timeZone: string,
-): { keepLabel: string; moveLabel: string } {
+  context: EditContext,
+): { keep: ZoneChoice; move: ZoneChoice; gapText: string } {
   const homeZone = listSchedules(medication)[0].timeZone;
-  const keptName = medication.timeZone === homeZone ? 'home' : formatZoneName(medication.timeZone);
+  const today = getLocalDate(context.now, timeZone);
+  const [time] = medication.times;
+  const { startDate } = moveScheduleToZone(medication, timeZone, context);
+  const keptAtMs = getScheduledAtMs(startDate, time, medication.timeZone);
+  const shiftHours = (getScheduledAtMs(startDate, time, timeZone) - keptAtMs) / HOUR_MS;
+  const startText = formatRelativeDate(startDate, today).replace('Tomorrow', 'tomorrow');
+  const isKeptAtHome = medication.timeZone === homeZone;
   return {
-    keepLabel: `Keep ${keptName} time`,
-    moveLabel: timeZone === homeZone ? 'Move back to home time' : 'Move to local time',
+    keep: {
+      label: `Keep ${isKeptAtHome ? 'home' : formatZoneName(medication.timeZone)} time`,
+      timeText: `${formatTimeOfDay(getZonedTimeOfDay(new Date(keptAtMs), timeZone))} here`,
+      isHome: isKeptAtHome,
+    },
+    move: {
+      label: timeZone === homeZone ? 'Move back to home time' : 'Move to local time',
+      timeText: `${formatTimeOfDay(time)} here${startDate > today ? `, from ${startText}` : ''}`,
+      isHome: timeZone === homeZone,
+    },
+    gapText: `${Math.abs(shiftHours)} ${Math.abs(shiftHours) === 1 ? 'hour' : 'hours'} ${shiftHours < 0 ? 'shorter' : 'longer'}`,
   };
+}
+
+/** Returns a sentence about the open doses of `items` whose medication has left their zone. */
+export function describePendingMove(items: readonly DoseItem[]): string | null {
+  const occurrences = items
+    .flatMap(({ occurrence, status }) =>
+      occurrence && (status === 'due' || status === 'upcoming') ? [occurrence] : [],
+    )
+    .filter(({ schedule, medication }) => schedule.timeZone !== medication.timeZone);
+  if (occurrences.length === 0) return null;
+  const [{ schedule, medication }] = occurrences;
+  const names = [...new Set(occurrences.map((occurrence) => occurrence.medication.name))];
+  return `Today’s doses of ${joinWithAnd(names)} stay on ${formatZoneName(schedule.timeZone)} time. ${formatZoneName(medication.timeZone)} time starts after them.`;
 }

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useRecords, useRecordsInRange } from '../accounts/useRecords';
 import { addLocalDays, type LocalDate } from '../time/localDate';
 import { useNow, useTimeZone, useToday } from '../time/useClock';
-import { DOSE_LOOKBACK_DAY_COUNT } from './doseSafety';
+import { DOSE_LOOKBACK_DAY_COUNT, NEARBY_DAY_COUNT } from './doseSafety';
 import { indexTakenDoses, type TakenDoseIndex } from './takenDoses';
 import type { DoseLog, Medication } from './types';
 
@@ -29,8 +29,8 @@ export function useDoseData(dayCount = 0): DoseData {
   const unsortedMedications = useRecords('medications');
   const { records: doseLogs, ...loadStatus } = useRecordsInRange('doseLogs', {
     startDate: addLocalDays(today, -Math.max(dayCount, DOSE_LOOKBACK_DAY_COUNT)),
-    // A schedule on home time can be up to two dates ahead of the phone.
-    endDate: addLocalDays(today, 2),
+    // A weekly dose can be marked early, on a schedule that is up to two dates ahead of the phone.
+    endDate: addLocalDays(today, NEARBY_DAY_COUNT + 2),
   });
   const medications = useMemo(
     () =>
