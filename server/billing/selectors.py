@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, F, Q, QuerySet
@@ -48,6 +49,11 @@ def select_coaches_with_room() -> QuerySet[CoachProfile]:
         .filter(member_count__lt=F("capacity"))
         .order_by("member_count", "user__created_at")
     )
+
+
+def count_free_slots(coaches_with_room: QuerySet[Any]) -> int:
+    """`coaches_with_room` comes from `select_coaches_with_room`."""
+    return sum(coach.capacity - coach.member_count for coach in coaches_with_room)
 
 
 def list_expired_member_ids() -> list[UUID]:

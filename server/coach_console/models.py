@@ -48,12 +48,20 @@ class TargetChange(models.Model):
 
 
 class AuditAction(models.TextChoices):
+    LISTED_MEMBERS = "listed_members", "Coach viewed their member list"
     OPENED_MEMBER = "opened_member", "Coach opened the member"
     CHANGED_TARGETS = "changed_targets", "Coach changed targets"
+    RESOLVED_MESSAGES = "resolved_messages", "Coach set or undid No reply needed"
+    LISTED_ACCOUNTS = "listed_accounts", "Operator viewed the member list"
     OPENED_ACCOUNT = "opened_account", "Operator opened the account"
     GRANTED_PREMIUM = "granted_premium", "Operator granted premium"
     ENDED_PREMIUM = "ended_premium", "Operator ended premium"
     ASSIGNED_COACH = "assigned_coach", "Operator assigned a coach"
+    DELETED_ACCOUNT = "deleted_account", "Operator deleted the account"
+
+
+# Events of these actions cover many members and link to none.
+LIST_ACTIONS = (AuditAction.LISTED_MEMBERS, AuditAction.LISTED_ACCOUNTS)
 
 
 class AuditEvent(models.Model):

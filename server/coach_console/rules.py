@@ -1,7 +1,11 @@
+from datetime import timedelta
+
 from django.db import models
 
 WEEK_DAY_COUNT = 7
 MIN_SILENT_DAY_COUNT = 5
+# The app applies the same limit to its own clock, in lib/coachConsole/memberRows.ts.
+OVERDUE_AFTER = timedelta(hours=24)
 
 
 class MemberRisk(models.TextChoices):

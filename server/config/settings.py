@@ -72,6 +72,8 @@ ROOT_URLCONF = "config.urls"
 TEMPLATES = [
     {
         "BACKEND": "django.template.backends.django.DjangoTemplates",
+        # Ahead of the apps, so that these templates override those of django.contrib.admin.
+        "DIRS": [BASE_DIR / "coach_console" / "templates"],
         "APP_DIRS": True,
         "OPTIONS": {
             "context_processors": [

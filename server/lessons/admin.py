@@ -19,11 +19,15 @@ def delete_file_on_commit(file_name: str) -> None:
 @admin.register(LessonVideo)
 class LessonVideoAdmin(admin.ModelAdmin):
     list_display = ["week", "get_title"]
+    list_display_links = ["week", "get_title"]
     fields = ["week", "file"]
 
     @admin.display(description="Lesson")
     def get_title(self, video: LessonVideo) -> str:
         return get_lesson_title(video.week)
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        return super().changelist_view(request, {"title": "Lesson videos"})
 
     def get_form(self, *args: Any, **kwargs: Any) -> Any:
         # The default widget links to MEDIA_URL, which the server does not serve.

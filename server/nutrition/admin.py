@@ -1,12 +1,23 @@
+from functools import partial
 from typing import Any
 
 from django.contrib import admin
 from django.db.models import QuerySet
 from django.http import HttpRequest
+from django.urls import URLPattern, path
 
+from nutrition.admin_import import describe_serving, import_table
 from nutrition.forms import FoodForm
 from nutrition.models import Food
 from nutrition.services import restore_bundled_foods, save_operator_foods
+
+HELP_TEXTS = {
+    "everyday_rank": "Search lists staples first.",
+    "is_listed": "Clear this to withdraw the food from search. Earlier logs keep their copy.",
+    "source": "Members see this. Update it when you correct a figure.",
+    "is_estimate": "Clear this if the figures are measured, not computed from a recipe.",
+    "swap_ids": "Ids of foods to suggest instead, separated by commas.",
+}
 
 
 @admin.register(Food)
@@ -16,7 +27,7 @@ class FoodAdmin(admin.ModelAdmin):
     list_display = ["name", "region", "serving_label", "serving_g", "get_serving_carbs_g", "source"]
     list_filter = ["region", "everyday_rank", "is_estimate", "is_operator_managed", "is_listed"]
     ordering = ["everyday_rank", "name"]
-    readonly_fields = ["id", "is_operator_managed"]
+    readonly_fields = ["id", "describe_serving", "describe_origin"]
     search_fields = ["name", "aliases", "id"]
     fieldsets = [
         (None, {"fields": ["id", "name", "aliases", "region", "everyday_rank", "is_listed"]}),
@@ -25,12 +36,40 @@ class FoodAdmin(admin.ModelAdmin):
             "Nutrients per 100 g",
             {
                 "description": "Carbs include fibre. Leave fibre empty if it is unknown.",
-                "fields": ["kcal", "carbs_g", "protein_g", "fat_g", "fiber_g", "alcohol_g"],
+                "fields": [
+                    "kcal",
+                    "carbs_g",
+                    "protein_g",
+                    "fat_g",
+                    "fiber_g",
+                    "alcohol_g",
+                    "describe_serving",
+                ],
             },
         ),
-        ("Source", {"fields": ["source", "is_estimate", "is_operator_managed"]}),
+        ("Source", {"fields": ["source", "is_estimate", "describe_origin"]}),
         ("Lower-carb swaps", {"fields": ["swap_ids", "diets"]}),
     ]
+
+    def get_urls(self) -> list[URLPattern]:
+        view = self.admin_site.admin_view(partial(import_table, self))
+        return [path("import/", view, name="nutrition_food_import"), *super().get_urls()]
+
+    def get_form(self, *args: Any, **kwargs: Any) -> Any:
+        return super().get_form(*args, help_texts=HELP_TEXTS, **kwargs)
+
+    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        return super().changelist_view(request, {"title": "Foods"})
+
+    @admin.display(description="Members see")
+    def describe_serving(self, food: Food) -> str:
+        return describe_serving(food) if food.id else "Save the food to see its serving."
+
+    @admin.display(description="Values")
+    def describe_origin(self, food: Food) -> str:
+        if food.is_operator_managed or not food.id:
+            return "Set by an operator. App updates keep them."
+        return "Bundled. App updates replace them until you save this food."
 
     @admin.display(description="Carbs per serving (g)")
     def get_serving_carbs_g(self, food: Food) -> str:

@@ -20,8 +20,11 @@ def lock_member(member_id: UUID) -> User:
     return User.objects.select_for_update(no_key=True).get(id=member_id)
 
 
-def find_available_coach_id() -> UUID | None:
-    return select_coaches_with_room().values_list("pk", flat=True).first()
+def find_available_coach_id(preferred_coach: User | None = None) -> UUID | None:
+    coach_ids = select_coaches_with_room().values_list("pk", flat=True)
+    if preferred_coach and preferred_coach.id in coach_ids:
+        return preferred_coach.id
+    return coach_ids.first()
 
 
 def save_entitlement(*, member: User, tier: Tier, coach_id: UUID | None) -> None:

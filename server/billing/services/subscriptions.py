@@ -36,9 +36,10 @@ def redeem_receipt(*, member: User, receipt: str) -> None:
 
 
 @transaction.atomic
-def grant_premium(*, member: User, until: datetime) -> None:
+def grant_premium(*, member: User, until: datetime, coach: User | None = None) -> None:
     """Make member premium until `until`, replacing any earlier end date, and assign a coach.
 
+    A member without a coach gets `coach` if that one has room, or else the least-loaded one.
     If no coach has room, `assign_waiting_members` assigns one later.
     """
     if until <= get_current_time():
@@ -46,7 +47,7 @@ def grant_premium(*, member: User, until: datetime) -> None:
     member = lock_member(member.id)
     if member.role != Role.MEMBER or not member.is_active:
         raise AssignmentError(f"user {member.id} is not an active member")
-    _start_period(member, until, SubscriptionSource.OPERATOR, provider_id="")
+    _start_period(member, until, SubscriptionSource.OPERATOR, provider_id="", coach=coach)
 
 
 @transaction.atomic
@@ -69,7 +70,11 @@ def expire_subscription(*, member_id: UUID) -> None:
 
 
 def _start_period(
-    member: User, period_end: datetime, source: SubscriptionSource, provider_id: str
+    member: User,
+    period_end: datetime,
+    source: SubscriptionSource,
+    provider_id: str,
+    coach: User | None = None,
 ) -> None:
     Subscription.objects.update_or_create(
         member=member,
@@ -80,5 +85,5 @@ def _start_period(
             "provider_id": provider_id,
         },
     )
-    coach_id = member.coach_id or find_available_coach_id()
+    coach_id = member.coach_id or find_available_coach_id(preferred_coach=coach)
     save_entitlement(member=member, tier=Tier.PREMIUM, coach_id=coach_id)

@@ -4,7 +4,7 @@ from django.contrib import admin
 from django.http import HttpRequest
 
 from coach_console.admin.base import AccountAdmin
-from coach_console.models import AuditEvent
+from coach_console.models import LIST_ACTIONS, AuditEvent
 
 
 class AuditEventAdmin(AccountAdmin):
@@ -14,6 +14,7 @@ class AuditEventAdmin(AccountAdmin):
     list_display_links = None
     list_filter = ["action", "created_at"]
     list_select_related = ["actor", "member"]
+    list_title = "Who opened which member"
     ordering = ["-created_at"]
     search_fields = ["actor_name", "actor__email", "member__email"]
     search_help_text = "Search by a coach's name, or by anyone's e-mail address."
@@ -25,10 +26,9 @@ class AuditEventAdmin(AccountAdmin):
 
     @admin.display(description="Member")
     def get_member_email(self, event: AuditEvent) -> str:
+        if event.action in LIST_ACTIONS:
+            return "Whole list"
         return event.member.email if event.member else "Deleted account"
-
-    def changelist_view(self, request: HttpRequest, extra_context: Any = None) -> Any:
-        return super().changelist_view(request, {"title": "Who opened which member"})
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False

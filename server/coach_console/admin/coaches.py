@@ -3,58 +3,59 @@ from typing import Any
 from django import forms
 from django.contrib import admin, messages
 from django.db.models import Count, QuerySet
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
 from django.urls import reverse
 from django.utils.html import format_html
 
-from accounts.models import User
-from accounts.rules import normalize_email
-from billing.selectors import list_unassigned_member_ids
-from billing.services.coaches import deactivate_coach
-from coach_console.admin.base import AccountAdmin
-from coach_console.limits import MAX_COACH_CAPACITY
+from billing.selectors import count_free_slots, select_coaches_with_room
+from coach_console.admin.base import get_confirmation_data
+from coach_console.admin.filters import ATTENTION_LABELS, build_attention_filter
+from coach_console.admin.forms import CoachForm, NewCoachForm
+from coach_console.admin.users import UserAdmin
 from coach_console.models import Coach
-from coach_console.services.operations import create_coach, reactivate_coach, update_coach
+from coach_console.services.operations import (
+    create_coach,
+    deactivate_coaches,
+    reactivate_coach,
+    update_coach,
+)
 
 
-class CoachForm(forms.ModelForm):
-    capacity = forms.IntegerField(
-        min_value=0,
-        max_value=MAX_COACH_CAPACITY,
-        initial=Coach._meta.get_field("capacity").default,
-        help_text="The most members at one time. Lowering it moves nobody.",
+def format_member_link(member_count: int, **query: Any) -> str:
+    url = reverse("admin:coach_console_member_changelist", query=query)
+    return format_html('<a href="{}">{}</a>', url, member_count)
+
+
+class CoachAdmin(UserAdmin):
+    actions = ["deactivate_coaches", "reactivate_coaches", "delete_account"]
+    deletion_explanation = (
+        "This moves the coach's members to other coaches and removes the coach's notes and saved "
+        "replies. It cannot be undone. Their messages and audit entries keep their name."
     )
-
-    class Meta:
-        model = Coach
-        fields = ["name", "credentials", "capacity"]
-        help_texts = {"credentials": "Members see this under the coach's name."}
-
-
-class NewCoachForm(CoachForm):
-    email = forms.EmailField(
-        max_length=254, help_text="The coach signs in to the app with a code sent to this address."
-    )
-
-    def clean_email(self) -> str:
-        email = normalize_email(self.cleaned_data["email"])
-        if User.objects.filter(email=email).exists():
-            raise forms.ValidationError("This address already has an account. Use another one.")
-        return email
-
-
-class CoachAdmin(AccountAdmin):
-    actions = ["deactivate_coaches", "reactivate_coaches"]
-    allowed_lookups = ("is_active__exact",)
-    list_display = ["name", "get_email", "credentials", "get_member_link", "capacity", "is_active"]
-    list_filter = ["is_active"]
+    list_display = [
+        "name",
+        "get_email",
+        "credentials",
+        "get_member_link",
+        "capacity",
+        "get_overdue_link",
+        "get_status",
+    ]
+    list_title = "Coaches"
     ordering = ["-is_active", "name"]
-    readonly_fields = ["get_email", "get_member_link", "is_active"]
+    readonly_fields = ["get_email", "get_member_link", "get_status"]
     search_fields = ["name", "user__email"]
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Coach]:
         coaches = super().get_queryset(request).filter(user__is_active=True)
-        return coaches.select_related("user").annotate(member_count=Count("user__members"))
+        is_overdue = build_attention_filter("overdue", "user__members__")
+        return coaches.select_related("user").annotate(
+            member_count=Count("user__members"),
+            overdue_count=Count("user__members", filter=is_overdue),
+        )
+
+    def describe_row(self, row: Coach) -> str:
+        return f"{row.name} ({row.user.email})"
 
     def get_fields(self, request: HttpRequest, obj: Coach | None = None) -> list[Any]:
         if obj is None:
@@ -78,21 +79,39 @@ class CoachAdmin(AccountAdmin):
 
     @admin.display(description="Members", ordering="member_count")
     def get_member_link(self, coach: Any) -> str:
-        url = reverse("admin:coach_console_member_changelist", query={"coach": coach.pk})
-        return format_html('<a href="{}">{}</a>', url, coach.member_count)
+        return format_member_link(coach.member_count, coach=coach.pk)
 
-    @admin.action(description="Deactivate, and move their members", permissions=["change"])
-    def deactivate_coaches(self, request: HttpRequest, queryset: QuerySet[Coach]) -> None:
+    @admin.display(description=ATTENTION_LABELS["overdue"], ordering="overdue_count")
+    def get_overdue_link(self, coach: Any) -> str:
+        return format_member_link(coach.overdue_count, coach=coach.pk, attention="overdue")
+
+    @admin.display(description="Status", ordering="is_active")
+    def get_status(self, coach: Coach) -> str:
+        return "Active" if coach.is_active else "Deactivated"
+
+    @admin.action(description="Deactivate, and move their members…", permissions=["change"])
+    def deactivate_coaches(self, request: Any, queryset: QuerySet[Any]) -> HttpResponse | None:
+        form = forms.Form(get_confirmation_data(request))
+        if not form.is_valid():
+            member_count = sum(coach.member_count for coach in queryset)
+            other_coaches = select_coaches_with_room().exclude(pk__in=queryset.values("pk"))
+            explanation = (
+                f"Members to move: {member_count}. Room with the other coaches: "
+                f"{count_free_slots(other_coaches)}. Each member goes to the coach with the fewest "
+                "members, or waits if nobody has room. Reactivating does not bring them back. To "
+                "choose their next coach, first assign them from the Members page."
+            )
+            return self.render_confirmation(
+                request, queryset, form, title="Deactivate", explanation=explanation
+            )
         coaches = list(queryset)
-        # All at once, so that no member moves to a coach who is about to be deactivated.
-        Coach.objects.filter(pk__in=[coach.pk for coach in coaches]).update(is_active=False)
+        deactivate_coaches(coaches=[coach.user for coach in coaches])
         for coach in coaches:
-            deactivate_coach(coach=coach.user)
             self.log_change(request, coach, "Deactivated.")
-        self.message_user(request, f"Coaches deactivated and signed out: {len(coaches)}.")
-        if waiting_count := len(list_unassigned_member_ids()):
-            message = f"Premium members with no coach: {waiting_count}. Add a coach or capacity."
-            self.message_user(request, message, messages.WARNING)
+        message = f"Coaches deactivated and signed out: {len(coaches)}."
+        self.message_user(request, message, messages.SUCCESS)
+        self.warn_of_unassigned_members(request)
+        return None
 
     @admin.action(description="Reactivate", permissions=["change"])
     def reactivate_coaches(self, request: HttpRequest, queryset: QuerySet[Coach]) -> None:

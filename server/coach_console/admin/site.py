@@ -3,10 +3,12 @@ from typing import Any
 
 from django import forms
 from django.contrib.admin.forms import AdminAuthenticationForm
+from django.http import HttpRequest
 from django_otp import devices_for_user, verify_token
 from django_otp.admin import OTPAdminSite
 
 from accounts.rules import normalize_email
+from coach_console.admin.overview import list_overview_figures
 from common.errors import ThrottledError
 from common.throttling import RateLimit
 
@@ -47,9 +49,13 @@ class OperatorLoginForm(AdminAuthenticationForm):
 
 class OperatorSite(OTPAdminSite):
     enable_nav_sidebar = False
+    index_template = "coach_console/index.html"
     login_form = OperatorLoginForm
     login_template = "coach_console/login.html"
     site_header = "Steadyleaf"
     site_title = "Steadyleaf"
     site_url = None
     index_title = "Operations"
+
+    def index(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        return super().index(request, {"figures": list_overview_figures()})

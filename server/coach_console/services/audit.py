@@ -6,14 +6,14 @@ from coach_console.models import AuditAction, AuditEvent
 from common.clock import get_current_time
 
 
-def record_event(*, actor: User, member_id: UUID, action: AuditAction) -> None:
+def record_event(*, actor: User, member_id: UUID | None, action: AuditAction) -> None:
     actor_name = "Operator" if actor.is_staff else actor.coach_profile.name
     AuditEvent.objects.create(
         actor_id=actor.id, actor_name=actor_name, member_id=member_id, action=action
     )
 
 
-def record_read(*, actor: User, member_id: UUID, action: AuditAction) -> None:
+def record_read(*, actor: User, member_id: UUID | None, action: AuditAction) -> None:
     """Record a read, unless the same one was recorded within AUDIT_READ_WINDOW."""
     recent_events = AuditEvent.objects.filter(
         actor_id=actor.id,

@@ -1,5 +1,6 @@
 """What an operator does in the admin."""
 
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime, time
 from zoneinfo import ZoneInfo
 
@@ -9,11 +10,15 @@ from django_otp.plugins.otp_totp.models import TOTPDevice
 from accounts.choices import Role
 from accounts.limits import MAX_DISPLAY_NAME_LENGTH
 from accounts.models import User
+from accounts.services.deletion import request_account_deletion
+from accounts.tasks import purge_account
 from billing.models import CoachProfile
-from billing.services.coaches import assign_coach, assign_waiting_members
+from billing.services.coaches import assign_coach, assign_waiting_members, deactivate_coach
+from billing.services.entitlements import lock_coaches
 from billing.services.subscriptions import end_premium, grant_premium
 from coach_console.models import AuditAction
 from coach_console.services.audit import record_event
+from common.jobs import enqueue_after_commit
 
 
 @transaction.atomic
@@ -39,17 +44,43 @@ def reactivate_coach(*, coach: User) -> None:
 
 
 @transaction.atomic
-def update_membership(
-    *, operator: User, member: User, last_premium_date: date | None, coach: User | None
+def deactivate_coaches(*, coaches: Sequence[User]) -> None:
+    # All at once, so that no member moves to a coach who is about to be deactivated.
+    lock_coaches()
+    CoachProfile.objects.filter(user__in=coaches).update(is_active=False)
+    for coach in coaches:
+        deactivate_coach(coach=coach)
+
+
+@transaction.atomic
+def update_memberships(
+    *,
+    operator: User,
+    members: Iterable[User],
+    last_premium_date: date | None = None,
+    coach: User | None = None,
 ) -> None:
-    """Apply each argument that is not None. Premium runs to the end of the member's local day."""
-    if last_premium_date:
-        until = datetime.combine(last_premium_date, time(23, 59, 59), ZoneInfo(member.time_zone))
-        grant_premium(member=member, until=until)
-        record_event(actor=operator, member_id=member.id, action=AuditAction.GRANTED_PREMIUM)
-    if coach:
-        assign_coach(member=member, coach=coach)
-        record_event(actor=operator, member_id=member.id, action=AuditAction.ASSIGNED_COACH)
+    """Apply each argument that is not None to all `members` or, after an error, to none.
+
+    Premium runs to the end of each member's local day.
+    """
+    for member in members:
+        if last_premium_date:
+            zone = ZoneInfo(member.time_zone)
+            until = datetime.combine(last_premium_date, time(23, 59, 59), zone)
+            grant_premium(member=member, until=until, coach=coach)
+            record_event(actor=operator, member_id=member.id, action=AuditAction.GRANTED_PREMIUM)
+        if coach:
+            assign_coach(member=member, coach=coach)
+            record_event(actor=operator, member_id=member.id, action=AuditAction.ASSIGNED_COACH)
+
+
+@transaction.atomic
+def delete_account(*, operator: User, user: User) -> None:
+    """Do what DELETE /me does, for a request that arrived outside the app."""
+    record_event(actor=operator, member_id=user.id, action=AuditAction.DELETED_ACCOUNT)
+    request_account_deletion(user=user)
+    enqueue_after_commit(purge_account, str(user.id))
 
 
 @transaction.atomic

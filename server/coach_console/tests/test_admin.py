@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -6,7 +6,10 @@ from accounts.models import User
 from billing.models import CoachProfile
 from billing.services.coaches import deactivate_coach
 from billing.tests.factories import create_premium_member
+from chat.models import Message, Thread
+from chat.services.messages import send_message
 from coach_console.admin import operator_site
+from coach_console.models import AuditEvent
 from tests.support import create_member
 
 COACHES_PATH = "/admin/coach_console/coach/"
@@ -19,8 +22,13 @@ def freeze_time(time_machine):
     time_machine.move_to("2027-01-20T12:00:00Z")
 
 
-def run_action(client, path, action, user):
-    client.post(path, {"action": action, "_selected_action": [user.id]})
+def open_action(client, path, action, *users, **values):
+    ids = [user.id for user in users]
+    return client.post(path, {"action": action, "_selected_action": ids, **values})
+
+
+def run_action(client, path, action, *users, **values):
+    return open_action(client, path, action, *users, confirm="yes", **values)
 
 
 def change_member(client, member, **values):
@@ -172,3 +180,122 @@ def test_ends_premium(member, operator_client):
 
     member.refresh_from_db()
     assert (member.tier, member.coach) == ("free", None)
+
+
+@pytest.mark.parametrize(
+    "action", ["grant_premium", "assign_coach", "end_premium", "delete_account"]
+)
+def test_member_action_asks_first(action, coach, member, other_coach, operator_client):
+    page = open_action(operator_client, MEMBERS_PATH, action, member).text
+
+    assert member.email in page
+    assert User.objects.filter(id=member.id, tier="premium", coach=coach, is_active=True).exists()
+
+
+def test_deactivation_first_states_members_and_room(coach, member, other_coach, operator_client):
+    page = open_action(operator_client, COACHES_PATH, "deactivate_coaches", coach).text
+
+    assert "Members to move: 1. Room with the other coaches: 50." in page
+    assert CoachProfile.objects.get(user=coach).is_active
+
+
+def test_grant_with_coach_announces_only_that_coach(coach, member, other_coach, operator_client):
+    new_member = create_member()
+
+    change_member(operator_client, new_member, last_premium_date="2027-06-30", new_coach=coach.id)
+
+    assert Message.objects.get(thread=new_member.id).text.startswith("Priya Nair")
+
+
+def test_grants_premium_to_several_members(coach, operator_client):
+    members = [create_member(), create_member()]
+
+    run_action(
+        operator_client, MEMBERS_PATH, "grant_premium", *members, last_premium_date="2027-06-30"
+    )
+
+    assert set(coach.members.all()) == set(members)
+
+
+def test_assigns_several_members_and_skips_free_ones(coach, member, other_coach, operator_client):
+    premium_members = [member, create_premium_member(coach)]
+    selection = [*premium_members, create_member()]
+
+    run_action(operator_client, MEMBERS_PATH, "assign_coach", *selection, new_coach=other_coach.id)
+
+    assert set(other_coach.members.all()) == set(premium_members)
+
+
+def test_assigns_every_page_of_filtered_list(coach, member, other_coach, operator_client):
+    create_premium_member(coach)
+    path = f"{MEMBERS_PATH}?coach={coach.id}"
+    page = open_action(operator_client, path, "assign_coach", member, select_across=1, index=0)
+
+    operator_client.post(
+        path, {**dict(page.context["selection"]), "confirm": "yes", "new_coach": other_coach.id}
+    )
+
+    assert other_coach.members.count() == 2
+
+
+def test_assigns_nobody_beyond_capacity(coach, member, other_coach, operator_client):
+    members = [member, create_premium_member(coach)]
+    CoachProfile.objects.filter(user=other_coach).update(capacity=1)
+
+    response = run_action(
+        operator_client, MEMBERS_PATH, "assign_coach", *members, new_coach=other_coach.id
+    )
+
+    assert "has room for 1, not 2" in response.text
+    assert other_coach.members.count() == 0
+
+
+def test_deletes_member_and_records_it(member, member_client, operator_client):
+    run_action(operator_client, MEMBERS_PATH, "delete_account", member, email=member.email)
+
+    assert member_client.get("/me").json()["code"] == "account_deleted"
+    assert AuditEvent.objects.filter(action="deleted_account").count() == 1
+
+
+def test_deleting_coach_moves_members(coach, member, other_coach, operator_client):
+    run_action(operator_client, COACHES_PATH, "delete_account", coach, email=coach.email)
+
+    assert other_coach.members.get() == member
+
+
+def test_deletion_requires_matching_address(member, operator_client):
+    run_action(operator_client, MEMBERS_PATH, "delete_account", member, email="x@example.com")
+
+    assert User.objects.get(id=member.id).is_active
+
+
+def test_deletion_refuses_several_accounts(member, operator_client):
+    members = [member, create_member()]
+
+    run_action(operator_client, MEMBERS_PATH, "delete_account", *members, email=member.email)
+
+    assert not User.objects.filter(is_active=False).exists()
+
+
+@pytest.mark.parametrize(("minute_count", "expected_count"), [(24 * 60 - 1, 0), (24 * 60 + 1, 1)])
+def test_counts_overdue_members_of_coach(minute_count, expected_count, member, operator_client):
+    message = send_message(sender=member, thread_id=member.id, text="Hello")
+    Thread.objects.update(waiting_since=message.sent_at - timedelta(minutes=minute_count))
+
+    [row] = operator_client.get(COACHES_PATH).context["cl"].result_list
+
+    assert (row.member_count, row.overdue_count) == (1, expected_count)
+
+
+def test_home_page_counts_what_needs_attention(coach, member, operator_client):
+    CoachProfile.objects.update(capacity=1)
+    change_member(operator_client, create_member(), last_premium_date="2027-01-25")
+
+    figures = operator_client.get("/admin/").context["figures"]
+
+    assert {figure.label: figure.count for figure in figures} == {
+        "Premium with no coach": 1,
+        "No reply for over 24 hours": 0,
+        "Grant ends within 14 days": 1,
+        "Room with coaches": 0,
+    }

@@ -13,10 +13,3 @@
   </form>
 </div>
 {% endblock %}
-
-{% block extrahead %}
-{{ block.super }}
-<style>
-  .login .form-row #id_otp_token { box-sizing: border-box; width: 100%; padding: 8px; }
-</style>
-{% endblock %}
