@@ -20,6 +20,7 @@ export function createMemberRow(fields: Partial<MemberRow> = {}): MemberRow {
     condition: 'type2',
     currentWeek: 6,
     waitingSince: null,
+    isNew: false,
     lastMessage: null,
     readingCount: 0,
     inRangeCount: 0,

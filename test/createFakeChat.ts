@@ -1,4 +1,5 @@
 import type { Message, Thread } from '../lib/api/generated';
+import { updateWaitingSince } from '../lib/chat/threadHistory';
 
 import { TEST_NOW } from './createProfile';
 import type { TestPhone } from './createTestPhone';
@@ -27,6 +28,7 @@ export function createMessage(fields: Partial<Message> = {}): Message {
     action: null,
     sentAt: TEST_NOW,
     readAt: null,
+    signature: null,
     ...fields,
   };
 }
@@ -42,6 +44,7 @@ export function createFakeChat({ server, socket }: TestPhone, threadId = server.
     canSend: isPremium,
     hasLapsed: false,
     lastSequence: 0,
+    waitingSince: null,
     memberReadSequence: 0,
     coachReadSequence: 0,
   };
@@ -50,7 +53,9 @@ export function createFakeChat({ server, socket }: TestPhone, threadId = server.
   function storeMessage(fields: Partial<Message> = {}) {
     thread.lastSequence = messages.length + 1;
     messages.push(createMessage({ threadId, sequence: thread.lastSequence, ...fields }));
-    return messages[messages.length - 1];
+    const message = messages[messages.length - 1];
+    Object.assign(thread, updateWaitingSince(thread, message));
+    return message;
   }
 
   function deliverMessage(fields: Partial<Message> = {}) {

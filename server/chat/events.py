@@ -61,6 +61,12 @@ def emit_automatic_messages(messages: list[Message]) -> None:
     transaction.on_commit(publish_messages, robust=True)
 
 
+def emit_thread_changed(*, thread_id: UUID) -> None:
+    """Tell the sockets in a thread to download it again."""
+    payload = {"threadId": str(thread_id)}
+    emit_event("thread:changed", payload, select_thread_connections([thread_id]))
+
+
 def emit_members_changed(*, coach_id: UUID | None, member_id: UUID) -> None:
     """Tell a coach's phones that the member's row in their list is out of date."""
     if coach_id:

@@ -5,9 +5,13 @@ from rest_framework import serializers
 
 from billing.serializers import AssignedCoachSerializer
 from chat.models import Message, SenderKind, Upload
+from chat.signatures import sign_message, verify_signature
+from common.fields import InstantField
 from common.serializers import ModelSerializer, Serializer
 
 MAX_SEQUENCE = 2**31 - 1
+# The number of messages that a phone stores.
+MAX_COPY_COUNT = 300
 
 
 class MessageActionSerializer(Serializer):
@@ -22,6 +26,11 @@ class MessageSerializer(ModelSerializer):
     image_url = serializers.CharField(source="upload.url", allow_null=True)
     image_aspect_ratio = serializers.FloatField(source="upload.aspect_ratio", allow_null=True)
     action = serializers.SerializerMethodField()
+    signature = serializers.CharField(
+        read_only=True,
+        allow_null=True,
+        help_text="For POST /messages/recover. Null for an automatic message.",
+    )
 
     class Meta:
         model = Message
@@ -42,7 +51,14 @@ class MessageSerializer(ModelSerializer):
             "action",
             "sent_at",
             "read_at",
+            "signature",
         ]
+
+    def to_representation(self, message: Message) -> dict[str, Any]:
+        representation = super().to_representation(message)
+        if message.sender_kind != SenderKind.AUTO:
+            representation["signature"] = sign_message(representation)
+        return representation
 
     def get_client_id(self, message: Message) -> str | None:
         return None if message.sender_kind == SenderKind.AUTO else message.idempotency_key
@@ -64,6 +80,11 @@ class ThreadSerializer(Serializer):
     can_send = serializers.BooleanField()
     has_lapsed = serializers.BooleanField()
     last_sequence = serializers.IntegerField(source="thread.last_sequence")
+    waiting_since = InstantField(
+        source="thread.waiting_since",
+        allow_null=True,
+        help_text="The time of the member's oldest message that awaits a reply.",
+    )
     member_read_sequence = serializers.IntegerField(source="thread.member_read_sequence")
     coach_read_sequence = serializers.IntegerField(source="thread.coach_read_sequence")
 
@@ -92,6 +113,34 @@ class MessageQuerySerializer(Serializer):
         if len(attrs) > 1:
             raise serializers.ValidationError("Give since or before, not both.")
         return attrs
+
+
+class MessageCopySerializer(Serializer):
+    """The signed fields of a message, as the server sent them."""
+
+    id = serializers.UUIDField()
+    thread_id = serializers.UUIDField()
+    client_id = serializers.CharField(allow_null=True)
+    sender_id = serializers.UUIDField(allow_null=True)
+    sender_kind = serializers.ChoiceField(SenderKind.choices)
+    sender_name = serializers.CharField(allow_blank=True, trim_whitespace=False)
+    text = serializers.CharField(allow_blank=True, trim_whitespace=False)
+    image_url = serializers.CharField(allow_null=True)
+    sent_at = InstantField()
+    signature = serializers.CharField(allow_null=True)
+
+
+class RecoverySerializer(Serializer):
+    messages = serializers.ListField(child=MessageCopySerializer(), max_length=MAX_COPY_COUNT)
+
+    def validate_messages(self, copies: list[dict[str, Any]]) -> list[dict[str, Any]]:
+        """Drop each copy with a wrong signature, as after a change of SECRET_KEY."""
+        serialize_copy = MessageCopySerializer().to_representation
+        return [copy for copy in copies if verify_signature(serialize_copy(copy))]
+
+
+class RecoveryResultSerializer(Serializer):
+    recovered_count = serializers.IntegerField()
 
 
 class JoinSerializer(Serializer):

@@ -9,10 +9,12 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
+from accounts.permissions import IsMember
 from chat import serializers
 from chat.models import Thread
 from chat.selectors import get_accessible_upload, get_message_page
 from chat.services.messages import send_message
+from chat.services.recovery import recover_messages
 from chat.services.uploads import create_upload
 from chat.signals import thread_opened
 from common.serializers import validate_input
@@ -60,6 +62,21 @@ class MessagesView(APIView):
         fields = validate_input(serializers.NewMessageSerializer, request.data)
         message = send_message(sender=user, **{"thread_id": user.id, **fields})
         return Response(serializers.serialize_message(message), status=201)
+
+
+class RecoveryView(APIView):
+    permission_classes = [IsMember]
+
+    @extend_schema(
+        operation_id="recoverMessages",
+        request=serializers.RecoverySerializer,
+        responses=serializers.RecoveryResultSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        """Put back the signed messages that the member's thread lost in a database restore."""
+        copies = validate_input(serializers.RecoverySerializer, request.data)["messages"]
+        count = recover_messages(member=get_request_user(request), copies=copies)
+        return Response(serializers.RecoveryResultSerializer({"recovered_count": count}).data)
 
 
 class UploadsView(APIView):

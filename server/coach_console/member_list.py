@@ -1,9 +1,9 @@
 """Builds a coach's member list in three queries, whatever its length."""
 
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 
-from django.db.models import F, OuterRef, QuerySet, Subquery
+from django.db.models import Exists, F, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Greatest, JSONObject, Left
 
 from accounts.models import User
@@ -49,7 +49,9 @@ def _select_annotated_members(coach: User) -> QuerySet[Any]:
     messages = Message.objects.filter(thread=OuterRef("id")).order_by("-sequence")
     member_messages = messages.filter(sender_kind=SenderKind.MEMBER)
     previews = messages.exclude(sender_kind=SenderKind.AUTO).values(
-        preview=JSONObject(text=Left("text", MAX_PREVIEW_LENGTH), sender_kind="sender_kind")
+        preview=JSONObject(
+            text=Left("text", MAX_PREVIEW_LENGTH), sender_kind="sender_kind", sent_at="sent_at"
+        )
     )
     weights = VitalReading.objects.filter(member=OuterRef("id"), type="weight")
     # The phone's step counter writes without the member, so it does not end a silence.
@@ -66,6 +68,7 @@ def _select_annotated_members(coach: User) -> QuerySet[Any]:
         .annotate(
             start_date=F("enrolment__start_date"),
             waiting_since=F("thread__waiting_since"),
+            is_new=~Exists(messages.filter(sender=coach)),
             last_message=Subquery(previews[:1]),
             last_written_at=Subquery(member_messages.values("sent_at")[:1]),
             last_log_date=Greatest(*(_select_last_date(logs) for logs in manual_logs)),
@@ -95,7 +98,8 @@ def _build_row(member: Any, today: date, week: GlucoseWeek) -> dict[str, Any]:
         "condition": member.condition,
         "current_week": member.start_date and calculate_current_week(member.start_date, today),
         "waiting_since": member.waiting_since,
-        "last_message": member.last_message,
+        "is_new": member.is_new,
+        "last_message": member.last_message and _parse_preview(member.last_message),
         "reading_count": week.reading_count,
         "in_range_count": week.in_range_count,
         "has_severe_low": week.severe_low_count > 0,
@@ -103,6 +107,10 @@ def _build_row(member: Any, today: date, week: GlucoseWeek) -> dict[str, Any]:
         "risks": list_risks(**risk_counts),
         **risk_counts,
     }
+
+
+def _parse_preview(preview: dict[str, str]) -> dict[str, Any]:
+    return {**preview, "sent_at": datetime.fromisoformat(preview["sent_at"])}
 
 
 def _count_silent_days(member: Any, today: date) -> int:

@@ -6,6 +6,7 @@ from accounts.choices import Condition
 from accounts.models import User
 from accounts.serializers import ProfileSerializer
 from chat.models import SenderKind
+from chat.serializers import MAX_SEQUENCE
 from coach_console.models import CoachNote, SavedReply, TargetChange
 from coach_console.rules import MemberRisk
 from coach_console.services.targets import TARGET_NAMES, describe_change
@@ -16,6 +17,7 @@ from common.serializers import ModelSerializer, Serializer
 class MessagePreviewSerializer(Serializer):
     text = serializers.CharField(help_text="Empty for a photo without text.")
     sender_kind = serializers.ChoiceField(SenderKind.choices)
+    sent_at = InstantField()
 
 
 class MemberRowSerializer(Serializer):
@@ -27,6 +29,7 @@ class MemberRowSerializer(Serializer):
     condition = serializers.ChoiceField(Condition.choices, allow_null=True)
     current_week = serializers.IntegerField(allow_null=True)
     waiting_since = InstantField(allow_null=True)
+    is_new = serializers.BooleanField(help_text="This coach has not written to the member yet.")
     last_message = MessagePreviewSerializer(allow_null=True)
     reading_count = serializers.IntegerField()
     in_range_count = serializers.IntegerField()
@@ -57,6 +60,13 @@ class TargetChangeSerializer(ModelSerializer):
 class MemberDetailSerializer(Serializer):
     profile = ProfileSerializer()
     target_changes = TargetChangeSerializer(many=True)
+
+
+class ResolutionSerializer(Serializer):
+    sequence = serializers.IntegerField(min_value=0, max_value=MAX_SEQUENCE)
+    previous_sequence = serializers.IntegerField(
+        read_only=True, help_text="Send this as sequence to undo the request."
+    )
 
 
 class TargetsSerializer(ModelSerializer):

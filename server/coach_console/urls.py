@@ -9,6 +9,7 @@ urlpatterns = [
     path("members/<uuid:id>/records", views.MemberRecordsView.as_view()),
     path("members/<uuid:id>/changes", views.MemberChangesView.as_view()),
     path("members/<uuid:id>/targets", views.TargetsView.as_view()),
+    path("members/<uuid:id>/resolution", views.ResolutionView.as_view()),
     path("members/<uuid:id>/notes", views.NoteListView.as_view()),
     path("members/<uuid:id>/notes/<uuid:note>", views.NoteView.as_view()),
     path("saved-replies", views.SavedReplyListView.as_view()),

@@ -15,11 +15,12 @@ from accounts.authentication import get_request_user
 from accounts.models import User
 from accounts.permissions import IsCoach
 from accounts.serializers import ProfileSerializer
+from chat.services.waiting import resolve_messages
 from coach_console import selectors, serializers
 from coach_console.member_list import list_member_rows
 from coach_console.models import AuditAction, CoachNote, SavedReply
 from coach_console.services import texts
-from coach_console.services.audit import record_read
+from coach_console.services.audit import record_event, record_read
 from coach_console.services.targets import set_targets
 from common.serializers import validate_input
 from sync import serializers as sync_serializers
@@ -51,7 +52,9 @@ class MemberListView(CoachView):
     @method_decorator(gzip_page)
     def get(self, request: Request) -> Response:
         """Return the coach's members, with the oldest unanswered message first."""
-        page = {"results": list_member_rows(self.get_coach()), "next": None}
+        coach = self.get_coach()
+        record_read(actor=coach, member_id=None, action=AuditAction.LISTED_MEMBERS)
+        page = {"results": list_member_rows(coach), "next": None}
         return Response(serializers.MemberListSerializer(page).data)
 
 
@@ -104,6 +107,20 @@ class TargetsView(CoachView):
         # The reply holds the profile, even if no target differed.
         record_read(actor=self.get_coach(), member_id=member.id, action=AuditAction.OPENED_MEMBER)
         return Response(ProfileSerializer(member).data)
+
+
+class ResolutionView(CoachView):
+    serializer_class = serializers.ResolutionSerializer
+
+    @extend_schema(operation_id="resolveMessages")
+    def put(self, request: Request, id: UUID) -> Response:
+        """Mark the member's messages up to sequence as needing no reply."""
+        coach, member = self.get_coach(), self.open_member()
+        sequence = validate_input(self.serializer_class, request.data)["sequence"]
+        previous_sequence = resolve_messages(coach=coach, thread_id=member.id, sequence=sequence)
+        record_event(actor=coach, member_id=member.id, action=AuditAction.RESOLVED_MESSAGES)
+        resolution = {"sequence": sequence, "previous_sequence": previous_sequence}
+        return Response(self.serializer_class(resolution).data)
 
 
 @extend_schema_view(get=extend_schema(operation_id="listNotes"))

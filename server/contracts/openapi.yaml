@@ -1738,6 +1738,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /members/{id}/resolution:
+    put:
+      operationId: resolveMessages
+      description: Mark the member's messages up to sequence as needing no reply.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ResolutionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Resolution'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /members/{id}/targets:
     patch:
       operationId: setMemberTargets
@@ -1826,6 +1860,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Message'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /messages/recover:
+    post:
+      operationId: recoverMessages
+      description: Put back the signed messages that the member's thread lost in a
+        database restore.
+      tags:
+      - messages
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecoveryRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryResult'
           description: ''
         default:
           description: Error
@@ -4690,6 +4752,9 @@ components:
           - string
           - 'null'
           format: date-time
+        isNew:
+          type: boolean
+          description: This coach has not written to the member yet.
         lastMessage:
           oneOf:
           - $ref: '#/components/schemas/MessagePreview'
@@ -4723,6 +4788,7 @@ components:
       - hasSevereLow
       - id
       - inRangeCount
+      - isNew
       - lastMessage
       - lowEpisodeCount
       - readingCount
@@ -4792,6 +4858,12 @@ components:
           - string
           - 'null'
           format: date-time
+        signature:
+          type:
+          - string
+          - 'null'
+          readOnly: true
+          description: For POST /messages/recover. Null for an automatic message.
       required:
       - action
       - clientId
@@ -4806,6 +4878,7 @@ components:
       - senderName
       - sentAt
       - sequence
+      - signature
       - text
       - threadId
       - title
@@ -4820,6 +4893,56 @@ components:
       required:
       - label
       - route
+    MessageCopyRequest:
+      type: object
+      description: The signed fields of a message, as the server sent them.
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        clientId:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+        senderId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        senderKind:
+          $ref: '#/components/schemas/SenderKind'
+        senderName:
+          type: string
+        text:
+          type: string
+        imageUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+        sentAt:
+          type: string
+          format: date-time
+        signature:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+      required:
+      - clientId
+      - id
+      - imageUrl
+      - senderId
+      - senderKind
+      - senderName
+      - sentAt
+      - signature
+      - text
+      - threadId
     MessagePage:
       type: object
       properties:
@@ -4845,8 +4968,12 @@ components:
           description: Empty for a photo without text.
         senderKind:
           $ref: '#/components/schemas/SenderKind'
+        sentAt:
+          type: string
+          format: date-time
       required:
       - senderKind
+      - sentAt
       - text
     NewMessageRequest:
       type: object
@@ -5795,6 +5922,23 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Report'
+    RecoveryRequest:
+      type: object
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/MessageCopyRequest'
+          maxItems: 300
+      required:
+      - messages
+    RecoveryResult:
+      type: object
+      properties:
+        recoveredCount:
+          type: integer
+      required:
+      - recoveredCount
     Region:
       enum:
       - us
@@ -5908,6 +6052,29 @@ components:
       - createdAt
       - rangeEnd
       - rangeStart
+    Resolution:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        previousSequence:
+          type: integer
+          readOnly: true
+          description: Send this as sequence to undo the request.
+      required:
+      - previousSequence
+      - sequence
+    ResolutionRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - sequence
     Role:
       enum:
       - member
@@ -6128,6 +6295,12 @@ components:
           type: boolean
         lastSequence:
           type: integer
+        waitingSince:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: The time of the member's oldest message that awaits a reply.
         memberReadSequence:
           type: integer
         coachReadSequence:
@@ -6140,6 +6313,7 @@ components:
       - id
       - lastSequence
       - memberReadSequence
+      - waitingSince
     Tier:
       enum:
       - free

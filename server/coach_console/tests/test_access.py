@@ -17,6 +17,7 @@ MEMBER_ENDPOINTS = [
     ("get", "/members/{id}/records", None, 200),
     ("get", "/members/{id}/changes", None, 200),
     ("patch", "/members/{id}/targets", {"stepGoal": 8000}, 200),
+    ("put", "/members/{id}/resolution", {"sequence": 1}, 200),
     ("get", "/members/{id}/notes", None, 200),
     ("put", f"/members/{{id}}/notes/{TEXT_ID}", {"text": "Note"}, 200),
     ("delete", f"/members/{{id}}/notes/{TEXT_ID}", None, 204),

@@ -26,6 +26,31 @@ def test_records_coach_read(suffix, coach, member, coach_client):
     assert list_events() == [(coach.email, member.id, "opened_member")]
 
 
+def test_list_reads_within_window_are_one_event(coach, member, coach_client):
+    coach_client.get("/members")
+    coach_client.get("/members")
+
+    assert list_events() == [(coach.email, None, "listed_members")]
+
+
+def test_list_event_is_not_shown_as_deleted_account(coach_client, operator_client):
+    coach_client.get("/members")
+
+    assert "Deleted account" not in operator_client.get(LOG_PATH).text
+
+
+def test_records_operator_list_read(operator_client):
+    operator_client.get("/admin/coach_console/member/")
+
+    assert list_events() == [(OPERATOR_EMAIL, None, "listed_accounts")]
+
+
+def test_records_resolution(coach, member, coach_client):
+    coach_client.put(f"/members/{member.id}/resolution", {"sequence": 1})
+
+    assert (coach.email, member.id, "resolved_messages") in list_events()
+
+
 def test_records_thread_download(coach, member, coach_client):
     coach_client.get(f"/threads/{member.id}/messages")
 

@@ -5,12 +5,13 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from accounts.models import Enrolment, User
+from billing.services.coaches import assign_coach
 from billing.services.subscriptions import grant_premium
 from billing.tests.factories import create_premium_member
 from chat.models import Message, Thread
 from chat.services.messages import send_message
 from glucose.models import GlucoseReading
-from tests.support import ONBOARDING_ANSWERS, create_record, create_user
+from tests.support import ONBOARDING_ANSWERS, create_client, create_record, create_user
 
 NOW = datetime(2027, 1, 20, 12, tzinfo=UTC)
 
@@ -54,8 +55,28 @@ def test_preview_skips_automatic_messages(member, coach_client):
     send_message(sender=member, thread_id=member.id, text="Is rice fine?")
     coach_client.patch(f"/members/{member.id}/targets", {"stepGoal": 8000})
 
-    expected = {"text": "Is rice fine?", "senderKind": "member"}
+    expected = {
+        "text": "Is rice fine?",
+        "senderKind": "member",
+        "sentAt": "2027-01-20T12:00:00.000Z",
+    }
     assert list_rows(coach_client)[0]["lastMessage"] == expected
+
+
+def test_member_is_new_until_coach_writes(coach, member, coach_client):
+    was_new = list_rows(coach_client)[0]["isNew"]
+
+    send_message(sender=coach, thread_id=member.id, text="Welcome")
+
+    assert (was_new, list_rows(coach_client)[0]["isNew"]) == (True, False)
+
+
+def test_reassigned_member_is_new_to_next_coach(coach, member, other_coach):
+    send_message(sender=coach, thread_id=member.id, text="Welcome")
+
+    assign_coach(member=member, coach=other_coach)
+
+    assert list_rows(create_client(other_coach))[0]["isNew"] is True
 
 
 def test_lows_count_as_episodes(member, coach_client):
@@ -152,7 +173,9 @@ def count_rows_and_queries(client):
 
 def test_query_count_is_the_same_for_5_and_500_members(coach, coach_client):
     add_members(coach, range(5))
+    # The first request of a window also inserts its audit event.
+    list_rows(coach_client)
     small_counts = count_rows_and_queries(coach_client)
     add_members(coach, range(5, 500))
 
-    assert [small_counts, count_rows_and_queries(coach_client)] == [(5, 4), (500, 4)]
+    assert [small_counts, count_rows_and_queries(coach_client)] == [(5, 5), (500, 5)]
