@@ -54,6 +54,6 @@ export const AutomaticMessageCard = memo(function AutomaticMessageCard({
 
 const styles = StyleSheet.create({
   // The button's touch target supplies the space around its label.
-  withAction: { paddingBottom: spacing.xs },
+  withAction: { paddingBottom: spacing.xxs },
   action: { marginTop: -spacing.xs },
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import type { Message } from '../../lib/api/generated';
 import { createFakeChat } from '../../test/createFakeChat';
 import { createTestPhone } from '../../test/createTestPhone';
+import { getTestInstant } from '../../test/glucoseFactories';
 import { renderPhone } from '../../test/renderApp';
 
 const WEEKLY_REVIEW: Partial<Message> = {
@@ -55,6 +56,27 @@ it('shows the coach, their credentials and the reply time', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Priya Nair' })).toBeOnTheScreen();
   expect(screen.getByText('Dietitian Expect a reply within hours')).toBeOnTheScreen();
+});
+
+it.each([
+  [24 * 60, 0],
+  [24 * 60 + 1, 1],
+])('after %d minutes without a reply, shows %d late notice', async (minuteCount, expectedCount) => {
+  const sentAt = getTestInstant(-minuteCount).toISOString();
+  await renderChat('premium', [{ senderKind: 'member', text: 'Hello', sentAt }]);
+  await screen.findByText('Hello');
+
+  expect(screen.queryAllByText('Sorry, your reply is late')).toHaveLength(expectedCount);
+});
+
+it('removes the late notice when the reply arrives', async () => {
+  const sentAt = getTestInstant(-48 * 60).toISOString();
+  const { chat } = await renderChat('premium', [{ senderKind: 'member', sentAt }]);
+  await screen.findByText('Sorry, your reply is late');
+
+  await act(async () => chat.deliverMessage());
+
+  expect(screen.queryByText('Sorry, your reply is late')).toBeNull();
 });
 
 it('opens the action of an automatic message', async () => {

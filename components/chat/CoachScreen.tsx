@@ -13,9 +13,11 @@ import { Avatar } from '../ui/Avatar';
 import { EmptyState } from '../ui/EmptyState';
 import { PageContainer } from '../ui/PageContainer';
 import type { PageHeaderProps } from '../ui/PageHeader';
+import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
 import { EmergencyNotice } from './EmergencyNotice';
+import { LateReplyNotice } from './LateReplyNotice';
 import { ThreadView } from './ThreadView';
 
 const REPLY_TIME_NOTE = 'Expect a reply within hours';
@@ -49,11 +51,15 @@ export function CoachScreen(): ReactElement {
 
   function renderListFooter(): ReactNode {
     if (!isPremium) return <UpgradeCard hasLapsed={thread?.hasLapsed ?? false} />;
-    if (!isNarrow) return null;
     return (
-      <StyledText variant="caption" align="center" maxScale={MAX_DETAILS_SCALE}>
-        {coachDetails}
-      </StyledText>
+      <Stack>
+        {thread?.waitingSince && <LateReplyNotice waitingSince={thread.waitingSince} />}
+        {isNarrow && (
+          <StyledText variant="caption" align="center" maxScale={MAX_DETAILS_SCALE}>
+            {coachDetails}
+          </StyledText>
+        )}
+      </Stack>
     );
   }
 

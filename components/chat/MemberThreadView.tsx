@@ -5,18 +5,14 @@ import { useStore } from 'zustand';
 import { useChatSession } from '../../lib/chat/useChat';
 import { EmptyState } from '../ui/EmptyState';
 
-import type { MessageComposerProps } from './MessageComposer';
-import { ThreadView } from './ThreadView';
+import { ThreadView, type ThreadViewProps } from './ThreadView';
 
-interface MemberThreadViewProps extends Pick<MessageComposerProps, 'renderAccessory'> {
+interface MemberThreadViewProps extends Pick<ThreadViewProps, 'listFooter' | 'renderAccessory'> {
   memberId: string;
 }
 
 /** A member's thread as their coach sees it, held in memory only. It needs the coach's account. */
-export function MemberThreadView({
-  memberId,
-  renderAccessory,
-}: MemberThreadViewProps): ReactElement {
+export function MemberThreadView({ memberId, ...slots }: MemberThreadViewProps): ReactElement {
   const conversation = useChatSession().getConversation(memberId);
   const isForbidden = useStore(
     conversation.history.state,
@@ -37,7 +33,7 @@ export function MemberThreadView({
     <ThreadView
       canSend
       conversation={conversation}
-      renderAccessory={renderAccessory}
+      {...slots}
       emptyState={<EmptyState drawing="chat" message="No messages yet. Say hello." />}
     />
   );

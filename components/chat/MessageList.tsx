@@ -15,6 +15,7 @@ import { pageStyles } from '../ui/pageStyles';
 import { StyledText } from '../ui/StyledText';
 
 import { AutomaticMessageCard } from './AutomaticMessageCard';
+import { CollapsedMessageCard } from './CollapsedMessageCard';
 import { OutgoingMessageRow } from './OutgoingMessageRow';
 import { SentMessageRow } from './SentMessageRow';
 
@@ -64,6 +65,9 @@ export function MessageList({ conversation, canSend, footer }: MessageListProps)
       );
     }
     if (row.message.senderKind === 'auto') {
+      if (viewerRole === 'coach' && !row.message.isSafety) {
+        return <CollapsedMessageCard message={row.message} />;
+      }
       return <AutomaticMessageCard message={row.message} hasAction={viewerRole === 'member'} />;
     }
     return (

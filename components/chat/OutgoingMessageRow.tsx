@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Image } from 'react-native';
 
 import type { Conversation } from '../../lib/chat/createConversation';
-import type { OutgoingMessage } from '../../lib/chat/createOutboxStore';
+import type { OutgoingMessage } from '../../lib/chat/outboxStorage';
 import { useIsSocketConnected } from '../../lib/chat/useChat';
 import { ActionButton } from '../ui/ActionButton';
 import { useConfirm } from '../ui/ConfirmDialog';

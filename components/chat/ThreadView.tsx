@@ -16,7 +16,7 @@ import { ConnectionNotice } from './ConnectionNotice';
 import { MessageComposer, type MessageComposerProps } from './MessageComposer';
 import { MessageList } from './MessageList';
 
-interface ThreadViewProps extends MessageComposerProps {
+export interface ThreadViewProps extends MessageComposerProps {
   conversation: Conversation;
   canSend: boolean;
   emptyState: ReactNode;

@@ -53,8 +53,8 @@ export function CoachSettingsScreen(): ReactElement {
         />
       </ListCard>
       <StyledText variant="caption">
-        Members’ records are never stored on this phone. Opening a member is recorded in an audit
-        log.
+        This phone stores only your unsent replies, and none of your members’ records. Viewing your
+        list or a member is recorded in an audit log.
       </StyledText>
       <ActionButton variant="secondary" label="Sign out" onPress={signOut} />
     </PageContainer>

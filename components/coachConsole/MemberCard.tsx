@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MemberRow } from '../../lib/api/generated';
+import type { UnsentStatus } from '../../lib/chat/outboxStorage';
 import {
   describeLastMessage,
   describeProgress,
@@ -16,19 +17,27 @@ import { StatusBadge } from '../ui/StatusBadge';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 
-import { getRiskBadge, getWaitBadge } from './memberBadges';
+import { getRiskBadge, getWaitBadge, UNSENT_BADGES } from './memberBadges';
 
-export function MemberCard({ member, now }: { member: MemberRow; now: Date }): ReactElement {
+interface MemberCardProps {
+  member: MemberRow;
+  now: Date;
+  unsentStatus: UnsentStatus | null | undefined;
+}
+
+export function MemberCard({ member, now, unsentStatus }: MemberCardProps): ReactElement {
   const { isNarrow } = useTheme();
   const name = getMemberName(member);
-  const lastMessage = describeLastMessage(member);
+  const lastMessage = describeLastMessage(member, now);
   const progress = describeProgress(member);
   const waitBadge = member.waitingSince ? getWaitBadge(member.waitingSince, now) : null;
-  const riskBadges = member.risks.map((risk) => getRiskBadge(risk, member));
+  const badges = member.risks.map((risk) => getRiskBadge(risk, member));
+  if (unsentStatus) badges.push(UNSENT_BADGES[unsentStatus]);
+  const query = waitBadge || unsentStatus ? '?section=chat' : '';
   const description = [
     name,
     waitBadge?.description,
-    ...riskBadges.map(({ label }) => label),
+    ...badges.map(({ label }) => label),
     lastMessage,
     progress,
   ];
@@ -36,7 +45,7 @@ export function MemberCard({ member, now }: { member: MemberRow; now: Date }): R
   return (
     <SurfaceCard
       aria-label={description.filter(Boolean).join('. ')}
-      onPress={() => router.push(`/members/${member.id}`)}
+      onPress={() => router.push(`/members/${member.id}${query}`)}
     >
       <Row stacksWhenNarrow>
         {!isNarrow && <Avatar name={name} />}
@@ -55,9 +64,9 @@ export function MemberCard({ member, now }: { member: MemberRow; now: Date }): R
         </StyledText>
         <StyledText variant="caption">{progress}</StyledText>
       </Stack>
-      {riskBadges.length > 0 && (
+      {badges.length > 0 && (
         <Row wraps gap="xs">
-          {riskBadges.map((badge) => (
+          {badges.map((badge) => (
             <StatusBadge key={badge.label} {...badge} />
           ))}
         </Row>

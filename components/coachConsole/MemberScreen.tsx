@@ -18,8 +18,10 @@ import { MemberLogs, type LogName } from './MemberLogs';
 import { MemberScope } from './MemberScope';
 import { NotesPanel } from './NotesPanel';
 import { RemoteStatus } from './RemoteStatus';
+import { ResolveButton } from './ResolveButton';
 import { SavedReplyPicker } from './SavedReplyPicker';
 import { ScrollPanel } from './ScrollPanel';
+import { WeekAlertBar } from './WeekAlertBar';
 import { WeekSummary } from './WeekSummary';
 
 const SECTION_OPTIONS = [
@@ -31,11 +33,16 @@ const SECTION_OPTIONS = [
 
 type Section = (typeof SECTION_OPTIONS)[number]['value'];
 
-export function MemberScreen({ memberId }: { memberId: string }): ReactElement {
+interface MemberScreenProps {
+  memberId: string;
+  initialSection: Section;
+}
+
+export function MemberScreen({ memberId, initialSection }: MemberScreenProps): ReactElement {
   const result = useMemberView(memberId);
   const { releaseThread } = useChatSession();
   const { isNarrow } = useTheme();
-  const [section, setSection] = useState<Section>('summary');
+  const [section, setSection] = useState(initialSection);
   const [logName, setLogName] = useState<LogName>('glucose');
   const profile = result.data?.profile;
   const hasAccess = result.failure !== 'not_found';
@@ -55,10 +62,18 @@ export function MemberScreen({ memberId }: { memberId: string }): ReactElement {
     const status = <RemoteStatus result={result} />;
     if (hasAccess && section === 'chat') {
       return (
-        <MemberThreadView
-          memberId={memberId}
-          renderAccessory={(insertText) => <SavedReplyPicker onSelect={insertText} />}
-        />
+        <>
+          {result.data?.profile.isOnboarded && (
+            <MemberScope account={result.data.account}>
+              <WeekAlertBar onPress={() => setSection('summary')} />
+            </MemberScope>
+          )}
+          <MemberThreadView
+            memberId={memberId}
+            listFooter={<ResolveButton memberId={memberId} />}
+            renderAccessory={(insertText) => <SavedReplyPicker onSelect={insertText} />}
+          />
+        </>
       );
     }
     if (hasAccess && section === 'notes') return <NotesPanel memberId={memberId} />;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { MemberRow } from '../../lib/api/generated';
+import { getChatSession } from '../../lib/chat/chatSession';
 import { COACH_PROFILE, createMemberRow } from '../../test/coachFactories';
 import { createErrorReply } from '../../test/createFakeServer';
 import { getTestInstant } from '../../test/glucoseFactories';
@@ -13,7 +14,10 @@ const WAITING = createMemberRow({
 const AT_RISK = createMemberRow({ displayName: 'Omar', risks: ['lows'], lowEpisodeCount: 2 });
 
 function renderList(results: MemberRow[], options: Parameters<typeof renderApp>[0] = {}) {
-  const handlers = { 'GET /members': () => ({ data: { results, next: null } }) };
+  const handlers = {
+    'GET /members': () => ({ data: { results, next: null } }),
+    [`GET /members/${WAITING.id}`]: () => createErrorReply(500, 'server_error'),
+  };
   return renderApp({ profile: COACH_PROFILE, handlers, ...options });
 }
 
@@ -39,6 +43,48 @@ it('names the risk under the at-risk filter', async () => {
   fireEvent.press(await screen.findByRole('tab', { name: 'At risk 1' }));
 
   expect(screen.getByText('2 lows this week')).toBeVisible();
+});
+
+it('lists the members whom the coach has not welcomed', async () => {
+  await renderList([WAITING, createMemberRow({ displayName: 'Nadia', isNew: true })]);
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'New 1' }));
+
+  expect(screen.getByText('Nadia')).toBeVisible();
+});
+
+it('opens a waiting member on the chat', async () => {
+  await renderList([WAITING]);
+  const card = await screen.findByRole('button', { name: /^Anita/ });
+
+  await act(async () => fireEvent.press(card));
+
+  expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected();
+});
+
+async function renderListWithDraft(results: MemberRow[]) {
+  const phone = await renderList(results);
+  await screen.findByText('Anita');
+  const { outbox } = getChatSession(phone.getAccount()).getConversation(WAITING.id);
+  await act(async () => outbox.updateDraft({ text: 'Half a reply' }));
+  return phone;
+}
+
+it('marks a member with a draft', async () => {
+  await renderListWithDraft([WAITING]);
+
+  expect(screen.getByText('Draft')).toBeVisible();
+});
+
+it('deletes the draft for a member who has left the list, and says so', async () => {
+  const results = [WAITING];
+  const { socket, storedValues } = await renderListWithDraft(results);
+
+  results.pop();
+  await act(async () => socket.receiveEvent('members:changed', { memberId: WAITING.id }));
+
+  expect(await screen.findByText('Your unsent text to 1 former member was deleted.')).toBeVisible();
+  expect([...storedValues.values()].join()).not.toContain('Half a reply');
 });
 
 it('searches all members, whatever the filter', async () => {

@@ -1,8 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
+import type { MemberRow } from '../../lib/api/generated';
+import { useChatSession } from '../../lib/chat/useChat';
 import { filterMembers, searchMembers, type MemberFilter } from '../../lib/coachConsole/memberRows';
 import { useMemberList } from '../../lib/coachConsole/useMembers';
+import { useUnsentStatuses } from '../../lib/coachConsole/useUnsentStatuses';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { spacing } from '../../lib/theme/tokens';
 import { useNow } from '../../lib/time/useClock';
@@ -10,11 +13,11 @@ import { formatCount } from '../../lib/vitals/formatVital';
 import { EmptyState } from '../ui/EmptyState';
 import { PageContainer } from '../ui/PageContainer';
 import { pageStyles } from '../ui/pageStyles';
-import { SearchInput } from '../ui/SearchInput';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { Stack } from '../ui/Stack';
+import { useToast } from '../ui/ToastHost';
 
 import { MemberCard } from './MemberCard';
+import { MemberListControls } from './MemberListControls';
 import { RemoteStatus } from './RemoteStatus';
 
 const EMPTY_STATES = {
@@ -23,6 +26,11 @@ const EMPTY_STATES = {
     drawing: 'heart',
     title: 'Nobody is flagged',
     message: 'No lows or very highs were logged this week, and nobody has gone quiet.',
+  },
+  new: {
+    drawing: 'chat',
+    title: 'Nobody to welcome',
+    message: 'You have written to every member.',
   },
   all: {
     drawing: 'chat',
@@ -33,6 +41,10 @@ const EMPTY_STATES = {
 
 export function MembersScreen(): ReactElement {
   const result = useMemberList();
+  const unsentStatuses = useUnsentStatuses();
+  const { pruneOutboxes } = useChatSession();
+  const showToast = useToast();
+  const listRef = useRef<FlatList<MemberRow>>(null);
   const now = useNow();
   const { isNarrow } = useTheme();
   const [query, setQuery] = useState('');
@@ -41,11 +53,20 @@ export function MembersScreen(): ReactElement {
   const members = result.data ?? [];
   const isSearching = query.trim() !== '';
   const filter = members.length === 0 ? 'all' : chosenFilter;
-  const filterOptions = [
-    { value: 'waiting', label: `Waiting ${filterMembers(members, 'waiting').length}` },
-    { value: 'at_risk', label: `At risk ${filterMembers(members, 'at_risk').length}` },
-    { value: 'all', label: 'All' },
-  ] as const;
+  const listMembers = (name: MemberFilter): MemberRow[] =>
+    filterMembers(members, name, unsentStatuses);
+
+  useEffect(() => {
+    if (!result.data) return;
+    const deletedCount = pruneOutboxes(result.data.map(({ id }) => id));
+    if (deletedCount === 0) return;
+    const formerMembers = formatCount(deletedCount, 'former member');
+    showToast({ kind: 'error', message: `Your unsent text to ${formerMembers} was deleted.` });
+  }, [result.data, pruneOutboxes, showToast]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, query]);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -64,12 +85,29 @@ export function MembersScreen(): ReactElement {
     <EmptyState {...EMPTY_STATES[filter]} action={filter === 'all' ? undefined : showAllAction} />
   );
 
+  const controls = (members.length > 0 || isSearching) && (
+    <MemberListControls
+      countMembers={(name) => listMembers(name).length}
+      filter={filter}
+      query={query}
+      onFilterChange={setChosenFilter}
+      onQueryChange={setQuery}
+    />
+  );
+
   return (
     <PageContainer title="Members" header="tab" mode="list">
+      {/* With large text, pinned controls would leave no room for the list. */}
+      {!isNarrow && controls && (
+        <View style={[pageStyles.column, styles.controls]}>{controls}</View>
+      )}
       <FlatList
-        data={isSearching ? searchMembers(members, query) : filterMembers(members, filter)}
+        ref={listRef}
+        data={isSearching ? searchMembers(members, query) : listMembers(filter)}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <MemberCard member={item} now={now} />}
+        renderItem={({ item }) => (
+          <MemberCard member={item} now={now} unsentStatus={unsentStatuses[item.id]} />
+        )}
         contentContainerStyle={[pageStyles.listContent, styles.list]}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -77,21 +115,7 @@ export function MembersScreen(): ReactElement {
         onRefresh={refreshList}
         ListHeaderComponent={
           <Stack>
-            {(members.length > 0 || isSearching) && (
-              <SearchInput
-                label={isNarrow ? 'Search' : `Search ${formatCount(members.length, 'member')}`}
-                value={query}
-                onChangeText={setQuery}
-              />
-            )}
-            {members.length > 0 && !isSearching && (
-              <SegmentedControl
-                label="Show"
-                options={filterOptions}
-                value={filter}
-                onChange={setChosenFilter}
-              />
-            )}
+            {isNarrow && controls}
             <RemoteStatus result={result} />
           </Stack>
         }
@@ -101,4 +125,7 @@ export function MembersScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  controls: { paddingVertical: spacing.xs },
+  list: { gap: spacing.sm, paddingTop: spacing.none },
+});

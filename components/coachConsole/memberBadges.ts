@@ -1,5 +1,6 @@
 import type { MemberRisk, MemberRow } from '../../lib/api/generated';
-import { classifyWait, type WaitLevel } from '../../lib/coachConsole/memberRows';
+import type { UnsentStatus } from '../../lib/chat/outboxStorage';
+import { classifyWait, type WaitLevel } from '../../lib/chat/replyTime';
 import { formatDuration } from '../../lib/time/formatTime';
 import { MINUTE_MS } from '../../lib/time/localDate';
 import { formatCount } from '../../lib/vitals/formatVital';
@@ -9,6 +10,12 @@ const WAIT_APPEARANCES: Record<WaitLevel, Omit<StatusBadgeProps, 'label'>> = {
   on_time: { icon: 'time', tone: 'brand' },
   late: { icon: 'hourglass', tone: 'warning' },
   overdue: { icon: 'flag', tone: 'danger' },
+};
+
+export const UNSENT_BADGES: Record<UnsentStatus, StatusBadgeProps> = {
+  failed: { icon: 'alert-circle', tone: 'danger', label: 'Reply not sent' },
+  queued: { icon: 'cloud-upload', tone: 'neutral', label: 'Reply waiting to send' },
+  draft: { icon: 'create', tone: 'neutral', label: 'Draft' },
 };
 
 export function getWaitBadge(
@@ -27,7 +34,7 @@ export function getRiskBadge(risk: MemberRisk, member: MemberRow): StatusBadgePr
     case 'lows': {
       const lows = `${formatCount(member.lowEpisodeCount, 'low')} this week`;
       return member.hasSevereLow
-        ? { icon: 'alert-circle', tone: 'severeLow', label: `${lows}, went very low` }
+        ? { icon: 'alert-circle', tone: 'severeLow', label: `Very low · ${lows}` }
         : { icon: 'arrow-down-circle', tone: 'low', label: lows };
     }
     case 'very_highs': {

@@ -2,16 +2,19 @@ import type { Account } from '../accounts/Account';
 import type { SocketClient } from '../services/SocketClient';
 
 import { createConversation, type Conversation } from './createConversation';
+import { COACH_OUTBOXES, getUnsentStatus, openOutboxStorage } from './outboxStorage';
 import { createPhotoCache, type PhotoCache } from './photos';
 
 export interface ChatSession {
   socket: SocketClient;
   photos: PhotoCache;
-  /** A thread's id is its member's id. Only the user's own thread is stored on the phone. */
+  /** A thread's id is its member's id. A coach's phone stores only its outbox. */
   getConversation(threadId: string): Conversation;
   listConversations(): Conversation[];
   /** Drops a member's messages and photos from memory. The coach's unsent text stays. */
   releaseThread(threadId: string): void;
+  /** Clears a coach's outboxes except those of `memberIds`. Returns how many held unsent text. */
+  pruneOutboxes(memberIds: readonly string[]): number;
   /** Sends every thread's waiting messages without the socket. */
   flushOverHttp(): Promise<void>;
 }
@@ -23,7 +26,27 @@ function createChatSession({ userId, token, api, services, localState }: Account
   const conversationsById = new Map<string, Conversation>();
   const photos = createPhotoCache(api);
 
+  const listStoredThreadIds = (): string[] => Object.keys(localState.getValue(COACH_OUTBOXES));
+
+  function getConversation(threadId: string): Conversation {
+    const viewerRole = threadId === userId ? 'member' : 'coach';
+    const conversation =
+      conversationsById.get(threadId) ??
+      createConversation({
+        threadId,
+        viewerRole,
+        localState: viewerRole === 'member' ? localState : null,
+        outboxStorage: openOutboxStorage(localState, threadId, viewerRole),
+        api,
+        socket,
+        services,
+      });
+    conversationsById.set(threadId, conversation);
+    return conversation;
+  }
+
   // A coach follows only the open thread, but may have queued replies in others.
+  listStoredThreadIds().forEach(getConversation);
   socket.subscribe('connect', () => {
     for (const { viewerRole, outbox } of conversationsById.values()) {
       if (viewerRole === 'coach') void outbox.flushMessages();
@@ -33,24 +56,18 @@ function createChatSession({ userId, token, api, services, localState }: Account
   return {
     socket,
     photos,
+    getConversation,
     releaseThread(threadId) {
       void conversationsById.get(threadId)?.history.clearMessages();
       photos.clearPhotos();
     },
-    getConversation(threadId) {
-      const isOwnThread = threadId === userId;
-      const conversation =
-        conversationsById.get(threadId) ??
-        createConversation({
-          threadId,
-          viewerRole: isOwnThread ? 'member' : 'coach',
-          localState: isOwnThread ? localState : null,
-          api,
-          socket,
-          services,
-        });
-      conversationsById.set(threadId, conversation);
-      return conversation;
+    pruneOutboxes(memberIds) {
+      const outboxes = listStoredThreadIds()
+        .filter((threadId) => !memberIds.includes(threadId))
+        .map((threadId) => getConversation(threadId).outbox);
+      const unsentCount = outboxes.filter(({ state }) => getUnsentStatus(state.getState())).length;
+      outboxes.forEach((outbox) => outbox.clearOutbox());
+      return unsentCount;
     },
     listConversations: () => [...conversationsById.values()],
     async flushOverHttp() {

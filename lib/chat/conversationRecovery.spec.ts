@@ -1,9 +1,12 @@
 import { createErrorReply } from '../../test/createFakeServer';
 import { flushTasks, openConversation, THREAD_ID } from '../../test/openConversation';
 
+import { getChatSession } from './chatSession';
 import { POLL_INTERVAL_MS } from './createConversation';
 
 const THREAD_ROUTE = `GET /threads/${THREAD_ID}/messages`;
+const RECOVERY_ROUTE = 'POST /messages/recover';
+const COACH_PROFILE = { id: 'coach-1', role: 'coach' } as const;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -21,6 +24,37 @@ describe('after a database restore', () => {
     await flushTasks();
 
     expect(history.state.getState().messages.map(({ id }) => id)).toEqual(['first', 'second']);
+  });
+
+  it('offers its signed messages before it replaces them', async () => {
+    const { chat, server, history, reconnectSocket } = await openConversation();
+    chat.deliverMessage({ id: 'lost', signature: 'signed' });
+    chat.deliverMessage({ senderKind: 'auto' });
+    chat.messages.length = 0;
+    server.handlers[RECOVERY_ROUTE] = ({ body }) => {
+      body.messages.forEach(chat.storeMessage);
+      return { data: { recoveredCount: 1 } };
+    };
+
+    await reconnectSocket();
+
+    expect(history.state.getState().messages.map(({ id }) => id)).toEqual(['lost']);
+  });
+
+  it.each([
+    [503, [1]],
+    [429, [1]],
+    [400, []],
+    [404, []],
+  ])('after status %d to its offer, holds the sequences %j', async (status, expectedSequences) => {
+    const { chat, server, listSequences, reconnectSocket } = await openConversation();
+    chat.deliverMessage({ signature: 'signed' });
+    chat.messages.length = 0;
+    server.handlers[RECOVERY_ROUTE] = () => createErrorReply(status, 'refused');
+
+    await reconnectSocket();
+
+    expect(listSequences()).toEqual(expectedSequences);
   });
 
   it('keeps showing a sent message whose sequence the phone already holds', async () => {
@@ -75,10 +109,8 @@ it('sends over HTTP while the network blocks the socket', async () => {
 });
 
 it('sends a queued reply after the coach has left the thread', async () => {
-  const { chat, socket, sendText, unfollowThread, reconnectSocket } = await openConversation({
-    id: 'coach-1',
-    role: 'coach',
-  });
+  const { chat, socket, sendText, unfollowThread, reconnectSocket } =
+    await openConversation(COACH_PROFILE);
   socket.close();
   await sendText('Reply');
   unfollowThread();
@@ -86,4 +118,26 @@ it('sends a queued reply after the coach has left the thread', async () => {
   await reconnectSocket();
 
   expect(chat.messages).toMatchObject([{ text: 'Reply' }]);
+});
+
+it("keeps a coach's draft through a restart", async () => {
+  const { outbox, restartApp } = await openConversation(COACH_PROFILE);
+  outbox.updateDraft({ text: 'Half a reply' });
+
+  const conversation = await restartApp();
+
+  expect(conversation.outbox.state.getState().draft.text).toBe('Half a reply');
+});
+
+it("sends a coach's queued reply after a restart, without its thread being opened", async () => {
+  const phone = await openConversation(COACH_PROFILE);
+  phone.socket.close();
+  await phone.sendText('Reply');
+  phone.unfollowThread();
+  await flushTasks();
+  await phone.restartSession();
+
+  await getChatSession(phone.getAccount()).flushOverHttp();
+
+  expect(phone.chat.messages).toMatchObject([{ text: 'Reply' }]);
 });

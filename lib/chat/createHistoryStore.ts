@@ -8,17 +8,18 @@ import { createTaskQueue } from '../store/createTaskQueue';
 import type { LocalState, LocalValue } from '../store/openLocalState';
 
 import { sendSocketRequest } from './socketRequest';
+import { submitMessageCopies } from './submitMessageCopies';
 import {
   EMPTY_HISTORY,
   getLastSequence,
   getReadSequence,
   mergeMessages,
   mergeReadSequences,
+  STORED_MESSAGE_COUNT,
+  updateWaitingSince,
   type ReadSequences,
   type ThreadHistory,
 } from './threadHistory';
-
-export const STORED_MESSAGE_COUNT = 300;
 
 const STORED_HISTORY: LocalValue<ThreadHistory> = {
   name: 'chatHistory',
@@ -101,7 +102,10 @@ export function createHistoryStore(dependencies: HistoryDependencies): HistorySt
     if (newestMessage) {
       // The page overlaps by one message, because a restored database reuses sequences.
       const page = await fetchPage({ since: newestMessage.sequence - 1 });
-      if (page.results[0]?.id === newestMessage.id && page.next === null) {
+      if (page.results[0]?.id !== newestMessage.id) {
+        isVerified = false;
+        if (viewerRole === 'member') await submitMessageCopies(api, state.getState().messages);
+      } else if (page.next === null) {
         return applyPage({ ...page, results: page.results.slice(1) }, state.getState());
       }
     }
@@ -172,7 +176,10 @@ export function createHistoryStore(dependencies: HistoryDependencies): HistorySt
       const expectedSequence = getLastSequence(messages) + 1;
       if (!thread || !isVerified || message.sequence > expectedSequence) void refreshMessages();
       else if (message.sequence === expectedSequence) {
-        saveHistory({ messages: [...messages, message] });
+        saveHistory({
+          thread: updateWaitingSince(thread, message),
+          messages: [...messages, message],
+        });
       }
     },
 

@@ -2,38 +2,25 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { describeApiError, getErrorCode } from '../api/apiFailure';
 import { sendMessage, type Message, type NewMessageRequest } from '../api/generated';
-import type { PickedImage } from '../services/ImageSource';
 import type { Services } from '../services/Services';
 import { createTaskQueue } from '../store/createTaskQueue';
-import type { LocalValue } from '../store/openLocalState';
 
 import type { HistoryDependencies, HistoryStore } from './createHistoryStore';
 import { validateMessage } from './messageText';
+import {
+  EMPTY_OUTBOX,
+  type MessageDraft,
+  type OutboxStorage,
+  type OutgoingMessage,
+  type StoredOutbox,
+} from './outboxStorage';
 import { uploadPhoto } from './photos';
 import { sendSocketRequest, SocketRefusal } from './socketRequest';
-
-export interface MessageDraft {
-  text: string;
-  image: PickedImage | null;
-}
-
-export interface OutgoingMessage extends MessageDraft {
-  clientId: string;
-  createdAt: string;
-  /** Set once the photo is uploaded, so that a retry does not upload it again. */
-  imageUrl?: string;
-  /** Set once the server has stored the message. */
-  sequence?: number;
-  /** Set while the message waits for the user to retry or discard it. */
-  failureMessage?: string;
-}
 
 /** `http` is for the background and for a network that blocks the socket. */
 type Transport = 'socket' | 'http';
 
-export interface OutboxState {
-  draft: MessageDraft;
-  outgoingMessages: OutgoingMessage[];
+export interface OutboxState extends StoredOutbox {
   /** The last write of the draft or the outbox to the phone failed. */
   hasStorageError: boolean;
 }
@@ -45,22 +32,16 @@ export interface OutboxStore {
   sendDraft(): Promise<void>;
   retryMessage(clientId: string): Promise<void>;
   discardMessage(clientId: string): void;
+  /** Discards the draft and every waiting message. */
+  clearOutbox(): void;
   /** Sends the waiting messages in order, until the connection fails. */
   flushMessages(transport?: Transport): Promise<void>;
 }
 
 export interface OutboxDependencies extends HistoryDependencies {
+  outboxStorage: OutboxStorage;
   services: Pick<Services, 'clock' | 'createId' | 'imageSource'>;
 }
-
-type StoredOutbox = Pick<OutboxState, 'draft' | 'outgoingMessages'>;
-
-const EMPTY_DRAFT: MessageDraft = { text: '', image: null };
-
-const STORED_OUTBOX: LocalValue<StoredOutbox> = {
-  name: 'chatOutbox',
-  defaultValue: { draft: EMPTY_DRAFT, outgoingMessages: [] },
-};
 
 function getRefusalCode(error: unknown): string | undefined {
   return error instanceof SocketRefusal ? error.code : getErrorCode(error);
@@ -75,9 +56,9 @@ export function createOutboxStore(
   dependencies: OutboxDependencies,
   history: HistoryStore,
 ): OutboxStore {
-  const { threadId, api, socket, localState, services } = dependencies;
+  const { threadId, api, socket, outboxStorage, services } = dependencies;
   const state = createStore<OutboxState>(() => ({
-    ...(localState?.getValue(STORED_OUTBOX) ?? STORED_OUTBOX.defaultValue),
+    ...outboxStorage.readOutbox(),
     hasStorageError: false,
   }));
   const enqueueTask = createTaskQueue();
@@ -89,7 +70,7 @@ export function createOutboxStore(
   function saveOutbox(update: Partial<StoredOutbox>): void {
     state.setState(update);
     const { draft, outgoingMessages } = state.getState();
-    localState?.setValue(STORED_OUTBOX, { draft, outgoingMessages }).then(
+    outboxStorage.writeOutbox({ draft, outgoingMessages }).then(
       () => setStorageError(false),
       () => setStorageError(true),
     );
@@ -178,6 +159,7 @@ export function createOutboxStore(
     flushMessages,
     updateDraft: (update) => saveOutbox({ draft: { ...state.getState().draft, ...update } }),
     discardMessage: (clientId) => removeMessages((message) => message.clientId === clientId),
+    clearOutbox: () => saveOutbox(EMPTY_OUTBOX),
 
     async sendDraft() {
       const { draft, outgoingMessages } = state.getState();
@@ -188,7 +170,7 @@ export function createOutboxStore(
         text: draft.text.trim(),
         image: draft.image,
       };
-      saveOutbox({ draft: EMPTY_DRAFT, outgoingMessages: [...outgoingMessages, message] });
+      saveOutbox({ draft: EMPTY_OUTBOX.draft, outgoingMessages: [...outgoingMessages, message] });
       await flushMessages();
     },
 

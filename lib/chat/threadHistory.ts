@@ -11,6 +11,8 @@ export interface ThreadHistory {
 
 export type ReadSequences = Pick<Thread, 'memberReadSequence' | 'coachReadSequence'>;
 
+export const STORED_MESSAGE_COUNT = 300;
+
 export const EMPTY_HISTORY: ThreadHistory = { thread: null, messages: [], readSequence: 0 };
 
 export function getLastSequence(messages: Message[]): number {
@@ -40,6 +42,13 @@ export function mergeReadSequences(thread: Thread, other: ReadSequences | null):
     memberReadSequence: Math.max(thread.memberReadSequence, other?.memberReadSequence ?? 0),
     coachReadSequence: Math.max(thread.coachReadSequence, other?.coachReadSequence ?? 0),
   };
+}
+
+/** Applies the server's rule for a new message, whose event does not carry the thread. */
+export function updateWaitingSince(thread: Thread, { senderKind, sentAt }: Message): Thread {
+  if (senderKind === 'auto') return thread;
+  const waitingSince = senderKind === 'coach' ? null : (thread.waitingSince ?? sentAt);
+  return { ...thread, waitingSince };
 }
 
 export function listUnreadMessages(history: ThreadHistory, viewerRole: Role): Message[] {

@@ -2,7 +2,7 @@ import type { Message } from '../api/generated';
 import type { LocalDate } from '../time/localDate';
 import { getLocalStamp } from '../time/timeZone';
 
-import type { OutgoingMessage } from './createOutboxStore';
+import type { OutgoingMessage } from './outboxStorage';
 
 export type ThreadRow = { key: string } & (
   | { kind: 'day'; localDate: LocalDate }

@@ -1,22 +1,9 @@
 import { createMemberRow } from '../../test/coachFactories';
-import { HOUR_MS } from '../time/localDate';
 
-import {
-  classifyWait,
-  describeLastMessage,
-  describeProgress,
-  filterMembers,
-  searchMembers,
-} from './memberRows';
+import { describeLastMessage, describeProgress, filterMembers, searchMembers } from './memberRows';
 
-it.each([
-  [12 * HOUR_MS, 'on_time'],
-  [12 * HOUR_MS + 1, 'late'],
-  [24 * HOUR_MS, 'late'],
-  [24 * HOUR_MS + 1, 'overdue'],
-])('classifies a wait of %d ms as %s', (durationMs, expected) => {
-  expect(classifyWait(durationMs)).toBe(expected);
-});
+const NOW = new Date('2027-01-12T12:00:00Z');
+const SENT_AT = '2027-01-10T09:00:00Z';
 
 it('orders members at risk by urgency', () => {
   const members = [
@@ -30,6 +17,33 @@ it('orders members at risk by urgency', () => {
   const ids = filterMembers(members, 'at_risk').map(({ id }) => id);
 
   expect(ids).toEqual(['severe', 'low', 'high', 'silent']);
+});
+
+it('puts the member written to most recently last among equal risks', () => {
+  const createRow = (id: string, sentAt: string) =>
+    createMemberRow({
+      id,
+      risks: ['lows'],
+      lastMessage: { senderKind: 'coach', text: '', sentAt },
+    });
+  const members = [
+    createRow('recent', NOW.toISOString()),
+    createRow('earlier', SENT_AT),
+    createMemberRow({ id: 'never', risks: ['lows'] }),
+    createMemberRow({ id: 'silent', risks: ['silence'] }),
+  ];
+
+  const ids = filterMembers(members, 'at_risk').map(({ id }) => id);
+
+  expect(ids).toEqual(['never', 'earlier', 'recent', 'silent']);
+});
+
+it('lists a member as waiting while a message to them has failed', () => {
+  const members = [createMemberRow({ id: 'failed' }), createMemberRow({ id: 'drafted' })];
+
+  const rows = filterMembers(members, 'waiting', { failed: 'failed', drafted: 'draft' });
+
+  expect(rows).toEqual([members[0]]);
 });
 
 it.each([
@@ -61,7 +75,9 @@ it.each<[Parameters<typeof createMemberRow>[0], string]>([
 it.each([
   [{ senderKind: 'member', text: '' }, 'Sent a photo'],
   [{ senderKind: 'member', text: 'One\n\ntwo' }, 'One two'],
-  [{ senderKind: 'coach', text: 'Hello' }, 'Coach: Hello'],
-] as const)('previews %j as %s', (lastMessage, expected) => {
-  expect(describeLastMessage(createMemberRow({ lastMessage }))).toBe(expected);
+  [{ senderKind: 'coach', text: 'Hello' }, 'Coach, 2 days ago: Hello'],
+] as const)('previews %j as %s', (message, expected) => {
+  const lastMessage = { ...message, sentAt: SENT_AT };
+
+  expect(describeLastMessage(createMemberRow({ lastMessage }), NOW)).toBe(expected);
 });

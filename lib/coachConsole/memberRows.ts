@@ -1,10 +1,9 @@
 import type { Condition, MemberRow } from '../api/generated';
+import type { UnsentStatus } from '../chat/outboxStorage';
 import { formatReadingPercent } from '../glucose/glucoseStatistics';
 import { formatNumber } from '../input/parseNumber';
-import { HOUR_MS } from '../time/localDate';
-
-const REPLY_TARGET_MS = 12 * HOUR_MS;
-const OVERDUE_AFTER_MS = 24 * HOUR_MS;
+import { formatDuration } from '../time/formatTime';
+import { MINUTE_MS } from '../time/localDate';
 
 const CONDITION_LABELS: Record<Condition, string> = {
   prediabetes: 'Prediabetes',
@@ -12,29 +11,48 @@ const CONDITION_LABELS: Record<Condition, string> = {
   insulin_start: 'Starting insulin',
 };
 
-export type MemberFilter = 'waiting' | 'at_risk' | 'all';
-export type WaitLevel = 'on_time' | 'late' | 'overdue';
+export type MemberFilter = 'waiting' | 'at_risk' | 'new' | 'all';
+/** By member id. */
+export type UnsentStatuses = Partial<Record<string, UnsentStatus | null>>;
 
 export function getMemberName(member: Pick<MemberRow, 'displayName' | 'email'>): string {
   return member.displayName || member.email;
-}
-
-export function classifyWait(durationMs: number): WaitLevel {
-  if (durationMs > OVERDUE_AFTER_MS) return 'overdue';
-  return durationMs > REPLY_TARGET_MS ? 'late' : 'on_time';
 }
 
 function getRiskRank({ hasSevereLow, risks }: MemberRow): number {
   return hasSevereLow ? -1 : ['lows', 'very_highs', 'silence'].indexOf(risks[0]);
 }
 
+/** Zero unless the conversation ends with a coach's message. */
+function getLastReplyTime({ lastMessage }: MemberRow): number {
+  return lastMessage?.senderKind === 'coach' ? Date.parse(lastMessage.sentAt) : 0;
+}
+
+/** Writing to a member moves them behind the others with the same risk. */
+function compareRisks(first: MemberRow, second: MemberRow): number {
+  return (
+    getRiskRank(first) - getRiskRank(second) || getLastReplyTime(first) - getLastReplyTime(second)
+  );
+}
+
 /** Keeps the server's order, except that `at_risk` puts the most urgent risk first. */
-export function filterMembers(members: readonly MemberRow[], filter: MemberFilter): MemberRow[] {
-  if (filter === 'all') return [...members];
-  if (filter === 'waiting') return members.filter((member) => member.waitingSince !== null);
-  return members
-    .filter((member) => member.risks.length > 0)
-    .sort((first, second) => getRiskRank(first) - getRiskRank(second));
+export function filterMembers(
+  members: readonly MemberRow[],
+  filter: MemberFilter,
+  unsentStatuses: UnsentStatuses = {},
+): MemberRow[] {
+  switch (filter) {
+    case 'waiting':
+      return members.filter(
+        ({ id, waitingSince }) => waitingSince !== null || unsentStatuses[id] === 'failed',
+      );
+    case 'at_risk':
+      return members.filter(({ risks }) => risks.length > 0).sort(compareRisks);
+    case 'new':
+      return members.filter(({ isNew }) => isNew);
+    case 'all':
+      return [...members];
+  }
 }
 
 function normalizeText(text: string): string {
@@ -76,9 +94,11 @@ export function describeProgress(member: MemberRow): string {
     .join(' · ');
 }
 
-export function describeLastMessage({ lastMessage }: MemberRow): string {
+export function describeLastMessage({ lastMessage, isNew }: MemberRow, now: Date): string {
   if (!lastMessage) return 'No messages yet';
   const text = lastMessage.text.replace(/\s+/g, ' ');
   if (lastMessage.senderKind === 'member') return text || 'Sent a photo';
-  return `Coach: ${text || 'sent a photo'}`;
+  const ageMs = now.getTime() - Date.parse(lastMessage.sentAt);
+  const age = ageMs < MINUTE_MS ? 'just now' : `${formatDuration(ageMs)} ago`;
+  return `${isNew ? 'Previous coach' : 'Coach'}, ${age}: ${text || 'sent a photo'}`;
 }

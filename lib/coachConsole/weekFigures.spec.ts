@@ -15,7 +15,7 @@ it('averages carbs over finished logged days', () => {
 
   expect(describeWeekCarbs(days, createProfile(), TODAY)).toEqual({
     value: '150 g a day',
-    detail: 'Over 2 logged days · target 160 g',
+    detail: 'Target 160 g · 2 days logged',
   });
 });
 

@@ -48,7 +48,7 @@ export function describeWeekCarbs(
   const meanG = days.reduce((sum, day) => sum + day.carbsG, 0) / days.length;
   return {
     value: `${formatNumber(meanG)} g a day`,
-    detail: `Over ${formatCount(days.length, 'logged day')} · target ${dailyCarbG} g`,
+    detail: `Target ${dailyCarbG} g · ${formatCount(days.length, 'day')} logged`,
   };
 }
 

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { MemberScreen } from '../../../../components/coachConsole/MemberScreen';
 
 export default function MemberRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <MemberScreen key={id} memberId={id} />;
+  const { id, section } = useLocalSearchParams<{ id: string; section?: string }>();
+  return (
+    <MemberScreen key={id} memberId={id} initialSection={section === 'chat' ? 'chat' : 'summary'} />
+  );
 }

@@ -1,0 +1,67 @@
+import { useProfile } from '../accounts/useAccount';
+import { classifyGlucose } from '../glucose/classifyGlucose';
+import { describeReadingTime } from '../glucose/describeReading';
+import type { GlucoseReading } from '../glucose/glucoseReading';
+import { formatGlucose } from '../glucose/glucoseUnits';
+import { listLowEpisodes } from '../glucose/lowEpisodes';
+import { useToday } from '../time/useClock';
+import { formatBloodPressure, isBloodPressureCrisis } from '../vitals/bloodPressure';
+import { formatCount } from '../vitals/formatVital';
+import { getBloodPressure, selectVitals } from '../vitals/vitalRecords';
+
+import { useWeekRecords } from './useMemberWeek';
+
+export interface WeekAlert {
+  kind: 'severe_low' | 'low' | 'very_high' | 'blood_pressure' | 'pregnancy';
+  title: string;
+  message: string;
+}
+
+/** What a coach must know before replying, the most urgent first. */
+export function useWeekAlerts(): WeekAlert[] {
+  const { glucoseUnit, maternityStatus } = useProfile();
+  const today = useToday();
+  const readings = useWeekRecords('glucose');
+  const lowEpisodes = listLowEpisodes(readings);
+  const ascendingReadings = [...readings].sort(
+    (first, second) => first.valueMgdl - second.valueMgdl,
+  );
+  const veryHighReadings = ascendingReadings.filter(
+    ({ valueMgdl, context }) => classifyGlucose(valueMgdl, context) === 'very_high',
+  );
+  const highestReading = veryHighReadings.at(-1);
+  const crisisPressures = selectVitals(useWeekRecords('vitals'), 'bp')
+    .map(getBloodPressure)
+    .filter(isBloodPressureCrisis);
+
+  const describeReading = (reading: GlucoseReading): string =>
+    `${formatGlucose(reading.valueMgdl, glucoseUnit)} · ${describeReadingTime(reading, today, null)}`;
+
+  const alerts: WeekAlert[] = [];
+  if (lowEpisodes.length > 0) {
+    alerts.push({
+      kind: lowEpisodes.some(({ isSevere }) => isSevere) ? 'severe_low' : 'low',
+      title: `${formatCount(lowEpisodes.length, 'low')} this week`,
+      message: `Lowest ${describeReading(ascendingReadings[0])}`,
+    });
+  }
+  if (highestReading) {
+    alerts.push({
+      kind: 'very_high',
+      title: `${formatCount(veryHighReadings.length, 'very high')} this week`,
+      message: `Highest ${describeReading(highestReading)}`,
+    });
+  }
+  if (crisisPressures.length > 0) {
+    alerts.push({
+      kind: 'blood_pressure',
+      title: 'Very high blood pressure this week',
+      message: `${crisisPressures.map(formatBloodPressure).join(', ')} mmHg`,
+    });
+  }
+  if (maternityStatus === 'pregnant') {
+    const message = 'The app’s glucose ranges are not the ones for pregnancy.';
+    alerts.push({ kind: 'pregnancy', title: 'Pregnant', message });
+  }
+  return alerts;
+}
