@@ -18,12 +18,14 @@ interface AutomaticMessageCardProps {
   hasAction: boolean;
   /** The tint of a message that is not about safety. */
   tone?: Tone;
+  onAction?: () => void;
 }
 
 export const AutomaticMessageCard = memo(function AutomaticMessageCard({
   message: { title, text, isSafety, action },
   hasAction,
   tone,
+  onAction,
 }: AutomaticMessageCardProps): ReactElement {
   const visibleAction = hasAction ? action : null;
   return (
@@ -44,7 +46,10 @@ export const AutomaticMessageCard = memo(function AutomaticMessageCard({
             isCompact
             variant={isSafety ? 'dangerText' : 'text'}
             label={visibleAction.label}
-            onPress={() => router.navigate(visibleAction.route as Href)}
+            onPress={() => {
+              onAction?.();
+              router.navigate(visibleAction.route as Href);
+            }}
           />
         </Row>
       )}

@@ -12,21 +12,27 @@ import { SurfaceCard } from '../ui/SurfaceCard';
 import { AutomaticMessageCard } from './AutomaticMessageCard';
 import { MessageCardTitle } from './MessageCardTitle';
 
-export function CoachNudgeCard(): ReactElement {
+export function CoachNudgeCard(): ReactElement | null {
   const { history } = useOwnConversation();
   const now = useNow();
   const unreadCount = useUnreadCount();
   const message = useStore(history.state, (state) => selectNudge(state, now));
+  const hasMessages = useStore(history.state, (state) => state.messages.length > 0);
+  if (!message && hasMessages) return null;
+
   if (message?.senderKind === 'auto') {
-    return <AutomaticMessageCard hasAction message={message} tone="brand" />;
+    // Reading is a single sequence, so it cannot advance past another unread message.
+    const markRead = (): void => {
+      const isUnread = message.sequence > history.state.getState().readSequence;
+      if (isUnread && unreadCount === 1) history.markAllRead();
+    };
+    return <AutomaticMessageCard hasAction message={message} tone="brand" onAction={markRead} />;
   }
 
   const title = message ? `${message.senderName} replied` : 'Automatic coach';
-  const idleText =
-    unreadCount > 0
-      ? 'You have check-ins to read.'
-      : 'Keep logging. Check-ins about your own numbers will appear here.';
-  const text = message ? message.text || 'Sent a photo' : idleText;
+  const text = message
+    ? message.text || 'Sent a photo'
+    : 'Keep logging. Check-ins about your own numbers will appear here.';
   return (
     <SurfaceCard
       tone="brand"

@@ -191,3 +191,26 @@ it('shows the newest automatic message on Today', async () => {
 
   expect(await screen.findByText('You walked on 5 of 7 days.')).toBeOnTheScreen();
 });
+
+it.each([
+  [[WEEKLY_REVIEW], 1],
+  [[WEEKLY_REVIEW, WEEKLY_REVIEW], 0],
+])(
+  'marks a check-in read from its action on Today only if it is alone',
+  async (messages, expected) => {
+    const { chat } = await renderChat('free', messages, '/');
+
+    await pressButton('See the plans');
+
+    expect(chat.thread.memberReadSequence).toBe(expected);
+  },
+);
+
+it('shows no coach card on Today once the check-ins are old', async () => {
+  const sentAt = getTestInstant(-4 * 24 * 60).toISOString();
+  await renderChat('free', [{ ...WEEKLY_REVIEW, sentAt }], '/');
+
+  await screen.findByRole('tab', { name: /Coach.*1/ });
+
+  expect(screen.queryByText(/^Automatic/)).toBeNull();
+});

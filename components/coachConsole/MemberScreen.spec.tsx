@@ -5,9 +5,10 @@ import { getChatSession } from '../../lib/chat/chatSession';
 import { MINUTE_MS } from '../../lib/time/localDate';
 import { COACH_PROFILE, createCoachedMember, MEMBER_ID } from '../../test/coachFactories';
 import { createFakeChat, type FakeChat } from '../../test/createFakeChat';
+import type { RecordFixtures } from '../../test/createFakeRecordTable';
 import { createErrorReply } from '../../test/createFakeServer';
 import type { TestPhone } from '../../test/createTestPhone';
-import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createGlucoseReading, createOffScaleReading } from '../../test/glucoseFactories';
 import { createTestInsulin } from '../../test/medicationFactories';
 import { renderApp } from '../../test/renderApp';
 
@@ -17,13 +18,13 @@ const RECORDS = {
   medications: [createTestInsulin()],
 };
 
-async function renderMember(profile: Partial<Profile> = {}) {
+async function renderMember(profile: Partial<Profile> = {}, records: RecordFixtures = RECORDS) {
   let initialValues = new Map<string, string>();
   let chat!: FakeChat;
   const phone = await renderApp({
     route: MEMBER_PATH,
     profile: COACH_PROFILE,
-    handlers: createCoachedMember(profile, RECORDS).handlers,
+    handlers: createCoachedMember(profile, records).handlers,
     prepare: (preparedPhone) => {
       chat = createFakeChat(preparedPhone, MEMBER_ID);
       chat.storeMessage({ text: 'Hi', senderKind: 'member' });
@@ -49,6 +50,16 @@ it("summarises the week in the member's unit", async () => {
   await renderMember({ glucoseUnit: 'mmol' });
 
   expect(screen.getByText(/^Lowest 3.5 mmol\/L/)).toBeVisible();
+});
+
+it.each([
+  ['lo', '1 low this week'],
+  ['hi', '1 very high this week'],
+] as const)('alerts to a week whose only reading is %s', async (display, expectedTitle) => {
+  await renderMember({}, { offScaleReadings: [createOffScaleReading(display, -60)] });
+
+  expect(screen.getByText(expectedTitle)).toBeVisible();
+  expect(screen.queryByText('No readings this week')).toBeNull();
 });
 
 it("summarises the week in the member's time zone", async () => {

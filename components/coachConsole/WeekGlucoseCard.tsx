@@ -1,7 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { useProfile } from '../../lib/accounts/useAccount';
-import { useWeekRange, useWeekRecords, WEEK_DAY_COUNT } from '../../lib/coachConsole/useMemberWeek';
+import {
+  useWeekRange,
+  useWeekReadings,
+  WEEK_DAY_COUNT,
+} from '../../lib/coachConsole/useMemberWeek';
 import { buildGlucoseChart, describeGlucoseChart } from '../../lib/glucose/glucoseChart';
 import {
   calculateGlucoseStatistics,
@@ -11,6 +15,7 @@ import { formatGlucoseValue, GLUCOSE_UNIT_LABELS } from '../../lib/glucose/gluco
 import { formatCount } from '../../lib/vitals/formatVital';
 import { TimeChart } from '../charts/TimeChart';
 import { FeedbackDistribution } from '../glucose/FeedbackDistribution';
+import { OffScaleNote } from '../glucose/OffScaleNote';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { Row } from '../ui/Row';
@@ -20,13 +25,14 @@ import { SurfaceCard } from '../ui/SurfaceCard';
 export function WeekGlucoseCard(): ReactElement {
   const { glucoseUnit: unit, hasMeter } = useProfile();
   const range = useWeekRange();
-  const readings = useWeekRecords('glucose');
+  const readings = useWeekReadings();
   const statistics = calculateGlucoseStatistics(readings);
   const chartData = useMemo(
     () => buildGlucoseChart(readings, range, unit, null),
     [readings, range, unit],
   );
 
+  if (!statistics && readings.length > 0) return <OffScaleNote readings={readings} />;
   if (!statistics) {
     const title = hasMeter ? 'No readings this week' : 'Has no meter';
     return (
@@ -56,6 +62,7 @@ export function WeekGlucoseCard(): ReactElement {
         data={chartData}
         summary={describeGlucoseChart(statistics, WEEK_DAY_COUNT, unit)}
       />
+      <OffScaleNote readings={readings} />
     </SurfaceCard>
   );
 }

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 
 import { useRecordsInRange } from '../accounts/useRecords';
+import type { MeterReading } from '../glucose/meterReading';
+import { useMeterReadingsInRange } from '../glucose/useGlucose';
 import type { StoredRecord, TimeSeriesName } from '../store/records';
 import { getTrailingRange, type DateRange } from '../time/localDate';
 import { useToday } from '../time/useClock';
@@ -18,4 +20,8 @@ export function useWeekRecords<Name extends TimeSeriesName>(
   collection: Name,
 ): StoredRecord<Name>[] {
   return useRecordsInRange(collection, useWeekRange()).records;
+}
+
+export function useWeekReadings(): readonly MeterReading[] {
+  return useMeterReadingsInRange(useWeekRange()).records;
 }

@@ -1,15 +1,19 @@
 import { useProfile } from '../accounts/useAccount';
-import { classifyGlucose } from '../glucose/classifyGlucose';
 import { describeReadingTime } from '../glucose/describeReading';
-import type { GlucoseReading } from '../glucose/glucoseReading';
-import { formatGlucose } from '../glucose/glucoseUnits';
 import { listLowEpisodes } from '../glucose/lowEpisodes';
+import {
+  classifyReading,
+  compareReadingValues,
+  formatReading,
+  isOffScale,
+  type MeterReading,
+} from '../glucose/meterReading';
 import { useToday } from '../time/useClock';
 import { formatBloodPressure, isBloodPressureCrisis } from '../vitals/bloodPressure';
 import { formatCount } from '../vitals/formatVital';
 import { getBloodPressure, selectVitals } from '../vitals/vitalRecords';
 
-import { useWeekRecords } from './useMemberWeek';
+import { useWeekReadings, useWeekRecords } from './useMemberWeek';
 
 export interface WeekAlert {
   kind: 'severe_low' | 'low' | 'very_high' | 'blood_pressure' | 'pregnancy';
@@ -21,35 +25,35 @@ export interface WeekAlert {
 export function useWeekAlerts(): WeekAlert[] {
   const { glucoseUnit, maternityStatus } = useProfile();
   const today = useToday();
-  const readings = useWeekRecords('glucose');
+  const readings = useWeekReadings();
   const lowEpisodes = listLowEpisodes(readings);
-  const ascendingReadings = [...readings].sort(
-    (first, second) => first.valueMgdl - second.valueMgdl,
-  );
+  const ascendingReadings = [...readings].sort(compareReadingValues);
   const veryHighReadings = ascendingReadings.filter(
-    ({ valueMgdl, context }) => classifyGlucose(valueMgdl, context) === 'very_high',
+    (reading) => classifyReading(reading) === 'very_high',
   );
   const highestReading = veryHighReadings.at(-1);
   const crisisPressures = selectVitals(useWeekRecords('vitals'), 'bp')
     .map(getBloodPressure)
     .filter(isBloodPressureCrisis);
 
-  const describeReading = (reading: GlucoseReading): string =>
-    `${formatGlucose(reading.valueMgdl, glucoseUnit)} · ${describeReadingTime(reading, today, null)}`;
+  function describeReading(label: string, reading: MeterReading): string {
+    const value = `${isOffScale(reading) ? 'Meter showed' : label} ${formatReading(reading, glucoseUnit)}`;
+    return `${value} · ${describeReadingTime(reading, today, null)}`;
+  }
 
   const alerts: WeekAlert[] = [];
   if (lowEpisodes.length > 0) {
     alerts.push({
       kind: lowEpisodes.some(({ isSevere }) => isSevere) ? 'severe_low' : 'low',
       title: `${formatCount(lowEpisodes.length, 'low')} this week`,
-      message: `Lowest ${describeReading(ascendingReadings[0])}`,
+      message: describeReading('Lowest', ascendingReadings[0]),
     });
   }
   if (highestReading) {
     alerts.push({
       kind: 'very_high',
       title: `${formatCount(veryHighReadings.length, 'very high')} this week`,
-      message: `Highest ${describeReading(highestReading)}`,
+      message: describeReading('Highest', highestReading),
     });
   }
   if (crisisPressures.length > 0) {

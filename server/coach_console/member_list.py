@@ -1,4 +1,4 @@
-"""Builds a coach's member list in three queries, whatever its length."""
+"""Builds a coach's member list in four queries, whatever its length."""
 
 from datetime import date, datetime
 from typing import Any
@@ -14,7 +14,7 @@ from coach_console.glucose_weeks import GlucoseWeek, get_glucose_weeks
 from coach_console.limits import MAX_PREVIEW_LENGTH
 from coach_console.rules import list_risks
 from common.clock import get_current_time
-from glucose.models import GlucoseReading
+from glucose.models import GlucoseReading, OffScaleReading
 from medications.models import DoseLog
 from nutrition.models import FoodLog
 from vitals.models import Activity, VitalReading
@@ -57,6 +57,7 @@ def _select_annotated_members(coach: User) -> QuerySet[Any]:
     # The phone's step counter writes without the member, so it does not end a silence.
     manual_logs: list[QuerySet[Any]] = [
         GlucoseReading.objects.all(),
+        OffScaleReading.objects.all(),
         FoodLog.objects.all(),
         DoseLog.objects.all(),
         Activity.objects.all(),

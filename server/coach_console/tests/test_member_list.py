@@ -30,6 +30,10 @@ def add_reading(member, value_mgdl, **age):
     create_record(member, "glucose", valueMgdl=value_mgdl, context="random", takenAt=taken_at)
 
 
+def add_off_scale_reading(member, display, **age):
+    create_record(member, "offScaleReadings", display=display, takenAt=NOW - timedelta(**age))
+
+
 def backdate_enrolment(member, day_count):
     Enrolment.objects.filter(member=member).update(start_date=NOW.date() - timedelta(day_count))
 
@@ -77,6 +81,40 @@ def test_reassigned_member_is_new_to_next_coach(coach, member, other_coach):
     assign_coach(member=member, coach=other_coach)
 
     assert list_rows(create_client(other_coach))[0]["isNew"] is True
+
+
+@pytest.mark.parametrize(
+    ("display", "day_count", "expected"),
+    [
+        ("lo", 6, (["lows"], True, 1)),
+        ("hi", 6, (["very_highs"], False, 1)),
+        ("lo", 7, ([], False, 0)),
+    ],
+)
+def test_off_scale_risks(display, day_count, expected, member, coach_client):
+    add_off_scale_reading(member, display, days=day_count)
+
+    row = list_rows(coach_client)[0]
+
+    assert (row["risks"], row["hasSevereLow"], row["readingCount"]) == expected
+
+
+@pytest.mark.parametrize(("value_mgdl", "expected_count"), [(69, 1), (70, 2)])
+def test_recovery_between_two_lo_readings_splits_episode(
+    value_mgdl, expected_count, member, coach_client
+):
+    add_off_scale_reading(member, "lo", minutes=40)
+    add_reading(member, value_mgdl, minutes=25)
+    add_off_scale_reading(member, "lo", minutes=10)
+
+    assert list_rows(coach_client)[0]["lowEpisodeCount"] == expected_count
+
+
+def test_off_scale_reading_ends_silence(member, coach_client):
+    backdate_enrolment(member, 30)
+    add_off_scale_reading(member, "hi", days=2)
+
+    assert list_rows(coach_client)[0]["silentDayCount"] == 2
 
 
 def test_lows_count_as_episodes(member, coach_client):
@@ -178,4 +216,4 @@ def test_query_count_is_the_same_for_5_and_500_members(coach, coach_client):
     small_counts = count_rows_and_queries(coach_client)
     add_members(coach, range(5, 500))
 
-    assert [small_counts, count_rows_and_queries(coach_client)] == [(5, 5), (500, 5)]
+    assert [small_counts, count_rows_and_queries(coach_client)] == [(5, 6), (500, 6)]
