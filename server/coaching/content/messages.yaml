@@ -72,15 +72,15 @@ weight_loss_with_highs:
 welcome:
   when: Once, within minutes of joining.
   title: Welcome
-  text: Welcome to Steadyleaf. Short automatic check-ins will appear here, based on what you log.
+  text: Short check-ins will appear here as you log.
   details:
-    loss_goal: Over 16 weeks you will work towards {goal} and {minutes} active minutes a week, one small step at a time.
-    keep_steady: Over 16 weeks you will build habits that last, while you keep your weight steady.
+    loss_goal: You will work towards {goal} and {minutes} active minutes a week.
+    keep_steady: You will build lasting habits and keep your weight steady.
     pregnant: While you are pregnant, your maternity team's advice and targets come first.
   cautions:
     low_risk: Your medicine can cause lows, so keep fast sugar with you as your habits change.
-  button: Open lesson 1
-  opens: /lessons/1
+  button: See my lessons
+  opens: /lessons
 
 return_after_gap:
   when: The first entry after 7 or more days with none.
@@ -123,6 +123,10 @@ weekly_review:
     - Looking back, you made time to log on {days}.
     - Last week you checked in on {days}.
   details: &review_details
+    weight_loss:
+      - You weighed {weight}, which is {loss} less than at the start.
+      - At {weight}, you were {loss} lighter than when you began.
+    weight: You weighed {weight}.
     activity:
       - You were active for {minutes}.
       - Your activity added up to {minutes}.
@@ -137,6 +141,7 @@ weekly_review:
       - You had {in_range} readings in range.
       - On your meter, {in_range} readings were in range.
     mean: Your readings averaged {mean}.
+    lows: You had {lows}. Please tell your doctor, if you have not yet.
     full_week:
       - Showing up like this is how habits take root.
       - What are you proudest of?
@@ -191,6 +196,8 @@ persistent_highs:
   text:
     - Most of your readings in the last two weeks were above the app's range, averaging {mean}. That says nothing about your effort. If your doctor has not seen them yet, book a visit and take your report.
     - Your readings have averaged {mean} over two weeks, and most were above the app's range. Your doctor may have set other targets for you. If not, it is worth going through them together soon.
+  details:
+    lows: You also had {lows} in that time. Be sure to tell your doctor that too.
   cautions:
     pregnant: Please tell your maternity team today.
   button: Make a report for my doctor
@@ -269,7 +276,7 @@ weight_down:
   title: Your weight
   text:
     - Your weight averaged {weight} this week, down {change} on the week before. A gentle pace like this is the kind that lasts.
-    - You are down {change} in a week, to an average of {weight}. Which habit helped most? That is the one to protect.
+    - You are down {change} since last week, to an average of {weight}. Which habit helped most? That is the one to protect.
     - This week's average is {weight}, which is {change} lighter than last week's. Small steps are adding up.
     - The scale moved {change} your way this week, to an average of {weight}. Give yourself the credit.
     - Your weekly average has eased down by {change}, to {weight}. Notice anything else, such as looser clothes or easier stairs?
@@ -303,7 +310,7 @@ weight_at_goal:
   opens: *weight_screen
 
 weight_rapid_loss:
-  when: The 7-day average weight fell by 1.5 kg or more.
+  when: The 7-day average weight fell by 1.5 kg a week or more.
   title: Your weight
   text:
     - Your average weight fell by {change} in a week, to {weight}. That is faster than this programme aims for. Keep eating regular meals, and tell your doctor if it continues or you feel unwell.

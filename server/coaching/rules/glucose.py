@@ -2,7 +2,7 @@ from datetime import timedelta
 from math import isfinite
 from statistics import fmean
 
-from coaching.formats import format_glucose
+from coaching.formats import format_count, format_glucose
 from coaching.rules.finding import Finding
 from coaching.rules.safety import find_repeated_very_highs
 from coaching.snapshot import DailyValue, Snapshot
@@ -49,8 +49,15 @@ def find_persistent_highs(snapshot: Snapshot) -> Finding | None:
     values_mgdl = [reading.value_mgdl for reading in readings if isfinite(reading.value_mgdl)]
     if not values_mgdl:
         return None
-    mean_mgdl = fmean(values_mgdl)
-    return Finding("persistent_highs", {"mean": format_glucose(mean_mgdl, snapshot.member)})
+    low_count = len(snapshot.list_recent_low_starts(14))
+    return Finding(
+        "persistent_highs",
+        {
+            "mean": format_glucose(fmean(values_mgdl), snapshot.member),
+            "lows": format_count(low_count, "low"),
+        },
+        details=["lows"] if low_count else [],
+    )
 
 
 def find_fasting_trend(snapshot: Snapshot) -> Finding | None:

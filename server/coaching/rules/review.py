@@ -6,11 +6,13 @@ from accounts.rules import PROGRAMME_WEEK_COUNT
 from coaching.formats import format_count, format_glucose
 from coaching.rules.finding import Finding
 from coaching.rules.programme import GRACE_DAY_COUNT
+from coaching.rules.weight import find_planned_loss_kg
 from coaching.snapshot import Snapshot
 from glucose.choices import GlucoseFeedback
 from glucose.rules import LOW_BELOW_MGDL, classify_glucose
 from lessons.rules import calculate_unlock_date
 from lessons.selectors import get_lesson_title
+from vitals.units import format_weight
 
 MIN_ENTRY_DAY_COUNT = 2
 MIN_FULL_WEEK_DAY_COUNT = 5
@@ -32,6 +34,13 @@ def find_weekly_review(snapshot: Snapshot) -> Finding | None:
     member = snapshot.member
     values = {"days": "all 7 days" if day_count == 7 else f"{day_count} of 7 days"}
     details = []
+
+    weights_kg = [value for day, value in snapshot.weights_kg if is_in_week(day)]
+    if weights_kg and not snapshot.is_pregnant:
+        values["weight"] = format_weight(weights_kg[-1], member)
+        if loss_kg := find_planned_loss_kg(snapshot, weights_kg[-1]):
+            values["loss"] = format_weight(loss_kg, member)
+        details.append("weight_loss" if loss_kg else "weight")
 
     if minutes := sum(value for day, value in snapshot.activity_minutes if is_in_week(day)):
         values["minutes"] = format_count(minutes, "minute")
@@ -55,6 +64,11 @@ def find_weekly_review(snapshot: Snapshot) -> Finding | None:
         else:
             values["mean"] = format_glucose(fmean(row.value_mgdl for row in readings), member)
             details.append("mean")
+
+    low_dates = map(member.get_local_date, snapshot.low_episode_starts)
+    if low_count := sum(map(is_in_week, low_dates)):
+        values["lows"] = format_count(low_count, "low")
+        details.append("lows")
 
     if not snapshot.has_safety_event:
         details.append("full_week" if day_count >= MIN_FULL_WEEK_DAY_COUNT else "quiet_week")

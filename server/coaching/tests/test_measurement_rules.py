@@ -161,3 +161,27 @@ def test_persistent_highs_threshold(high_day_count, in_range_count, expected):
     readings += [build_reading(180)] * in_range_count
 
     assert get_message_name("persistent_highs", readings=readings) == expected
+
+
+def test_persistent_highs_mention_a_low():
+    readings = [build_reading(61, days=12)]
+    readings += [build_reading(200, days=days) for days in range(9, 0, -1)]
+
+    assert "You also had 1 low" in get_text("persistent_highs", readings=readings)
+
+
+@pytest.mark.parametrize(
+    ("weight_kg", "expected"), [(96.5, "weight_down"), (95, "weight_rapid_loss")]
+)
+def test_rapid_loss_is_a_rate_over_the_days_between_weigh_ins(weight_kg, expected):
+    weights_kg = build_series({13: 98, 0: weight_kg})
+
+    assert get_message_name("weight_change", weights_kg=weights_kg) == expected
+
+
+def test_weight_change_in_pounds_is_not_rounded_in_kilograms_first():
+    weights_kg = build_series({7: 98, 0: 97.55})
+
+    assert "down 1.0 lb" in get_text(
+        "weight_change", weights_kg=weights_kg, profile={"weight_unit": "lb"}
+    )

@@ -98,3 +98,42 @@ def test_weekly_review_gives_no_mean_for_week_with_low():
     readings = [build_reading(60, days=3), build_reading(200, days=2)]
 
     assert "0 of 2 readings" in get_text("weekly_review", programme_day=14, readings=readings)
+
+
+def test_weekly_review_counts_low_and_its_recheck_as_one_low():
+    readings = [build_reading(61, days=3, minutes=15), build_reading(66, days=3)]
+    readings.append(build_reading(150, days=2))
+
+    assert "You had 1 low." in get_text("weekly_review", programme_day=14, readings=readings)
+
+
+def test_weekly_review_gives_loss_since_start():
+    weights_kg = build_series({5: 99.5, 1: 99})
+
+    text = get_text("weekly_review", programme_day=14, weights_kg=weights_kg)
+
+    assert "You weighed 99.0 kg, which is 1.0 kg less than at the start." in text
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"profile": {"maternity_status": "breastfeeding"}},
+        {"readings": [build_reading(260, days=2)]},
+    ],
+)
+def test_weekly_review_gives_weight_without_praise(fields):
+    weights_kg = build_series({5: 99.5, 1: 99})
+
+    text = get_text("weekly_review", programme_day=14, weights_kg=weights_kg, **fields)
+
+    assert "You weighed 99.0 kg." in text
+
+
+def test_weekly_review_omits_weight_in_pregnancy():
+    fields = {
+        "weights_kg": build_series({5: 99, 1: 99}),
+        "profile": {"maternity_status": "pregnant"},
+    }
+
+    assert "kg" not in get_text("weekly_review", programme_day=14, **fields)
