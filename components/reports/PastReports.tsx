@@ -58,13 +58,19 @@ export function PastReports({ onShare }: PastReportsProps): ReactElement {
   return (
     <>
       <SectionLabel>Past reports</SectionLabel>
-      {reports.length > 0 && (
-        <ListCard>
-          {reports.slice(0, visibleCount).map((report) => (
-            <PastReportRow key={report.id} report={report} onShare={onShare} />
-          ))}
-        </ListCard>
-      )}
+      <ListCard>
+        {reports.length === 0 && (
+          <ListItem
+            icon="document-text"
+            tone="neutral"
+            title="None yet"
+            subtitle="Create your first report and it will be listed here."
+          />
+        )}
+        {reports.slice(0, visibleCount).map((report) => (
+          <PastReportRow key={report.id} report={report} onShare={onShare} />
+        ))}
+      </ListCard>
       {reports.length > visibleCount && (
         <ActionButton
           label="Show older reports"
@@ -72,11 +78,12 @@ export function PastReports({ onShare }: PastReportsProps): ReactElement {
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      <StyledText variant="caption">
-        {reports.length > 0
-          ? 'Tap one to share it again. It is made afresh, with any corrections that you have made since.'
-          : 'None yet. Create your first report and it will be listed here.'}
-      </StyledText>
+      {reports.length > 0 && (
+        <StyledText variant="caption">
+          Tap one to share it again. It is made afresh, with any corrections that you have made
+          since.
+        </StyledText>
+      )}
     </>
   );
 }

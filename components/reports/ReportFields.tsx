@@ -12,7 +12,7 @@ import { useToast } from '../ui/ToastHost';
 
 /** Both fields are kept on the phone as they are typed, so questions can be collected over weeks. */
 export function ReportFields(): ReactElement {
-  const { displayName, email } = useProfile();
+  const { displayName } = useProfile();
   const showToast = useToast();
   const [name, setName] = useLocalValue(REPORT_NAME);
   const [questions, setQuestions] = useLocalValue(REPORT_QUESTIONS);
@@ -37,7 +37,12 @@ export function ReportFields(): ReactElement {
       />
       <TextInputField
         label="Name on the report"
-        placeholder={email}
+        hint={
+          (name ?? displayName).trim() === ''
+            ? 'Without one, it shows your e-mail address.'
+            : undefined
+        }
+        placeholder="Optional"
         autoComplete="name"
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}

@@ -83,8 +83,9 @@ export function ReportPreview({ summary }: { summary: ReportSummary }): ReactEle
           aria-label={`${label}: ${value}`}
           role="group"
           wraps
+          stacksWhenNarrow
           justify="between"
-          gap="xs"
+          gap="none"
         >
           <StyledText color="textSecondary">{label}</StyledText>
           <StyledText isBold>{value}</StyledText>

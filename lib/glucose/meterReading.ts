@@ -16,8 +16,8 @@ const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 export const OFF_SCALE_LABELS: Record<OffScaleDisplay, string> = { lo: 'LO', hi: 'HI' };
 
 const OFF_SCALE_DESCRIPTIONS: Record<OffScaleDisplay, string> = {
-  lo: 'Below meter’s range',
-  hi: 'Above meter’s range',
+  lo: 'Too low to read',
+  hi: 'Too high to read',
 };
 
 export function isOffScale(reading: MeterReading): reading is OffScaleReading {

@@ -10,7 +10,11 @@ import { createLog } from '../../test/nutritionFactories';
 import { createDenseHistory, NO_REPORT_RECORDS } from '../../test/reportFactories';
 import { createVital } from '../../test/vitalFactories';
 import type { Profile } from '../api/generated';
-import { archiveMedication, editMedication } from '../medications/scheduleEdits';
+import {
+  archiveMedication,
+  editMedication,
+  moveScheduleToZone,
+} from '../medications/scheduleEdits';
 import { getTrailingRange } from '../time/localDate';
 import { buildReportHtml, type ReportOptions } from './buildReportHtml';
 import { LETTER_PAPER } from './formatReport';
@@ -267,11 +271,42 @@ describe('with LO and HI', () => {
 
   it('lists them in the logbook', () => {
     expect(buildPages({ glucose, offScaleReadings })[1]).toMatch(
-      /HI Above meter’s range[^]*LO Below meter’s range/,
+      /HI Too high to read[^]*LO Too low to read/,
     );
   });
 
   it('reports them when no reading has a value', () => {
     expect(buildPages({ offScaleReadings })[0]).toContain('The meter showed LO once and HI once');
   });
+});
+
+it('repeats the column labels on every page of the logbook', () => {
+  const [, ...logbookPages] = buildPages(createDenseHistory(90));
+
+  expect(logbookPages.length).toBeGreaterThan(1);
+  expect(logbookPages.filter((text) => !text.includes('Glucose, mg/dL'))).toEqual([]);
+});
+
+describe('without a meter', () => {
+  const { vitals, foodLogs } = createDenseHistory(14);
+
+  it('has no glucose or insulin part', () => {
+    const text = buildPages({ vitals, foodLogs }, { hasMeter: false }).join();
+
+    expect(text).not.toMatch(/Glucose|Insulin/);
+  });
+
+  it('plots the weigh-ins', () => {
+    expect(buildHtml({ vitals }, { hasMeter: false })).toContain('Every weigh-in by date, in kg.');
+  });
+});
+
+it.each([
+  ['insulin', createTestInsulin(), true],
+  ['a tablet', createTestMedication(), false],
+])('lists a move to another time zone for insulin only: %s', (_name, medication, isListed) => {
+  const editContext = { now: new Date('2027-01-11T04:00:00Z'), doseLogs: [] };
+  const moved = moveScheduleToZone(medication, 'Asia/Tokyo', editContext);
+
+  expect(buildPages({ medications: [moved] })[0].includes('Moved to Tokyo time')).toBe(isListed);
 });

@@ -23,6 +23,11 @@ export function formatPeriod({ startDate, endDate }: DateRange): string {
   return `${formatReportDate(startDate)} to ${formatReportDate(endDate)}`;
 }
 
+/** `formatPeriod` for a screen: a line can break only between the two dates. */
+export function formatUnbrokenPeriod(range: DateRange): string {
+  return formatPeriod(range).replaceAll(' ', '\u00a0').replace('to\u00a0', 'to ');
+}
+
 /** Returns `Steadyleaf-report-Mei-Lin-2026-12-14-to-2027-01-12.pdf`. */
 export function buildReportFileName(memberName: string, { startDate, endDate }: DateRange): string {
   const nameParts = Array.from(memberName)

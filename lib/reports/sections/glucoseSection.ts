@@ -108,10 +108,8 @@ export function createGlucoseSection({
   profile,
 }: ReportSummary): Section {
   if (readings.length === 0) {
-    return createSection(
-      [createHeading('Glucose')],
-      [createParagraph('No readings in these dates.')],
-    );
+    const blocks = profile.hasMeter ? [createParagraph('No readings in these dates.')] : [];
+    return createSection([createHeading('Glucose')], blocks);
   }
   const unit = profile.glucoseUnit;
   const dayCount = new Set(readings.map((reading) => reading.localDate)).size;

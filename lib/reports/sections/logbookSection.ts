@@ -22,10 +22,10 @@ import { formatClockTime, formatLocalDate } from '../../time/formatTime';
 import { HOUR_MS, type LocalDate } from '../../time/localDate';
 import { getDateAtOffset } from '../../time/timeZone';
 import {
+  CONTENT_WIDTH_PX,
   createHeading,
   createRow,
   createRowFactory,
-  type Block,
   type BlockGroup,
   type Cell,
   type Section,
@@ -46,11 +46,15 @@ interface LogbookEntry {
   isAlert?: boolean;
 }
 
-const createSpanningRow = createRowFactory([
-  { widthPx: GLUCOSE_WIDTH_PX, className: 'strong' },
-  { widthPx: CARBS_WIDTH_PX },
-  { widthPx: INSULIN_WIDTH_PX },
-]);
+interface LogbookColumn {
+  label: string;
+  /** The width when all three columns are present. */
+  baseWidthPx: number;
+  dates: LocalDate[];
+  listEntries: (date: LocalDate) => LogbookEntry[];
+  /** The column's text in a day's heading. */
+  describeDay: (date: LocalDate) => string;
+}
 
 function groupByDate<Item extends { localDate: LocalDate }>(
   items: readonly Item[],
@@ -151,17 +155,6 @@ function createEntryCells(entry: LogbookEntry | undefined, widthPx: number): Cel
   ];
 }
 
-function createEntryRow([reading, carbs, insulin]: LogbookEntry[]): Block {
-  return createRow(
-    [
-      ...createEntryCells(reading, GLUCOSE_WIDTH_PX),
-      ...createEntryCells(carbs, CARBS_WIDTH_PX),
-      ...createEntryCells(insulin, INSULIN_WIDTH_PX),
-    ],
-    'plain',
-  );
-}
-
 function describeInsulinTotal(totals: InsulinTotals | undefined): string {
   if (!totals) return '';
   const units = Number(
@@ -176,48 +169,75 @@ function describeCarbTotal(foodLogs: FoodLogRecord[]): string {
   return `${formatGrams(carbsG)}${lowTreatmentCarbsG > 0 ? ` + ${formatGrams(lowTreatmentCarbsG)} for lows` : ' in all'}`;
 }
 
-/** Has no groups when the range holds no reading, food or insulin. */
-export function createLogbookSection({ records, readings, profile }: ReportSummary): Section {
+/** Omits a column without entries, except the first, which also holds each day's date. */
+function listColumns({ records, readings, profile }: ReportSummary): LogbookColumn[] {
   const unit = profile.glucoseUnit;
   const insulinLogs = records.doseLogs.filter((log) => isInsulinKind(log.kind) && isMarked(log));
   const readingsByDate = groupByDate(sortReadings(readings));
   const foodLogsByDate = groupByDate(records.foodLogs);
   const insulinLogsByDate = groupByDate(insulinLogs);
   const insulinTotalsByDate = sumInsulinByDate(insulinLogs);
+  const columns: LogbookColumn[] = [
+    {
+      label: readings.length > 0 ? `Glucose, ${GLUCOSE_UNIT_LABELS[unit]}` : 'Day',
+      baseWidthPx: GLUCOSE_WIDTH_PX,
+      dates: [...readingsByDate.keys()],
+      listEntries: (date) =>
+        (readingsByDate.get(date) ?? []).map((reading) => createGlucoseEntry(reading, unit)),
+      describeDay: (date) => formatLocalDate(date, 'EEEE d MMM yyyy'),
+    },
+    {
+      label: 'Carbohydrate, g',
+      baseWidthPx: CARBS_WIDTH_PX,
+      dates: [...foodLogsByDate.keys()],
+      listEntries: (date) => listCarbEntries(foodLogsByDate.get(date) ?? []),
+      describeDay: (date) => describeCarbTotal(foodLogsByDate.get(date) ?? []),
+    },
+    {
+      label: 'Insulin, units',
+      baseWidthPx: INSULIN_WIDTH_PX,
+      dates: [...insulinLogsByDate.keys()],
+      listEntries: (date) => (insulinLogsByDate.get(date) ?? []).map(createInsulinEntry),
+      describeDay: (date) => describeInsulinTotal(insulinTotalsByDate.get(date)),
+    },
+  ];
+  return columns.filter(({ dates }, index) => index === 0 || dates.length > 0);
+}
+
+/** Has no groups when the range holds no reading, food or insulin. */
+export function createLogbookSection(summary: ReportSummary): Section {
+  const columns = listColumns(summary);
+  const baseWidthSumPx = columns.reduce((sumPx, column) => sumPx + column.baseWidthPx, 0);
+  const widthsPx = columns.map(({ baseWidthPx }) =>
+    Math.floor((baseWidthPx * CONTENT_WIDTH_PX) / baseWidthSumPx),
+  );
+  const createSpanningRow = createRowFactory(
+    widthsPx.map((widthPx, index) => ({ widthPx, className: index === 0 ? 'strong' : '' })),
+  );
 
   function createDayGroup(date: LocalDate): BlockGroup {
-    const foodLogs = foodLogsByDate.get(date) ?? [];
-    const rows = alignEntries([
-      (readingsByDate.get(date) ?? []).map((reading) => createGlucoseEntry(reading, unit)),
-      listCarbEntries(foodLogs),
-      (insulinLogsByDate.get(date) ?? []).map(createInsulinEntry),
-    ]);
+    const rows = alignEntries(columns.map((column) => column.listEntries(date)));
     return {
       heading: createSpanningRow(
-        [
-          formatLocalDate(date, 'EEEE d MMM yyyy'),
-          describeCarbTotal(foodLogs),
-          describeInsulinTotal(insulinTotalsByDate.get(date)),
-        ],
+        columns.map((column) => column.describeDay(date)),
         'day',
       ),
-      blocks: rows.map(createEntryRow),
+      blocks: rows.map((entries) =>
+        createRow(
+          widthsPx.flatMap((widthPx, index) => createEntryCells(entries[index], widthPx)),
+          'plain',
+        ),
+      ),
     };
   }
 
-  const dates = new Set([
-    ...readingsByDate.keys(),
-    ...foodLogsByDate.keys(),
-    ...insulinLogsByDate.keys(),
-  ]);
+  const lowLegend = summary.lowEpisodes.length > 0 ? ' Lows are on black.' : '';
+  const dates = new Set(columns.flatMap((column) => column.dates));
   return {
     heading: [
-      createHeading(
-        'Logbook',
-        'Oldest first. Lows are on black. Days without entries are left out',
-      ),
+      createHeading('Logbook', `Oldest first.${lowLegend} Days without entries are left out`),
       createSpanningRow(
-        [`Glucose, ${GLUCOSE_UNIT_LABELS[unit]}`, 'Carbohydrate, g', 'Insulin, units'],
+        columns.map((column) => column.label),
         'labels strong',
       ),
     ],

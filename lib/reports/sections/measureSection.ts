@@ -8,11 +8,13 @@ import {
 } from '../../vitals/bloodPressure';
 import { formatCount, formatVital } from '../../vitals/formatVital';
 import { formatHba1c } from '../../vitals/hba1c';
+import { selectVitals } from '../../vitals/vitalRecords';
 import { calculateBmi, calculateWeightProgress, resolveWeightGoal } from '../../vitals/weightGoal';
 import { formatWeight, formatWeightChange } from '../../vitals/weightUnits';
 import { createHeading, createRowFactory, createSection, type Section } from '../document/blocks';
 import { formatReportDate } from '../formatReport';
 import type { ReportSummary } from '../summarizeReport';
+import { createWeightPlot } from './weightPlot';
 
 type Measure = [value: string, detail: string];
 
@@ -102,14 +104,19 @@ function describeCarbs({ records }: ReportSummary): Measure {
 }
 
 export function createMeasureSection(summary: ReportSummary): Section {
+  const { records, glucose, range, profile } = summary;
+  const weights = selectVitals(records.vitals, 'weight');
+  // Page one has room for one plot, and glucose takes precedence.
+  const hasWeightPlot = !glucose && weights.length >= 2;
   return createSection(
-    [createHeading('Other measures')],
+    [createHeading('Health measures')],
     [
       createMeasureRow(['Latest HbA1c', ...describeHba1c(summary)]),
       createMeasureRow(['Weight', ...describeWeight(summary)]),
       createMeasureRow(['Blood pressure', ...describeBloodPressure(summary)]),
       createMeasureRow(['Activity', ...describeActivity(summary)]),
       createMeasureRow(['Carbohydrate', ...describeCarbs(summary)]),
+      ...(hasWeightPlot ? [createWeightPlot(weights, range, profile.weightUnit)] : []),
     ],
   );
 }

@@ -1,4 +1,5 @@
 import { calculateAdherence, type Adherence } from '../../medications/adherence';
+import { isInsulinKind } from '../../medications/drugClasses';
 import { formatRegimen } from '../../medications/formatMedication';
 import { listMedicationChanges } from '../../medications/scheduleChanges';
 import type { Medication } from '../../medications/types';
@@ -59,6 +60,8 @@ function createMedicationGroup(
       ),
       ...changes
         .filter(({ date }) => date >= range.startDate)
+        // A change of time zone shifts the dose times, which a doctor needs to know for insulin.
+        .filter((change) => change.type !== 'moved' || isInsulinKind(medication.kind))
         .map(({ date, description }) =>
           createChangeRow(['', formatReportDate(date), description], 'plain'),
         ),
