@@ -99,6 +99,17 @@ test('a LO saved offline reaches the server, and a swipe deletes it', async ({ p
   await expect.poll(listServerRecords).toEqual([]);
 });
 
+test('Save and the low guidance are reachable at 320 pt and 200% text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { user: await createMember(), route: '/glucose/new', fontScale: 2 });
+  await submitReading(page, '62');
+  const firstStep = page.getByText('Have 15 g of fast sugar');
+
+  await firstStep.scrollIntoViewIfNeeded();
+
+  await expect(firstStep).toBeInViewport({ ratio: 1 });
+});
+
 test('a reading stays on one line at 320 pt and 200% text', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   const user = await createMember({ glucoseUnit: 'mmol' });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import type { StatusBadgeProps } from '../ui/StatusBadge';
@@ -18,12 +19,13 @@ export function FeedbackBanner({
   headline,
   children,
 }: FeedbackBannerProps): ReactElement {
+  const { isNarrow } = useTheme();
   useAnnouncement(headline);
   return (
     <SurfaceCard tone={tone} gap="xxs">
-      <Row>
+      <Row stacksWhenNarrow gap={isNarrow ? 'none' : 'xs'}>
         <Icon name={icon} size="lg" color={tone} />
-        <StyledText flex variant="subtitle" role="heading" color={tone}>
+        <StyledText flex={!isNarrow} variant="subtitle" role="heading" color={tone}>
           {headline}
         </StyledText>
       </Row>

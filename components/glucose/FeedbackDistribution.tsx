@@ -18,6 +18,11 @@ export function FeedbackDistribution({
   const feedbacks = (Object.keys(FEEDBACK_FILLS) as GlucoseFeedback[]).filter(
     (feedback) => counts[feedback] > 0,
   );
+  const legend = [
+    { feedback: 'low', text: `${counts.severe_low + counts.low} low` },
+    { feedback: 'in_range', text: `${counts.in_range} in range` },
+    { feedback: 'high', text: `${counts.high + counts.very_high} high` },
+  ] as const;
   return (
     <Stack gap="xs" accessible>
       <Row gap="xxs">
@@ -31,10 +36,13 @@ export function FeedbackDistribution({
           />
         ))}
       </Row>
-      <Row wraps justify="between" gap="xs">
-        <StyledText variant="caption">{counts.severe_low + counts.low} low</StyledText>
-        <StyledText variant="caption">{counts.in_range} in range</StyledText>
-        <StyledText variant="caption">{counts.high + counts.very_high} high</StyledText>
+      <Row wraps stacksWhenNarrow justify="between" gap="xs">
+        {legend.map(({ feedback, text }) => (
+          <Row key={feedback} gap="xs">
+            <View style={[styles.segment, { backgroundColor: colors[FEEDBACK_FILLS[feedback]] }]} />
+            <StyledText variant="caption">{text}</StyledText>
+          </Row>
+        ))}
       </Row>
     </Stack>
   );

@@ -15,6 +15,9 @@ import type { DateRange } from '../../lib/time/localDate';
 import { ChartCard, DAY_RANGE_OPTIONS } from '../charts/ChartCard';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomSheet } from '../ui/BottomSheet';
+import { ErrorState } from '../ui/ErrorState';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { SurfaceCard } from '../ui/SurfaceCard';
 
 import { FeedbackDistribution } from './FeedbackDistribution';
 import { GlucosePatterns } from './GlucosePatterns';
@@ -35,7 +38,7 @@ export function GlucoseOverview({
   context,
 }: GlucoseOverviewProps): ReactElement {
   const { glucoseUnit: unit } = useProfile();
-  const { records, isLoading } = useMeterReadingsInRange(range);
+  const { records, isLoading, hasError, retry } = useMeterReadingsInRange(range);
   const [showsPatterns, setShowsPatterns] = useState(false);
   const { statistics, chartData } = useMemo(() => {
     const readings = context
@@ -46,6 +49,21 @@ export function GlucoseOverview({
       chartData: buildGlucoseChart(readings, range, unit, context),
     };
   }, [context, range, records, unit]);
+
+  // `records` then holds only the recent days, so its figures would be wrong for the range.
+  if (hasError) {
+    return (
+      <SurfaceCard>
+        <SegmentedControl
+          label="Chart range"
+          options={DAY_RANGE_OPTIONS}
+          value={dayCount}
+          onChange={onDayCountChange}
+        />
+        <ErrorState message="We could not open your older readings." onRetry={retry} />
+      </SurfaceCard>
+    );
+  }
 
   const figures = statistics
     ? [

@@ -21,11 +21,13 @@ import { SectionLabel } from '../ui/SectionLabel';
 import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
+import { OffScaleNote } from './OffScaleNote';
+
 const DAY_PERIOD_LABELS: Record<DayPeriod, string> = {
-  night: 'Night, 12 to 6 am',
-  morning: 'Morning, 6 am to noon',
-  afternoon: 'Afternoon, noon to 6 pm',
-  evening: 'Evening, 6 pm to midnight',
+  night: 'Night, 12 to 6\u00a0am',
+  morning: 'Morning, 6\u00a0am to noon',
+  afternoon: 'Afternoon, noon to 6\u00a0pm',
+  evening: 'Evening, 6\u00a0pm to midnight',
 };
 
 function FigureRow({
@@ -80,6 +82,7 @@ export function GlucosePatterns({
 
   return (
     <Stack>
+      <OffScaleNote readings={readings} />
       <SectionLabel>Average around meals</SectionLabel>
       <ListCard tone="neutral">
         {calculateStatisticsByContext(readings).map(({ key, statistics }) =>

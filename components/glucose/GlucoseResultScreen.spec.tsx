@@ -147,3 +147,22 @@ it('announces the value, unit, status and time of the latest reading', async () 
     await screen.findByLabelText('Latest glucose, 3.4 mmol/L, Low, Fasting · 7:10 am'),
   ).toBeOnTheScreen();
 });
+
+it('opens the food log for the treatment of a low', async () => {
+  await renderApp({ route: '/glucose/new' });
+  await submitReading('62');
+
+  await pressControl('Log the sugar I had');
+
+  expect(screen).toHavePathname('/nutrition/log');
+});
+
+it('opens the history from the count of the last 7 days', async () => {
+  await renderApp({ records: { glucose: [createGlucoseReading(190, -600)] } });
+  await pressControl('Log glucose');
+  await submitReading('112');
+
+  await pressControl(/1 of 2 readings in range/);
+
+  expect(screen).toHavePathname('/vitals');
+});

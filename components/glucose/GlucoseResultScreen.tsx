@@ -27,7 +27,6 @@ import { addLocalDays } from '../../lib/time/localDate';
 import { useNow, useToday } from '../../lib/time/useClock';
 import { SyncStateLabel } from '../records/SyncStateLabel';
 import { ActionButton } from '../ui/ActionButton';
-import { EmergencyCallButton } from '../ui/EmergencyCallButton';
 import { PageContainer } from '../ui/PageContainer';
 import { navigateBack } from '../ui/PageHeader';
 import { Row } from '../ui/Row';
@@ -40,9 +39,11 @@ import { FeedbackBanner } from './FeedbackBanner';
 import { GlucoseScale } from './GlucoseScale';
 import { getGlucoseStatus } from './glucoseStatus';
 import { GuideLinks } from './GuideLinks';
+import { HighEmergencyCall } from './HighEmergencyCall';
 import { LowCausePrompt } from './LowCausePrompt';
 import { LowTreatment } from './LowTreatment';
 import { ReadingLoader } from './ReadingLoader';
+import { RecentReadingsLink } from './RecentReadingsLink';
 
 interface GlucoseResultScreenProps {
   readingId: string;
@@ -92,7 +93,7 @@ function selectHeadline(
 
 function GlucoseResult({ reading, title }: { reading: MeterReading; title: string }): ReactElement {
   const { glucoseUnit } = useProfile();
-  const { text, emergencyNumber } = useGuidance();
+  const { text } = useGuidance();
   const today = useToday();
   const syncState = useRecordSyncState(getReadingCollection(reading), reading.id);
   const assessment = useAssessment(reading);
@@ -154,13 +155,9 @@ function GlucoseResult({ reading, title }: { reading: MeterReading; title: strin
           onPress={openNewReading}
         />
       )}
-      {feedback === 'very_high' && (
-        <EmergencyCallButton
-          emergencyNumber={emergencyNumber}
-          label={`Warning signs? Call ${emergencyNumber}`}
-        />
-      )}
+      {feedback === 'very_high' && <HighEmergencyCall />}
       {causeReading && !activeLow && <LowCausePrompt reading={causeReading} />}
+      {!episode && feedback !== 'very_high' && <RecentReadingsLink />}
       {(episode || feedback !== 'in_range') && (
         <GuideLinks topic={episode && feedback !== 'very_high' ? 'low' : 'high'} />
       )}

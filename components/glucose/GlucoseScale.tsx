@@ -59,7 +59,9 @@ export function GlucoseScale({
   const maximumMgdl = getTargetMaximumMgdl(reading.context);
   const minimumText = formatGlucoseValue(LOW_THRESHOLD_MGDL, unit);
   const targetName =
-    reading.context === 'random' ? 'Target' : `${GLUCOSE_CONTEXT_LABELS[reading.context]} target`;
+    reading.context === 'random'
+      ? 'Any-time target'
+      : `${GLUCOSE_CONTEXT_LABELS[reading.context]} target`;
   const description = `${targetName}: ${minimumText} to ${formatGlucose(maximumMgdl, unit)}`;
   return (
     <Stack gap="xxs" accessible aria-label={description}>

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { GuidanceMessage } from '../../lib/glucose/guidanceText';
 import type { Tone } from '../../lib/theme/palettes';
 import { useTheme } from '../../lib/theme/ThemeProvider';
+import { spacing } from '../../lib/theme/tokens';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListCard } from '../ui/ListCard';
-import { ListItem } from '../ui/ListItem';
+import { Row } from '../ui/Row';
+import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
 export interface GuidanceItem extends GuidanceMessage {
@@ -15,18 +18,22 @@ export interface GuidanceItem extends GuidanceMessage {
   tone?: Tone;
 }
 
+/** Unlike `ListItem`, a row aligns its tile with the first line, because its text is a paragraph. */
 export function GuidanceList({ items }: { items: readonly GuidanceItem[] }): ReactElement {
   const { isNarrow } = useTheme();
   return (
     <ListCard>
       {items.map(({ title, text, icon, tone = 'low' }, index) => (
-        <ListItem
-          key={title}
-          title={isNarrow && !icon ? `${index + 1}. ${title}` : title}
-          subtitle={<StyledText color="textSecondary">{text}</StyledText>}
-          leading={!isNarrow && <IconTile icon={icon} text={String(index + 1)} tone={tone} />}
-        />
+        <Row key={title} align="start" style={styles.row}>
+          {!isNarrow && <IconTile icon={icon} text={String(index + 1)} tone={tone} />}
+          <Stack flex gap="none">
+            <StyledText isBold>{isNarrow && !icon ? `${index + 1}. ${title}` : title}</StyledText>
+            <StyledText>{text}</StyledText>
+          </Stack>
+        </Row>
       ))}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

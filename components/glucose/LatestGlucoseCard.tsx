@@ -14,6 +14,7 @@ import {
   type MeterReading,
 } from '../../lib/glucose/meterReading';
 import { useActiveLow, useMeterReadings } from '../../lib/glucose/useGlucose';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { useNow, useToday } from '../../lib/time/useClock';
 import { SYNC_STATE_LABELS, SyncStateLabel } from '../records/SyncStateLabel';
 import { ActionButton } from '../ui/ActionButton';
@@ -51,6 +52,7 @@ export function LatestGlucoseCard(): ReactElement | null {
 
 function ReadingSummary({ reading }: { reading: MeterReading }): ReactElement {
   const { glucoseUnit } = useProfile();
+  const { isNarrow } = useTheme();
   const activeLow = useActiveLow();
   const syncState = useRecordSyncState(getReadingCollection(reading), reading.id);
   const timeText = describeReadingTime(reading, useToday());
@@ -71,8 +73,10 @@ function ReadingSummary({ reading }: { reading: MeterReading }): ReactElement {
     <SurfaceCard>
       <Touchable aria-label={accessibleName} onPress={openResult}>
         <Stack gap="xxs">
-          <Row wraps justify="between" gap="xs">
-            <StyledText variant="caption">{timeText}</StyledText>
+          <Row wraps={isNarrow} justify="between" gap="xs">
+            <StyledText variant="caption" flex={!isNarrow}>
+              {timeText}
+            </StyledText>
             <StatusBadge {...status} />
           </Row>
           <Row wraps justify="between" gap="xs">

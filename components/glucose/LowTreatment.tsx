@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { ActiveLow } from '../../lib/glucose/lowFlow';
 import { useGuidance } from '../../lib/glucose/useGlucose';
 import { ReminderDelayWarning } from '../reminders/ReminderDelayWarning';
+import { ActionButton } from '../ui/ActionButton';
 import { EmergencyCallButton } from '../ui/EmergencyCallButton';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StyledText } from '../ui/StyledText';
@@ -39,6 +41,12 @@ export function LowTreatment({ emergency, recheckAt }: LowTreatmentProps): React
         <>
           <SurfaceCard>
             <RecheckCountdown recheckAt={recheckAt} caption="This timer also shows on Today." />
+            <ActionButton
+              label="Log the sugar I had"
+              icon="nutrition"
+              variant="secondary"
+              onPress={() => router.push('/nutrition/log')}
+            />
           </SurfaceCard>
           <ReminderDelayWarning />
         </>
@@ -51,7 +59,7 @@ export function LowTreatment({ emergency, recheckAt }: LowTreatmentProps): React
       ) : (
         <EmergencyCallButton
           emergencyNumber={emergencyNumber}
-          label={`Feeling worse? Call ${emergencyNumber}`}
+          label={`Feeling worse? Call\u00a0${emergencyNumber}`}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { OffScaleDisplay } from '../../lib/api/generated';
 import { OFF_SCALE_LABELS } from '../../lib/glucose/meterReading';
@@ -6,7 +6,6 @@ import { useGuidance } from '../../lib/glucose/useGlucose';
 import { useActiveDrugClasses } from '../../lib/medications/useActiveDrugClasses';
 import { useHardwareBack } from '../app/useHardwareBack';
 import { ActionButton } from '../ui/ActionButton';
-import { EmergencyCallButton } from '../ui/EmergencyCallButton';
 import { PageContainer } from '../ui/PageContainer';
 import { StyledText } from '../ui/StyledText';
 
@@ -14,6 +13,7 @@ import { AdviceList } from './AdviceList';
 import { FeedbackBanner } from './FeedbackBanner';
 import { FEEDBACK_APPEARANCES } from './glucoseStatus';
 import { GuideLinks } from './GuideLinks';
+import { HighEmergencyCall } from './HighEmergencyCall';
 import { LowTreatment } from './LowTreatment';
 
 interface OffScaleGuidanceProps {
@@ -21,7 +21,7 @@ interface OffScaleGuidanceProps {
   /** The member has set the reading's time, so saving may start no timer. */
   hasEditedTime: boolean;
   /** Absent while a measured reading is being edited. */
-  onSave?: () => void;
+  onSave?: () => Promise<void>;
   onBack: () => void;
 }
 
@@ -32,12 +32,19 @@ export function OffScaleGuidance({
   onSave,
   onBack,
 }: OffScaleGuidanceProps): ReactElement {
-  const { text, emergencyNumber } = useGuidance();
+  const { text } = useGuidance();
   const drugClasses = useActiveDrugClasses();
   const isLow = display === 'lo';
   const label = OFF_SCALE_LABELS[display];
   const { icon, tone } = FEEDBACK_APPEARANCES[isLow ? 'severe_low' : 'very_high'];
+  const [isSaving, setIsSaving] = useState(false);
   useHardwareBack(onBack);
+
+  async function saveReading(): Promise<void> {
+    setIsSaving(true);
+    await onSave?.();
+    setIsSaving(false);
+  }
 
   return (
     <PageContainer
@@ -48,7 +55,8 @@ export function OffScaleGuidance({
           <ActionButton
             label={isLow && !hasEditedTime ? 'Save LO and start timer' : `Save ${label}`}
             icon="checkmark"
-            onPress={onSave}
+            isLoading={isSaving}
+            onPress={saveReading}
           />
         )
       }
@@ -64,10 +72,7 @@ export function OffScaleGuidance({
       ) : (
         <>
           <AdviceList adviceKeys={['urgentHigh', 'warningSigns']} />
-          <EmergencyCallButton
-            emergencyNumber={emergencyNumber}
-            label={`Warning signs? Call ${emergencyNumber}`}
-          />
+          <HighEmergencyCall />
         </>
       )}
       <GuideLinks topic={isLow ? 'low' : 'high'} />

@@ -17,7 +17,7 @@ export function OffScaleNote({
       tone="warning"
       icon="warning"
       title={`The meter showed ${countsText}`}
-      message="That counts as out of range. With no number, it is not in the chart or the average."
+      message="That counts as out of range. With no number, it is left out of charts and averages."
     />
   );
 }

@@ -20,8 +20,8 @@ interface ReadingDetailFieldsProps {
 export function ReadingDetailFields({ control, original }: ReadingDetailFieldsProps): ReactElement {
   const { clock } = useAccount().services;
   const note = useWatch({ control, name: 'note' });
-  const [hasInitialNote] = useState(note !== '');
-  const [hasNote, setHasNote] = useState(hasInitialNote);
+  const [startsWithNote] = useState(original !== undefined || note !== '');
+  const [hasNote, setHasNote] = useState(startsWithNote);
   return (
     <>
       <Controller
@@ -67,7 +67,7 @@ export function ReadingDetailFields({ control, original }: ReadingDetailFieldsPr
           label="Note"
           placeholder="What you ate, or how you feel"
           multiline
-          autoFocus={!hasInitialNote}
+          autoFocus={!startsWithNote}
         />
       )}
     </>

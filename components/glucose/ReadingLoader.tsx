@@ -37,6 +37,7 @@ function MeasuredReadingLoader({
       {!isLoading && !hasError && (
         <EmptyState
           drawing="glucose"
+          title="Nothing to show"
           message="This reading has been deleted."
           action={{ label: 'Go back', onPress: navigateBack }}
         />

@@ -65,6 +65,44 @@ test('meter LO with acarbose and a sulfonylurea', async ({ page }) => {
   await captureScreen(page, 'glucose/today-meter-lo');
 });
 
+test('a low that lasts, and one that is past', async ({ page }) => {
+  const glucose = [64, 62, 63].map((valueMgdl, index) =>
+    createReadingInput(valueMgdl, 45 - 15 * index, 'random'),
+  );
+  await openApp(page, { user: await createMember({}, { glucose }) });
+  await page.getByRole('button', { name: /^Latest glucose/ }).click();
+  await page.getByText('Have you checked since?').waitFor();
+  await captureScreen(page, 'glucose/past-low');
+  await page.getByRole('button', { name: 'Log a new reading' }).click();
+  await submitReading(page, '61');
+  await page.getByText('Call for help now').waitFor();
+  await page.evaluate(() => {
+    const { clock } = steadyleaf.services;
+    clock.setNow(new Date(clock.getNow().getTime() + 16 * 60_000));
+  });
+  await page.getByText('Your 15 minutes are up.').last().waitFor();
+  await captureScreen(page, 'glucose/persistent-low');
+});
+
+test('LO and HI in the history', async ({ page }) => {
+  const { takenAt } = createReadingInput(0, 200);
+  const records = {
+    glucose: createHistory(1),
+    offScaleReadings: [{ display: 'lo', takenAt, lowCause: 'late_meal' }],
+  };
+  await openApp(page, { user: await createMember({}, records), route: '/vitals' });
+  await navigateTo(page, '/glucose/new');
+  await page.getByRole('button', { name: 'My meter says HI' }).click();
+  await page.getByRole('button', { name: 'Save HI' }).click();
+  await page.getByText('Reading saved').waitFor();
+  await captureScreen(page, 'glucose/meter-hi-saved');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByText('The meter showed LO once and HI once').waitFor();
+  await captureScreen(page, 'glucose/history-off-scale');
+  await page.getByRole('button', { name: /^LO, Very low/ }).click();
+  await captureScreen(page, 'glucose/edit-off-scale');
+});
+
 test('feedback in mmol/L', async ({ page }) => {
   await openApp(page, { user: await createMember({ glucoseUnit: 'mmol' }) });
   for (const [name, valueText] of [

@@ -117,7 +117,7 @@ describe('guidance text', () => {
   const text = buildGuidanceText('mmol', '995', 'glucoseOnly');
 
   it('states thresholds in the unit of the member', () => {
-    expect(text.lowSteps.recheck.text).toContain('3.9 mmol/L');
+    expect(text.lowSteps.recheck.text).toContain('3.9\u00a0mmol/L');
   });
 
   it('names glucose in the advice for a refused entry with an alpha-glucosidase inhibitor', () => {

@@ -46,7 +46,7 @@ export function buildGlucoseChart(
       value: reading.valueMgdl,
       color: FEEDBACK_FILLS[feedback],
       describe: () =>
-        `${formatGlucose(reading.valueMgdl, unit)} · ${GLUCOSE_FEEDBACK_LABELS[feedback]} · ${describeReadingTime(reading, range.endDate, null)}`,
+        `${formatGlucose(reading.valueMgdl, unit)} · ${GLUCOSE_FEEDBACK_LABELS[feedback]}\n${describeReadingTime(reading, range.endDate, null)}`,
     };
   });
   return {

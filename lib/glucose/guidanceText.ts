@@ -15,6 +15,9 @@ export interface GuidanceMessage {
   text: string;
 }
 
+/** The spaces in `15 g`, `70 mg/dL` and `Call 995`, where a line must not break. */
+const NO_BREAK_PATTERN = /(\d) (?=g\b|mg\/dL|mmol\/L)|(Call) (?=\d)/g;
+
 /** Returns `content/guidance.json` with its `{placeholders}` filled for one member. */
 export function buildGuidanceText(
   unit: GlucoseUnit,
@@ -31,7 +34,9 @@ export function buildGuidanceText(
   };
   return JSON.parse(JSON.stringify(guidanceTemplates), (_key, value: unknown) =>
     typeof value === 'string'
-      ? value.replace(/\{(\w+)\}/g, (_match, name: string) => values[name])
+      ? value
+          .replace(/\{(\w+)\}/g, (_match, name: string) => values[name])
+          .replace(NO_BREAK_PATTERN, '$1$2\u00a0')
       : value,
   );
 }
