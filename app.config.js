@@ -1,24 +1,12 @@
 const path = require('node:path');
 
-const { withGradleProperties } = require('expo/config-plugins');
+const withPrivacyNoticeActivity = require('./plugins/withPrivacyNoticeActivity');
+const withStorageLimit = require('./plugins/withStorageLimit');
 
 const BRAND_COLOR = '#0E6B6B';
-/** Android's default of 6 MB cannot hold five years of records and the food catalog. */
-const STORAGE_LIMIT_MB = 200;
 
 // Absolute, so that the config of the dev project, which extends this one, finds the same files.
 const getAssetPath = (fileName) => path.join(__dirname, 'assets', fileName);
-
-function withStorageLimit(config) {
-  return withGradleProperties(config, (gradleConfig) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    gradleConfig.modResults = [
-      ...gradleConfig.modResults.filter((item) => item.key !== key),
-      { type: 'property', key, value: String(STORAGE_LIMIT_MB) },
-    ];
-    return gradleConfig;
-  });
-}
 
 /** @type {import('expo/config').ExpoConfig} */
 const config = {
@@ -62,7 +50,6 @@ const config = {
     'expo-background-task',
     'expo-font',
     'expo-localization',
-    'react-native-health-connect',
     '@react-native-community/datetimepicker',
     [
       'expo-build-properties',
@@ -91,4 +78,4 @@ const config = {
   ],
 };
 
-module.exports = () => withStorageLimit(config);
+module.exports = () => withPrivacyNoticeActivity(withStorageLimit(config));

@@ -3,6 +3,9 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { AndroidConfig } from 'expo/config-plugins';
+
+import legalText from '../lib/settings/legalText.json';
 import packageLock from '../package-lock.json';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
@@ -41,9 +44,27 @@ function listMergedPermissions() {
   return [...new Set(elements.map(getName))].filter((name) => !removedNames.includes(name)).sort();
 }
 
+/** Returns the manifest's activity and activity-alias elements that have a filter for `action`. */
+function listActivitiesHandling(action: string) {
+  const elements = readManifest().match(/<activity[^]*?<\/activity(-alias)?>/g) ?? [];
+  return elements.filter((element) => element.includes(`<action android:name="${action}"/>`));
+}
+
+async function listPrivacyNoticeTexts() {
+  const resourceDirectory = 'android/app/src/main/res';
+  const strings = await AndroidConfig.Resources.readResourcesXMLAsync({
+    path: path.join(projectDirectory, resourceDirectory, 'values/strings.xml'),
+  });
+  const textsByName = AndroidConfig.Resources.getResourceItemsAsObject(
+    strings.resources.string ?? [],
+  );
+  const layout = readProjectFile(`${resourceDirectory}/layout/privacy_notice.xml`);
+  return layout.match(/(?<=@string\/)\w+/g)?.map((name) => textsByName?.[name]);
+}
+
 beforeAll(() => {
   projectDirectory = mkdtempSync(path.join(tmpdir(), 'steadyleaf-prebuild-'));
-  for (const name of ['app.config.js', 'package.json', 'assets']) {
+  for (const name of ['app.config.js', 'package.json', 'assets', 'plugins', 'lib/settings']) {
     cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(
@@ -76,19 +97,42 @@ describe('AndroidManifest.xml', () => {
     ]);
   });
 
-  it.each([
-    'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
-    'android.intent.action.VIEW_PERMISSION_USAGE',
-  ])('handles %s, which Health Connect requires before it prompts', (action) => {
-    expect(readManifest()).toContain(`<action android:name="${action}"/>`);
-  });
-
   it('excludes health data from backups', () => {
     expect(readManifest()).toContain('android:allowBackup="false"');
   });
 
+  it("raises AsyncStorage's size limit", () => {
+    expect(readProjectFile('android/gradle.properties')).toContain(
+      'AsyncStorage_db_size_in_MB=200',
+    );
+  });
+
   it("sets Health Connect's minimum SDK version", () => {
     expect(readProjectFile('android/gradle.properties')).toContain('android.minSdkVersion=26');
+  });
+});
+
+describe("Health Connect's privacy-policy link", () => {
+  it.each([
+    ['androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE', 'android:name'],
+    ['android.intent.action.VIEW_PERMISSION_USAGE', 'android:targetActivity'],
+  ])('sends %s to the privacy notice alone', (action, attribute) => {
+    expect(listActivitiesHandling(action)).toEqual([
+      expect.stringContaining(`${attribute}=".PrivacyNoticeActivity"`),
+    ]);
+  });
+
+  it('has an activity that draws the layout of the notice', () => {
+    expect(
+      readProjectFile('android/app/src/main/java/app/steadyleaf/PrivacyNoticeActivity.kt'),
+    ).toContain('setContentView(R.layout.privacy_notice)');
+  });
+
+  it("shows the text of the app's own notice", async () => {
+    expect(await listPrivacyNoticeTexts()).toEqual([
+      'Steadyleaf privacy notice',
+      ...legalText.privacy.flatMap(({ title, text }) => [title, text]),
+    ]);
   });
 });
 
