@@ -11,18 +11,22 @@ const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.8;
 
 /** Re-encoding converts HEIC and drops the GPS tags before the photo leaves the phone. */
-async function encodeJpeg(source: PickedImage): Promise<PickedImage> {
-  const context = ImageManipulator.manipulate(source.uri);
+async function encodeJpeg(sourceUri: string): Promise<PickedImage> {
+  const context = ImageManipulator.manipulate(sourceUri);
+  // The picker reports a size of 0 when the system gives none, so the decoded image is measured.
+  const source = await context.renderAsync();
   if (Math.max(source.width, source.height) > MAX_EDGE_PIXELS) {
     context.resize(
       source.width > source.height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS },
     );
   }
-  const rendered = await context.renderAsync();
-  const { uri, width, height } = await rendered.saveAsync({
+  const output = await context.renderAsync();
+  const { uri, width, height } = await output.saveAsync({
     format: SaveFormat.JPEG,
     compress: JPEG_QUALITY,
   });
+  // A 50-megapixel bitmap holds 200 MB of native memory until garbage collection otherwise.
+  for (const sharedObject of [context, source, output]) sharedObject.release();
   return { uri, width, height };
 }
 
@@ -35,7 +39,9 @@ export function createDeviceImageSource(): ImageSource {
       }
       const launchPicker = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-      return asset ? { status: 'picked', image: await encodeJpeg(asset) } : { status: 'cancelled' };
+      return asset
+        ? { status: 'picked', image: await encodeJpeg(asset.uri) }
+        : { status: 'cancelled' };
     },
     // React Native's FormData streams a file from this descriptor, which the DOM types omit.
     createFormPart: async ({ uri }) =>
