@@ -2,7 +2,7 @@ import { createRecipe, createRecipeBook, createSeededRandom } from '../../test/n
 import { listDatesInRange } from '../time/localDate';
 
 import { listMealAlternatives, planMeals, sumPlannedCarbs } from './mealPlanner';
-import { recommendRecipes } from './recipes';
+import { getMealCarbTarget, recommendRecipes } from './recipes';
 
 const DATES = listDatesInRange({ startDate: '2027-01-11', endDate: '2027-01-17' });
 const RECIPES = createRecipeBook();
@@ -24,6 +24,15 @@ it.each([50, 100, 160, 250, 400])('keeps every day within 10%% of %d g', (dailyC
   const plan = planWeek({ dailyCarbG });
   const errors = DATES.map((date) => Math.abs(sumPlannedCarbs(getDay(plan, date)) - dailyCarbG));
   expect(Math.max(...errors)).toBeLessThanOrEqual(dailyCarbG * 0.1);
+});
+
+it.each([100, 160])('gives every main meal half its share of %d g or more', (dailyCarbG) => {
+  const mainMeals = planWeek({ dailyCarbG }).filter(({ meal }) => meal !== 'snack');
+  const shareRatios = mainMeals.map(
+    ({ meal, recipe, servings }) =>
+      (recipe.carbsG * servings) / getMealCarbTarget(meal, dailyCarbG),
+  );
+  expect(Math.min(...shareRatios)).toBeGreaterThanOrEqual(0.5);
 });
 
 it('plans no recipe that breaks the diet', () => {

@@ -21,6 +21,9 @@ interface PlanPreferences extends FoodPreferences {
 const CARB_TOLERANCE_RATIO = 0.1;
 const MIN_DAILY_KCAL = { lose: 1200, keep_steady: 1800 };
 
+/** Medicines that lower glucose are timed to meals, so no main meal may be nearly free of carbs. */
+const MIN_MAIN_MEAL_CARB_RATIO = 0.5;
+
 /** Servings are adjusted until the day is this close, so that most stay whole. */
 const FIT_TOLERANCE_RATIO = 0.04;
 const SERVING_STEP = 0.25;
@@ -34,6 +37,7 @@ const KCAL_PER_TARGET_CARB_G = 8;
 
 const COST_WEIGHTS = {
   missedTarget: 1000,
+  lowCarbMainMeal: 30,
   sameDayRepeat: 30,
   previousDayRepeat: 4,
   weekRepeat: 2,
@@ -76,6 +80,15 @@ export function meetsCarbTarget(meals: readonly PlannedMeal[], dailyCarbG: numbe
   return getCarbErrorRatio(meals, dailyCarbG) <= CARB_TOLERANCE_RATIO;
 }
 
+function getMinCarbsG(meal: Meal, dailyCarbG: number): number {
+  return meal === 'snack' ? 0 : MIN_MAIN_MEAL_CARB_RATIO * getMealCarbTarget(meal, dailyCarbG);
+}
+
+/** Whether a breakfast, lunch or dinner has under half of its share of the day's carbs. */
+function isLowCarbMainMeal({ meal, recipe, servings }: PlannedMeal, dailyCarbG: number): boolean {
+  return recipe.carbsG * servings < getMinCarbsG(meal, dailyCarbG);
+}
+
 function roundServings(servings: number): number {
   const roundedServings = Math.round(servings / SERVING_STEP) * SERVING_STEP;
   return Math.min(Math.max(roundedServings, MIN_SERVINGS), MAX_SERVINGS);
@@ -86,17 +99,25 @@ function findMinimum<Item>(items: readonly Item[], getCost: (item: Item) => numb
   return items[costs.indexOf(Math.min(...costs))];
 }
 
+/** Rounds `servings` to a step, and up as far as a main meal needs to reach its minimum carbs. */
+function resizeMeal(meal: PlannedMeal, servings: number, dailyCarbG: number): PlannedMeal {
+  const minStepCount = Math.ceil(
+    getMinCarbsG(meal.meal, dailyCarbG) / meal.recipe.carbsG / SERVING_STEP,
+  );
+  return { ...meal, servings: roundServings(Math.max(servings, minStepCount * SERVING_STEP)) };
+}
+
 /** Scales all meals alike, then moves one meal a step at a time towards the target. */
 function fitServings(meals: PlannedMeal[], dailyCarbG: number): PlannedMeal[] {
   const getError = (day: PlannedMeal[]): number => getCarbErrorRatio(day, dailyCarbG);
-  const servings = roundServings(dailyCarbG / sumPlannedCarbs(meals));
-  let day = meals.map((meal) => ({ ...meal, servings }));
+  const servings = dailyCarbG / sumPlannedCarbs(meals);
+  let day = meals.map((meal) => resizeMeal(meal, servings, dailyCarbG));
   while (getError(day) > FIT_TOLERANCE_RATIO) {
     const currentDay = day;
     const step = sumPlannedCarbs(day) < dailyCarbG ? SERVING_STEP : -SERVING_STEP;
     const adjustedDays = currentDay.map((adjustedMeal) =>
       currentDay.map((meal) =>
-        meal === adjustedMeal ? { ...meal, servings: roundServings(meal.servings + step) } : meal,
+        meal === adjustedMeal ? resizeMeal(meal, meal.servings + step, dailyCarbG) : meal,
       ),
     );
     day = findMinimum([currentDay, ...adjustedDays], getError);
@@ -121,6 +142,8 @@ function calculateDayCost(
   let cost = meetsCarbTarget(day, dailyCarbG) ? 0 : COST_WEIGHTS.missedTarget;
   cost += COST_WEIGHTS.carbError * getCarbErrorRatio(day, dailyCarbG);
   cost += (COST_WEIGHTS.per100KcalOutsideRange * kcalOutsideRange) / 100;
+  cost +=
+    COST_WEIGHTS.lowCarbMainMeal * day.filter((meal) => isLowCarbMainMeal(meal, dailyCarbG)).length;
   for (const { meal, recipe, servings } of day) {
     const countUses = (meals: PlannedMeal[]): number =>
       meals.filter((other) => other.recipe.id === recipe.id).length;
@@ -194,7 +217,7 @@ export function listMealAlternatives(
     .filter((recipe) => !day.some((other) => other.recipe.id === recipe.id))
     .map((recipe) => {
       const servings = Math.min(roundServings(remainingCarbsG / recipe.carbsG), maxServings);
-      return { date, meal, recipe, servings };
+      return resizeMeal({ date, meal, recipe, servings }, servings, dailyCarbG);
     });
   const onTargetAlternatives = alternatives.filter((alternative) =>
     meetsCarbTarget([...otherMeals, alternative], dailyCarbG),

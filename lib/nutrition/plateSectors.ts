@@ -28,7 +28,7 @@ const AISLES_BY_GROUP: Record<PlateGroup, Aisle[]> = {
 };
 
 /** Anything less in a serving is a garnish. */
-const MIN_GROUP_G = 15;
+const MIN_GROUP_G = 10;
 const MAX_SECTOR_COUNT = 3;
 
 /** Sizes the largest groups by the square root of their weight, so that dry grains stay visible. */

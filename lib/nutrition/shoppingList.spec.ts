@@ -28,7 +28,17 @@ it('leaves water off the list', () => {
 });
 
 it('rounds a count up for buying', () => {
-  expect(formatShoppingAmount({ ...eggs, grams: 225 })).toBe('5 (225\u00a0g)');
+  expect(formatShoppingAmount({ ...eggs, grams: 225 })).toBe('5 (250\u00a0g)');
+});
+
+it.each([
+  [0.5, 5],
+  [41, 45],
+  [113, 120],
+  [200, 200],
+  [463, 475],
+])('rounds %d g up to %d g for buying', (grams, expectedGrams) => {
+  expect(formatShoppingAmount({ ...eggs, measure: null, grams })).toBe(`${expectedGrams}\u00a0g`);
 });
 
 it.each([

@@ -2,6 +2,7 @@ import type { Recipe, RecipeIngredient } from '../api/generated';
 
 import { formatGrams, formatQuantity, formatServingCount } from './formatFood';
 import type { PlannedMeal } from './mealPlanner';
+import { roundTo } from './portions';
 
 export interface ShoppingSection {
   title: string;
@@ -25,6 +26,11 @@ const AISLE_TITLES: Record<RecipeIngredient['aisle'], string> = {
 };
 
 const UNSOLD_INGREDIENT_KEYS = ['water'];
+const SHOPPING_STEPS_G = [
+  { belowG: 50, stepG: 5 },
+  { belowG: 200, stepG: 10 },
+];
+const MAX_SHOPPING_STEP_G = 25;
 const COUNTED_UNITS = ['piece', 'slice', 'clove'];
 
 /** Returns the ingredients for `servings` servings of `recipe`. */
@@ -63,10 +69,16 @@ export function formatCookingAmount({ grams, measure }: RecipeIngredient): strin
   return formatMeasure(Math.round((4 * grams) / measure.grams) / 4, measure.unit, grams);
 }
 
-/** For buying: a whole count of what is sold by the piece, otherwise the weight. */
+function roundUpGrams(grams: number): number {
+  const stepG = SHOPPING_STEPS_G.find(({ belowG }) => grams < belowG)?.stepG ?? MAX_SHOPPING_STEP_G;
+  return Math.ceil(roundTo(grams / stepG, 6)) * stepG;
+}
+
+/** For buying: a whole count of what is sold by the piece, and a weight rounded up. */
 export function formatShoppingAmount({ grams, measure }: RecipeIngredient): string {
-  if (!measure || !COUNTED_UNITS.includes(measure.unit)) return formatGrams(grams);
-  return formatMeasure(Math.ceil(grams / measure.grams), measure.unit, grams);
+  if (!measure || !COUNTED_UNITS.includes(measure.unit)) return formatGrams(roundUpGrams(grams));
+  const count = Math.ceil(roundTo(grams / measure.grams, 6));
+  return formatMeasure(count, measure.unit, roundUpGrams(count * measure.grams));
 }
 
 export function formatShoppingList(sections: ShoppingSection[]): string {
