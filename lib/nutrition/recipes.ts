@@ -1,4 +1,4 @@
-import type { Diet, Meal, Recipe, RecipeTag, Region } from '../api/generated';
+import type { Diet, Food, Meal, Recipe, RecipeTag, Region } from '../api/generated';
 
 export interface FoodPreferences {
   region: Region;
@@ -28,6 +28,12 @@ export function getMealCarbTarget(meal: Meal, dailyCarbG: number): number {
 
 export function suitsDiet(item: { diets?: Diet[] }, diet: Diet): boolean {
   return diet === 'none' || (item.diets?.includes(diet) ?? false);
+}
+
+/** `/foods` omits an empty `diets`. A dish without it suits no diet; a USDA food may be unclassified. */
+export function breaksDiet(food: Food, diet: Diet): boolean {
+  const isUnclassified = !food.diets && !food.isEstimate;
+  return !isUnclassified && !suitsDiet(food, diet);
 }
 
 /** Returns the region's recipes that suit the diet, closest to their meal's carb share first. */

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { isStopWord, splitWords, stemWord } from './searchTerms';
+import { isStopWord, isUnsweetened, splitWords, stemWord, UNSWEETENED_WORD } from './searchTerms';
 
 export interface SearchableFood {
   name: string;
@@ -83,6 +83,7 @@ function* indexInBatches<Item extends SearchableFood>(
     indexWords(name.slice(0, headLength), terms);
     const headTermCount = terms.length;
     indexWords(name.slice(headLength), terms);
+    if (isUnsweetened(name)) indexWords(UNSWEETENED_WORD, terms);
     return { terms, headTermCount };
   }
 

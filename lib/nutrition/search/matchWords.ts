@@ -9,13 +9,25 @@ export type WordMatches = Map<IndexTerm, number>;
 type Vocabulary = SearchableMap<IndexTerm>;
 
 export const EXACT_QUALITY = 1;
-const PREFIX_QUALITY = 0.7;
+export const PREFIX_QUALITY = 0.7;
 const QUALITY_BY_EDIT_DISTANCE = [EXACT_QUALITY, 0.65, 0.35];
 /** People rarely mistype a word's first letter. */
 const FIRST_LETTER_PENALTY = 0.15;
 const MIN_LENGTH_FOR_ONE_EDIT = 3;
 const MIN_LENGTH_FOR_TWO_EDITS = 6;
 const MIN_COMPOUND_PART_LENGTH = 3;
+const MAX_COMPOUND_PART_COUNT = 3;
+const PARTICIPLE_PATTERN = /....ed$/;
+
+/** Spellings that stand for one sound in romanised names: `amrud` and `amrood`. */
+const EQUIVALENT_SPELLINGS = [
+  ['u', 'oo'],
+  ['oo', 'u'],
+  ['i', 'ee'],
+  ['ee', 'i'],
+  ['f', 'ph'],
+  ['ph', 'f'],
+];
 
 function addMatch(matches: WordMatches, term: IndexTerm | undefined, quality: number): void {
   if (term && quality > (matches.get(term) ?? 0)) matches.set(term, quality);
@@ -25,8 +37,14 @@ function addTypoMatches(matches: WordMatches, word: string, vocabulary: Vocabula
   if (word.length < MIN_LENGTH_FOR_ONE_EDIT || /\d/.test(word)) return;
   const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
   for (const [spelling, [term, distance]] of vocabulary.fuzzyGet(word, maxDistance)) {
+    // `sweetened` is two edits from `unsweetened`, and means the opposite.
+    if (word === `un${spelling}` || spelling === `un${word}`) continue;
     const penalty = spelling[0] === word[0] ? 0 : FIRST_LETTER_PENALTY;
     addMatch(matches, term, QUALITY_BY_EDIT_DISTANCE[distance] - penalty);
+  }
+  for (const [typedSpelling, otherSpelling] of EQUIVALENT_SPELLINGS) {
+    const respelledWord = word.replace(typedSpelling, otherSpelling);
+    addMatch(matches, vocabulary.get(respelledWord), QUALITY_BY_EDIT_DISTANCE[1]);
   }
   // Levenshtein distance counts two swapped letters as two edits.
   for (let index = 1; index < word.length; index += 1) {
@@ -40,6 +58,9 @@ function matchSpelling(word: string, vocabulary: Vocabulary): WordMatches {
   const matches: WordMatches = new Map();
   for (const term of vocabulary.atPrefix(word).values()) matches.set(term, PREFIX_QUALITY);
   addMatch(matches, vocabulary.get(stemWord(word)), EXACT_QUALITY);
+  // `sprouted` also means `sprouts`, and `toasted` means `toast`.
+  if (PARTICIPLE_PATTERN.test(word))
+    addMatch(matches, vocabulary.get(word.slice(0, -2)), PREFIX_QUALITY);
   return matches;
 }
 
@@ -62,20 +83,38 @@ export function createWordMatcher(
   };
 }
 
+/** Returns each way to write `word` as two or more known words, up to `maxPartCount`. */
+function splitCompound(
+  word: string,
+  maxPartCount: number,
+  isKnown: (word: string) => boolean,
+): string[][] {
+  const splits: string[][] = [];
+  const lastOffset = word.length - MIN_COMPOUND_PART_LENGTH;
+  for (let offset = MIN_COMPOUND_PART_LENGTH; offset <= lastOffset; offset += 1) {
+    const [head, tail] = [word.slice(0, offset), word.slice(offset)];
+    if (!isKnown(head)) continue;
+    if (isKnown(tail)) splits.push([head, tail]);
+    else if (maxPartCount > 2) {
+      splits.push(
+        ...splitCompound(tail, maxPartCount - 1, isKnown).map((parts) => [head, ...parts]),
+      );
+    }
+  }
+  return splits;
+}
+
 /** Returns `words` with one pair joined (`corn flakes`) or one word split (`beehoon`). */
 export function listCompoundVariants(words: string[], vocabulary: Vocabulary): string[][] {
   const isKnown = (word: string): boolean => vocabulary.has(stemWord(word));
   return words.flatMap((word, index) => {
-    const variants: string[][] = [];
-    const wordsBefore = words.slice(0, index);
+    const variants = splitCompound(word, MAX_COMPOUND_PART_COUNT, isKnown).map((parts) => [
+      ...words.slice(0, index),
+      ...parts,
+      ...words.slice(index + 1),
+    ]);
     if (index + 1 < words.length && isKnown(word + words[index + 1])) {
-      variants.push([...wordsBefore, word + words[index + 1], ...words.slice(index + 2)]);
-    }
-    const lastOffset = word.length - MIN_COMPOUND_PART_LENGTH;
-    for (let offset = MIN_COMPOUND_PART_LENGTH; offset <= lastOffset; offset += 1) {
-      const parts = [word.slice(0, offset), word.slice(offset)];
-      if (parts.every(isKnown))
-        variants.push([...wordsBefore, ...parts, ...words.slice(index + 1)]);
+      variants.push([...words.slice(0, index), word + words[index + 1], ...words.slice(index + 2)]);
     }
     return variants;
   });

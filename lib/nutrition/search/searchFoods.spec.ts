@@ -1,6 +1,7 @@
 import { createFood } from '../../../test/nutritionFactories';
 
 import { buildFoodIndex, buildFoodIndexAsync } from './foodIndex';
+import { createPersonalRanking } from './personalRanking';
 import { searchFoods } from './searchFoods';
 
 const FOODS = [
@@ -17,6 +18,11 @@ const FOODS = [
   createFood({ name: 'Steamed chicken rice', aliases: ['鸡饭'] }),
   createFood({ name: 'Fried bee hoon' }),
   createFood({ name: '100 Plus' }),
+  createFood({ name: 'Tea with milk and sugar' }),
+  createFood({ name: 'Tea with milk, no sugar' }),
+  createFood({ name: 'Soya drink, sweetened' }),
+  createFood({ name: 'Moong dal' }),
+  createFood({ name: 'Moong sprouts' }),
 ];
 
 function searchNames(query, region = 'singapore') {
@@ -38,10 +44,21 @@ it.each([
   ['a half-typed plural', 'blueberri', 'Blueberries, raw'],
   ['half-typed words', 'choc chip cook', 'Chocolate chip cookies'],
   ['a missing space', 'fried beehoon', 'Fried bee hoon'],
+  ['two missing spaces', 'friedbeehoon', 'Fried bee hoon'],
+  ['a trailing measure', 'banana bread slice', 'Banana bread'],
   ['an extra space', 'corn flakes', 'Cornflakes'],
   ['a leading count', '2 roti', 'Chapati'],
   ['a leading measure', '1/2 cup of blueberries', 'Blueberries, raw'],
   ['a name that starts like an amount', '100 plus', '100 Plus'],
+  ['a trailing amount', 'cornflakes 2 bowls', 'Cornflakes'],
+  ['a Hindi count', 'ek katori dal', 'Moong dal'],
+  ['a Hindi connecting word', 'moong ki dal', 'Moong dal'],
+  ['a brand of several words', 'tian tian famous chicken rice', 'Steamed chicken rice'],
+  ['an unknown omission', 'chicken rice no skin', 'Steamed chicken rice'],
+  ['a side dish', 'chapati with pickle and curd', 'Chapati'],
+  ['several unknown words', 'crepe de marisco', 'Crêpe'],
+  ['another romanisation', 'mung dal', 'Moong dal'],
+  ['a participle', 'sprouted moong', 'Moong sprouts'],
   ['a connecting word', 'chicken with rice', 'Steamed chicken rice'],
 ])('ranks the right food first despite %s', (_variation, query, expectedName) => {
   expect(searchNames(query)[0]).toBe(expectedName);
@@ -52,6 +69,35 @@ it.each([
   ['us', ['Chicken and rice soup', 'Steamed chicken rice']],
 ])('lists the foods of region %s first', (region, expectedNames) => {
   expect(searchNames('chicken rice', region)).toEqual(expectedNames);
+});
+
+it.each([
+  'tea without sugar',
+  'sugarless tea',
+  'sugar-free tea',
+  'unsweetened tea',
+  'tea w/o sugar',
+])('finds only the unsweetened drink for "%s"', (query) => {
+  expect(searchNames(query)).toEqual(['Tea with milk, no sugar']);
+});
+
+it('marks a match on a misspelling alone as approximate', () => {
+  expect(searchFoods(buildFoodIndex(FOODS, 'us'), 'bannana').isApproximate).toBe(true);
+});
+
+it('never takes sweetened for a misspelling of unsweetened', () => {
+  const result = searchFoods(buildFoodIndex(FOODS, 'singapore'), 'soya drink unsweetened');
+  expect(result.isApproximate).toBe(true);
+});
+
+it("ranks a dish that breaks the member's diet lower", () => {
+  const foods = [
+    createFood({ name: 'Mutton curry', isEstimate: true }),
+    createFood({ name: 'Potato curry', diets: ['vegetarian'] }),
+  ];
+  const ranking = createPersonalRanking(new Set(), 'vegetarian');
+  const { sections } = searchFoods(buildFoodIndex(foods, 'singapore'), 'curry', ranking);
+  expect(sections[0].foods[0].name).toBe('Potato curry');
 });
 
 it('ranks the plain food above a product made from it', () => {

@@ -3,9 +3,11 @@ import {
   createWordMatcher,
   EXACT_QUALITY,
   listCompoundVariants,
+  PREFIX_QUALITY,
   type WordMatches,
 } from './matchWords';
-import { isStopWord, splitWords } from './searchTerms';
+import { listPartialQueries, parseMainDish, parseQuery } from './queryWords';
+import { splitAmount } from './splitAmount';
 
 export interface FoodSearchSection<Item> {
   /** Whether the foods are the member's region's (or staples of every region). */
@@ -15,7 +17,7 @@ export interface FoodSearchSection<Item> {
 
 export interface FoodSearchResult<Item> {
   sections: FoodSearchSection<Item>[];
-  /** No food has every typed word; these foods have all but one. */
+  /** No food has every typed word; these foods have some of them, or similar ones. */
   isApproximate: boolean;
 }
 
@@ -27,7 +29,6 @@ interface Hit<Item> {
 }
 
 export const MAX_QUERY_LENGTH = 80;
-const MAX_WORD_COUNT = 8;
 const MAX_SECTION_FOOD_COUNT = 25;
 /** Caps the entries scored for one query; the index lists everyday foods first. */
 const MAX_EXACT_CANDIDATE_COUNT = 200;
@@ -35,6 +36,10 @@ const MAX_INEXACT_CANDIDATE_COUNT = 80;
 
 /** Once a word is dropped, a lone prefix or typo is too weak a match to show. */
 const MIN_PARTIAL_QUALITY = 0.8;
+
+/** With fewer hits than this for `toast with butter`, the hits for `toast` follow them. */
+const MIN_HIT_COUNT = 3;
+const MAIN_DISH_PENALTY = 3;
 
 const SCORE_WEIGHTS = {
   quality: 10,
@@ -47,17 +52,8 @@ const SCORE_WEIGHTS = {
 /** An alias counts almost like the name if the query covers it, and for less if not. */
 const WHOLE_ALIAS_PENALTY = 0.2;
 const PARTIAL_ALIAS_PENALTY = 0.8;
+const RARE_FOOD_RANK = 3;
 const PENALTY_BY_EVERYDAY_RANK = [0, 0.6, 2.4, 3];
-
-/** A leading amount, as in `2 eggs`, `1/2 cup oats` or `a small slice of bread`. */
-const AMOUNT_PATTERN =
-  /^\s*(([\d./½]+|an?|one|two|three|half|small|medium|large)\s+|\d+\s*(g|ml|oz)\s+|(cup|slice|piece|bowl|plate|katori|tbsp|tsp|glass)(e?s)?\s+)+/i;
-
-function parseQuery(query: string): string[] {
-  const words = splitWords(query);
-  const keywords = words.filter((word) => !isStopWord(word));
-  return (keywords.length > 0 ? keywords : words).slice(0, MAX_WORD_COUNT);
-}
 
 /** Favours a name that the query covers whole, so `banana` ranks the fruit above banana bread. */
 function scoreName(
@@ -141,8 +137,12 @@ function findHits<Item extends SearchableFood>(
 }
 
 /** The region's foods lead, unless another region has a closer match for the typed words. */
-function groupHits<Item>(hits: Hit<Item>[]): FoodSearchSection<Item>[] {
-  const rankedHits = [...hits].sort((first, second) => second.score - first.score);
+function groupHits<Item>(
+  hits: Hit<Item>[],
+  getScoreOffset: (food: Item) => number,
+): FoodSearchSection<Item>[] {
+  for (const hit of hits) hit.score += getScoreOffset(hit.entry.food);
+  const rankedHits = hits.sort((first, second) => second.score - first.score);
   return [true, false]
     .map((isLocal) => ({
       isLocal,
@@ -157,40 +157,74 @@ function groupHits<Item>(hits: Hit<Item>[]): FoodSearchSection<Item>[] {
     }));
 }
 
-/** Finds foods with every typed word, then tries typos in known words, then drops one word. */
+/** Returns a function that finds the foods that have every one of `words`. */
+function createHitFinder<Item extends SearchableFood>(
+  index: FoodIndex<Item>,
+): (words: string[], allowsTypos?: boolean) => Hit<Item>[] {
+  const matchWord = createWordMatcher(index.vocabulary);
+  return (words, allowsTypos = false) =>
+    words.length === 0
+      ? []
+      : findHits(
+          index,
+          words.map((word) => matchWord(word, allowsTypos)),
+        );
+}
+
+/** Tries the words as typed, then with typos in known words, then without some of them. */
+function findBestHits<Item extends SearchableFood>(
+  index: FoodIndex<Item>,
+  query: string,
+): { hits: Hit<Item>[]; isApproximate: boolean } {
+  const findWordHits = createHitFinder(index);
+  const findCompoundHits = (phrase: string[]): Hit<Item>[] =>
+    [phrase, ...listCompoundVariants(phrase, index.vocabulary)].flatMap((variant) =>
+      findWordHits(variant),
+    );
+  const { foodText } = splitAmount(query);
+  const typedWords = parseQuery(query);
+  const words = parseQuery(foodText);
+
+  // What looks like an amount may be part of a name, as in `100 plus` or `cup noodles`.
+  const nameHits = typedWords.length > words.length ? findWordHits(typedWords) : [];
+  const exactHits = [...nameHits, ...findCompoundHits(words)];
+  if (words.length < 2) return { hits: exactHits, isApproximate: false };
+  const hits = exactHits.length > 0 ? exactHits : findWordHits(words, true);
+
+  const mainWords = parseMainDish(foodText);
+  if (hits.length < MIN_HIT_COUNT && mainWords.length < words.length) {
+    const exactMainHits = findCompoundHits(mainWords);
+    const mainHits = (exactMainHits.length > 0 ? exactMainHits : findWordHits(mainWords, true)).map(
+      (hit) => ({ ...hit, score: hit.score - MAIN_DISH_PENALTY }),
+    );
+    if (mainHits.length > 0)
+      return { hits: [...hits, ...mainHits], isApproximate: hits.length === 0 };
+  }
+
+  // Respelling known words to reach a rare food is a poorer guess than dropping one of them.
+  if (
+    exactHits.length > 0 ||
+    hits.some(({ entry }) => entry.food.everydayRank !== RARE_FOOD_RANK)
+  ) {
+    return { hits, isApproximate: false };
+  }
+  for (const partialQueries of listPartialQueries(words)) {
+    const partialHits = partialQueries
+      .flatMap((partialQuery) => findWordHits(partialQuery))
+      .filter((hit) => hit.quality >= MIN_PARTIAL_QUALITY);
+    if (partialHits.length > 0) return { hits: [...partialHits, ...hits], isApproximate: true };
+  }
+  return { hits, isApproximate: false };
+}
+
+/** `getScoreOffset` moves a food within its section. An exact word scores 3 more than a prefix. */
 export function searchFoods<Item extends SearchableFood>(
   index: FoodIndex<Item>,
   query: string,
+  getScoreOffset: (food: Item) => number = () => 0,
 ): FoodSearchResult<Item> {
-  const text = query.slice(0, MAX_QUERY_LENGTH);
-  const typedWords = parseQuery(text);
-  const words = parseQuery(text.replace(AMOUNT_PATTERN, '') || text);
-  if (words.length === 0) return { sections: [], isApproximate: false };
-  const matchWord = createWordMatcher(index.vocabulary);
-  const findVariantHits = (variant: string[], allowsTypos = false): Hit<Item>[] =>
-    findHits(
-      index,
-      variant.map((word) => matchWord(word, allowsTypos)),
-    );
-
-  // What looks like an amount may be part of a name, as in `100 plus` or `cup noodles`.
-  const variants = [
-    ...(typedWords.length > words.length ? [typedWords] : []),
-    words,
-    ...listCompoundVariants(words, index.vocabulary),
-  ];
-  const hits = variants.flatMap((variant) => findVariantHits(variant));
-  if (hits.length > 0 || words.length === 1) {
-    return { sections: groupHits(hits), isApproximate: false };
-  }
-
-  const typoHits = findVariantHits(words, true);
-  if (typoHits.length > 0) return { sections: groupHits(typoHits), isApproximate: false };
-
-  const partialHits = words
-    .flatMap((_droppedWord, droppedIndex) =>
-      findVariantHits(words.filter((_word, wordIndex) => wordIndex !== droppedIndex)),
-    )
-    .filter((hit) => hit.quality >= MIN_PARTIAL_QUALITY);
-  return { sections: groupHits(partialHits), isApproximate: partialHits.length > 0 };
+  const { hits, isApproximate } = findBestHits(index, query.slice(0, MAX_QUERY_LENGTH));
+  // `gammon` is one edit from `salmon`, so a match on misspellings alone is only a guess.
+  const isGuess = hits.length > 0 && hits.every((hit) => hit.quality < PREFIX_QUALITY);
+  return { sections: groupHits(hits, getScoreOffset), isApproximate: isApproximate || isGuess };
 }

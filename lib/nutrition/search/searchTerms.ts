@@ -1,4 +1,11 @@
-const STOP_WORDS = new Set(['a', 'and', 'in', 'n', 'of', 'or', 'the', 'with']);
+/** English connecting words, their shorthands, and Hindi's `ka`, `ke` and `ki` (of) and `aur` (and). */
+const STOP_WORDS = new Set('a and aur in ka ke ki made n of or the w wala wali with'.split(' '));
+
+/** The one term under which every way to say "no sugar" is indexed and searched. */
+export const UNSWEETENED_WORD = 'unsweetened';
+const NO_SUGAR_PATTERN =
+  /\b(?:(?:no|without|w\/o|zero) (?:added )?sugar|sugar[ -]?(?:free|less)|bina (?:chee?ni|chini|shakkar))\b/i;
+
 const NON_ASCII_PATTERN = /[^\x20-\x7e]/;
 
 const SINGULAR_RULES: [pattern: RegExp, replacement: string][] = [
@@ -21,12 +28,25 @@ export function splitWords(text: string): string[] {
   );
 }
 
+export function isUnsweetened(name: string): boolean {
+  return NO_SUGAR_PATTERN.test(name);
+}
+
+/** Rewrites `sugar free` and its like as one word. */
+export function normalizeNoSugar(query: string): string {
+  return query.replace(NO_SUGAR_PATTERN, UNSWEETENED_WORD).replace(/\bw\/o\b/i, 'without');
+}
+
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
-/** Maps a word's singular and plural to one term, which need not be a word (`cookie` is `cooky`). */
+/**
+ * Maps a word's singular and plural to one term, which need not be a word (`cookie` is `cooky`).
+ * `without` and `no` are one term too.
+ */
 export function stemWord(word: string): string {
+  if (word === 'without') return 'no';
   const rule = SINGULAR_RULES.find(([pattern]) => pattern.test(word));
   return rule ? word.replace(rule[0], rule[1]) : word;
 }

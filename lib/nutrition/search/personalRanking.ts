@@ -1,0 +1,16 @@
+import type { Diet, Food } from '../../api/generated';
+import { breaksDiet } from '../recipes';
+
+const FAMILIAR_FOOD_BONUS = 2;
+const DIET_PENALTY = 1;
+
+/** Returns the `getScoreOffset` of a member who logs or favours `familiarFoodIds` and keeps `diet`. */
+export function createPersonalRanking(
+  familiarFoodIds: ReadonlySet<string>,
+  diet: Diet,
+): (food: Food) => number {
+  return (food) => {
+    if (familiarFoodIds.has(food.id)) return FAMILIAR_FOOD_BONUS;
+    return breaksDiet(food, diet) ? -DIET_PENALTY : 0;
+  };
+}

@@ -1,0 +1,50 @@
+import {
+  isStopWord,
+  normalizeNoSugar,
+  splitWords,
+  stemWord,
+  UNSWEETENED_WORD,
+} from './searchTerms';
+
+const MAX_WORD_COUNT = 8;
+const SIDE_DISH_PATTERN = /\s(?:with|w\/?|on|aur)\s|[+,]/;
+
+export function parseQuery(query: string): string[] {
+  const words = splitWords(normalizeNoSugar(query));
+  const keywords = words.filter((word) => !isStopWord(word));
+  return (keywords.length > 0 ? keywords : words).slice(0, MAX_WORD_COUNT);
+}
+
+/** Returns the words before the first side dish: `paratha` of `paratha with curd`. */
+export function parseMainDish(query: string): string[] {
+  return parseQuery(query.split(SIDE_DISH_PATTERN)[0]);
+}
+
+function isNegation(word: string): boolean {
+  return stemWord(word) === 'no';
+}
+
+function namesFood(words: string[]): boolean {
+  return words.some((word) => word !== UNSWEETENED_WORD) && !isNegation(words[0]);
+}
+
+/**
+ * Returns shorter queries, grouped by length, longest first: all but one word, then ever shorter
+ * runs. `no` stays with its word, so `chicken rice no skin` never becomes `chicken no rice`.
+ */
+export function listPartialQueries(words: string[]): string[][][] {
+  const phrases: string[][] = [];
+  words.forEach((word, index) => {
+    if (index > 0 && isNegation(words[index - 1])) phrases[phrases.length - 1].push(word);
+    else phrases.push([word]);
+  });
+  const groups = [phrases.map((dropped) => phrases.filter((phrase) => phrase !== dropped).flat())];
+  for (let length = phrases.length - 2; length >= 1; length -= 1) {
+    groups.push(
+      phrases
+        .slice(length - 1)
+        .map((_phrase, start) => phrases.slice(start, start + length).flat()),
+    );
+  }
+  return groups.map((queries) => queries.filter(namesFood));
+}
