@@ -56,6 +56,7 @@ test('a generated week reaches the server', async ({ page }) => {
   const user = await createMember();
   await openApp(page, { user, route: '/nutrition/meals' });
 
+  await page.getByRole('button', { name: 'Next week', exact: true }).click();
   await page.getByRole('button', { name: 'Plan my week' }).click();
 
   await expect

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFood, createRecipeBook } from './nutritionFactories';
+import { pressControl } from './pressControl';
 import { renderApp } from './renderApp';
 
 const FOODS = [
@@ -30,4 +31,10 @@ export async function typeText(label: string, text: string) {
 
 export async function selectOption(label: string, value: string | number, index: number) {
   await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value, index));
+}
+
+/** On Log food, searches for the catalog's Singaporean dish and opens its sheet. */
+export async function openChickenRice() {
+  await typeText('Search foods', 'chicken rice');
+  await pressControl(/^Steamed chicken rice/);
 }

@@ -19,6 +19,12 @@ interface DailyTotalsCardProps {
   isDetailed?: boolean;
 }
 
+function describeRemainingCarbs(remainingG: number, isToday: boolean): string {
+  if (remainingG === 0) return 'Right on your target';
+  if (remainingG < 0) return `${formatGrams(-remainingG)} above your target`;
+  return `${formatGrams(remainingG)} ${isToday ? 'left today' : 'under your target'}`;
+}
+
 export function DailyTotalsCard({ localDate, isDetailed }: DailyTotalsCardProps): ReactElement {
   const { dailyCarbG } = useMemberProfile();
   const today = useToday();
@@ -39,7 +45,7 @@ export function DailyTotalsCard({ localDate, isDetailed }: DailyTotalsCardProps)
       {isDetailed && totals.logCount > 0 && (
         <StyledText variant="caption">
           {joinDetails(
-            `${formatGrams(Math.abs(remainingG))} ${remainingG < 0 ? 'above' : 'under'} the target`,
+            describeRemainingCarbs(remainingG, localDate === today),
             `${totals.hasUnknownFiber ? 'At least ' : ''}${formatGrams(totals.fiberG)} fibre`,
           )}
         </StyledText>

@@ -12,7 +12,7 @@ import { StyledText } from '../ui/StyledText';
 
 import { CarbAmount } from './CarbAmount';
 
-interface FoodRowProps extends Pick<ListItemProps, 'onPress' | 'action'> {
+export interface FoodRowProps extends Pick<ListItemProps, 'onPress' | 'action'> {
   food: Pick<FoodServing, 'name' | 'servingLabel' | 'servingG' | 'kcal' | 'carbsG'>;
   servings?: number;
   note?: string;

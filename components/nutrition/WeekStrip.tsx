@@ -12,7 +12,8 @@ import { Touchable } from '../ui/Touchable';
 
 interface WeekStripProps {
   selectedDate: LocalDate;
-  /** Later days are disabled. */
+  /** Days outside these limits are disabled. */
+  minimumDate?: LocalDate;
   maximumDate?: LocalDate;
   /** Returns undefined for a day with nothing logged or planned. */
   getCarbsG: (localDate: LocalDate) => number | undefined;
@@ -22,6 +23,7 @@ interface WeekStripProps {
 /** The week of `selectedDate` with each day's carbs. It scrolls when seven days do not fit. */
 export function WeekStrip({
   selectedDate,
+  minimumDate = '',
   maximumDate,
   getCarbsG,
   onSelect,
@@ -61,7 +63,9 @@ export function WeekStrip({
             role="tab"
             aria-selected={isSelected}
             aria-label={`${formatLocalDate(localDate, 'EEEE d MMMM')}${carbText ? `, ${carbText} carbs` : ''}`}
-            isDisabled={maximumDate !== undefined && localDate > maximumDate}
+            isDisabled={
+              localDate < minimumDate || (maximumDate !== undefined && localDate > maximumDate)
+            }
             onPress={() => onSelect(localDate)}
             style={[styles.day, { minWidth: dayWidth, backgroundColor, borderColor }]}
           >

@@ -26,3 +26,13 @@ it.each([
 ])('puts the error on %s for "%s"', (field, text) => {
   expect(Object.keys(parseCustomFood({ ...TEXT, [field]: text }).errors)).toEqual([field]);
 });
+
+it('converts figures per 100 g to the serving', () => {
+  const text = { ...TEXT, nutrientBasis: 'per100g', carbsG: '67.5', kcal: '450' };
+  expect(parseCustomFood(text).food).toMatchObject({ carbsG: 27, kcal: 180, fiberG: null });
+});
+
+it('refuses figures per 100 g that cannot fit in 100 g', () => {
+  const text = { ...TEXT, nutrientBasis: 'per100g', carbsG: '80', fatG: '30' };
+  expect(parseCustomFood(text).errors.carbsG).toContain('cannot fit in 100\u00a0g');
+});

@@ -10,8 +10,16 @@ const NUMBER_FIELDS = ['servingG', 'carbsG', 'fiberG', 'proteinG', 'fatG', 'kcal
 
 export type CustomFoodNumberField = (typeof NUMBER_FIELDS)[number];
 
+type CustomFoodNumbers = Pick<CustomFoodRecord, CustomFoodNumberField>;
+
 /** The form's fields as typed. */
-export type CustomFoodText = Record<CustomFoodNumberField | 'name' | 'servingLabel', string>;
+export interface CustomFoodText extends Record<
+  CustomFoodNumberField | 'name' | 'servingLabel',
+  string
+> {
+  /** The label's column that the nutrients come from. */
+  nutrientBasis: 'serving' | 'per100g';
+}
 
 export type CustomFoodErrors = Partial<Record<keyof CustomFoodText, string>>;
 
@@ -35,6 +43,7 @@ export function formatCustomFoodText(food?: Partial<CustomFoodRecord>): CustomFo
   return {
     name: food?.name ?? '',
     servingLabel: food?.servingLabel ?? DEFAULT_SERVING_LABEL,
+    nutrientBasis: 'serving',
     servingG: String(food?.servingG ?? ''),
     carbsG: String(food?.carbsG ?? ''),
     fiberG: String(food?.fiberG ?? ''),
@@ -44,10 +53,9 @@ export function formatCustomFoodText(food?: Partial<CustomFoodRecord>): CustomFo
   };
 }
 
-/** Returns an error for each figure that cannot fit in the serving's weight. */
-function findWeightErrors(food: Pick<CustomFoodRecord, CustomFoodNumberField>): CustomFoodErrors {
+/** Returns an error for each figure that cannot fit in `food.servingG`, which `serving` names. */
+function findWeightErrors(food: CustomFoodNumbers, serving: string): CustomFoodErrors {
   const errors: CustomFoodErrors = {};
-  const serving = `a ${formatGrams(food.servingG)} serving`;
   const macronutrientsG = roundTo(food.carbsG + (food.proteinG ?? 0) + (food.fatG ?? 0), 6);
   if (macronutrientsG > food.servingG) {
     errors.carbsG = `Carbs, protein and fat add up to ${macronutrientsG} g, which cannot fit in ${serving}. Check the label.`;
@@ -67,6 +75,22 @@ function parseField(field: CustomFoodNumberField, text: string): ParseResult<num
   return parseNumber(text, NUMBER_RULES[field]);
 }
 
+/** Rounds down, so that figures which fill 100 g still fit in the serving. */
+function convertFromPer100g(numbers: CustomFoodNumbers): CustomFoodNumbers {
+  const convertValue = (value: number): number =>
+    Math.floor(roundTo(value * numbers.servingG, 6)) / 100;
+  const convertOptionalValue = (value: number | null): number | null =>
+    value === null ? null : convertValue(value);
+  return {
+    servingG: numbers.servingG,
+    carbsG: convertValue(numbers.carbsG),
+    fiberG: convertOptionalValue(numbers.fiberG),
+    proteinG: convertOptionalValue(numbers.proteinG),
+    fatG: convertOptionalValue(numbers.fatG),
+    kcal: convertOptionalValue(numbers.kcal),
+  };
+}
+
 /** `food` is null if there is any error. */
 export function parseCustomFood(text: CustomFoodText): {
   food: Omit<CustomFoodRecord, 'id'> | null;
@@ -79,12 +103,20 @@ export function parseCustomFood(text: CustomFoodText): {
     if (result.isValid) numbers[field] = result.value;
     else errors[field] = result.message;
   }
-  const food = {
-    name: text.name.trim(),
-    servingLabel: text.servingLabel.trim() || DEFAULT_SERVING_LABEL,
-    ...(numbers as Pick<CustomFoodRecord, CustomFoodNumberField>),
-  };
-  if (Object.keys(errors).length === 0) Object.assign(errors, findWeightErrors(food));
-  if (food.name === '') errors.name = 'Give this food a name.';
-  return { food: Object.keys(errors).length === 0 ? food : null, errors };
+  const typedNumbers = numbers as CustomFoodNumbers;
+  const isPer100g = text.nutrientBasis === 'per100g';
+  if (Object.keys(errors).length === 0) {
+    Object.assign(
+      errors,
+      isPer100g
+        ? findWeightErrors({ ...typedNumbers, servingG: 100 }, formatGrams(100))
+        : findWeightErrors(typedNumbers, `a ${formatGrams(typedNumbers.servingG)} serving`),
+    );
+  }
+  const name = text.name.trim();
+  if (name === '') errors.name = 'Give this food a name.';
+  if (Object.keys(errors).length > 0) return { food: null, errors };
+  const servingLabel = text.servingLabel.trim() || DEFAULT_SERVING_LABEL;
+  const servingNumbers = isPer100g ? convertFromPer100g(typedNumbers) : typedNumbers;
+  return { food: { name, servingLabel, ...servingNumbers }, errors };
 }

@@ -7,3 +7,8 @@ export function describeGlucoseChange(riseMgdl: number, unit: GlucoseUnit): stri
   if (convertFromMgdl(changeMgdl, unit) === 0) return 'stayed about the same';
   return `${riseMgdl > 0 ? 'rose' : 'fell'} about ${formatGlucose(changeMgdl, unit)}`;
 }
+
+/** Says which food brought the carbs, so that unsweetened tea is not blamed for the toast with it. */
+export function describeMainFood(mainFoodName: string): string {
+  return `Usually with ${mainFoodName}, which had more carbs`;
+}

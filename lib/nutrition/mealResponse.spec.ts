@@ -80,3 +80,11 @@ it.each([
 ])('reports nothing for %s', (_case, fields) => {
   expect(listMealResponses(createDailyLogs(0, fields), pairedReadings)).toEqual([]);
 });
+
+it('names the food that brought most of the carbs beside a lighter one', () => {
+  const tea = createDailyLogs(0, { foodId: 'tea', name: 'Tea', carbsG: 3 });
+  expect(listMealResponses([...createDailyLogs(), ...tea], pairedReadings)).toMatchObject([
+    { name: 'Steamed chicken rice', mainFoodName: undefined },
+    { name: 'Tea', mainFoodName: 'Steamed chicken rice' },
+  ]);
+});

@@ -7,15 +7,25 @@ export interface MealResponse {
   /** Negative if glucose was lower after the meal. */
   medianRiseMgdl: number;
   pairCount: number;
+  /** The food that brought the most carbs to most of those meals, if it was another one. */
+  mainFoodName?: string;
 }
 
-type MealLog = Pick<FoodLog, 'foodId' | 'name' | 'loggedAt' | 'isLowTreatment'>;
+type MealLog = Pick<
+  FoodLog,
+  'foodId' | 'name' | 'carbsG' | 'servings' | 'loggedAt' | 'isLowTreatment'
+>;
 type Reading = Pick<GlucoseReading, 'valueMgdl' | 'takenAt'>;
 
 interface EatenMeal {
   startMs: number;
   endMs: number;
   logs: MealLog[];
+}
+
+interface MeasuredMeal {
+  riseMgdl: number;
+  mainFoodName: string;
 }
 
 interface TimedReading {
@@ -82,6 +92,15 @@ function calculateMedian(values: number[]): number {
   return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
 
+function findMainFoodName({ logs }: EatenMeal): string {
+  const getCarbsG = (log: MealLog): number => log.carbsG * log.servings;
+  return logs.reduce((main, log) => (getCarbsG(log) > getCarbsG(main) ? log : main)).name;
+}
+
+function findMajority(names: string[]): string | undefined {
+  return names.find((name) => 2 * names.filter((other) => other === name).length > names.length);
+}
+
 /** Returns the foods with at least `MIN_PAIR_COUNT` before-and-after pairs, largest rise first. */
 export function listMealResponses(
   logs: readonly MealLog[],
@@ -91,26 +110,33 @@ export function listMealResponses(
     .map(({ takenAt, valueMgdl }) => ({ takenAtMs: Date.parse(takenAt), valueMgdl }))
     .sort((first, second) => first.takenAtMs - second.takenAtMs);
   const meals = groupIntoMeals(logs);
-  const risesByFoodId = new Map<string, { name: string; rises: number[] }>();
+  const pairsByFoodId = new Map<string, { name: string; pairs: MeasuredMeal[] }>();
 
   meals.forEach((meal, mealIndex) => {
     if (meal.logs.some((log) => log.isLowTreatment)) return;
     const riseMgdl = measureRise(meals, mealIndex, timedReadings);
     if (riseMgdl === null) return;
+    const pair = { riseMgdl, mainFoodName: findMainFoodName(meal) };
     const namesByFoodId = new Map(meal.logs.map((log) => [log.foodId, log.name]));
     for (const [foodId, name] of namesByFoodId) {
-      const rises = [...(risesByFoodId.get(foodId)?.rises ?? []), riseMgdl];
-      risesByFoodId.set(foodId, { name, rises });
+      pairsByFoodId.set(foodId, {
+        name,
+        pairs: [...(pairsByFoodId.get(foodId)?.pairs ?? []), pair],
+      });
     }
   });
 
-  return [...risesByFoodId]
-    .filter(([foodId, { rises }]) => foodId !== '' && rises.length >= MIN_PAIR_COUNT)
-    .map(([foodId, { name, rises }]) => ({
-      foodId,
-      name,
-      medianRiseMgdl: calculateMedian(rises),
-      pairCount: rises.length,
-    }))
+  return [...pairsByFoodId]
+    .filter(([foodId, { pairs }]) => foodId !== '' && pairs.length >= MIN_PAIR_COUNT)
+    .map(([foodId, { name, pairs }]) => {
+      const mainFoodName = findMajority(pairs.map((pair) => pair.mainFoodName));
+      return {
+        foodId,
+        name,
+        medianRiseMgdl: calculateMedian(pairs.map((pair) => pair.riseMgdl)),
+        pairCount: pairs.length,
+        mainFoodName: mainFoodName === name ? undefined : mainFoodName,
+      };
+    })
     .sort((first, second) => second.medianRiseMgdl - first.medianRiseMgdl);
 }

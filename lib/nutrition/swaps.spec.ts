@@ -15,6 +15,15 @@ it('states the carbs that each swap saves', () => {
   expect(swaps.map((swap) => swap.savedCarbsG)).toEqual([50, 35]);
 });
 
+it('states the difference between the rounded figures', () => {
+  const swaps = listSwaps(
+    { ...laksa, carbsG: 35.4 },
+    indexFoods({ ...porkSoup, carbsG: 16.6 }),
+    'none',
+  );
+  expect(swaps[0].savedCarbsG).toBe(18);
+});
+
 it('omits a swap that breaks the diet', () => {
   const swaps = listSwaps(laksa, indexFoods(porkSoup, tofuSoup), 'halal');
   expect(swaps.map((swap) => swap.replacement.id)).toEqual(['tofu-soup']);

@@ -1,11 +1,12 @@
 import type { Diet, Food, Region } from '../api/generated';
 
-import { suitsDiet } from './recipes';
+import { roundGrams } from './formatFood';
+import { breaksDiet, suitsDiet } from './recipes';
 
 export interface FoodSwap {
   food: Food;
   replacement: Food;
-  /** Between the two default servings. */
+  /** Between the two default servings, as their rounded figures show it. */
   savedCarbsG: number;
 }
 
@@ -15,17 +16,34 @@ type FoodsById = ReadonlyMap<string, Food>;
 export function listSwaps(food: Food, foodsById: FoodsById, diet: Diet): FoodSwap[] {
   return (food.swapIds ?? [])
     .flatMap((id) => foodsById.get(id) ?? [])
-    .filter((replacement) => suitsDiet(replacement, diet) && replacement.carbsG < food.carbsG)
-    .map((replacement) => ({ food, replacement, savedCarbsG: food.carbsG - replacement.carbsG }));
+    .filter((replacement) => suitsDiet(replacement, diet))
+    .map((replacement) => ({
+      food,
+      replacement,
+      savedCarbsG: roundGrams(food.carbsG) - roundGrams(replacement.carbsG),
+    }))
+    .filter(({ savedCarbsG }) => savedCarbsG > 0);
 }
 
 /** Returns the best swap for each of the region's dishes that the member might eat. */
 export function listRegionSwaps(foodsById: FoodsById, region: Region, diet: Diet): FoodSwap[] {
-  // `/foods` omits an empty `diets`. A dish without it suits no diet; a USDA food may be unclassified.
-  const isUnclassified = (food: Food): boolean => !food.diets && !food.isEstimate;
   return [...foodsById.values()]
     .filter((food) => food.swapIds && (food.region === region || food.everydayRank === 0))
-    .filter((food) => isUnclassified(food) || suitsDiet(food, diet))
+    .filter((food) => !breaksDiet(food, diet))
     .flatMap((food) => listSwaps(food, foodsById, diet).slice(0, 1))
     .sort((first, second) => first.food.name.localeCompare(second.food.name));
+}
+
+/** Groups `swaps` under the member's own foods, the region's dishes and the staples of every region. */
+export function groupSwaps(
+  swaps: FoodSwap[],
+  region: Region,
+  familiarFoodIds: ReadonlySet<string>,
+): Record<'familiar' | 'regional' | 'staples', FoodSwap[]> {
+  const otherSwaps = swaps.filter(({ food }) => !familiarFoodIds.has(food.id));
+  return {
+    familiar: swaps.filter(({ food }) => familiarFoodIds.has(food.id)),
+    regional: otherSwaps.filter(({ food }) => food.region === region),
+    staples: otherSwaps.filter(({ food }) => food.region !== region),
+  };
 }

@@ -89,6 +89,7 @@ export function FoodDiary({ minimumDate }: FoodDiaryProps): ReactElement {
         />
         <WeekStrip
           selectedDate={selectedDate}
+          minimumDate={minimumDate}
           maximumDate={maximumDate}
           getCarbsG={(date) => dailyTotals.find((totals) => totals.localDate === date)?.carbsG}
           onSelect={selectDate}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useProfile } from '../../../lib/accounts/useAccount';
-import { describeGlucoseChange } from '../../../lib/nutrition/formatResponse';
+import { describeGlucoseChange, describeMainFood } from '../../../lib/nutrition/formatResponse';
 import { useMealResponses } from '../../../lib/nutrition/useMealResponses';
 import { Notice } from '../../ui/Notice';
 
@@ -11,11 +11,12 @@ export function MealResponseNotice({ foodId }: { foodId: string }): ReactElement
   const response = useMealResponses().responses.find((candidate) => candidate.foodId === foodId);
   if (!response) return null;
   const change = describeGlucoseChange(response.medianRiseMgdl, glucoseUnit);
+  const mainFoodText = response.mainFoodName ? ` ${describeMainFood(response.mainFoodName)}.` : '';
   return (
     <Notice
       tone="brand"
       icon="analytics"
-      message={`Across ${response.pairCount} meals with this food, your glucose ${change}.`}
+      message={`Across ${response.pairCount} meals with this food, your glucose ${change}.${mainFoodText}`}
     />
   );
 }

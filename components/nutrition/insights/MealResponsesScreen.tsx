@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useProfile } from '../../../lib/accounts/useAccount';
-import { describeGlucoseChange } from '../../../lib/nutrition/formatResponse';
+import { describeGlucoseChange, describeMainFood } from '../../../lib/nutrition/formatResponse';
 import { MEAL_RESPONSE_DAY_COUNT, MIN_PAIR_COUNT } from '../../../lib/nutrition/mealResponse';
 import { useMealResponses } from '../../../lib/nutrition/useMealResponses';
 import { EmptyState } from '../../ui/EmptyState';
@@ -16,6 +16,7 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { StyledText } from '../../ui/StyledText';
+import { SurfaceCard } from '../../ui/SurfaceCard';
 
 /** Keeps a small rise from filling its bar just because it is the member's largest. */
 const MIN_BAR_SCALE_MGDL = 100;
@@ -42,7 +43,7 @@ function ResponseList(): ReactElement {
     <>
       <SectionLabel>{`Last ${MEAL_RESPONSE_DAY_COUNT} days, largest rise first`}</SectionLabel>
       <ListCard>
-        {responses.map(({ foodId, name, medianRiseMgdl, pairCount }) => (
+        {responses.map(({ foodId, name, medianRiseMgdl, pairCount, mainFoodName }) => (
           <ListItem
             key={foodId}
             title={name}
@@ -54,6 +55,9 @@ function ResponseList(): ReactElement {
                 <Stack aria-hidden>
                   <ProgressBar tone="food" label="Rise" progress={medianRiseMgdl / scaleMgdl} />
                 </Stack>
+                {mainFoodName && (
+                  <StyledText variant="caption">{describeMainFood(mainFoodName)}</StyledText>
+                )}
               </Stack>
             }
           />
@@ -63,7 +67,10 @@ function ResponseList(): ReactElement {
         icon="information-circle"
         message="This is what you measured, not a prediction. Portions, other foods, medicine and activity all play a part. Never use it to work out a dose."
       />
-      <StyledText variant="caption">{HOW_TO_TEXT}</StyledText>
+      <SectionLabel>Add another food</SectionLabel>
+      <SurfaceCard>
+        <StyledText color="textSecondary">{HOW_TO_TEXT}</StyledText>
+      </SurfaceCard>
     </>
   );
 }

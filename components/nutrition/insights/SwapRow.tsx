@@ -2,32 +2,25 @@ import type { ReactElement } from 'react';
 
 import { formatGrams, formatServing } from '../../../lib/nutrition/formatFood';
 import type { FoodSwap } from '../../../lib/nutrition/swaps';
-import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { ListItem, type ListItemProps } from '../../ui/ListItem';
-import { StyledText } from '../../ui/StyledText';
+import { CarbAmount } from '../CarbAmount';
 
 interface SwapRowProps extends Pick<ListItemProps, 'overline' | 'onPress'> {
   swap: FoodSwap;
 }
 
-export function SwapRow({ swap, ...itemProps }: SwapRowProps): ReactElement {
-  const { isNarrow } = useTheme();
+export function SwapRow({ swap, overline, onPress }: SwapRowProps): ReactElement {
   const { replacement, savedCarbsG } = swap;
+  const details = `${formatServing(replacement)} · ${formatGrams(replacement.carbsG)} carbs`;
+  const saving = `${formatGrams(savedCarbsG)} fewer carbs a serving`;
   return (
     <ListItem
+      overline={overline}
       title={replacement.name}
-      hasChevron={!isNarrow}
-      subtitle={
-        <>
-          <StyledText variant="caption">
-            {formatServing(replacement)} · {formatGrams(replacement.carbsG)} carbs
-          </StyledText>
-          <StyledText variant="caption" isBold color="success">
-            {formatGrams(savedCarbsG)} fewer carbs a serving
-          </StyledText>
-        </>
-      }
-      {...itemProps}
+      subtitle={details}
+      aria-label={[overline, replacement.name, details, saving].filter(Boolean).join(', ')}
+      trailing={<CarbAmount carbsG={savedCarbsG} isReduction />}
+      onPress={onPress}
     />
   );
 }

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useProfile } from '../../../lib/accounts/useAccount';
 import type { Food } from '../../../lib/api/generated';
 import { listSwaps } from '../../../lib/nutrition/swaps';
+import { ActionButton } from '../../ui/ActionButton';
+import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Stack } from '../../ui/Stack';
 import { CarbCutCaution } from '../CarbCutCaution';
@@ -23,9 +25,23 @@ export function SwapSuggestions({
   onSelect,
 }: SwapSuggestionsProps): ReactElement | null {
   const { diet } = useProfile();
+  const [isExpanded, setIsExpanded] = useState(false);
   const food = foodsById.get(foodId);
   const swaps = food ? listSwaps(food, foodsById, diet).slice(0, MAX_SUGGESTION_COUNT) : [];
   if (swaps.length === 0) return null;
+  if (!isExpanded) {
+    return (
+      <Row>
+        <ActionButton
+          label="See lower-carb swaps"
+          icon="swap-horizontal"
+          variant="text"
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
+      </Row>
+    );
+  }
   return (
     <Stack gap="none">
       <SectionLabel>Lower-carb swaps</SectionLabel>

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useState, type ReactElement } from 'react';
 
 import { useProfile } from '../../../lib/accounts/useAccount';
 import { convertCatalogFood, type LoggableFood } from '../../../lib/nutrition/loggableFoods';
-import { listRegionSwaps } from '../../../lib/nutrition/swaps';
+import { REGION_LABELS } from '../../../lib/nutrition/regions';
+import { groupSwaps, listRegionSwaps } from '../../../lib/nutrition/swaps';
+import { useFamiliarFoodIds, useRecentLogs } from '../../../lib/nutrition/useFamiliarFoods';
 import { useFoodCatalog } from '../../../lib/nutrition/useFoodCatalog';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListCard } from '../../ui/ListCard';
 import { PageContainer } from '../../ui/PageContainer';
+import { SectionLabel } from '../../ui/SectionLabel';
 import { StyledText } from '../../ui/StyledText';
 import { CarbCutCaution } from '../CarbCutCaution';
 import { ContentStatus } from '../ContentStatus';
@@ -19,6 +22,7 @@ function SwapList(): ReactElement {
   const { region, diet } = useProfile();
   const { content, foodsById, hasError, retry } = useFoodCatalog();
   const swaps = useMemo(() => listRegionSwaps(foodsById, region, diet), [foodsById, region, diet]);
+  const familiarFoodIds = useFamiliarFoodIds(useRecentLogs().records);
   const [selectedFood, setSelectedFood] = useState<LoggableFood>();
   if (!content) return <ContentStatus contentName="food list" hasError={hasError} retry={retry} />;
   if (swaps.length === 0) {
@@ -30,22 +34,33 @@ function SwapList(): ReactElement {
       />
     );
   }
+  const { familiar, regional, staples } = groupSwaps(swaps, region, familiarFoodIds);
+  const sections = [
+    { title: 'For foods you eat', sectionSwaps: familiar },
+    { title: REGION_LABELS[region], sectionSwaps: regional },
+    { title: 'Everyday foods', sectionSwaps: staples },
+  ].filter(({ sectionSwaps }) => sectionSwaps.length > 0);
   return (
     <>
       <StyledText color="textSecondary">
-        Lighter choices for when you want one. Tap to log it.
+        See how many carbs a serving saves. Tap a swap to log it.
       </StyledText>
       <CarbCutCaution />
-      <ListCard>
-        {swaps.map((swap) => (
-          <SwapRow
-            key={swap.food.id}
-            swap={swap}
-            overline={`Instead of ${swap.food.name}`}
-            onPress={() => setSelectedFood(convertCatalogFood(swap.replacement))}
-          />
-        ))}
-      </ListCard>
+      {sections.map(({ title, sectionSwaps }) => (
+        <Fragment key={title}>
+          <SectionLabel>{title}</SectionLabel>
+          <ListCard>
+            {sectionSwaps.map((swap) => (
+              <SwapRow
+                key={swap.food.id}
+                swap={swap}
+                overline={`Instead of ${swap.food.name}`}
+                onPress={() => setSelectedFood(convertCatalogFood(swap.replacement))}
+              />
+            ))}
+          </ListCard>
+        </Fragment>
+      ))}
       {diet !== 'none' && (
         <StyledText variant="caption">
           Our recipes for these suit your diet. Stalls and brands differ, so ask what goes in.

@@ -65,17 +65,19 @@ export function AmountFields({ amount, isSubmitted }: AmountFieldsProps): ReactE
             onBlur={() => setIsFocused(false)}
           />
         </Stack>
-        <Stack flex={!isNarrow && 2}>
-          <SelectInput
-            label="Serving size"
-            options={amount.portions.map((portion, index) => ({
-              value: index,
-              label: formatPortion(portion),
-            }))}
-            value={amount.portionIndex}
-            onChange={amount.selectPortion}
-          />
-        </Stack>
+        {amount.portions.length > 1 && (
+          <Stack flex={!isNarrow && 2}>
+            <SelectInput
+              label="Serving size"
+              options={amount.portions.map((portion, index) => ({
+                value: index,
+                label: formatPortion(portion),
+              }))}
+              value={amount.portionIndex}
+              onChange={amount.selectPortion}
+            />
+          </Stack>
+        )}
       </Row>
       {error ? (
         <StyledText role="alert" color="danger">

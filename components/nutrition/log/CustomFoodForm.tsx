@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useForm, type Resolver } from 'react-hook-form';
+import { useForm, useWatch, type Resolver } from 'react-hook-form';
 
 import { useAccount } from '../../../lib/accounts/useAccount';
 import {
@@ -10,17 +10,36 @@ import {
   type CustomFoodRecord,
   type CustomFoodText,
 } from '../../../lib/nutrition/customFoods';
+import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { useDeleteRecord } from '../../records/useDeleteRecord';
 import { ActionButton } from '../../ui/ActionButton';
-import { FormNumberInput, FormTextInput } from '../../ui/FormFields';
+import { FormNumberInput, FormOptionChips, FormTextInput } from '../../ui/FormFields';
 import { PageContainer } from '../../ui/PageContainer';
 import { navigateBack } from '../../ui/PageHeader';
+import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { Stack } from '../../ui/Stack';
 import { StyledText } from '../../ui/StyledText';
 import { useToast } from '../../ui/ToastHost';
 import { useDiscardGuard } from '../../ui/useDiscardGuard';
 
 type CustomFoodFields = Omit<CustomFoodRecord, 'id'>;
+
+const BASIS_OPTIONS = [
+  { value: 'serving', label: 'Per serving' },
+  { value: 'per100g', label: 'Per 100\u00a0g' },
+];
+
+const OPTIONAL_FIELD_ROWS = [
+  [
+    { name: 'kcal', label: 'Energy', unit: 'kcal' },
+    { name: 'fiberG', label: 'Fibre', unit: 'g' },
+  ],
+  [
+    { name: 'proteinG', label: 'Protein', unit: 'g' },
+    { name: 'fatG', label: 'Fat', unit: 'g' },
+  ],
+] as const;
 
 const resolveCustomFood: Resolver<CustomFoodText, unknown, CustomFoodFields> = (text) => {
   const { food, errors } = parseCustomFood(text);
@@ -49,6 +68,8 @@ export function CustomFoodForm({ food, suggestedName }: CustomFoodFormProps): Re
     ),
     resolver: resolveCustomFood,
   });
+  const isPer100g = useWatch({ control, name: 'nutrientBasis' }) === 'per100g';
+  const { isNarrow } = useTheme();
   const { allowLeave } = useDiscardGuard(formState.isDirty);
 
   function closeForm(): void {
@@ -88,18 +109,29 @@ export function CustomFoodForm({ food, suggestedName }: CustomFoodFormProps): Re
         maxLength={MAX_SERVING_LABEL_LENGTH}
       />
       <FormNumberInput control={control} name="servingG" label="Serving weight" unit="g" />
-      <SectionLabel>In one serving</SectionLabel>
+      <FormOptionChips
+        control={control}
+        name="nutrientBasis"
+        label="The label’s figures are"
+        options={BASIS_OPTIONS}
+      />
       <FormNumberInput
         control={control}
         name="carbsG"
         label="Total carbs"
-        hint="From the label’s “per serving” column"
+        hint={isPer100g ? 'In 100\u00a0g. We work out your serving.' : 'In one serving'}
         unit="g"
       />
-      <FormNumberInput control={control} name="kcal" label="Energy (optional)" unit="kcal" />
-      <FormNumberInput control={control} name="fiberG" label="Fibre (optional)" unit="g" />
-      <FormNumberInput control={control} name="proteinG" label="Protein (optional)" unit="g" />
-      <FormNumberInput control={control} name="fatG" label="Fat (optional)" unit="g" />
+      <SectionLabel>Optional</SectionLabel>
+      {OPTIONAL_FIELD_ROWS.map((fields) => (
+        <Row key={fields[0].name} stacksWhenNarrow align="start">
+          {fields.map((field) => (
+            <Stack key={field.name} flex={!isNarrow}>
+              <FormNumberInput control={control} {...field} />
+            </Stack>
+          ))}
+        </Row>
+      ))}
       {food && (
         <>
           <StyledText variant="caption">Changes do not affect meals you already logged.</StyledText>

@@ -4,54 +4,78 @@ import { Fragment, memo, useMemo, type ReactElement } from 'react';
 import { useProfile } from '../../../lib/accounts/useAccount';
 import { useRecords } from '../../../lib/accounts/useRecords';
 import type { Food } from '../../../lib/api/generated';
-import { convertCatalogFood, convertCustomFood } from '../../../lib/nutrition/loggableFoods';
+import type { FoodLogRecord } from '../../../lib/nutrition/foodLogs';
+import {
+  convertCatalogFood,
+  convertCustomFood,
+  type LoggableFood,
+} from '../../../lib/nutrition/loggableFoods';
 import { REGION_LABELS } from '../../../lib/nutrition/regions';
 import { buildFoodIndex, type FoodIndex } from '../../../lib/nutrition/search/foodIndex';
+import { createPersonalRanking } from '../../../lib/nutrition/search/personalRanking';
 import { searchFoods } from '../../../lib/nutrition/search/searchFoods';
+import { splitAmount } from '../../../lib/nutrition/search/splitAmount';
+import { convertTypedAmount } from '../../../lib/nutrition/typedAmounts';
+import { useFamiliarFoodIds } from '../../../lib/nutrition/useFamiliarFoods';
 import { ActionButton } from '../../ui/ActionButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListCard } from '../../ui/ListCard';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { StyledText } from '../../ui/StyledText';
 import { ContentStatus } from '../ContentStatus';
-import { FoodRow } from '../FoodRow';
 
 import type { FoodSelection } from './FoodSheet';
+import { SelectionRow } from './SelectionRow';
 
 interface FoodSearchResultsProps {
   query: string;
   /** Undefined while the catalog is missing or being indexed. */
   index: FoodIndex<Food> | undefined;
+  recentLogs: readonly FoodLogRecord[];
   hasCatalogError: boolean;
   retryCatalog: () => void;
   onSelect: (selection: FoodSelection) => void;
+  onQuickCarbs: () => void;
 }
 
 /** Memoized, so that a keystroke paints before the deferred query renders these rows. */
 export const FoodSearchResults = memo(function FoodSearchResults({
   query,
   index,
+  recentLogs,
   hasCatalogError,
   retryCatalog,
   onSelect,
+  onQuickCarbs,
 }: FoodSearchResultsProps): ReactElement {
-  const { region } = useProfile();
+  const { region, diet } = useProfile();
+  const familiarFoodIds = useFamiliarFoodIds(recentLogs);
   const customFoods = useRecords('customFoods');
   const customIndex = useMemo(
     () => buildFoodIndex([...customFoods], region),
     [customFoods, region],
   );
   const customResult = searchFoods(customIndex, query);
-  const catalogResult = index && searchFoods(index, query);
+  const catalogResult =
+    index && searchFoods(index, query, createPersonalRanking(familiarFoodIds, diet));
+  const isCustomMatchWeaker =
+    customResult.isApproximate &&
+    catalogResult?.isApproximate === false &&
+    catalogResult.sections.length > 0;
+  const { amount } = splitAmount(query);
+
+  function createSelection(food: LoggableFood, aliases?: string[]): FoodSelection {
+    return { food, initialAmount: amount && convertTypedAmount(amount, food, aliases) };
+  }
 
   const sections = [
-    ...(customResult.isApproximate ? [] : customResult.sections).map(({ foods }) => ({
+    ...(isCustomMatchWeaker ? [] : customResult.sections).map(({ foods }) => ({
       title: 'My foods',
-      foods: foods.map(convertCustomFood),
+      selections: foods.map((food) => createSelection(convertCustomFood(food))),
     })),
     ...(catalogResult?.sections ?? []).map(({ isLocal, foods }) => ({
       title: isLocal ? REGION_LABELS[region] : 'Other regions',
-      foods: foods.map(convertCatalogFood),
+      selections: foods.map((food) => createSelection(convertCatalogFood(food), food.aliases)),
     })),
   ];
   const addAction = {
@@ -60,29 +84,39 @@ export const FoodSearchResults = memo(function FoodSearchResults({
     onPress: () => router.push({ pathname: '/nutrition/foods/new', params: { name: query } }),
   } as const;
 
+  const quickCarbsButton = (
+    <ActionButton
+      label="Log the carbs only"
+      icon="flash-outline"
+      variant={index ? 'text' : 'secondary'}
+      onPress={onQuickCarbs}
+    />
+  );
+
   if (index && sections.length === 0) {
     return (
-      <EmptyState
-        drawing="search"
-        title="No match"
-        message={`We could not find “${query}”. Try another name, or add it from its label.`}
-        action={addAction}
-      />
+      <>
+        <EmptyState
+          drawing="search"
+          title="No match"
+          message={`We could not find “${query}”. Try another name, or add it from its label.`}
+          action={addAction}
+        />
+        {quickCarbsButton}
+      </>
     );
   }
   return (
     <>
       {catalogResult?.isApproximate && (
-        <StyledText color="textSecondary">
-          Our list has nothing with all those words. These come closest.
-        </StyledText>
+        <StyledText color="textSecondary">No exact match. These come closest.</StyledText>
       )}
-      {sections.map(({ title, foods }) => (
+      {sections.map(({ title, selections }) => (
         <Fragment key={title}>
           <SectionLabel>{title}</SectionLabel>
           <ListCard>
-            {foods.map((food) => (
-              <FoodRow key={food.foodId} food={food} onPress={() => onSelect({ food })} />
+            {selections.map((selection) => (
+              <SelectionRow key={selection.food.foodId} selection={selection} onSelect={onSelect} />
             ))}
           </ListCard>
         </Fragment>
@@ -90,6 +124,7 @@ export const FoodSearchResults = memo(function FoodSearchResults({
       {!index && (
         <ContentStatus contentName="food list" hasError={hasCatalogError} retry={retryCatalog} />
       )}
+      {!index && quickCarbsButton}
       <ActionButton variant="secondary" {...addAction} />
     </>
   );

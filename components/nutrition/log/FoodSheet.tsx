@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useActiveLow } from '../../../lib/glucose/useGlucose';
-import { formatGrams, formatMacronutrients, joinDetails } from '../../../lib/nutrition/formatFood';
 import {
   LOW_TREATMENT_FOOD_IDS,
   type InitialAmount,
@@ -9,11 +8,10 @@ import {
 } from '../../../lib/nutrition/loggableFoods';
 import { scaleNutrients } from '../../../lib/nutrition/portions';
 import { useFoodAmount } from '../../../lib/nutrition/useFoodAmount';
-import { Divider } from '../../ui/Divider';
 import { Row } from '../../ui/Row';
-import { Stack } from '../../ui/Stack';
 import { StyledText } from '../../ui/StyledText';
 import { MealResponseNotice } from '../insights/MealResponseNotice';
+import { NutrientTiles } from '../NutrientTiles';
 
 import { AmountFields } from './AmountFields';
 import { FavouriteButton } from './FavouriteButton';
@@ -46,6 +44,7 @@ export function FoodSheet({
   const [isLowTreatment, setIsLowTreatment] = useState(isLikelyTreatment);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { serving, servings } = amount;
+  const nutrients = scaleNutrients(serving, servings.isValid ? servings.value : 0);
 
   function submitFood(): void {
     setIsSubmitted(true);
@@ -57,26 +56,25 @@ export function FoodSheet({
   );
   const details = (
     <>
-      <Divider />
+      {!isLowTreatment && !isLowActive && suggestions}
+      {servings.isValid && (
+        <NutrientTiles
+          gramsByLabel={{
+            Weight: (serving.servingG ?? 0) * servings.value,
+            Fibre: nutrients.fiberG,
+            Protein: nutrients.proteinG,
+            Fat: nutrients.fatG,
+          }}
+        />
+      )}
       <Row>
-        <Stack flex gap="xxs">
-          {servings.isValid && (
-            <StyledText variant="caption" color="textPrimary">
-              {joinDetails(
-                `Weighs\u00a0${formatGrams((serving.servingG ?? 0) * servings.value)}`,
-                formatMacronutrients(scaleNutrients(serving, servings.value)),
-              )}
-            </StyledText>
-          )}
-          <StyledText variant="caption">
-            {food.isEstimate && 'An estimate: recipes and portions vary. '}
-            Source: {food.source ?? 'your earlier entry'}.
-          </StyledText>
-        </Stack>
+        <StyledText flex variant="caption">
+          {food.isEstimate && 'An estimate: recipes and portions vary. '}
+          Source: {food.source ?? 'your earlier entry'}.
+        </StyledText>
         <FavouriteButton foodId={food.foodId} />
       </Row>
       {!isLikelyTreatment && treatmentToggle}
-      {!isLowTreatment && !isLowActive && suggestions}
     </>
   );
 

@@ -2,22 +2,16 @@ import { router } from 'expo-router';
 import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useRecordsInRange } from '../../../lib/accounts/useRecords';
-import {
-  listDayMeals,
-  listRepeatableMeals,
-  type LoggedMeal,
-} from '../../../lib/nutrition/foodLogs';
+import { listDayMeals, type LoggedMeal } from '../../../lib/nutrition/foodLogs';
 import { convertCatalogFood } from '../../../lib/nutrition/loggableFoods';
-import { MEAL_LABELS, parseMeal } from '../../../lib/nutrition/meals';
+import { parseMeal } from '../../../lib/nutrition/meals';
 import { parsePastDate } from '../../../lib/nutrition/routeParameters';
 import { MAX_QUERY_LENGTH } from '../../../lib/nutrition/search/searchFoods';
 import { useDayLogs } from '../../../lib/nutrition/useDayLogs';
+import { useRecentLogs } from '../../../lib/nutrition/useFamiliarFoods';
 import { useFoodCatalog, useFoodIndex } from '../../../lib/nutrition/useFoodCatalog';
 import { useMealTime } from '../../../lib/nutrition/useMealTime';
 import { useTheme } from '../../../lib/theme/ThemeProvider';
-import { formatRelativeDate } from '../../../lib/time/formatTime';
-import { addLocalDays, getTrailingRange, type LocalDate } from '../../../lib/time/localDate';
 import { useToday } from '../../../lib/time/useClock';
 import { ActionButton } from '../../ui/ActionButton';
 import { ListCard } from '../../ui/ListCard';
@@ -29,15 +23,14 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { DailyTotalsCard } from '../DailyTotalsCard';
 import { FoodLogRow } from '../FoodLogRow';
 import { SwapSuggestions } from '../insights/SwapSuggestions';
-import { LoggedMealRow } from '../LoggedMealRow';
 
 import { FoodSearchResults } from './FoodSearchResults';
 import { FoodSheet, type FoodSelection } from './FoodSheet';
+import { PlannedMealShortcut } from './PlannedMealShortcut';
 import { QuickCarbsSheet } from './QuickCarbsSheet';
+import { RepeatableMeals } from './RepeatableMeals';
 import { RepeatMealSheet } from './RepeatMealSheet';
 import { SavedFoods, type SavedListName } from './SavedFoods';
-
-const RECENT_DAY_COUNT = 30;
 
 type OpenSheet =
   | { kind: 'food'; selection: FoodSelection }
@@ -47,12 +40,6 @@ type OpenSheet =
 /** Route parameters, unvalidated. Without them the slot follows the clock, on today's date. */
 export type LogFoodParameters = { meal?: string; date?: string };
 
-function formatMealTitle({ localDate, meal }: LoggedMeal, today: LocalDate): string {
-  return localDate === addLocalDays(today, -1)
-    ? `Yesterday’s ${meal}`
-    : `${MEAL_LABELS[meal]}, ${formatRelativeDate(localDate, today)}`;
-}
-
 export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
   const today = useToday();
   const { isNarrow, fontScale } = useTheme();
@@ -60,13 +47,9 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
   const { localDate } = mealTime;
   const catalog = useFoodCatalog();
   const index = useFoodIndex(catalog.content);
-  const recentLogs = useRecordsInRange(
-    'foodLogs',
-    getTrailingRange(today, RECENT_DAY_COUNT),
-  ).records;
+  const recentLogs = useRecentLogs().records;
   const dayMeals = listDayMeals(useDayLogs(localDate), localDate);
   const mealLogs = dayMeals.find((dayMeal) => dayMeal.meal === mealTime.meal)?.logs ?? [];
-  const repeatableMeals = listRepeatableMeals(recentLogs, localDate);
 
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
@@ -74,10 +57,15 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
   const [sheet, setSheet] = useState<OpenSheet>();
   const [hasLogged, setHasLogged] = useState(false);
 
-  const selectFood = useCallback((selection: FoodSelection) => {
-    Keyboard.dismiss();
-    setSheet({ kind: 'food', selection });
-  }, []);
+  const selectFood = useCallback(
+    (selection: FoodSelection) => {
+      Keyboard.dismiss();
+      setSheet({ kind: 'food', selection });
+    },
+    [setSheet],
+  );
+
+  const openQuickCarbs = useCallback(() => setSheet({ kind: 'quickCarbs' }), [setSheet]);
 
   function addCustomFood(): void {
     setListName('custom');
@@ -103,7 +91,7 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
           label="Quick carbs"
           icon={fontScale > 1 ? undefined : 'flash-outline'}
           variant="secondary"
-          onPress={() => setSheet({ kind: 'quickCarbs' })}
+          onPress={openQuickCarbs}
         />
         <ActionButton
           flex
@@ -124,22 +112,13 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
           </ListCard>
         </>
       )}
-      {repeatableMeals.length > 0 && (
-        <>
-          <SectionLabel>Repeat a meal</SectionLabel>
-          <ListCard>
-            {repeatableMeals.map((loggedMeal) => (
-              <LoggedMealRow
-                key={loggedMeal.meal}
-                title={formatMealTitle(loggedMeal, today)}
-                icon="repeat"
-                logs={loggedMeal.logs}
-                onPress={() => setSheet({ kind: 'repeat', loggedMeal })}
-              />
-            ))}
-          </ListCard>
-        </>
-      )}
+      <PlannedMealShortcut localDate={localDate} meal={mealTime.meal} onSelect={selectFood} />
+      <RepeatableMeals
+        recentLogs={recentLogs}
+        localDate={localDate}
+        meal={mealTime.meal}
+        onSelect={(loggedMeal) => setSheet({ kind: 'repeat', loggedMeal })}
+      />
       <SavedFoods
         listName={listName}
         recentLogs={recentLogs}
@@ -174,6 +153,8 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
         <FoodSearchResults
           query={deferredQuery}
           index={index}
+          recentLogs={recentLogs}
+          onQuickCarbs={openQuickCarbs}
           hasCatalogError={catalog.hasError}
           retryCatalog={catalog.retry}
           onSelect={selectFood}

@@ -11,7 +11,12 @@ export interface QuickCarbsText {
   name: string;
 }
 
-export function QuickCarbsFields({ control }: { control: Control<QuickCarbsText> }): ReactElement {
+interface QuickCarbsFieldsProps {
+  control: Control<QuickCarbsText>;
+  autoFocus?: boolean;
+}
+
+export function QuickCarbsFields({ control, autoFocus }: QuickCarbsFieldsProps): ReactElement {
   return (
     <>
       <FormNumberInput
@@ -20,6 +25,7 @@ export function QuickCarbsFields({ control }: { control: Control<QuickCarbsText>
         rules={{ validate: (text) => getValidationResult(parseQuickCarbs(text)) }}
         label="Carbs"
         unit="g"
+        autoFocus={autoFocus}
       />
       <FormTextInput
         control={control}

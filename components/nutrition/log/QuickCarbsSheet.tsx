@@ -26,7 +26,7 @@ export function QuickCarbsSheet({ mealTime, onClose, onLogged }: SheetProps): Re
 
   return (
     <LogSheet title="Quick carbs" mealTime={mealTime} onClose={onClose} onSubmit={submitCarbs}>
-      <QuickCarbsFields control={control} />
+      <QuickCarbsFields control={control} autoFocus />
       <LowTreatmentToggle value={isLowTreatment} onChange={setIsLowTreatment} />
     </LogSheet>
   );

@@ -4,17 +4,17 @@ import type { ReactElement } from 'react';
 import { useRecords } from '../../../lib/accounts/useRecords';
 import type { Food } from '../../../lib/api/generated';
 import { listRecentFoods, type FoodLogRecord } from '../../../lib/nutrition/foodLogs';
-import { convertCustomFood, resolveAmount } from '../../../lib/nutrition/loggableFoods';
+import { convertCustomFood } from '../../../lib/nutrition/loggableFoods';
 import { pickServing } from '../../../lib/nutrition/portions';
 import { useFoodLookup } from '../../../lib/nutrition/useFoodLookup';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { ListCard } from '../../ui/ListCard';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { FoodRow } from '../FoodRow';
 import { RecordSyncLabel } from '../RecordSyncLabel';
 
 import type { FoodSelection } from './FoodSheet';
+import { SelectionRow } from './SelectionRow';
 
 const LIST_OPTIONS = [
   { value: 'recent', label: 'Recent' },
@@ -85,19 +85,17 @@ export function SavedFoods({
       ) : (
         <ListCard>
           {selections.map((selection) => {
-            const { food, initialAmount } = selection;
-            const { serving, servings } = resolveAmount(food, initialAmount);
+            const { food } = selection;
             return (
-              <FoodRow
+              <SelectionRow
                 key={food.foodId}
-                food={serving}
-                servings={servings}
+                selection={selection}
                 status={
                   listName === 'custom' && (
                     <RecordSyncLabel collection="customFoods" id={food.foodId} />
                   )
                 }
-                onPress={() => onSelect(selection)}
+                onSelect={onSelect}
                 action={
                   listName === 'custom' && (
                     <IconButton

@@ -27,11 +27,17 @@ const plannedLunch = {
   },
 };
 
-it('plans every slot of the week', async () => {
+it('plans every slot from today, a Tuesday, to Sunday', async () => {
   const { store } = await renderNutrition({ route });
   await pressControl('Plan my week');
   await screen.findByText('The whole week');
-  expect(store.getRecords('mealPlan')).toHaveLength(28);
+  expect(store.getRecords('mealPlan')).toHaveLength(24);
+});
+
+it('offers next week on a Sunday', async () => {
+  await renderNutrition({ route, now: '2027-01-17T02:00:00.000Z' });
+  await pressControl('Go to next week');
+  expect(screen.getByText('Next week')).toBeOnTheScreen();
 });
 
 it('swaps a meal in its slot', async () => {
@@ -139,7 +145,7 @@ it('shares the shopping list as text', async () => {
   await renderNutrition({ route, ...plannedLunch });
   await pressControl('Shopping', 'tab');
   await pressControl('Share what is left');
-  expect(share).toHaveBeenCalledWith({ message: 'Chilled and frozen\n- Firm tofu: 195\u00a0g' });
+  expect(share).toHaveBeenCalledWith({ message: 'Chilled and frozen\n- Firm tofu: 200\u00a0g' });
 });
 
 it('offers a retry when the recipes cannot be downloaded', async () => {

@@ -52,7 +52,7 @@ function DaySummary({ day }: { day: PlannedMeal[] }): ReactElement {
   return (
     <>
       <StyledText variant="caption" align="center">
-        {formatGrams(sumPlannedCarbs(day))} of {formatGrams(dailyCarbG)} carbs · {formatKcal(kcal)}
+        {formatGrams(sumPlannedCarbs(day))} carbs planned · {formatKcal(kcal)}
       </StyledText>
       {isComplete && !meetsCarbTarget(day, dailyCarbG) && (
         <Notice

@@ -3,11 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useProfile } from '../../../lib/accounts/useAccount';
 import type { Recipe } from '../../../lib/api/generated';
 import { formatNumber } from '../../../lib/input/parseNumber';
-import {
-  formatGrams,
-  formatMacronutrients,
-  formatServingCount,
-} from '../../../lib/nutrition/formatFood';
+import { formatGrams, formatServingCount } from '../../../lib/nutrition/formatFood';
 import {
   convertRecipe,
   RECIPE_ID_PREFIX,
@@ -28,6 +24,7 @@ import { StyledText } from '../../ui/StyledText';
 import { SurfaceCard } from '../../ui/SurfaceCard';
 import { CarbCutCaution } from '../CarbCutCaution';
 import { MealResponseNotice } from '../insights/MealResponseNotice';
+import { NutrientTiles } from '../NutrientTiles';
 
 import { RecipePlate } from './RecipePlate';
 
@@ -63,9 +60,11 @@ export function RecipeDetails({ recipe, plannedServings }: RecipeDetailsProps): 
           <StatValue value={formatNumber(recipe.kcal)} label="kcal" />
           <StatValue value={String(recipe.minutes)} label="minutes" />
         </Row>
+        <NutrientTiles
+          gramsByLabel={{ Fibre: recipe.fiberG, Protein: recipe.proteinG, Fat: recipe.fatG }}
+        />
         <StyledText variant="caption" align="center">
-          {formatMacronutrients(recipe)}
-          {'\n'}For one serving, estimated from USDA ingredients.
+          One serving, estimated from USDA data
         </StyledText>
       </SurfaceCard>
       <MealResponseNotice foodId={RECIPE_ID_PREFIX + recipe.id} />

@@ -27,12 +27,10 @@ const GROUP_STYLES: Record<PlateGroup, { color: ColorName; opacity: number; mark
   meatAndFish: { color: 'veryHighFill', opacity: 0.8, markPath: CUBE_PATH },
 };
 
-/** The marks on a sector, as [fraction of its angle, distance from the centre]. */
-const MARK_POSITIONS = [
-  [0.5, 14],
-  [0.25, 24],
-  [0.75, 24],
-  [0.5, 26],
+/** The rings of marks: their distance from the centre, and how many fill a whole turn. */
+const MARK_RINGS = [
+  { distance: 13, markCount: 4 },
+  { distance: 25, markCount: 9 },
 ];
 
 /** `turn` runs clockwise from 0 at the bottom to 1. */
@@ -48,6 +46,15 @@ function getSectorPath(startTurn: number, endTurn: number): string {
   );
   const start = endTurn - startTurn < 1 ? 'M0 0 L' : 'M';
   return `${start}${getPoint(startTurn, FOOD_RADIUS)} ${arcs.join(' ')}Z`;
+}
+
+function listMarkPoints(startTurn: number, endTurn: number): string[] {
+  return MARK_RINGS.flatMap(({ distance, markCount }) => {
+    const length = Math.round(markCount * (endTurn - startTurn));
+    return Array.from({ length }, (_, index) =>
+      getPoint(startTurn + ((index + 0.5) / length) * (endTurn - startTurn), distance),
+    );
+  });
 }
 
 interface RecipePlateProps {
@@ -79,17 +86,15 @@ export function RecipePlate({ recipe, isBanner = false }: RecipePlateProps): Rea
               strokeWidth={3}
               strokeLinejoin="round"
             />
-            {MARK_POSITIONS.slice(0, endTurn - startTurn > 0.3 ? 4 : 3).map(
-              ([fraction, distance], index) => (
-                <Path
-                  key={index}
-                  d={GROUP_STYLES[group].markPath}
-                  transform={`translate(${getPoint(startTurn + fraction * (endTurn - startTurn), distance)}) rotate(${50 * index + recipe.minutes})`}
-                  fill={colors.raised}
-                  opacity={0.5}
-                />
-              ),
-            )}
+            {listMarkPoints(startTurn, endTurn).map((point, index) => (
+              <Path
+                key={point}
+                d={GROUP_STYLES[group].markPath}
+                transform={`translate(${point}) rotate(${50 * index + recipe.minutes})`}
+                fill={colors.raised}
+                opacity={0.5}
+              />
+            ))}
           </G>
         ))}
       </Svg>

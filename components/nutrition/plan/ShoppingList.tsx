@@ -90,8 +90,7 @@ export function ShoppingList({
         </StyledText>
         <ProgressBar tone="brand" label="Items ticked off" progress={boughtCount / items.length} />
         <StyledText variant="caption">
-          For one person’s {upcomingMeals.length} meals, from{' '}
-          {formatLocalDate(upcomingMeals[0].date, 'EEEE d MMMM')}.
+          For one person, from {formatLocalDate(upcomingMeals[0].date, 'EEEE d MMMM')}
         </StyledText>
       </SurfaceCard>
       {sections.map((section) => (

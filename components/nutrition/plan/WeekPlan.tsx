@@ -29,6 +29,8 @@ import { PlannedDay } from './PlannedDay';
 import { useSavePlan } from './useSavePlan';
 import { WeekGrid } from './WeekGrid';
 
+const WEEKEND_DAY_COUNT = 2;
+
 interface WeekPlanProps {
   plan: MealPlan;
   recipes: Recipe[];
@@ -46,23 +48,32 @@ export function WeekPlan({
   const today = useToday();
   const todaysLogs = useDayLogs(today);
   const { savePlan, isSaving } = useSavePlan(plan);
-  const dates = listDatesInRange(getWeekRange(selectedDate));
+  const week = getWeekRange(selectedDate);
+  const dates = listDatesInRange(week);
 
   function getPlannedCarbs(date: LocalDate): number | undefined {
     const day = plan.meals.filter((meal) => meal.date === date);
     return day.length > 0 ? sumPlannedCarbs(day) : undefined;
   }
 
-  /** Past days keep their plan, and so does today once one of its meals is logged. */
+  // Past days are left as they are, and so is today once one of its meals is logged.
+  const hasStartedToday = plan.meals.some((meal) => isMealLogged(meal, todaysLogs));
+  const openDates = dates.filter((date) => (hasStartedToday ? date > today : date >= today));
+  const isWeekEnding = openDates.length <= WEEKEND_DAY_COUNT;
+
   function planWeek(): void {
-    const hasStartedToday = plan.meals.some((meal) => isMealLogged(meal, todaysLogs));
-    const firstOpenDate = hasStartedToday ? addLocalDays(today, 1) : today;
-    const openDates = dates.filter(
-      (date) => date >= firstOpenDate || getPlannedCarbs(date) === undefined,
-    );
     const preferences = { ...profile, minDailyKcal: getMinDailyKcal(profile) };
     void savePlan(planMeals(recipes, preferences, openDates, Math.random), 'Your week is planned');
   }
+
+  const nextWeekButton = isWeekEnding && (
+    <ActionButton
+      label="Go to next week"
+      icon="arrow-forward"
+      variant="text"
+      onPress={() => onSelectDate(addLocalDays(week.endDate, 1))}
+    />
+  );
 
   if (isSaving) return <Skeleton variant="card" count={4} />;
   if (plan.meals.length === 0) {
@@ -71,26 +82,38 @@ export function WeekPlan({
         <EmptyState
           drawing="food"
           title="Let’s plan your week"
-          message={`Three meals and a snack each day, from your region and close to your ${formatGrams(profile.dailyCarbG)} of carbs.`}
+          message={`Three meals and a snack each day until Sunday, from your region and close to your ${formatGrams(profile.dailyCarbG)} of carbs.`}
           action={{ label: 'Plan my week', icon: 'calendar-outline', onPress: planWeek }}
         />
+        {nextWeekButton}
         <CarbCutCaution />
       </>
     );
   }
   return (
     <>
-      <WeekStrip selectedDate={selectedDate} getCarbsG={getPlannedCarbs} onSelect={onSelectDate} />
-      <PlannedDay date={selectedDate} plan={plan} recipes={recipes} />
-      <ActionButton
-        label="Plan my week again"
-        icon="refresh"
-        variant="secondary"
-        onPress={planWeek}
+      <WeekStrip
+        selectedDate={selectedDate}
+        minimumDate={plan.meals[0].date < today ? plan.meals[0].date : today}
+        getCarbsG={getPlannedCarbs}
+        onSelect={onSelectDate}
       />
+      <PlannedDay date={selectedDate} plan={plan} recipes={recipes} />
+      {openDates.length > 0 && (
+        <ActionButton
+          label="Plan my week again"
+          icon="refresh"
+          variant="secondary"
+          onPress={planWeek}
+        />
+      )}
+      {nextWeekButton}
       <CarbCutCaution />
       <SectionLabel>The whole week</SectionLabel>
-      <WeekGrid dates={dates} meals={plan.meals} />
+      <WeekGrid
+        dates={dates.filter((date) => getPlannedCarbs(date) !== undefined)}
+        meals={plan.meals}
+      />
     </>
   );
 }
