@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ChartData } from '../../lib/charts/chartData';
 import type { DrawingName } from '../ui/Drawing';
 import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
 import type { Option } from '../ui/option';
 import { Row } from '../ui/Row';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -39,6 +40,9 @@ interface ChartCardProps<Range> {
   /** Shown when no series has two points. */
   drawing: DrawingName;
   isLoading?: boolean;
+  /** Hides the figures, the chart and `children`, which would cover only part of the range. */
+  hasError?: boolean;
+  onRetry?: () => void;
   /** Placed below the chart. */
   children?: ReactNode;
 }
@@ -54,6 +58,8 @@ export function ChartCard<Range>({
   summary,
   drawing,
   isLoading = false,
+  hasError = false,
+  onRetry,
   children,
 }: ChartCardProps<Range>): ReactElement {
   const hasEnoughPoints = data.series.some(({ points }) => points.length >= MINIMUM_POINT_COUNT);
@@ -65,9 +71,15 @@ export function ChartCard<Range>({
         value={range}
         onChange={onRangeChange}
       />
-      {isLoading ? (
-        <Skeleton variant="chart" isFlat />
-      ) : (
+      {isLoading && <Skeleton variant="chart" isFlat />}
+      {hasError && (
+        <Notice
+          tone="warning"
+          message="We could not open all of these days, so the chart is hidden."
+          action={onRetry && { label: 'Try again', onPress: onRetry }}
+        />
+      )}
+      {!isLoading && !hasError && (
         <>
           {figures.length > 0 && (
             <Row wraps justify="around" align="start">

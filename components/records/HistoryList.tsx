@@ -5,7 +5,7 @@ import { useAccount } from '../../lib/accounts/useAccount';
 import { useHasFullHistory } from '../../lib/accounts/useRecords';
 import type { TimeSeriesName } from '../../lib/store/records';
 import { spacing } from '../../lib/theme/tokens';
-import { formatRelativeDate } from '../../lib/time/formatTime';
+import { formatLocalDate, formatRelativeDate } from '../../lib/time/formatTime';
 import { useToday } from '../../lib/time/useClock';
 import { ActionButton } from '../ui/ActionButton';
 import { ErrorState } from '../ui/ErrorState';
@@ -19,7 +19,7 @@ import { HistoryRow, type RecordDescription } from './HistoryRow';
 import { useDeleteRecord } from './useDeleteRecord';
 import {
   useRecordHistory,
-  type DaySection,
+  type HistorySection,
   type HistoryQuery,
   type HistoryRecord,
   type QueryRecord,
@@ -39,7 +39,7 @@ interface HistoryListProps<Name extends TimeSeriesName> extends HistoryQuery<Nam
   hidesHeaderWhenEmpty?: boolean;
 }
 
-/** Virtualized history by day, for `PageContainer` in list mode. A read-only account gets no edit or delete. */
+/** Virtualized history, for `PageContainer` in list mode. A read-only account gets no edit or delete. */
 export function HistoryList<Name extends TimeSeriesName>({
   describeRecord,
   onEdit,
@@ -77,7 +77,7 @@ export function HistoryList<Name extends TimeSeriesName>({
   }
 
   const footer = (
-    <Stack style={styles.footer}>
+    <Stack style={[styles.footer, styles.growing]}>
       {isLoading && <Skeleton />}
       {hasError && <ErrorState message="We could not open these entries." onRetry={retry} />}
       {isEmpty && emptyState}
@@ -105,7 +105,7 @@ export function HistoryList<Name extends TimeSeriesName>({
   );
 
   return (
-    <SectionList<HistoryRecord<Name>, DaySection<Name>>
+    <SectionList<HistoryRecord<Name>, HistorySection<Name>>
       keyboardShouldPersistTaps="handled"
       sections={sections}
       keyExtractor={(record) => record.id}
@@ -114,9 +114,14 @@ export function HistoryList<Name extends TimeSeriesName>({
       contentContainerStyle={pageStyles.listContent}
       ListHeaderComponent={isEmpty && hidesHeaderWhenEmpty ? null : <Stack>{header}</Stack>}
       ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.growing}
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
-          <SectionLabel>{formatRelativeDate(section.key, today)}</SectionLabel>
+          <SectionLabel>
+            {query.grouping === 'month'
+              ? formatLocalDate(section.key, 'MMMM yyyy')
+              : formatRelativeDate(section.key, today)}
+          </SectionLabel>
         </View>
       )}
       renderItem={({ item: record, index, section }) => (
@@ -136,5 +141,6 @@ export function HistoryList<Name extends TimeSeriesName>({
 
 const styles = StyleSheet.create({
   sectionHeader: { paddingVertical: spacing.sm },
+  growing: { flexGrow: 1 },
   footer: { paddingTop: spacing.md },
 });

@@ -23,7 +23,7 @@ export interface RecordDescription extends Pick<ListItemProps, 'title' | 'icon' 
 interface HistoryRowProps extends RecordDescription {
   collection: CollectionName;
   recordId: string;
-  /** Position within the day, which decides the rounded corners of the day's card. */
+  /** Position within the section, which decides the rounded corners of its card. */
   isFirst: boolean;
   isLast: boolean;
   onEdit?: () => void;

@@ -22,6 +22,8 @@ export interface HistoryQuery<Name extends TimeSeriesName> {
   collection: Name;
   /** Its records are listed among those of `collection`. */
   secondCollection?: Name;
+  /** `month` suits one record a day. Each row must then show its date. */
+  grouping?: 'day' | 'month';
   /** The list starts with the records from this date on; older ones load on demand. */
   startDate: LocalDate;
   /** Must keep its identity between renders. */
@@ -30,7 +32,8 @@ export interface HistoryQuery<Name extends TimeSeriesName> {
   matches?: (record: QueryRecord<Name>) => boolean;
 }
 
-export interface DaySection<Name extends TimeSeriesName> {
+export interface HistorySection<Name extends TimeSeriesName> {
+  /** The day, or the first day of the month. */
   key: LocalDate;
   data: HistoryRecord<Name>[];
 }
@@ -43,8 +46,8 @@ interface CollectionHistory<Name extends TimeSeriesName> {
 }
 
 interface RecordHistory<Name extends TimeSeriesName> extends LoadStatus {
-  /** Newest first, by day and within each day. */
-  sections: DaySection<Name>[];
+  /** Newest first, by section and within each section. */
+  sections: HistorySection<Name>[];
   hasOlderRecords: boolean;
   isLoadingOlder: boolean;
   loadOlderRecords: () => Promise<void>;
@@ -53,18 +56,21 @@ interface RecordHistory<Name extends TimeSeriesName> extends LoadStatus {
 
 const matchAll = (): boolean => true;
 
-function groupByDay<Name extends TimeSeriesName>(
+function groupRecords<Name extends TimeSeriesName>(
   records: HistoryRecord<Name>[],
   getInstant: HistoryQuery<Name>['getInstant'],
-): DaySection<Name>[] {
+  grouping: HistoryQuery<Name>['grouping'],
+): HistorySection<Name>[] {
   const recordsByDate = new Map<LocalDate, HistoryRecord<Name>[]>();
   const newestFirst = records
     .map((record) => ({ record, instantMs: Date.parse(getInstant(record)) }))
     .sort((first, second) => second.instantMs - first.instantMs);
   for (const { record } of newestFirst) {
-    const dayRecords = recordsByDate.get(record.localDate) ?? [];
-    dayRecords.push(record);
-    recordsByDate.set(record.localDate, dayRecords);
+    const sectionDate =
+      grouping === 'month' ? `${record.localDate.slice(0, 7)}-01` : record.localDate;
+    const sectionRecords = recordsByDate.get(sectionDate) ?? [];
+    sectionRecords.push(record);
+    recordsByDate.set(sectionDate, sectionRecords);
   }
   return Array.from(recordsByDate, ([key, data]) => ({ key, data })).sort((first, second) =>
     first.key < second.key ? 1 : -1,
@@ -99,6 +105,7 @@ export function useRecordHistory<Name extends TimeSeriesName>({
   startDate: initialStartDate,
   getInstant,
   matches = matchAll,
+  grouping,
 }: HistoryQuery<Name>): RecordHistory<Name> {
   const { store } = useAccount();
   const showToast = useToast();
@@ -110,8 +117,12 @@ export function useRecordHistory<Name extends TimeSeriesName>({
   // The set removes the duplicates that arise when both are the same collection.
   const sections = useMemo(
     () =>
-      groupByDay([...new Set([...first.records, ...second.records])].filter(matches), getInstant),
-    [first.records, getInstant, matches, second.records],
+      groupRecords(
+        [...new Set([...first.records, ...second.records])].filter(matches),
+        getInstant,
+        grouping,
+      ),
+    [first.records, getInstant, grouping, matches, second.records],
   );
   const secondRecords = useMemo(() => new Set(second.records), [second.records]);
   const [oldestDate] = [first.oldestDate, second.oldestDate].sort();

@@ -1,6 +1,8 @@
-import type { useRecordsInRange } from './useRecords';
-
-export type LoadStatus = Omit<ReturnType<typeof useRecordsInRange>, 'records'>;
+export interface LoadStatus {
+  isLoading: boolean;
+  hasError: boolean;
+  retry: () => void;
+}
 
 export function mergeLoadStatuses(first: LoadStatus, second: LoadStatus): LoadStatus {
   const hasError = first.hasError || second.hasError;

@@ -11,15 +11,10 @@ import {
 } from '../store/records';
 import { isDateInRange, type DateRange, type LocalDate } from '../time/localDate';
 
+import type { LoadStatus } from './loadStatus';
 import { useAccount } from './useAccount';
 
 const EARLIEST_DATE = '0000-01-01';
-
-interface LoadStatus {
-  isLoading: boolean;
-  hasError: boolean;
-  retry: () => void;
-}
 
 /**
  * Returns the loaded records, unordered: all of an undated collection; of a time series, at least
