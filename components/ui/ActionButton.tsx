@@ -56,6 +56,8 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const { colors, isNarrow } = useTheme();
   const { content, fill, border } = VARIANT_COLORS[variant];
+  // With large text the label needs the icon's width.
+  const hasIcon = icon && !isLoading && (isCompact || !isNarrow);
   return (
     <Touchable
       aria-label={accessibleName}
@@ -72,7 +74,7 @@ export function ActionButton({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={content} />}
+      {hasIcon && <Icon name={icon} color={content} />}
       <StyledText
         maxScale={isCompact ? MAX_COMPACT_SCALE : undefined}
         isBold

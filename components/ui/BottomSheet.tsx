@@ -8,6 +8,7 @@ import { radius, sizes, spacing } from '../../lib/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { RevealFieldContext } from './PageScrollView';
+import { IsPinnedContext } from './PinnedFooter';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { StyledText } from './StyledText';
@@ -88,7 +89,11 @@ export function BottomSheet({
             ) : (
               <View style={[styles.content, styles.shrinkable]}>{children}</View>
             )}
-            {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+            {footer ? (
+              <Stack style={styles.footer}>
+                <IsPinnedContext value>{footer}</IsPinnedContext>
+              </Stack>
+            ) : null}
           </RevealFieldContext>
         </View>
       </KeyboardAvoidingView>

@@ -11,6 +11,8 @@ interface DrawingDefinition {
   renderShapes: (ink: string) => ReactElement;
 }
 
+const CLOUD_PATH = 'M40 82a16 16 0 0 1-1-32 22 22 0 0 1 42 3 14.5 14.5 0 0 1 0 29Z';
+
 const DRAWINGS = {
   glucose: {
     tone: 'brand',
@@ -124,11 +126,52 @@ const DRAWINGS = {
       </>
     ),
   },
+  mail: {
+    tone: 'brand',
+    renderShapes: (ink) => (
+      <>
+        <Path d="M26 56v29a8 8 0 0 0 8 8h52a8 8 0 0 0 8-8V56L60 40Z" fill={ink} />
+        <Rect x={35} y={28} width={50} height={50} rx={7} />
+        <Path d="M47 46h1M59.5 46h1M72 46h1" strokeWidth={6} />
+        <Path d="M26 56l34 20 34-20v29a8 8 0 0 1-8 8H34a8 8 0 0 1-8-8Z" />
+      </>
+    ),
+  },
+  phone: {
+    tone: 'brand',
+    renderShapes: (ink) => (
+      <>
+        <Rect x={34} y={24} width={44} height={72} rx={11} />
+        <Path d="M51 33h10" />
+        <Path d="M80 54l16 6v11c0 9-6 16-16 20-10-4-16-11-16-20V60Z" />
+        <Path d="M73 72l5 5 9-10" fill="none" />
+        <Circle cx={56} cy={86} r={1} fill={ink} />
+      </>
+    ),
+  },
+  synced: {
+    tone: 'success',
+    renderShapes: () => (
+      <>
+        <Path d={CLOUD_PATH} />
+        <Path d="M49 63l8 8 15-16" fill="none" />
+      </>
+    ),
+  },
+  uploading: {
+    tone: 'warning',
+    renderShapes: () => (
+      <>
+        <Path d={CLOUD_PATH} />
+        <Path d="M60 73V52M51 60l9-9 9 9" fill="none" />
+      </>
+    ),
+  },
   offline: {
     tone: 'neutral',
     renderShapes: () => (
       <>
-        <Path d="M40 82a16 16 0 0 1-1-32 22 22 0 0 1 42 3 14.5 14.5 0 0 1 0 29Z" />
+        <Path d={CLOUD_PATH} />
         <Path d="M32 30l58 62" />
       </>
     ),

@@ -12,7 +12,7 @@ interface ErrorStateProps {
 export function ErrorState({ message, isOffline = false, onRetry }: ErrorStateProps): ReactElement {
   const defaultMessage = isOffline
     ? 'Connect to the internet, then try again.'
-    : 'We could not load this. Please try again.';
+    : 'We could not load this just now.';
   useAnnouncement(message ?? defaultMessage);
   return (
     <EmptyState

@@ -4,11 +4,10 @@ import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../lib/theme/ThemeProvider';
-import { spacing } from '../../lib/theme/tokens';
 
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { PageScrollView } from './PageScrollView';
-import { pageStyles } from './pageStyles';
+import { PinnedFooter } from './PinnedFooter';
 
 interface PageContainerProps extends PageHeaderProps {
   /** `tab` leaves the bottom safe area to the tab bar. */
@@ -33,12 +32,9 @@ export function PageContainer({
   const bottomInset = header === 'tab' ? 0 : insets.bottom;
 
   const footerView = footer ? (
-    <View
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      style={[pageStyles.column, styles.footer, { backgroundColor: colors.canvas }]}
-    >
+    <PinnedFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
       {footer}
-    </View>
+    </PinnedFooter>
   ) : null;
 
   return (
@@ -72,5 +68,4 @@ export function PageContainer({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footer: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

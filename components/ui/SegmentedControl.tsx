@@ -27,9 +27,12 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors, isLargeText, fontScale } = useTheme();
+  const { colors, isLargeText, isNarrow, fontScale } = useTheme();
   const { width } = useWindowDimensions();
   const hasTwoColumns = options.length === 4 && width / fontScale < FOUR_SEGMENT_WIDTH;
+  // Three labels of two words stay in one row, each on two lines.
+  const hasEqualColumns =
+    isNarrow && options.length === 3 && options.every((option) => option.label.includes(' '));
   const selectedStyle = {
     backgroundColor: colors.raised,
     borderColor: isLargeText ? colors.outline : colors.divider,
@@ -50,7 +53,12 @@ export function SegmentedControl<Value>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, hasTwoColumns && styles.halfWidth, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              hasTwoColumns && styles.halfWidth,
+              hasEqualColumns && styles.equalWidth,
+              isSelected && selectedStyle,
+            ]}
           >
             <StyledText
               isBold={isSelected}
@@ -75,6 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card + spacing.xxs,
   },
   halfWidth: { flexBasis: '50%' },
+  equalWidth: { flexBasis: 0, paddingVertical: spacing.xs },
   segment: {
     flexGrow: 1,
     minHeight: sizes.minimumTarget,

@@ -10,6 +10,7 @@ import { ActionButton } from './ActionButton';
 import { BottomSheet } from './BottomSheet';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import type { Option } from './option';
+import { OptionCards } from './OptionCards';
 import { PickerField } from './PickerField';
 import { useInputBoxStyle } from './useInputBoxStyle';
 
@@ -35,7 +36,8 @@ export function SelectInput<Value extends string | number>({
   onChange,
   ...fieldProps
 }: SelectInputProps<Value>): ReactElement {
-  const PlatformSelect = Platform.OS === 'ios' ? WheelSelect : DropdownSelect;
+  const NativeSelect = Platform.OS === 'ios' ? WheelSelect : DropdownSelect;
+  const PlatformSelect = useTheme().isNarrow ? ListSelect : NativeSelect;
   return (
     <FieldFrame {...fieldProps}>
       <PlatformSelect
@@ -47,6 +49,10 @@ export function SelectInput<Value extends string | number>({
       />
     </FieldFrame>
   );
+}
+
+function getValueText<Value>({ options, value }: PlatformSelectProps<Value>): string {
+  return options.find((option) => option.value === value)?.label ?? '';
 }
 
 function NativePicker<Value extends string | number>({
@@ -95,7 +101,7 @@ function DropdownSelect<Value extends string | number>(
 function WheelSelect<Value extends string | number>(
   props: PlatformSelectProps<Value>,
 ): ReactElement {
-  const { label, options, value, hasError, onValueChange } = props;
+  const { label, value, hasError, onValueChange } = props;
   const [draftValue, setDraftValue] = useState<Value | null>(null);
 
   function commitDraft(): void {
@@ -107,7 +113,7 @@ function WheelSelect<Value extends string | number>(
     <>
       <PickerField
         label={label}
-        valueText={options.find((option) => option.value === value)?.label ?? ''}
+        valueText={getValueText(props)}
         hasError={hasError}
         onPress={() => setDraftValue(value)}
       />
@@ -119,6 +125,39 @@ function WheelSelect<Value extends string | number>(
         footer={<ActionButton label="Done" onPress={commitDraft} />}
       >
         <NativePicker {...props} value={draftValue ?? value} onValueChange={setDraftValue} />
+      </BottomSheet>
+    </>
+  );
+}
+
+/** The native pickers cut a long label off at large text sizes. These labels wrap. */
+function ListSelect<Value extends string | number>(
+  props: PlatformSelectProps<Value>,
+): ReactElement {
+  const { label, options, value, hasError, onValueChange } = props;
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectValue(nextValue: Value): void {
+    if (nextValue !== value) onValueChange(nextValue);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={label}
+        valueText={getValueText(props)}
+        hasError={hasError}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <OptionCards
+          label={label}
+          isLabelHidden
+          options={options}
+          value={value}
+          onChange={selectValue}
+        />
       </BottomSheet>
     </>
   );

@@ -9,6 +9,8 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useInputBoxStyle } from './useInputBoxStyle';
 
 export interface TextInputFieldProps extends FieldProps, TextInputProps {
+  /** Draws the text large, centred and spaced. */
+  isCode?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -19,6 +21,7 @@ export function TextInputField({
   isLabelHidden,
   hint,
   error,
+  isCode = false,
   leading,
   trailing,
   onFocus,
@@ -29,7 +32,7 @@ export function TextInputField({
   const { colors, appTextScale, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ hasError: Boolean(error), isFocused });
-  const { font, maxFontSizeMultiplier } = getTextMetrics('body', appTextScale);
+  const { font, maxFontSizeMultiplier } = getTextMetrics(isCode ? 'title' : 'body', appTextScale);
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View style={boxStyle}>
@@ -52,6 +55,7 @@ export function TextInputField({
             styles.input,
             font,
             { color: colors.textPrimary },
+            isCode && styles.code,
             inputProps.multiline && styles.multiline,
             style,
           ]}
@@ -73,5 +77,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  code: { textAlign: 'center', letterSpacing: spacing.xs },
   multiline: { maxHeight: sizes.control * 3, textAlignVertical: 'top' },
 });

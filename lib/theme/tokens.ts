@@ -10,6 +10,8 @@ export const iconSizes = { sm: 16, md: 22, lg: 26, xl: 32 } as const;
 export const sizes = {
   control: 56,
   minimumTarget: 48,
+  /** Of a button that stands alone in the centre of a screen. */
+  minimumActionWidth: 200,
   tile: 44,
   largeTile: 60,
   bar: 10,
