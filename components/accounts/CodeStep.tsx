@@ -8,7 +8,7 @@ import { useServices } from '../../lib/services/ServicesContext';
 import { useNow } from '../../lib/time/useClock';
 import { useHardwareBack } from '../app/useHardwareBack';
 import { ActionButton } from '../ui/ActionButton';
-import { IconTile } from '../ui/IconTile';
+import { Drawing } from '../ui/Drawing';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { Stack } from '../ui/Stack';
@@ -17,6 +17,8 @@ import { TextInputField } from '../ui/TextInputField';
 import { useToast } from '../ui/ToastHost';
 
 const RESEND_DELAY_SECONDS = 30;
+/** An address has no spaces to wrap at. */
+const MAX_EMAIL_SCALE = 1.3;
 const INVALID_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or ask for a new one.';
 
 function ResendButton({ email }: { email: string }): ReactElement {
@@ -76,10 +78,14 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         </>
       }
     >
-      <Stack align="center" padding="sm">
-        <IconTile icon="mail" size="lg" />
-        <StyledText align="center">We sent a code that works for 10 minutes to</StyledText>
-        <StyledText isBold align="center">
+      <Stack align="center">
+        <Drawing name="mail" />
+      </Stack>
+      <Stack gap="none">
+        <StyledText color="textSecondary" align="center">
+          We sent a code to
+        </StyledText>
+        <StyledText isBold align="center" maxScale={MAX_EMAIL_SCALE}>
           {email}
         </StyledText>
       </Stack>
@@ -90,6 +96,8 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         render={({ field, fieldState }) => (
           <TextInputField
             label="6-digit code"
+            hint="It works for 10 minutes."
+            isCode
             value={field.value}
             error={fieldState.error?.message}
             inputMode="numeric"

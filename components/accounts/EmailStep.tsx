@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import type { SignOutReason } from '../../lib/accounts/createSession';
 import { normalizeEmail, validateEmail } from '../../lib/accounts/signInInput';
 import { useSession } from '../../lib/accounts/useSession';
 import { describeApiError } from '../../lib/api/apiFailure';
 import { useTheme } from '../../lib/theme/ThemeProvider';
+import { spacing } from '../../lib/theme/tokens';
 import { useSingleSubmit } from '../app/useSingleSubmit';
 import { ActionButton } from '../ui/ActionButton';
 import { BrandMark } from '../ui/BrandMark';
@@ -103,7 +105,7 @@ export function EmailStep({
         </>
       }
     >
-      <Stack align="center" padding="md">
+      <Stack align="center" justify="center" style={styles.brand}>
         <BrandMark />
         <StyledText variant="display" role="heading" maxScale={1.2}>
           Steadyleaf
@@ -112,23 +114,27 @@ export function EmailStep({
           Small steps to steadier blood sugar, with a coach at your side.
         </StyledText>
       </Stack>
-      {signOutReason && <Notice {...SIGN_OUT_NOTICES[signOutReason]} />}
-      {!isNarrow && benefits}
-      <FormTextInput
-        control={control}
-        name="email"
-        rules={{ validate: validateEmail }}
-        label="Your e-mail"
-        hint="New or returning: no password needed."
-        placeholder={isNarrow ? undefined : 'name@example.com'}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="send"
-        onSubmitEditing={submitEmail}
-      />
-      {isNarrow && benefits}
+      <Stack gap="lg">
+        {signOutReason && <Notice {...SIGN_OUT_NOTICES[signOutReason]} />}
+        {!isNarrow && benefits}
+        <FormTextInput
+          control={control}
+          name="email"
+          rules={{ validate: validateEmail }}
+          label="Your e-mail"
+          hint="New or returning: no password needed."
+          placeholder={isNarrow ? undefined : 'name@example.com'}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onSubmitEditing={submitEmail}
+        />
+        {isNarrow && benefits}
+      </Stack>
     </PageContainer>
   );
 }
+
+const styles = StyleSheet.create({ brand: { flexGrow: 1, paddingVertical: spacing.md } });

@@ -88,3 +88,14 @@ it('asks for sign-in when the server ends the session', async () => {
 
   expect(await screen.findByText('Please sign in again')).toBeOnTheScreen();
 });
+
+it('marks the button busy while the code request is pending', async () => {
+  const handlers = { 'POST /auth/request-code': () => new Promise<never>(() => undefined) };
+  await renderApp({ isSignedIn: false, handlers });
+
+  submitEmail();
+
+  expect(
+    await screen.findByRole('button', { name: 'Send me a code', busy: true }),
+  ).toBeOnTheScreen();
+});

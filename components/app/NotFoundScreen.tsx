@@ -18,9 +18,10 @@ export function NotFoundScreen(): ReactElement {
   const area = useAppArea(useSessionState().account);
   const openStart = (): void => router.replace(START_ROUTES[area]);
   return (
-    <PageContainer title="Page not found" onBack={router.canGoBack() ? undefined : openStart}>
+    <PageContainer onBack={router.canGoBack() ? undefined : openStart}>
       <EmptyState
         drawing="search"
+        title="Page not found"
         message="That link does not lead anywhere in Steadyleaf."
         action={{ label: 'Go to the start', onPress: openStart }}
       />

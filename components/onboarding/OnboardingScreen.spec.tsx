@@ -172,3 +172,43 @@ it('explains that finishing needs a connection', async () => {
 
   expect(await screen.findByText(/We could not reach Steadyleaf/)).toBeOnTheScreen();
 });
+
+it('warns that the ranges are not those for pregnancy', async () => {
+  await renderOnboarding();
+  await answerConditionStep();
+  fillBodyStep({ 'Year of birth': '1992' });
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Pregnant' }));
+
+  expect(await screen.findByText('Pregnancy has its own targets')).toBeOnTheScreen();
+});
+
+describe('the permissions step', () => {
+  async function openPermissionsStep() {
+    const phone = await renderOnboarding();
+    phone.services.notifier.permission = 'undetermined';
+    await answerConditionStep();
+    fillBodyStep();
+    for (const stepNumber of [3, 4, 5]) await continueToStep(stepNumber);
+    return phone;
+  }
+
+  it.each(['Turn on reminders', 'Count my steps'])('confirms a grant after "%s"', async (label) => {
+    await openPermissionsStep();
+
+    await pressButton(label);
+
+    expect(await screen.findByText('On')).toBeOnTheScreen();
+  });
+
+  it('finishes after a denial', async () => {
+    const { services } = await openPermissionsStep();
+    services.notifier.promptResult = 'denied';
+    await pressButton('Turn on reminders');
+    await screen.findByText(/Reminders are off/);
+
+    await pressButton('See my plan');
+
+    expect(await screen.findByText('Your plan is ready')).toBeOnTheScreen();
+  });
+});

@@ -128,8 +128,10 @@ export function OnboardingSteps(): ReactElement {
         }
       >
         <ProgressBar label={progressLabel} progress={(stepIndex + 1) / STEPS.length} />
-        <StyledText color="textSecondary">{introduction}</StyledText>
-        <Stack gap="md">{content}</Stack>
+        <Stack gap="md">
+          <StyledText color="textSecondary">{introduction}</StyledText>
+          {content}
+        </Stack>
       </PageContainer>
     </FormProvider>
   );

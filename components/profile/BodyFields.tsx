@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { parseHeightCm, parseHeightFeet, parseInches } from '../../lib/accounts/height';
@@ -9,11 +9,15 @@ import {
 } from '../../lib/accounts/profileForm';
 import { useProfile } from '../../lib/accounts/useAccount';
 import { getValidationResult } from '../../lib/input/parseNumber';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { useToday } from '../../lib/time/useClock';
 import { parseWeight } from '../../lib/vitals/weightUnits';
+import { FieldFrame } from '../ui/FieldFrame';
 import { FormNumberInput, FormOptionChips } from '../ui/FormFields';
 import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { Stack } from '../ui/Stack';
 
 import {
   HEIGHT_UNIT_OPTIONS,
@@ -68,6 +72,30 @@ function HeightFields(): ReactElement {
   );
 }
 
+function UnitRow({
+  unitControl,
+  children,
+}: {
+  unitControl: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const { isNarrow } = useTheme();
+  return (
+    <Row stacksWhenNarrow align="start">
+      <Stack flex={!isNarrow} gap="md">
+        {children}
+      </Stack>
+      {unitControl && (
+        <Stack flex={!isNarrow}>
+          <FieldFrame label="Unit" isLabelHidden={isNarrow}>
+            {unitControl}
+          </FieldFrame>
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
 /** `isOnboarding` adds the unit choices, which otherwise are in Settings. */
 export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean }): ReactElement {
   const { control, setValue } = useFormContext<ProfileFormValues>();
@@ -80,34 +108,44 @@ export function BodyFields({ isOnboarding = false }: { isOnboarding?: boolean })
   const canBePregnant = isMaternityRelevant({ sex, birthYear, maternityStatus }, currentYear);
   return (
     <>
-      <HeightFields />
-      {isOnboarding && (
-        <SegmentedControl
-          label="Height unit"
-          options={HEIGHT_UNIT_OPTIONS}
-          value={heightUnit}
-          onChange={(unit) => setValue('heightUnit', unit)}
+      <UnitRow
+        unitControl={
+          isOnboarding && (
+            <SegmentedControl
+              label="Height unit"
+              options={HEIGHT_UNIT_OPTIONS}
+              value={heightUnit}
+              onChange={(unit) => setValue('heightUnit', unit)}
+            />
+          )
+        }
+      >
+        <HeightFields />
+      </UnitRow>
+      <UnitRow
+        unitControl={
+          isOnboarding && (
+            <SegmentedControl
+              label="Weight unit"
+              options={WEIGHT_UNIT_OPTIONS}
+              value={weightUnit}
+              onChange={(unit) => setValue('weightUnit', unit)}
+            />
+          )
+        }
+      >
+        <FormNumberInput
+          control={control}
+          name="startWeight"
+          rules={{
+            validate: (text, values) =>
+              getValidationResult(parseWeight(text, values.weightUnit, startWeightKg)),
+          }}
+          label={isOnboarding ? 'Weight today' : 'Starting weight'}
+          hint={isOnboarding ? undefined : 'Your goal is worked out from this.'}
+          unit={weightUnit}
         />
-      )}
-      <FormNumberInput
-        control={control}
-        name="startWeight"
-        rules={{
-          validate: (text, values) =>
-            getValidationResult(parseWeight(text, values.weightUnit, startWeightKg)),
-        }}
-        label={isOnboarding ? 'Weight today' : 'Starting weight'}
-        hint={isOnboarding ? undefined : 'Your goal is worked out from this.'}
-        unit={weightUnit}
-      />
-      {isOnboarding && (
-        <SegmentedControl
-          label="Weight unit"
-          options={WEIGHT_UNIT_OPTIONS}
-          value={weightUnit}
-          onChange={(unit) => setValue('weightUnit', unit)}
-        />
-      )}
+      </UnitRow>
       <FormNumberInput
         control={control}
         name="birthYear"

@@ -9,13 +9,13 @@ import { useTimeZone, useToday } from '../../lib/time/useClock';
 import { useSaveAction } from '../app/useSaveAction';
 import { ActionButton } from '../ui/ActionButton';
 import { useConfirm } from '../ui/ConfirmDialog';
+import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { PageContainer } from '../ui/PageContainer';
 import { Skeleton } from '../ui/Skeleton';
 import { StatusBadge } from '../ui/StatusBadge';
-import { StyledText } from '../ui/StyledText';
 
 function DeviceItem({
   device,
@@ -69,6 +69,11 @@ export function DevicesScreen(): ReactElement {
   const [requestCount, setRequestCount] = useState(1);
   const reloadDevices = (): void => setRequestCount(requestCount + 1);
 
+  function retryLoad(): void {
+    setDevices('loading');
+    reloadDevices();
+  }
+
   useEffect(() => {
     listDevices({ client: api }).then(
       ({ data }) => setDevices(data.results),
@@ -78,11 +83,14 @@ export function DevicesScreen(): ReactElement {
 
   return (
     <PageContainer title="Signed-in devices">
-      <StyledText color="textSecondary">
-        Lost a phone, or see one that is not yours? Sign it out here.
-      </StyledText>
+      {devices !== 'failed' && (
+        <EmptyState
+          drawing="phone"
+          message="Lost a phone, or see one that is not yours? Sign it out here."
+        />
+      )}
       {devices === 'loading' && <Skeleton variant="list" count={2} />}
-      {devices === 'failed' && <ErrorState isOffline={!isOnline} onRetry={reloadDevices} />}
+      {devices === 'failed' && <ErrorState isOffline={!isOnline} onRetry={retryLoad} />}
       {Array.isArray(devices) && (
         <ListCard>
           {devices.map((device) => (

@@ -17,11 +17,6 @@ const TOGGLES = [
   { name: 'doseRemindersEnabled', title: 'Dose reminders', subtitle: 'At each medication’s times' },
   { name: 'tipRemindersEnabled', title: 'Daily tip', subtitle: 'One a day' },
   { name: 'replyAlertsEnabled', title: 'Coach replies', subtitle: 'Here, and by e-mail if unread' },
-  {
-    name: 'notificationDetailsEnabled',
-    title: 'Show details',
-    subtitle: 'Medicine names and messages appear on your lock screen',
-  },
 ] as const;
 
 export function RemindersScreen(): ReactElement {
@@ -41,6 +36,16 @@ export function RemindersScreen(): ReactElement {
           />
         ))}
       </ListCard>
+      <StyledText variant="caption">The 15-minute recheck after a low always stays on.</StyledText>
+      <SectionLabel>On your lock screen</SectionLabel>
+      <ListCard>
+        <ToggleRow
+          title="Show details"
+          subtitle="Medicine names and messages can be read without unlocking"
+          value={profile.notificationDetailsEnabled}
+          onChange={(isEnabled) => void updateProfile({ notificationDetailsEnabled: isEnabled })}
+        />
+      </ListCard>
       <SectionLabel>Times</SectionLabel>
       <TimeOfDayInput
         label="Daily tip at"
@@ -56,9 +61,6 @@ export function RemindersScreen(): ReactElement {
           onPress={() => router.push('/medications')}
         />
       </ListCard>
-      <StyledText variant="caption" align="center">
-        The 15-minute recheck after a low always stays on.
-      </StyledText>
     </PageContainer>
   );
 }

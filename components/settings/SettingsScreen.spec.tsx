@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { getChatSession } from '../../lib/chat/chatSession';
 import { createGlucoseReading } from '../../test/glucoseFactories';
 import { pressButton } from '../../test/pressButton';
-import { renderApp } from '../../test/renderApp';
+import { pickDateTime, renderApp } from '../../test/renderApp';
 import { createVital } from '../../test/vitalFactories';
 
 it('warns about five unsent records at sign-out', async () => {
@@ -142,4 +142,25 @@ it('offers a retry when the devices cannot be loaded', async () => {
   await renderApp({ route: '/settings/devices', isOnline: false });
 
   expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+it('moves the tip notification to the chosen time', async () => {
+  const { services } = await renderApp({ route: '/settings/reminders' });
+  await pressButton('Daily tip at');
+
+  await pickDateTime('2027-01-12T18:30');
+
+  await waitFor(async () => {
+    const notifications = await services.notifier.listScheduledNotifications();
+    expect(notifications.find(({ id }) => id.startsWith('tip:'))?.deliverAt).toMatch('T10:30');
+  });
+});
+
+it('reports a delayed sync although no entry is waiting', async () => {
+  const { server } = await renderApp({ route: '/settings/sync' });
+  server.handlers['GET /me'] = () => ({ status: 500 });
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByText('Sync is delayed')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -9,12 +10,14 @@ import { formatNumber } from '../../lib/input/parseNumber';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { useSignOut } from '../accounts/useSignOut';
 import { DIET_OPTIONS, REGION_OPTIONS } from '../profile/profileOptions';
+import { getSyncAppearance } from '../sync/syncAppearance';
 import { ActionButton } from '../ui/ActionButton';
 import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/ListCard';
 import { ListItem, type ListItemProps } from '../ui/ListItem';
 import { PageContainer } from '../ui/PageContainer';
 import { SectionLabel } from '../ui/SectionLabel';
+import { StyledText } from '../ui/StyledText';
 
 import { LargeTextToggle } from './LargeTextToggle';
 
@@ -26,6 +29,7 @@ export function SettingsScreen(): ReactElement {
   const profile = useMemberProfile();
   const { isNarrow } = useTheme();
   const syncSummary = useSyncSummary();
+  const syncAppearance = getSyncAppearance(syncSummary);
   const signOut = useSignOut();
   const region = REGION_OPTIONS.find(({ value }) => value === profile.region)?.label;
   const diet = DIET_OPTIONS.find(({ value }) => value === profile.diet)?.label;
@@ -37,7 +41,7 @@ export function SettingsScreen(): ReactElement {
           route="/settings/profile"
           title={profile.displayName || 'Your profile'}
           subtitle={profile.email}
-          leading={isNarrow ? undefined : <Avatar name={profile.displayName || profile.email} />}
+          leading={isNarrow ? undefined : <Avatar name={profile.displayName} />}
         />
       </ListCard>
       <SectionLabel>Your plan</SectionLabel>
@@ -79,8 +83,8 @@ export function SettingsScreen(): ReactElement {
       <ListCard>
         <LinkItem
           route="/settings/sync"
-          icon="cloud-done"
-          tone={syncSummary.refusedCount > 0 ? 'warning' : 'success'}
+          icon={syncAppearance.icon}
+          tone={syncAppearance.tone}
           title="Sync"
           subtitle={describeSyncSummary(syncSummary)}
         />
@@ -104,6 +108,9 @@ export function SettingsScreen(): ReactElement {
         label="Delete my account"
         onPress={() => router.push('/settings/delete')}
       />
+      <StyledText variant="caption" align="center">
+        Steadyleaf {Constants.expoConfig?.version}
+      </StyledText>
     </PageContainer>
   );
 }

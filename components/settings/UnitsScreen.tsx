@@ -10,6 +10,7 @@ import {
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { SelectInput } from '../ui/SelectInput';
+import { Stack } from '../ui/Stack';
 
 import { UnitsPreview } from './UnitsPreview';
 import { useUpdateProfile } from './useUpdateProfile';
@@ -31,19 +32,21 @@ export function UnitsScreen(): ReactElement {
   const updateProfile = useUpdateProfile();
   return (
     <PageContainer title="Units">
-      <UnitsPreview />
-      {UNIT_FIELDS.map(({ name, ...field }) => (
-        <SelectInput<string>
-          key={name}
-          {...field}
-          value={profile[name]}
-          onChange={(unit) => void updateProfile({ [name]: unit })}
+      <Stack gap="md">
+        <UnitsPreview />
+        {UNIT_FIELDS.map(({ name, ...field }) => (
+          <SelectInput<string>
+            key={name}
+            {...field}
+            value={profile[name]}
+            onChange={(unit) => void updateProfile({ [name]: unit })}
+          />
+        ))}
+        <Notice
+          icon="swap-horizontal"
+          message="Past entries convert by themselves. Nothing that you logged changes."
         />
-      ))}
-      <Notice
-        icon="swap-horizontal"
-        message="Past entries convert by themselves. Nothing that you logged changes."
-      />
+      </Stack>
     </PageContainer>
   );
 }

@@ -10,7 +10,9 @@ import { getZonedTimeOfDay } from '../../lib/time/timeZone';
 import { useTimeZone } from '../../lib/time/useClock';
 import { useSaveAction } from '../app/useSaveAction';
 import { ActionButton } from '../ui/ActionButton';
-import { IconTile } from '../ui/IconTile';
+import { Drawing } from '../ui/Drawing';
+import { ListCard } from '../ui/ListCard';
+import { ListItem } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
 import { PageContainer } from '../ui/PageContainer';
 import { Stack } from '../ui/Stack';
@@ -18,6 +20,7 @@ import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 
 import { RefusedEntryCard } from './RefusedEntryCard';
+import { getSyncAppearance } from './syncAppearance';
 
 /** Resolving one brings the next into view. */
 const MAX_VISIBLE_REFUSALS = 20;
@@ -28,7 +31,7 @@ function useStatusDetail(isOnline: boolean): string {
   const timeZone = useTimeZone();
   if (!isOnline)
     return 'You are offline. Entries are safe on this phone and sync when you are back.';
-  if (lastFailure) return 'The last sync did not finish. We keep trying by ourselves.';
+  if (lastFailure) return 'Your entries are safe on this phone. We keep trying.';
   if (!hasFullHistory) return 'Older records are still downloading.';
   if (!lastSyncedAt) return 'Checking for changes.';
   return `Last synced at ${formatTimeOfDay(getZonedTimeOfDay(lastSyncedAt, timeZone))}.`;
@@ -43,17 +46,12 @@ export function SyncScreen(): ReactElement {
   const profileRefusal = useStore(profileStore.state, (state) => state.refusalMessage);
   const outbox = useStore(store.state, (state) => state.outbox);
   const refusedEntries = [...outbox.values()].filter((entry) => entry.refusal);
-  const isSettled = summary.refusedCount + summary.pendingCount === 0;
 
   return (
     <PageContainer title="Sync">
-      <SurfaceCard>
+      <SurfaceCard gap="md">
         <Stack align="center" gap="xs">
-          <IconTile
-            size="lg"
-            icon={isSettled ? 'cloud-done' : 'cloud-upload'}
-            tone={isSettled ? 'success' : 'warning'}
-          />
+          <Drawing name={getSyncAppearance(summary).drawing} />
           <StyledText variant="subtitle" align="center">
             {describeSyncSummary(summary)}
           </StyledText>
@@ -96,6 +94,21 @@ export function SyncScreen(): ReactElement {
       {refusedEntries.slice(0, MAX_VISIBLE_REFUSALS).map((entry) => (
         <RefusedEntryCard key={getRecordKey(entry.collection, entry.id)} entry={entry} />
       ))}
+      {refusedEntries.length === 0 && (
+        <ListCard>
+          <ListItem
+            icon="phone-portrait"
+            title="Saved on this phone first"
+            subtitle="You can log anywhere, with or without a signal"
+          />
+          <ListItem
+            icon="cloud"
+            tone="activity"
+            title="Then copied to your account"
+            subtitle="Sign in on a new phone, and your records come with you"
+          />
+        </ListCard>
+      )}
     </PageContainer>
   );
 }

@@ -11,6 +11,8 @@ export interface SyncSummary {
   /** Changes that the server refused. */
   refusedCount: number;
   hasUnreadableData: boolean;
+  /** The last sync did not finish. */
+  hasFailed: boolean;
   /** The last sync could not write to the phone. */
   isStorageFailing: boolean;
 }
@@ -26,6 +28,7 @@ export function useSyncSummary(): SyncSummary {
       entries.length - refusedRecordCount + Math.min(1, Object.keys(pendingPatch).length),
     refusedCount: refusedRecordCount + (refusalMessage ? 1 : 0),
     hasUnreadableData: useStore(store.state, (state) => state.unreadableNames.length > 0),
+    hasFailed: useStore(sync.state, (state) => state.lastFailure !== null),
     isStorageFailing: useStore(sync.state, (state) => state.lastFailure?.kind === 'local_error'),
   };
 }
@@ -34,9 +37,11 @@ export function formatEntryCount(count: number): string {
   return count === 1 ? '1 entry' : `${count} entries`;
 }
 
-export function describeSyncSummary({ refusedCount, pendingCount }: SyncSummary): string {
+export function describeSyncSummary(summary: SyncSummary): string {
+  const { refusedCount, pendingCount, isOnline, hasFailed } = summary;
   if (refusedCount > 0) {
     return `${formatEntryCount(refusedCount)} ${refusedCount === 1 ? 'needs' : 'need'} attention`;
   }
-  return pendingCount > 0 ? `${formatEntryCount(pendingCount)} waiting` : 'Everything is saved';
+  if (pendingCount > 0) return `${formatEntryCount(pendingCount)} waiting`;
+  return isOnline && hasFailed ? 'Sync is delayed' : 'Everything is saved';
 }
