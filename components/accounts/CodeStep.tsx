@@ -40,7 +40,8 @@ function ResendButton({ email }: { email: string }): ReactElement {
   if (remainingSeconds > 0) {
     return (
       <StyledText variant="caption" align="center">
-        Nothing yet? Look in your spam folder. You can ask for a new code in {remainingSeconds} s.
+        The code works for 10 minutes. Nothing yet? Look in your spam folder, or ask for a new one
+        in {remainingSeconds}&nbsp;s.
       </StyledText>
     );
   }
@@ -78,42 +79,43 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
         </>
       }
     >
-      <Stack align="center">
-        <Drawing name="mail" />
+      <Stack gap="md">
+        <Stack align="center">
+          <Drawing name="mail" />
+        </Stack>
+        <Stack gap="none">
+          <StyledText color="textSecondary" align="center">
+            We sent a code to
+          </StyledText>
+          <StyledText isBold align="center" maxScale={MAX_EMAIL_SCALE}>
+            {email}
+          </StyledText>
+        </Stack>
+        <Controller
+          control={control}
+          name="code"
+          rules={{ validate: validateCode }}
+          render={({ field, fieldState }) => (
+            <TextInputField
+              label="6-digit code"
+              isCode
+              value={field.value}
+              error={fieldState.error?.message}
+              inputMode="numeric"
+              autoComplete="one-time-code"
+              textContentType="oneTimeCode"
+              autoFocus
+              onChangeText={(text) => {
+                field.onChange(text);
+                if (normalizeCode(text).length === CODE_LENGTH && !formState.isSubmitting) {
+                  void submitCode();
+                }
+              }}
+            />
+          )}
+        />
+        <ResendButton email={email} />
       </Stack>
-      <Stack gap="none">
-        <StyledText color="textSecondary" align="center">
-          We sent a code to
-        </StyledText>
-        <StyledText isBold align="center" maxScale={MAX_EMAIL_SCALE}>
-          {email}
-        </StyledText>
-      </Stack>
-      <Controller
-        control={control}
-        name="code"
-        rules={{ validate: validateCode }}
-        render={({ field, fieldState }) => (
-          <TextInputField
-            label="6-digit code"
-            hint="It works for 10 minutes."
-            isCode
-            value={field.value}
-            error={fieldState.error?.message}
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            textContentType="oneTimeCode"
-            autoFocus
-            onChangeText={(text) => {
-              field.onChange(text);
-              if (normalizeCode(text).length === CODE_LENGTH && !formState.isSubmitting) {
-                void submitCode();
-              }
-            }}
-          />
-        )}
-      />
-      <ResendButton email={email} />
     </PageContainer>
   );
 }

@@ -62,6 +62,10 @@ function DeviceItem({
   );
 }
 
+function sortCurrentFirst(devices: Device[]): Device[] {
+  return [...devices].sort((first, second) => Number(second.isCurrent) - Number(first.isCurrent));
+}
+
 export function DevicesScreen(): ReactElement {
   const { api } = useAccount();
   const isOnline = useIsOnline();
@@ -76,7 +80,7 @@ export function DevicesScreen(): ReactElement {
 
   useEffect(() => {
     listDevices({ client: api }).then(
-      ({ data }) => setDevices(data.results),
+      ({ data }) => setDevices(sortCurrentFirst(data.results)),
       () => setDevices('failed'),
     );
   }, [api, isOnline, requestCount]);

@@ -12,8 +12,7 @@ test('a picker with a long label at large text', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 844 });
   await page.getByRole('button', { name: 'Diet' }).click();
   await page.getByRole('radio', { name: 'Halal' }).waitFor();
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: '.screenshots/settings/picker.large.png' });
+  await page.screenshot({ path: '.screenshots/settings/picker.large.png', animations: 'disabled' });
 });
 
 test('a screen that throws', async ({ page }) => {
