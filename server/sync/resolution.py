@@ -29,22 +29,22 @@ def resolve_operation(
     if operation.modified_at is None:
         incoming.modified_at = max(now, stored.modified_at + timedelta(milliseconds=1))
 
-    winner: Row | None
+    retained_row: Row | None
     if record_type.is_strict and not is_restore:
         _check_base_version(operation, stored, incoming)
-        winner = incoming
+        retained_row = incoming
     else:
-        winner = _select_winner(record_type, stored, incoming)
-    if winner is None:
+        retained_row = _select_retained_row(record_type, stored, incoming)
+    if retained_row is None:
         return OperationStatus.SUPERSEDED, None
 
-    winner.version = operation.version
-    winner.modified_at = max(stored.modified_at, incoming.modified_at)
-    winner.partitions = _list_partitions(record_type, winner, stored.partitions)
+    retained_row.version = operation.version
+    retained_row.modified_at = max(stored.modified_at, incoming.modified_at)
+    retained_row.partitions = _list_partitions(record_type, retained_row, stored.partitions)
     if record_type.is_strict:
         replaced_versions = [*(stored.replaced_versions or []), stored.version]
-        winner.replaced_versions = replaced_versions[-MAX_REPLACED_VERSION_COUNT:]
-    return OperationStatus.APPLIED, winner
+        retained_row.replaced_versions = replaced_versions[-MAX_REPLACED_VERSION_COUNT:]
+    return OperationStatus.APPLIED, retained_row
 
 
 def _is_replay(operation: Operation, stored: Row, incoming: Row) -> bool:
@@ -72,7 +72,7 @@ def _check_base_version(operation: Operation, stored: Row, incoming: Row) -> Non
     raise ConflictError
 
 
-def _select_winner(record_type: RecordType[Any], stored: Row, incoming: Row) -> Row | None:
+def _select_retained_row(record_type: RecordType[Any], stored: Row, incoming: Row) -> Row | None:
     is_newer = (incoming.modified_at, incoming.version) > (stored.modified_at, stored.version)
     if record_type.merge and isinstance(stored, Record) and isinstance(incoming, Record):
         older, newer = (stored, incoming) if is_newer else (incoming, stored)

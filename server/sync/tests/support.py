@@ -18,9 +18,9 @@ def list_statuses(body):
     return [result["status"] for result in body["results"]]
 
 
-def list_readings(body):
+def list_glucose_records(body):
     return body["records"].get("glucose", [])
 
 
 def list_values(body):
-    return [reading["valueMgdl"] for reading in list_readings(body)]
+    return [reading["valueMgdl"] for reading in list_glucose_records(body)]

@@ -6,7 +6,7 @@ from django.db import connection
 
 from common.json import encode_json
 from sync.selectors import get_changes
-from sync.tests.support import list_readings
+from sync.tests.support import list_glucose_records
 from tests.support import create_record
 
 WRITER_COUNT = 4
@@ -25,7 +25,7 @@ def pull_ids_until_done(member, writers):
     while not is_done:
         is_done = all(writer.done() for writer in writers)
         page = json.loads(encode_json(get_changes(member=member, cursor=cursor)))
-        ids += [reading["id"] for reading in list_readings(page)]
+        ids += [reading["id"] for reading in list_glucose_records(page)]
         cursor = page["cursor"]
     return ids
 

@@ -32,7 +32,7 @@ NATURAL_KEY = replace(GLUCOSE, build_id=lambda record: f"day:{record.local_date}
 def write(member):
     """Apply one operation at `minute` and return (status, stored value or None if deleted)."""
 
-    def apply(record_type, version, minute, value_mgdl, bases=(), is_restore=False, **data):
+    def apply_write(record_type, version, minute, value_mgdl, bases=(), is_restore=False, **data):
         operation = Operation(
             record_type=record_type,
             id="a",
@@ -42,10 +42,12 @@ def write(member):
             modified_at=datetime(2026, 1, 12, tzinfo=UTC) + timedelta(minutes=minute),
             base_versions=list(bases),
         )
-        batch = apply_operations(member=member, operations=[operation], is_restore=is_restore)
-        return batch.results[0].status, getattr(batch.rows[record_type, "a"], "value_mgdl", None)
+        push_result = apply_operations(member=member, operations=[operation], is_restore=is_restore)
+        return push_result.results[0].status, getattr(
+            push_result.rows[record_type, "a"], "value_mgdl", None
+        )
 
-    return apply
+    return apply_write
 
 
 def test_strict_edit_of_stored_version_applies_despite_earlier_clock(write):

@@ -8,7 +8,13 @@ from django.core.management import call_command
 from common.clock import get_current_time
 from sync import selectors
 from sync.models import SyncState
-from sync.tests.support import LATER, build_deletion, build_upsert, list_readings, list_values
+from sync.tests.support import (
+    LATER,
+    build_deletion,
+    build_upsert,
+    list_glucose_records,
+    list_values,
+)
 from tests.support import create_record, push_operations
 
 
@@ -17,7 +23,7 @@ def pull_changes(client, cursor=""):
 
 
 def list_ids(body):
-    return sorted(reading["id"] for reading in list_readings(body))
+    return sorted(reading["id"] for reading in list_glucose_records(body))
 
 
 def test_pull_returns_changes_after_cursor(member_client):

@@ -10,7 +10,7 @@ from sync.tests.support import (
     LATEST,
     build_deletion,
     build_upsert,
-    list_readings,
+    list_glucose_records,
     list_statuses,
     list_values,
 )
@@ -22,7 +22,7 @@ def test_upsert_returns_record_with_metadata(member_client):
 
     body = push_operations(member_client, operation)
 
-    assert list_readings(body) == [
+    assert list_glucose_records(body) == [
         {
             **operation["data"],
             "id": "a",
@@ -181,7 +181,7 @@ def test_refused_edit_returns_stored_record(member_client):
 def test_unknown_and_read_only_data_is_ignored(member_client):
     operation = build_upsert("a", id="b", revision=99, partitions=["x"], memberId="x")
 
-    (reading,) = list_readings(push_operations(member_client, operation))
+    (reading,) = list_glucose_records(push_operations(member_client, operation))
 
     assert (reading["id"], reading["revision"], reading["partitions"]) == ("a", 1, ["2026-01"])
 
@@ -201,7 +201,7 @@ def test_partitions_keep_every_month_with_current_last(member_client):
         build_upsert("a", LATEST, takenAt="2025-11-11T08:00:00Z"),
     )
 
-    assert list_readings(body)[0]["partitions"] == ["2025-12", "2025-11"]
+    assert list_glucose_records(body)[0]["partitions"] == ["2025-12", "2025-11"]
 
 
 @pytest.mark.parametrize(
@@ -216,7 +216,7 @@ def test_local_time_defaults_to_member_zone(member, member_client, local_fields,
     update_profile(user=member, changes={"time_zone": "Asia/Singapore"})
     operation = build_upsert(takenAt="2026-01-11T23:30:00Z", **local_fields)
 
-    (reading,) = list_readings(push_operations(member_client, operation))
+    (reading,) = list_glucose_records(push_operations(member_client, operation))
 
     assert (reading["localDate"], reading["utcOffsetMinutes"]) == expected
 
@@ -224,7 +224,7 @@ def test_local_time_defaults_to_member_zone(member, member_client, local_fields,
 def test_instant_is_returned_in_utc_milliseconds(member_client):
     operation = build_upsert(takenAt="2026-01-12T07:30:00.123456+08:00")
 
-    (reading,) = list_readings(push_operations(member_client, operation))
+    (reading,) = list_glucose_records(push_operations(member_client, operation))
 
     assert reading["takenAt"] == "2026-01-11T23:30:00.123Z"
 

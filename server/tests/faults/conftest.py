@@ -25,5 +25,5 @@ def db(shared_stack, django_db_blocker):
 
 @pytest.fixture
 def stack(shared_stack, db):
-    shared_stack.recover()
+    shared_stack.clear_faults()
     return shared_stack

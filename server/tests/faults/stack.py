@@ -59,7 +59,7 @@ class Stack(ExitStack):
         self.api = self.enter_context(ApiProcess(environment))
         self.sockets = self.enter_context(AsgiProcess(environment))
 
-    def recover(self):
+    def clear_faults(self):
         """Undo any fault that a test left in place."""
         self.smtp.is_refusing = False
         for process in (self.redis, self.worker, self.api, self.sockets):

@@ -6,7 +6,7 @@ from threading import Barrier
 import pytest
 
 from glucose.models import GlucoseReading
-from sync.tests.support import build_upsert, list_readings
+from sync.tests.support import build_upsert, list_glucose_records
 from tests.faults.clients import push_reading, write_during_fault
 from tests.faults.stack import FAULTS
 from tests.support import create_client, create_member
@@ -18,7 +18,9 @@ def test_each_acknowledged_record_is_written_once(stack, member_client, fault):
         partial(push_reading, stack.api, member_client.token), partial(FAULTS[fault], stack)
     )
 
-    readings = list_readings(stack.api.send_request("GET", "/sync", member_client.token).json())
+    readings = list_glucose_records(
+        stack.api.send_request("GET", "/sync", member_client.token).json()
+    )
     assert sorted(reading["id"] for reading in readings) == sorted(acknowledged_ids)
     assert max(reading["revision"] for reading in readings) == len(acknowledged_ids)
 
