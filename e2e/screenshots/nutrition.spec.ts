@@ -37,6 +37,7 @@ async function createMemberWithMeals() {
       ]),
       ...[1, 2, 3].flatMap((daysAgo) => [
         createLog('Chicken rice, steamed', 'lunch', daysAgo, '12:30'),
+        createLog('Barley drink', 'lunch', daysAgo, '12:35'),
         createLog('Sliced fish soup', 'dinner', daysAgo, '19:00'),
       ]),
     ],
@@ -73,6 +74,8 @@ test('logging food', async ({ page }) => {
   await captureScreen(page, 'nutrition/results');
   await pressControl(page, /^Chicken rice, steamed, \d/);
   await captureScreen(page, 'nutrition/portion');
+  await pressControl(page, 'See lower-carb swaps');
+  await captureScreen(page, 'nutrition/portion-swaps');
   await page.getByLabel('Serving size').selectOption({ label: 'Grams' });
   await page.getByLabel('Grams', { exact: true }).fill('0');
   await pressControl(page, 'Add to lunch');
@@ -101,13 +104,11 @@ test('diary and insights', async ({ page }) => {
   await captureScreen(page, 'nutrition/edit');
   await pressControl(page, 'Back');
   await pressControl(page, /^Meals and my glucose/);
-  await expect(page.getByText(/rose about 62/)).toBeVisible();
+  await expect(page.getByText(/rose about 62/).first()).toBeVisible();
   await captureScreen(page, 'nutrition/responses');
   await navigateTo(page, '/nutrition/swaps');
   await expect(page.getByText(/^Instead of/).first()).toBeVisible();
   await captureScreen(page, 'nutrition/swaps');
-  await navigateTo(page, '/');
-  await captureScreen(page, 'nutrition/today');
 });
 
 test('meals and recipes', async ({ page }) => {
@@ -130,6 +131,9 @@ test('meals and recipes', async ({ page }) => {
   await captureScreen(page, 'nutrition/recipes');
   await pressControl(page, /Thunder tea rice/);
   await captureScreen(page, 'nutrition/recipe');
+  await navigateTo(page, '/nutrition/log?meal=lunch');
+  await expect(page.getByText('From your plan')).toBeVisible();
+  await captureScreen(page, 'nutrition/log-planned');
 });
 
 test('empty and failed states', async ({ page }) => {
