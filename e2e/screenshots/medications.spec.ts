@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { listDoseOccurrences } from '../../lib/medications/doseOccurrences';
 import { editMedication, stopMedication } from '../../lib/medications/scheduleEdits';
-import { addLocalDays } from '../../lib/time/localDate';
+import { addLocalDays, getIsoWeekday } from '../../lib/time/localDate';
 import {
   createScheduledLog,
   createTestInsulin,
@@ -36,6 +36,14 @@ function createRecords() {
       { now: new Date(getInstant(-6, '12:00')), doseLogs: [] },
     ),
     bolus,
+    createTestMedication({
+      ...origin,
+      id: 'ozempic',
+      name: 'Ozempic',
+      kind: 'other',
+      doseAmount: 0.5,
+      weekdays: [getIsoWeekday(addLocalDays(DATE, 2))],
+    }),
     stopMedication(
       createTestMedication({ ...origin, id: 'gliclazide', name: 'Gliclazide', doseAmount: 30 }),
       new Date(getInstant(-15, '12:00')),
@@ -83,6 +91,13 @@ test('medication form', async ({ page }) => {
   await clickButton(page, /^Ozempic/);
   await clickButton(page, 'Save medication');
   await captureScreen(page, 'medications/form-weekly-error');
+  await page.getByLabel('Amount each time').fill('0.25');
+  await captureScreen(page, 'medications/form-weekly');
+  await page.getByLabel('Name').fill('Sugarex');
+  await captureScreen(page, 'medications/form-unknown-name');
+  await page.getByLabel('Name').fill('Sugarex M');
+  await page.getByRole('checkbox', { name: 'Glimepiride' }).click();
+  await captureScreen(page, 'medications/form-ingredients');
 });
 
 test('doses', async ({ page }) => {
@@ -105,7 +120,7 @@ test('history and details', async ({ page }) => {
   await openMedications(page);
   await navigateTo(page, '/');
   await captureScreen(page, 'medications/today');
-  for (const route of ['history', 'log', 'glargine', 'gliclazide']) {
+  for (const route of ['history', 'glargine', 'gliclazide']) {
     await navigateTo(page, `/medications/${route}`);
     await captureScreen(page, `medications/${route}`);
   }
@@ -123,4 +138,21 @@ test('travel, offline and notification warnings', async ({ page }) => {
   await captureScreen(page, 'medications/travel-offline-denied');
   await navigateTo(page, '/');
   await captureScreen(page, 'medications/today-travel');
+  await clickButton(page, /^Move to local time/);
+  await navigateTo(page, '/medications/log');
+  await captureScreen(page, 'medications/travel-pending-move');
+});
+
+test('muted channels and inexact alarms', async ({ page }) => {
+  await openMedications(page);
+  await page.evaluate(() => {
+    const { clock, notifier } = steadyleaf.services;
+    Object.assign(notifier, {
+      channelStatuses: { doses: 'blocked', recheck: 'silent' },
+      hasExactAlarmSetting: true,
+    });
+    clock.emitChange();
+  });
+  await navigateTo(page, '/settings/reminders');
+  await captureScreen(page, 'medications/reminders-muted');
 });

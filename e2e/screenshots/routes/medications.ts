@@ -1,4 +1,16 @@
-import type { RouteGroup } from '../../support/routeDeclaration';
+import type { Page } from '@playwright/test';
+
+import type { RouteGroup, ScreenState } from '../../support/routeDeclaration';
+
+/** The form reads nothing, so its loading and error states are those of a save. */
+async function fillMedicationForm(page: Page, state: ScreenState): Promise<void> {
+  if (state === 'empty') return;
+  await page.getByLabel('Name').fill('Jardiance');
+  await page.getByRole('button', { name: /^Jardiance Empagliflozin$/ }).click();
+  await page.getByLabel('Amount each time').fill('10');
+  if (state === 'loading' || state === 'error')
+    await page.getByRole('button', { name: 'Save medication' }).click();
+}
 
 export const MEDICATIONS_ROUTE_GROUPS: RouteGroup[] = [
   {
@@ -12,7 +24,12 @@ export const MEDICATIONS_ROUTE_GROUPS: RouteGroup[] = [
       },
       { name: 'history', file: '(member)/medications/history', path: '/medications/history' },
       { name: 'log', file: '(member)/medications/log', path: '/medications/log' },
-      { name: 'new', file: '(member)/medications/new', path: '/medications/new' },
+      {
+        name: 'new',
+        file: '(member)/medications/new',
+        path: '/medications/new',
+        prepareScreen: fillMedicationForm,
+      },
     ],
   },
 ];
