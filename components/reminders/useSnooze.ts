@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { useAccount } from '../../lib/accounts/useAccount';
-import { formatMoment } from '../../lib/medications/formatMedication';
+import { formatInstant } from '../../lib/medications/formatMedication';
 import { snoozeDoses } from '../../lib/reminders/snoozes';
 import { useToast } from '../ui/ToastHost';
 
@@ -14,8 +14,12 @@ export function useSnooze(): (doseKeys: readonly string[]) => Promise<void> {
       const { clock } = account.services;
       try {
         const snoozedUntil = await snoozeDoses(account, doseKeys);
-        const moment = formatMoment(snoozedUntil.getTime(), clock.getNow(), clock.getTimeZone());
-        showToast({ message: `We will remind you ${moment}` });
+        const instantText = formatInstant(
+          snoozedUntil.getTime(),
+          clock.getNow(),
+          clock.getTimeZone(),
+        );
+        showToast({ message: `We will remind you ${instantText}` });
       } catch {
         showToast({ kind: 'error', message: 'We could not snooze that. Please try again.' });
       }

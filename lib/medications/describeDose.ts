@@ -5,7 +5,7 @@ import type { DoseItem } from './doseHistory';
 import type { DoseOccurrence } from './doseOccurrences';
 import type { DoseWarning, DoseEntry } from './doseSafety';
 import type { TakenDose } from './takenDoses';
-import { formatDoseAmount, formatMoment, formatZoneName } from './formatMedication';
+import { formatDoseAmount, formatInstant, formatZoneName } from './formatMedication';
 import type { Medication, MedicationKind } from './types';
 
 export interface Viewpoint {
@@ -90,7 +90,7 @@ export function formatLastTaken(
   { now, timeZone }: Omit<Viewpoint, 'today'>,
 ): string {
   const nameText = log.medicationName === medication.name ? '' : ` (${log.medicationName})`;
-  return `Last taken ${formatMoment(takenAtMs, now, timeZone)}${nameText}`;
+  return `Last taken ${formatInstant(takenAtMs, now, timeZone)}${nameText}`;
 }
 
 export function describeDoseWarning(
@@ -110,7 +110,7 @@ export function describeDoseWarning(
   const { log, takenAtMs } = warning.dose;
   const amountText = log.amount === null ? 'a dose' : formatDoseAmount(log.amount, log.doseUnit);
   return {
-    title: `Already taken ${formatMoment(takenAtMs, now, timeZone)}`,
+    title: `Already taken ${formatInstant(takenAtMs, now, timeZone)}`,
     message: `You logged ${amountText} of ${log.medicationName} then. Record this only if you really took a second dose. If that was by mistake, call your pharmacist or doctor now.`,
   };
 }

@@ -26,7 +26,7 @@ export interface DoseOccurrence {
   scheduledAtMs: number;
 }
 
-export function getDoseKey(medicationId: string, date: LocalDate, time: TimeOfDay): string {
+function getDoseKey(medicationId: string, date: LocalDate, time: TimeOfDay): string {
   return `${medicationId}:${date}:${time}`;
 }
 

@@ -74,7 +74,7 @@ export function formatZoneName(timeZone: string): string {
 }
 
 /** `at 9:05 pm`, `yesterday at 9:05 pm` or `on Fri 8 January at 9:05 pm`, as seen at `now`. */
-export function formatMoment(instantMs: number, now: Date, timeZone: string): string {
+export function formatInstant(instantMs: number, now: Date, timeZone: string): string {
   const instant = new Date(instantMs);
   const { localDate, utcOffsetMinutes } = getLocalStamp(instant, timeZone);
   const timeText = `at ${formatTimeOfDay(getTimeOfDay(instant, utcOffsetMinutes))}`;
@@ -83,9 +83,9 @@ export function formatMoment(instantMs: number, now: Date, timeZone: string): st
   return `${/\d/.test(dateText) ? `on ${dateText}` : dateText.toLowerCase()} ${timeText}`;
 }
 
-/** Like `formatMoment`, with `today` spelled out. */
+/** Like `formatInstant`, with `today` spelled out. */
 export function formatDayAndTime(instantMs: number, now: Date, timeZone: string): string {
-  return formatMoment(instantMs, now, timeZone).replace(/^at /, 'today at ');
+  return formatInstant(instantMs, now, timeZone).replace(/^at /, 'today at ');
 }
 
 /** Omits the kinds without units. */

@@ -113,10 +113,7 @@ function skipMarkedDates(
 }
 
 /** An edit starts today, or tomorrow if one of today's doses is already marked. */
-export function getEditStartDate(
-  medication: Medication,
-  { now, doseLogs }: EditContext,
-): LocalDate {
+function getEditStartDate(medication: Medication, { now, doseLogs }: EditContext): LocalDate {
   return skipMarkedDates(medication.id, getFirstEditableDate(medication, now), doseLogs);
 }
 
@@ -190,7 +187,7 @@ export function moveScheduleToZone(
   timeZone: string,
   context: EditContext,
 ): Medication {
-  const hasDayBegun = (date: LocalDate): boolean => {
+  const hasDayStarted = (date: LocalDate): boolean => {
     const day = getScheduleDay(medication, date);
     const instants = [
       ...(day?.times ?? []).map((time) =>
@@ -202,7 +199,7 @@ export function moveScheduleToZone(
   };
   let startDate = getEditStartDate(medication, context);
   if (startDate < medication.startDate) startDate = medication.startDate;
-  while (hasDayBegun(startDate)) startDate = addLocalDays(startDate, 1);
+  while (hasDayStarted(startDate)) startDate = addLocalDays(startDate, 1);
   return appendSchedule(medication, medication, { startDate, timeZone }, context.now);
 }
 

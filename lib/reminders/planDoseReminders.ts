@@ -6,13 +6,13 @@ import {
 } from '../medications/doseOccurrences';
 import { findRecentDose } from '../medications/doseSafety';
 import { indexTakenDoses, type TakenDose } from '../medications/takenDoses';
-import { formatDoseAmount, formatMoment, joinWithAnd } from '../medications/formatMedication';
+import { formatDoseAmount, formatInstant, joinWithAnd } from '../medications/formatMedication';
 import type { DoseLog, Medication } from '../medications/types';
 import { addLocalDays, DAY_MS, MINUTE_MS } from '../time/localDate';
 import { getLocalDate } from '../time/timeZone';
 import { HORIZON_DAY_COUNT, type PlannedReminder } from './plannedReminder';
 
-export const FOLLOW_UP_DELAY_MS = 30 * MINUTE_MS;
+const FOLLOW_UP_DELAY_MS = 30 * MINUTE_MS;
 export const SNOOZE_DURATION_MS = 15 * MINUTE_MS;
 
 /** When each snoozed dose reminds again, as ISO 8601 instants by dose key. */
@@ -50,7 +50,7 @@ function formatBody(
   for (const { occurrence, recentDose } of doses) {
     const { medication, schedule } = occurrence;
     if (recentDose) {
-      const sentence = `Last taken ${formatMoment(recentDose.takenAtMs, new Date(atMs), timeZone)}.`;
+      const sentence = `Last taken ${formatInstant(recentDose.takenAtMs, new Date(atMs), timeZone)}.`;
       lastTakenSentences.add(showsDetails ? `${medication.name}: ${sentence}` : sentence);
     } else {
       dueNames.push(
@@ -70,7 +70,8 @@ function formatBody(
 
 /**
  * Returns dose reminders, earliest first: one for each time with unmarked doses, and one
- * follow-up, which a snooze replaces. It stops once more than `maxCount` are known to be earliest.
+ * follow-up, which a snooze replaces. It stops once more than `maxCount` that are not
+ * follow-ups are known to be earliest.
  */
 export function planDoseReminders(input: DoseReminderInput, maxCount: number): PlannedReminder[] {
   const { now, timeZone, medications, doseLogs, snoozes } = input;
@@ -99,7 +100,7 @@ export function planDoseReminders(input: DoseReminderInput, maxCount: number): P
     // No zone starts `date` earlier than this, so the groups before it are complete.
     const completeBeforeMs = Date.parse(date) - DAY_MS;
     const completeCount = [...groupsById.values()].filter(
-      ({ atMs }) => atMs > now.getTime() && atMs < completeBeforeMs,
+      ({ type, atMs }) => type !== 'follow-up' && atMs > now.getTime() && atMs < completeBeforeMs,
     ).length;
     if (completeCount > maxCount) break;
 
@@ -117,8 +118,7 @@ export function planDoseReminders(input: DoseReminderInput, maxCount: number): P
   }
 
   const groups = [...groupsById].sort(([, first], [, second]) => first.atMs - second.atMs);
-  const pastCount = groups.filter(([, { atMs }]) => atMs <= now.getTime()).length;
-  return groups.slice(0, pastCount + maxCount + 1).map(([id, group]) => ({
+  return groups.map(([id, group]) => ({
     id,
     deliverAt: new Date(group.atMs).toISOString(),
     title: TITLES[group.type],

@@ -11,7 +11,9 @@ import { planDoseReminders, type DoseReminderInput } from './planDoseReminders';
 import { HORIZON_DAY_COUNT, type PlannedReminder } from './plannedReminder';
 
 /** iOS keeps 64 pending notifications; the rest is left for those that are not planned here. */
-export const MAX_PENDING_COUNT = 62;
+const MAX_PENDING_COUNT = 62;
+/** Later follow-ups and tips get only the slots that dose reminders leave free. */
+const FULL_PLAN_MS = 3 * DAY_MS;
 
 export interface ReminderSettings {
   doseRemindersEnabled: boolean;
@@ -71,6 +73,10 @@ function createRefillReminder(deliverAt: string): PlannedReminder {
   };
 }
 
+function hasPriority({ id, deliverAt }: PlannedReminder, now: Date): boolean {
+  return id.startsWith('dose:') || Date.parse(deliverAt) - now.getTime() < FULL_PLAN_MS;
+}
+
 /**
  * Returns every notification that should exist at `now`. Reminders whose time has just passed are
  * included, because an inexact Android alarm may still be about to deliver them.
@@ -89,16 +95,21 @@ export function planReminders(input: ReminderInput): PlannedReminder[] {
     ...(settings.tipRemindersEnabled ? planTips(input) : []),
   ].sort((first, second) => Date.parse(first.deliverAt) - Date.parse(second.deliverAt));
 
-  const pastCount = reminders.filter(
-    ({ deliverAt }) => Date.parse(deliverAt) <= now.getTime(),
-  ).length;
-  const keptReminders = reminders.slice(0, pastCount + slotCount);
-  const lastReminder = keptReminders[keptReminders.length - 1];
-  if (keptReminders.length === pastCount) return [...planRecheck(input), ...keptReminders];
+  const isPast = ({ deliverAt }: PlannedReminder): boolean =>
+    Date.parse(deliverAt) <= now.getTime();
+  const futureReminders = reminders.filter((reminder) => !isPast(reminder));
+  if (futureReminders.length === 0) return [...planRecheck(input), ...reminders];
 
-  // The refill reminder takes the time of the first reminder that did not fit.
+  const priorityReminders = futureReminders.filter((reminder) => hasPriority(reminder, now));
+  const selectedReminders = new Set(
+    [...new Set([...priorityReminders, ...futureReminders])].slice(0, slotCount),
+  );
+  const keptReminders = reminders.filter(
+    (reminder) => isPast(reminder) || selectedReminders.has(reminder),
+  );
+  // The refill reminder takes the time of the first priority reminder that did not fit.
   const refillAt =
-    reminders[keptReminders.length]?.deliverAt ??
-    new Date(Date.parse(lastReminder.deliverAt) + DAY_MS).toISOString();
+    priorityReminders[slotCount]?.deliverAt ??
+    new Date(Date.parse(keptReminders[keptReminders.length - 1].deliverAt) + DAY_MS).toISOString();
   return [...planRecheck(input), ...keptReminders, createRefillReminder(refillAt)];
 }

@@ -173,14 +173,17 @@ it('never prompts for a dose that is taken', () => {
 it('reminds exactly once for each unmarked dose of the next three days', () => {
   assertForEachStep(anyScenario, (state) => {
     const { medication, doseLogs, now } = state;
-    const isSoon = (instantMs) =>
+    const isWithinWindow = (instantMs) =>
       instantMs > now.getTime() && instantMs < now.getTime() + 3 * DAY_MS;
     const remindedKeys = listPendingReminders({ medications: [medication], doseLogs, now })
-      .filter(({ id, deliverAt }) => id.startsWith('dose:') && isSoon(Date.parse(deliverAt)))
+      .filter(
+        ({ id, deliverAt }) => id.startsWith('dose:') && isWithinWindow(Date.parse(deliverAt)),
+      )
       .flatMap(({ doseKeys }) => doseKeys);
     const expectedKeys = listOccurrences(state)
       .filter(
-        ({ key, scheduledAtMs }) => isSoon(scheduledAtMs) && !doseLogs.some(({ id }) => id === key),
+        ({ key, scheduledAtMs }) =>
+          isWithinWindow(scheduledAtMs) && !doseLogs.some(({ id }) => id === key),
       )
       .map(({ key }) => key);
     expect(remindedKeys).toEqual(expectedKeys);

@@ -5,14 +5,6 @@ from medications.choices import DoseLogStatus
 from medications.models import DoseLog, Medication
 
 
-def get_active_drug_classes(member: User) -> set[str]:
-    """Return the DrugClass values of the medications that member has not stopped."""
-    class_lists = Medication.objects.filter(member_id=member.id, active=True).values_list(
-        "drug_classes", flat=True
-    )
-    return {drug_class for class_list in class_lists for drug_class in class_list}
-
-
 def find_medication(*, member: User, medication_id: str) -> Medication | None:
     return Medication.objects.filter(member_id=member.id, id=medication_id).first()
 
