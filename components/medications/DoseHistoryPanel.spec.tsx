@@ -34,3 +34,15 @@ it('offers a read-only account no dose to open', async () => {
   expect(await screen.findByText('Missed')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Insulin glargine/ })).toBeNull();
 });
+
+it('counts only the outcomes that occurred', async () => {
+  await renderHistory(false);
+
+  expect(await screen.findByText('1 taken, 1 missed')).toBeOnTheScreen();
+});
+
+it('offers to add a medication when there is none', async () => {
+  await renderApp({ route: '/medications/history' });
+
+  expect(await screen.findByRole('button', { name: 'Add a medication' })).toBeOnTheScreen();
+});

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../lib/accounts/useAccount';
-import { calculateAdherence } from '../../lib/medications/adherence';
+import { calculateAdherence, type Adherence } from '../../lib/medications/adherence';
 import { listDoseDays, type DoseDay, type DoseItem } from '../../lib/medications/doseHistory';
 import { listSchedules } from '../../lib/medications/doseOccurrences';
 import { formatDoseAmount, listInsulinTotals } from '../../lib/medications/formatMedication';
@@ -11,7 +11,6 @@ import { formatRelativeDate } from '../../lib/time/formatTime';
 import { getTrailingRange, type LocalDate } from '../../lib/time/localDate';
 import { ActionButton } from '../ui/ActionButton';
 import { EmptyState } from '../ui/EmptyState';
-import { ErrorState } from '../ui/ErrorState';
 import { ListCard } from '../ui/ListCard';
 import { pageStyles } from '../ui/pageStyles';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -24,7 +23,9 @@ import { StyledText } from '../ui/StyledText';
 import { spacing } from '../../lib/theme/tokens';
 import { AdherenceCard } from './AdherenceCard';
 import { DoseListItem } from './DoseListItem';
+import { DoseLoadNotice } from './DoseLoadNotice';
 import { MedicationList } from './MedicationList';
+import { NoMedicationsState } from './NoMedicationsState';
 import { useDoseSheet } from './useDoseSheet';
 
 const RANGE_OPTIONS = [7, 30, 90].map((dayCount) => ({
@@ -32,6 +33,14 @@ const RANGE_OPTIONS = [7, 30, 90].map((dayCount) => ({
   label: `${dayCount} days`,
 }));
 const OLDER_PAGE_DAY_COUNT = 90;
+
+/** `12 taken, 2 missed`. */
+function formatDoseCounts({ takenCount, skippedCount, missedCount }: Adherence): string {
+  return Object.entries({ taken: takenCount, skipped: skippedCount, missed: missedCount })
+    .filter(([, count]) => count > 0)
+    .map(([status, count]) => `${count}\u00a0${status}`)
+    .join(', ');
+}
 
 function AdherenceSummary({ data, dayCount }: { data: DoseData; dayCount: number }): ReactElement {
   const { medications, doseLogs, today, now } = data;
@@ -42,12 +51,8 @@ function AdherenceSummary({ data, dayCount }: { data: DoseData; dayCount: number
       dayCount={dayCount}
     >
       {medications.map((medication) => {
-        const { takenCount, skippedCount, missedCount, percent } = calculateAdherence(
-          [medication],
-          doseLogs,
-          range,
-          now,
-        );
+        const adherence = calculateAdherence([medication], doseLogs, range, now);
+        const { percent } = adherence;
         if (percent === null) return null;
         return (
           <Stack key={medication.id} gap="xs">
@@ -60,7 +65,7 @@ function AdherenceSummary({ data, dayCount }: { data: DoseData; dayCount: number
               progress={percent / 100}
               label={`${medication.name} doses taken`}
             />
-            <StyledText variant="caption">{`${takenCount}\u00a0taken · ${skippedCount}\u00a0skipped · ${missedCount}\u00a0missed`}</StyledText>
+            <StyledText variant="caption">{formatDoseCounts(adherence)}</StyledText>
           </Stack>
         );
       })}
@@ -125,6 +130,8 @@ export function DoseHistoryPanel({ header }: { header?: ReactNode }): ReactEleme
   const hasOlderDays = medications.some(
     (medication) => listSchedules(medication)[0].startDate < startDate,
   );
+  const isPeriodLoaded = loadedDayCount >= dayCount;
+  const isUnused = medications.length === 0 && days.length === 0;
   const activeMedications = medications.filter(({ active }) => active);
 
   function selectRange(nextDayCount: number): void {
@@ -132,6 +139,12 @@ export function DoseHistoryPanel({ header }: { header?: ReactNode }): ReactEleme
     setOlderDayCount(0);
   }
 
+  if (isComplete && isUnused && !isReadOnly)
+    return (
+      <View style={pageStyles.listContent}>
+        <NoMedicationsState hasPastMedications={false} />
+      </View>
+    );
   return (
     <>
       <FlatList
@@ -157,17 +170,17 @@ export function DoseHistoryPanel({ header }: { header?: ReactNode }): ReactEleme
                 onChange={selectRange}
               />
             )}
-            {medications.length > 0 && loadedDayCount >= dayCount && (
+            {medications.length > 0 && isPeriodLoaded && (
               <AdherenceSummary data={data} dayCount={dayCount} />
             )}
+            {!isPeriodLoaded && isLoading && <Skeleton variant="card" />}
+            {!isPeriodLoaded && hasError && <DoseLoadNotice onRetry={data.retry} />}
           </Stack>
         }
         ListFooterComponent={
           <Stack style={styles.day}>
-            {isLoading && <Skeleton />}
-            {hasError && (
-              <ErrorState message="We could not open the older doses." onRetry={data.retry} />
-            )}
+            {isPeriodLoaded && isLoading && <Skeleton />}
+            {isPeriodLoaded && hasError && <DoseLoadNotice onRetry={data.retry} />}
             {isComplete && days.length === 0 && (
               <EmptyState
                 drawing="medication"

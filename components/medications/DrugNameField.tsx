@@ -23,10 +23,12 @@ function describeSuggestion({ name, product }: DrugSuggestion): string {
   return product.kind ? KIND_LABELS[product.kind] : '';
 }
 
-function describeIngredients(name: string): string {
+function describeIngredients(name: string, isTablet: boolean): string | undefined {
   if (name.trim() === '') return 'Start typing, then pick from the list or keep your own words.';
   const ingredients = listIngredients(name);
-  if (ingredients.length === 0) return 'This name is not in our list. You can still use it.';
+  if (ingredients.length === 0)
+    return `Not in our list, and that is fine.${isTablet ? ' If it is for diabetes, add its ingredients.' : ''}`;
+  if (ingredients.every((ingredient) => name.toLowerCase().includes(ingredient))) return undefined;
   return `Contains ${joinWithAnd(ingredients)}. Check this against the box.`;
 }
 
@@ -66,7 +68,7 @@ export function DrugNameField({
         autoCapitalize="sentences"
         returnKeyType="done"
         error={fieldState.error?.message}
-        hint={suggestions.length > 0 ? undefined : describeIngredients(name)}
+        hint={suggestions.length > 0 ? undefined : describeIngredients(name, isTablet)}
       />
       {suggestions.length > 0 && (
         <ListCard>
@@ -92,7 +94,11 @@ export function DrugNameField({
         </ListCard>
       )}
       {isTablet && !isPrefixOfSuggestion && (
-        <IngredientQuestion name={name} onNameChange={(nextName) => changeName(nextName, false)} />
+        <IngredientQuestion
+          name={name}
+          hasSuggestions={suggestions.length > 0}
+          onNameChange={(nextName) => changeName(nextName, false)}
+        />
       )}
     </>
   );

@@ -10,24 +10,28 @@ import { Row } from '../ui/Row';
 
 interface IngredientQuestionProps {
   name: string;
+  /** A name with suggestions is probably a typo, so it gets no optional question. */
+  hasSuggestions: boolean;
   onNameChange: (name: string) => void;
 }
 
 /** Low and high guidance depends on the ingredients, so an unknown tablet asks for them. */
 export function IngredientQuestion({
   name,
+  hasSuggestions,
   onNameChange,
 }: IngredientQuestionProps): ReactElement | null {
   const [isExpanded, setIsExpanded] = useState(false);
   const { brandName, options, chosenIngredients, need } = getIngredientChoices(name);
-  if (need === 'none') return null;
+  if (need === 'none' || (need === 'optional' && hasSuggestions)) return null;
   if (need === 'optional' && !isExpanded) {
     return (
       <Row>
         <ActionButton
           isCompact
           variant="secondary"
-          label="It is a diabetes tablet"
+          icon="add"
+          label="Add ingredients"
           onPress={() => setIsExpanded(true)}
         />
       </Row>

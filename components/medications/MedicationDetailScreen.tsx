@@ -18,8 +18,8 @@ export function MedicationDetailScreen({ id }: { id: string }): ReactElement {
       <PageContainer title="Medication">
         <EmptyState
           drawing="search"
-          title="This medication is not on your list"
-          message="It may have been deleted on another phone."
+          title="Not on your list"
+          message="This medication may have been deleted on another phone."
           action={{ label: 'Go back', onPress: navigateBack }}
         />
       </PageContainer>

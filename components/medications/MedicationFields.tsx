@@ -149,6 +149,7 @@ export function MedicationFields({
           control={control}
           name="weekday"
           label="Which day"
+          layout="fill"
           options={WEEKDAY_OPTIONS}
           rules={{
             validate: (value, values) =>
@@ -161,6 +162,7 @@ export function MedicationFields({
           control={control}
           name="weekdays"
           label="Which days"
+          layout="fill"
           options={WEEKDAY_OPTIONS}
           rules={{
             validate: (value, values) => values.frequency !== 'weekdays' || validateWeekdays(value),

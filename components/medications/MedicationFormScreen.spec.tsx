@@ -78,7 +78,7 @@ describe('adding a medication offline', () => {
     await renderForm('new');
     await fillForm('Sugarex', '2');
 
-    await pressControl('It is a diabetes tablet');
+    await pressControl('Add ingredients');
 
     expect(screen.getByRole('checkbox', { name: 'Gliclazide' })).not.toBeChecked();
   });

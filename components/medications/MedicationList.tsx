@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useRecords, useRecordSyncState } from '../../lib/accounts/useRecords';
-import { formatDayAndTime, formatRegimen } from '../../lib/medications/formatMedication';
+import {
+  formatDayAndTime,
+  formatRegimen,
+  formatZoneName,
+} from '../../lib/medications/formatMedication';
 import { findNextDose } from '../../lib/medications/nextDose';
 import { ALL_WEEKDAYS } from '../../lib/medications/scheduleEdits';
+import { listOtherZoneMedications } from '../../lib/medications/travel';
 import type { Medication } from '../../lib/medications/types';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { getLocalDate } from '../../lib/time/timeZone';
@@ -37,13 +42,15 @@ function MedicationRow({
   const today = useToday();
   const syncState = useRecordSyncState('medications', medication.id);
   const { stoppedAt, startDate, timeZone, weekdays } = medication;
+  const isOtherZone = listOtherZoneMedications([medication], useNow(), useTimeZone()).length > 0;
+  const zoneText = isOtherZone ? ` in ${formatZoneName(timeZone)}` : '';
   const isDaily = weekdays.length === ALL_WEEKDAYS.length;
   return (
     <ListItem
       title={medication.name}
       subtitle={
         <>
-          <StyledText variant="caption">{formatRegimen(medication)}</StyledText>
+          <StyledText variant="caption">{formatRegimen(medication) + zoneText}</StyledText>
           {stoppedAt && (
             <StyledText variant="caption">{`Stopped on ${formatLocalDate(getLocalDate(new Date(stoppedAt), timeZone), 'd MMMM yyyy')}`}</StyledText>
           )}

@@ -10,7 +10,6 @@ import { useDoseData } from '../../lib/medications/useDoseData';
 import { getTrailingRange } from '../../lib/time/localDate';
 import { ReminderDelayWarning } from '../reminders/ReminderDelayWarning';
 import { ActionButton } from '../ui/ActionButton';
-import { ErrorState } from '../ui/ErrorState';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { PageContainer } from '../ui/PageContainer';
@@ -18,6 +17,7 @@ import { SectionLabel } from '../ui/SectionLabel';
 import { Skeleton } from '../ui/Skeleton';
 import { StyledText } from '../ui/StyledText';
 import { AdherenceCard } from './AdherenceCard';
+import { DoseLoadNotice } from './DoseLoadNotice';
 import { InsulinCard } from './InsulinCard';
 import { MedicationList } from './MedicationList';
 import { NoMedicationsState } from './NoMedicationsState';
@@ -57,9 +57,7 @@ export function MedicationsScreen(): ReactElement {
       }
     >
       <TravelQuestion data={data} showsAnswer />
-      {data.hasError && (
-        <ErrorState message="We could not open your older doses." onRetry={data.retry} />
-      )}
+      {data.hasError && <DoseLoadNotice onRetry={data.retry} />}
       {hasSchedule && data.isLoading && <Skeleton variant="card" count={1} />}
       {hasSchedule && isComplete && (
         <AdherenceCard
@@ -104,6 +102,7 @@ export function MedicationsScreen(): ReactElement {
       )}
       {medications.length > 0 && (
         <>
+          <SectionLabel>More</SectionLabel>
           <ListCard>
             <ListItem
               icon="calendar"
@@ -117,7 +116,7 @@ export function MedicationsScreen(): ReactElement {
                 icon="add-circle"
                 tone="medication"
                 title="Log a dose"
-                subtitle="As needed, or outside your schedule"
+                subtitle="As needed or unscheduled"
                 onPress={() => router.push('/medications/log')}
               />
             )}

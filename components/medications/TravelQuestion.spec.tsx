@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, screen, within } from 'expo-router/testing-library';
 
 import { moveScheduleToZone } from '../../lib/medications/scheduleEdits';
@@ -84,6 +85,14 @@ it('says how a move changes the gap between doses', async () => {
   await renderInLondon();
 
   expect(screen.getByText(/one gap between doses 5 hours shorter/)).toBeOnTheScreen();
+});
+
+it('names the zone of a schedule that keeps home time', async () => {
+  await renderInLondon();
+
+  await act(async () => router.push('/medications'));
+
+  expect(screen.getByText(/every day, 9:00\spm in New York$/)).toBeOnTheScreen();
 });
 
 it('links to the emergency number', async () => {

@@ -138,8 +138,13 @@ test('travel, offline and notification warnings', async ({ page }) => {
   await captureScreen(page, 'medications/travel-offline-denied');
   await navigateTo(page, '/');
   await captureScreen(page, 'medications/today-travel');
-  await clickButton(page, /^Move to local time/);
+});
+
+test('a move to local time after a dose is due', async ({ page }) => {
+  await openMedications(page);
   await navigateTo(page, '/medications/log');
+  await page.evaluate(() => steadyleaf.services.clock.setTimeZone('Europe/London'));
+  await clickButton(page, /^Move to local time/);
   await captureScreen(page, 'medications/travel-pending-move');
 });
 

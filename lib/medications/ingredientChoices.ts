@@ -1,23 +1,23 @@
 import { hasUnknownSuffix, listIngredients } from './drugList';
 
-/** The ingredients of nearly all diabetes tablets, those that change safety advice first. */
+/** The ingredients of nearly all diabetes tablets. */
 const TABLET_INGREDIENTS = [
-  'glimepiride',
-  'gliclazide',
-  'glipizide',
-  'glibenclamide',
-  'repaglinide',
-  'voglibose',
   'acarbose',
   'dapagliflozin',
   'empagliflozin',
-  'remogliflozin',
+  'glibenclamide',
+  'gliclazide',
+  'glimepiride',
+  'glipizide',
+  'linagliptin',
   'metformin',
   'pioglitazone',
+  'remogliflozin',
+  'repaglinide',
   'sitagliptin',
-  'vildagliptin',
   'teneligliptin',
-  'linagliptin',
+  'vildagliptin',
+  'voglibose',
 ];
 
 /** Syllables that brands take from those ingredients. They open the question, and never answer it. */

@@ -12,6 +12,12 @@ async function fillMedicationForm(page: Page, state: ScreenState): Promise<void>
     await page.getByRole('button', { name: 'Save medication' }).click();
 }
 
+/** The last 7 days are always in memory, so only a longer period can be loading or fail. */
+async function selectLongPeriod(page: Page, state: ScreenState): Promise<void> {
+  if (state === 'loading' || state === 'error')
+    await page.getByRole('tab', { name: '90 days' }).click();
+}
+
 export const MEDICATIONS_ROUTE_GROUPS: RouteGroup[] = [
   {
     audience: 'premium',
@@ -22,7 +28,12 @@ export const MEDICATIONS_ROUTE_GROUPS: RouteGroup[] = [
         file: '(member)/medications/[id]',
         path: ({ findRecordId }) => `/medications/${findRecordId('medications')}`,
       },
-      { name: 'history', file: '(member)/medications/history', path: '/medications/history' },
+      {
+        name: 'history',
+        file: '(member)/medications/history',
+        path: '/medications/history',
+        prepareScreen: selectLongPeriod,
+      },
       { name: 'log', file: '(member)/medications/log', path: '/medications/log' },
       {
         name: 'new',
