@@ -50,6 +50,7 @@ def build_production_environment(**overrides):
     return {
         "PATH": os.environ["PATH"],
         "MALLOC_ARENA_MAX": "1",
+        "_RJEM_MALLOC_CONF": "narenas:1",
         "PGAPPNAME": APPLICATION_NAME,
         "DJANGO_SETTINGS_MODULE": "config.settings",
         "SECRET_KEY": settings.SECRET_KEY,
