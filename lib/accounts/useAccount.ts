@@ -76,12 +76,13 @@ export function useContent<Content>(source: ContentSource<Content>): ContentResu
   const content = entry?.content as Content | undefined;
   const hasError = entry?.hasError ?? false;
   // A successful sync shows that a stalled network has recovered, which no connectivity event does.
+  // `refreshContent` changes the state only on success, so the error does not flicker.
   useEffect(() => {
     if (!hasError) return undefined;
     return sync.state.subscribe((current, previous) => {
-      if (current.lastSyncedAt !== previous.lastSyncedAt) loadContent();
+      if (current.lastSyncedAt !== previous.lastSyncedAt) void cache.refreshContent(source);
     });
-  }, [hasError, loadContent, sync]);
+  }, [cache, hasError, source, sync]);
 
   return { content, isLoading: content === undefined && !hasError, hasError, retry: loadContent };
 }
