@@ -44,7 +44,7 @@ export function createFakeServer(initialProfile: Profile) {
     'GET /sync/recent': () => ({ data: table.getRecentRecords() }),
   };
 
-  const adapter: AxiosAdapter = async (config) => {
+  const handleRequest: AxiosAdapter = async (config) => {
     const url = new URL(config.url ?? '', config.baseURL || undefined);
     const request: FakeRequest = {
       method: (config.method ?? 'get').toUpperCase(),
@@ -66,11 +66,9 @@ export function createFakeServer(initialProfile: Profile) {
     profile: { ...initialProfile },
     requests: [] as FakeRequest[],
     isReachable: () => true,
-    adapter,
+    handleRequest,
     handlers,
     table,
   };
   return server;
 }
-
-export type FakeServer = ReturnType<typeof createFakeServer>;

@@ -30,10 +30,7 @@ export interface PhoneOptions {
   handlers?: Record<string, FakeHandler>;
 }
 
-export function createTestServices({
-  now = TEST_NOW,
-  timeZone = TEST_TIME_ZONE,
-}: PhoneOptions = {}) {
+function createTestServices({ now = TEST_NOW, timeZone = TEST_TIME_ZONE }: PhoneOptions = {}) {
   const clock = createFakeClock({
     getNow: () => new Date(now),
     getTimeZone: () => timeZone,
@@ -76,7 +73,7 @@ export function createTestPhone(options: PhoneOptions = {}) {
   server.isReachable = services.connectivity.isOnline;
   server.table.addRecords(options.records ?? {});
   Object.assign(server.handlers, options.handlers);
-  axios.defaults.adapter = server.adapter;
+  axios.defaults.adapter = server.handleRequest;
 
   const phone = {
     services,

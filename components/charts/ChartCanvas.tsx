@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
-import type { ChartLayout, PlacedPoint } from '../../lib/charts/layoutChart';
+import type { ChartLayout, PositionedPoint } from '../../lib/charts/layoutChart';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { spacing } from '../../lib/theme/tokens';
 
@@ -9,7 +9,7 @@ interface ChartCanvasProps {
   layout: ChartLayout;
   width: number;
   height: number;
-  selectedPoint: PlacedPoint | undefined;
+  selectedPoint: PositionedPoint | undefined;
 }
 
 export function ChartCanvas({

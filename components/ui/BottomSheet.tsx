@@ -7,6 +7,7 @@ import { useTheme } from '../../lib/theme/ThemeProvider';
 import { radius, sizes, spacing } from '../../lib/theme/tokens';
 
 import { IconButton } from './IconButton';
+import { OVERLAY_MODAL_PROPS } from './overlayModalProps';
 import { RevealFieldContext } from './PageScrollView';
 import { IsPinnedContext } from './PinnedFooter';
 import { Row } from './Row';
@@ -40,14 +41,7 @@ export function BottomSheet({
   const isScreenFocused = useIsScreenFocused();
   if (!isOpen || !isScreenFocused) return null;
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <Modal aria-label={title} {...OVERLAY_MODAL_PROPS} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}

@@ -14,6 +14,7 @@ import { useTheme } from '../../lib/theme/ThemeProvider';
 import { radius, sizes, spacing } from '../../lib/theme/tokens';
 
 import { ActionButton } from './ActionButton';
+import { OVERLAY_MODAL_PROPS } from './overlayModalProps';
 import { StyledText } from './StyledText';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -33,7 +34,7 @@ type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;
 
 const ConfirmContext = createContext<RequestConfirmation | null>(null);
 
-export function ConfirmDialog({
+function ConfirmDialog({
   title,
   message,
   confirmLabel,
@@ -85,14 +86,7 @@ export function ConfirmDialog({
   // iOS cannot present a root Modal while a sheet is presented; a window overlay covers both.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={cancelDialog}
-    >
+    <Modal aria-label={title} {...OVERLAY_MODAL_PROPS} onRequestClose={cancelDialog}>
       {dialog}
     </Modal>
   );

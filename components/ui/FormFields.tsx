@@ -8,7 +8,6 @@ import {
 } from 'react-hook-form';
 
 import { CheckboxRow } from './CheckboxRow';
-import { DateTimeInput } from './DateTimeInput';
 import { MultiOptionChips } from './MultiOptionChips';
 import { NumberInput } from './NumberInput';
 import { OptionCards } from './OptionCards';
@@ -52,5 +51,4 @@ export const FormOptionChips = bindField(OptionChips, bindValue);
 export const FormMultiOptionChips = bindField(MultiOptionChips, bindValues);
 export const FormOptionCards = bindField(OptionCards, bindValue);
 export const FormSelectInput = bindField(SelectInput, bindValue);
-export const FormDateTimeInput = bindField(DateTimeInput, bindValue);
 export const FormCheckboxRow = bindField(CheckboxRow, bindValue);

@@ -35,9 +35,9 @@ export function getValueDomain({
 
 /** Returns multiples of 1, 2 or 5 × 10ⁿ within the domain. */
 export function listRoundValues({ minimum, maximum }: ValueDomain): number[] {
-  const roughStep = (maximum - minimum) / (TARGET_INTERVAL_COUNT + 1);
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = ([1, 2, 5].find((factor) => factor * magnitude >= roughStep) ?? 10) * magnitude;
+  const unroundedStep = (maximum - minimum) / (TARGET_INTERVAL_COUNT + 1);
+  const magnitude = 10 ** Math.floor(Math.log10(unroundedStep));
+  const step = ([1, 2, 5].find((factor) => factor * magnitude >= unroundedStep) ?? 10) * magnitude;
   const firstIndex = Math.ceil(minimum / step);
   const count = Math.floor(maximum / step) - firstIndex + 1;
   return Array.from({ length: count }, (_, index) =>

@@ -19,7 +19,7 @@ export interface ChartViewport {
   fontSize: number;
 }
 
-export interface PlacedPoint {
+export interface PositionedPoint {
   x: number;
   y: number;
   color: ColorName;
@@ -36,7 +36,7 @@ export interface ChartPath {
 export interface ChartLayout {
   plotLeft: number;
   paths: ChartPath[];
-  points: PlacedPoint[];
+  points: PositionedPoint[];
   bands: { y: number; height: number; color: ColorName }[];
   referenceLines: { y: number; color: ColorName }[];
   valueTicks: { y: number; label: string }[];
@@ -47,7 +47,7 @@ function roundCoordinate(value: number): number {
   return Math.round(value * 10) / 10;
 }
 
-function buildLine(points: PlacedPoint[], maxGapMs = Infinity): string {
+function buildLine(points: PositionedPoint[], maxGapMs = Infinity): string {
   return points
     .map(({ x, y, source }, index) => {
       const isConnected = index > 0 && source.timeMs - points[index - 1].source.timeMs <= maxGapMs;
@@ -56,20 +56,23 @@ function buildLine(points: PlacedPoint[], maxGapMs = Infinity): string {
     .join('');
 }
 
-function buildMarks(points: PlacedPoint[], buildMark: (point: PlacedPoint) => string): ChartPath[] {
+function buildMarks(
+  points: PositionedPoint[],
+  buildMark: (point: PositionedPoint) => string,
+): ChartPath[] {
   const commandsByColor = new Map<ColorName, string>();
   for (const point of points)
     commandsByColor.set(point.color, (commandsByColor.get(point.color) ?? '') + buildMark(point));
   return Array.from(commandsByColor, ([color, commands]) => ({ role: 'marks', color, commands }));
 }
 
-function buildMarkers(points: PlacedPoint[], plotWidth: number): ChartPath[] {
+function buildMarkers(points: PositionedPoint[], plotWidth: number): ChartPath[] {
   const radius = roundCoordinate(Math.min(Math.max(plotWidth / points.length / 1.5, 2), 4.5));
   const circle = `m${-radius} 0a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
   return buildMarks(points, ({ x, y }) => `M${x} ${y}${circle}`);
 }
 
-function buildBars(points: PlacedPoint[], slotWidth: number, baselineY: number): ChartPath[] {
+function buildBars(points: PositionedPoint[], slotWidth: number, baselineY: number): ChartPath[] {
   const half = Math.min(slotWidth * 0.7, MAX_BAR_WIDTH) / 2;
   return buildMarks(points, ({ x, y }) => {
     const radius = Math.min(half, 6, baselineY - y);
@@ -108,7 +111,7 @@ export function layoutChart(
 
   function buildPaths(
     { kind, color, maxGapMs, barSpanMs = DAY_MS }: ChartSeries,
-    points: PlacedPoint[],
+    points: PositionedPoint[],
   ): ChartPath[] {
     if (kind === 'bars') return buildBars(points, barSpanMs * widthPerMs, height);
     if (kind === 'points') return buildMarkers(points, plotWidth);
@@ -117,7 +120,7 @@ export function layoutChart(
     return [{ role: 'connector', color, commands }, ...buildMarkers(points, plotWidth)];
   }
 
-  const placedSeries = data.series.map((series) =>
+  const positionedSeries = data.series.map((series) =>
     series.points
       .map((source) => ({
         x: scaleTime(source.timeMs),
@@ -143,8 +146,8 @@ export function layoutChart(
 
   return {
     plotLeft,
-    paths: data.series.flatMap((series, index) => buildPaths(series, placedSeries[index])),
-    points: placedSeries.flat(),
+    paths: data.series.flatMap((series, index) => buildPaths(series, positionedSeries[index])),
+    points: positionedSeries.flat(),
     bands: (data.bands ?? []).map(({ minimum, maximum, color }) => ({
       y: scaleValue(maximum),
       height: scaleValue(minimum) - scaleValue(maximum),
@@ -161,11 +164,11 @@ export function layoutChart(
 
 /** Returns the selectable point nearest to a touch at `x`, `y`. */
 export function findNearestPoint(
-  points: readonly PlacedPoint[],
+  points: readonly PositionedPoint[],
   x: number,
   y: number,
-): PlacedPoint | undefined {
-  let nearest: PlacedPoint | undefined;
+): PositionedPoint | undefined {
+  let nearest: PositionedPoint | undefined;
   let nearestDistance = Infinity;
   for (const point of points) {
     const distance = Math.hypot(point.x - x, (point.y - y) * VERTICAL_DISTANCE_WEIGHT);
