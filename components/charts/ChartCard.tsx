@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ChartData } from '../../lib/charts/chartData';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import type { DrawingName } from '../ui/Drawing';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
@@ -62,6 +64,7 @@ export function ChartCard<Range>({
   onRetry,
   children,
 }: ChartCardProps<Range>): ReactElement {
+  const { isNarrow } = useTheme();
   const hasEnoughPoints = data.series.some(({ points }) => points.length >= MINIMUM_POINT_COUNT);
   return (
     <SurfaceCard>
@@ -82,9 +85,12 @@ export function ChartCard<Range>({
       {!isLoading && !hasError && (
         <>
           {figures.length > 0 && (
-            <Row wraps justify="around" align="start">
+            <Row wraps={isNarrow} justify="around" align="start">
               {figures.map((figure) => (
-                <StatValue key={figure.label} {...figure} />
+                // Only a label of several words can wrap to keep the figures in one row.
+                <View key={figure.label} style={figure.label.includes(' ') && styles.shrinkable}>
+                  <StatValue {...figure} />
+                </View>
               ))}
             </Row>
           )}
@@ -103,3 +109,5 @@ export function ChartCard<Range>({
     </SurfaceCard>
   );
 }
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

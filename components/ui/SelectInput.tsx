@@ -14,7 +14,7 @@ import { OptionCards } from './OptionCards';
 import { PickerField } from './PickerField';
 import { useInputBoxStyle } from './useInputBoxStyle';
 
-const MAX_ANDROID_LINE_COUNT = 3;
+const ANDROID_PICKER_PROPS = Platform.select({ android: { numberOfLines: 3 } });
 
 export interface SelectInputProps<Value extends string | number> extends FieldProps {
   options: readonly Option<Value>[];
@@ -69,7 +69,7 @@ function NativePicker<Value extends string | number>({
     <Picker
       accessibilityLabel={label}
       prompt={label}
-      numberOfLines={MAX_ANDROID_LINE_COUNT}
+      {...ANDROID_PICKER_PROPS}
       selectedValue={value}
       onValueChange={(_value, index) => {
         const option = options[index];

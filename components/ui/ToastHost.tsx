@@ -110,6 +110,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast || toast === earlierToast || activeHostId !== hostId) return null;
   const { message, kind = 'success', onUndo } = toast;
+  const isError = kind === 'error';
 
   function handleUndo(): void {
     dismissToast();
@@ -124,11 +125,11 @@ export function ToastHost(): ReactElement | null {
       <View pointerEvents={onUndo ? 'box-none' : 'none'} style={pageStyles.column}>
         <View
           pointerEvents={onUndo ? 'box-none' : 'none'}
-          style={[styles.toast, { backgroundColor: colors.inverse }]}
+          style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.inverse }]}
         >
           <View pointerEvents="none" style={styles.message}>
-            <Icon name={KIND_ICONS[kind]} color="inverseAccent" />
-            <StyledText flex role="alert" color="onInverse" maxScale={1.5}>
+            <Icon name={KIND_ICONS[kind]} color={isError ? 'onBrand' : 'inverseAccent'} />
+            <StyledText flex role="alert" color={isError ? 'onBrand' : 'onInverse'} maxScale={1.5}>
               {message}
             </StyledText>
           </View>
