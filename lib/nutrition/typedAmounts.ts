@@ -15,6 +15,7 @@ const UNITS_BY_SPELLING: Record<string, string | undefined> = {
   gm: 'g',
   gms: 'g',
   gram: 'g',
+  no: 'piece',
   pc: 'piece',
   pcs: 'piece',
   tablespoon: 'tbsp',

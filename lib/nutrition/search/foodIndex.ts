@@ -1,6 +1,13 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { isStopWord, isUnsweetened, splitWords, stemWord, UNSWEETENED_WORD } from './searchTerms';
+import {
+  isNegation,
+  isStopWord,
+  isUnsweetened,
+  splitWords,
+  stemWord,
+  UNSWEETENED_WORD,
+} from './searchTerms';
 
 export interface SearchableFood {
   name: string;
@@ -26,6 +33,8 @@ export interface IndexEntry<Item> {
   food: Item;
   /** The name, then each alias. */
   names: IndexedName[];
+  /** `no` and the word after it, if the name has them, as in `Fish soup, no rice`. */
+  omission?: { negation: IndexTerm; omitted: IndexTerm };
   isLocal: boolean;
 }
 
@@ -49,6 +58,13 @@ function sortByPriority<Item extends SearchableFood>(foods: Item[], region: stri
     (buckets[priority] ??= []).push(food);
   }
   return buckets.flat();
+}
+
+function findOmission({ terms }: IndexedName): IndexEntry<unknown>['omission'] {
+  const index = terms.findIndex(({ stem }) => isNegation(stem));
+  return index >= 0 && index + 1 < terms.length
+    ? { negation: terms[index], omitted: terms[index + 1] }
+    : undefined;
 }
 
 /** Indexes `foods`, yielding after each batch, and returns the finished index. */
@@ -89,7 +105,12 @@ function* indexInBatches<Item extends SearchableFood>(
 
   for (const food of sortByPriority(foods, region)) {
     const names = [food.name, ...(food.aliases ?? [])].map(indexName);
-    entries.push({ food, names, isLocal: isLocalFood(food, region) });
+    entries.push({
+      food,
+      names,
+      omission: findOmission(names[0]),
+      isLocal: isLocalFood(food, region),
+    });
     if (entries.length % BATCH_FOOD_COUNT === 0) yield;
   }
   return { entries, vocabulary };

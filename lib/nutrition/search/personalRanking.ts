@@ -1,5 +1,5 @@
 import type { Diet, Food } from '../../api/generated';
-import { breaksDiet } from '../recipes';
+import { violatesDiet } from '../recipes';
 
 const FAMILIAR_FOOD_BONUS = 2;
 const DIET_PENALTY = 1;
@@ -11,6 +11,6 @@ export function createPersonalRanking(
 ): (food: Food) => number {
   return (food) => {
     if (familiarFoodIds.has(food.id)) return FAMILIAR_FOOD_BONUS;
-    return breaksDiet(food, diet) ? -DIET_PENALTY : 0;
+    return violatesDiet(food, diet) ? -DIET_PENALTY : 0;
   };
 }

@@ -1,13 +1,15 @@
 import {
+  isNegation,
   isStopWord,
   normalizeNoSugar,
   splitWords,
-  stemWord,
   UNSWEETENED_WORD,
 } from './searchTerms';
 
 const MAX_WORD_COUNT = 8;
 const SIDE_DISH_PATTERN = /\s(?:with|w\/?|on|aur)\s|[+,]/;
+const CONJUNCTION_PATTERN = /\s(?:and|n)\s|&/;
+const MIN_DISH_WORD_LENGTH = 4;
 
 export function parseQuery(query: string): string[] {
   const words = splitWords(normalizeNoSugar(query));
@@ -20,12 +22,19 @@ export function parseMainDish(query: string): string[] {
   return parseQuery(query.split(SIDE_DISH_PATTERN)[0]);
 }
 
-function isNegation(word: string): boolean {
-  return stemWord(word) === 'no';
+/** Returns the last word, which usually names the dish, unless it may name a side or an omission. */
+export function findDishWord(query: string): string | undefined {
+  const words = parseQuery(query);
+  const lastWord = words.at(-1) ?? '';
+  const hasSeveralFoods = SIDE_DISH_PATTERN.test(query) || CONJUNCTION_PATTERN.test(query);
+  const isDish = lastWord.length >= MIN_DISH_WORD_LENGTH && containsFoodWord([lastWord]);
+  return isDish && !hasSeveralFoods && !words.some(isNegation) ? lastWord : undefined;
 }
 
-function namesFood(words: string[]): boolean {
-  return words.some((word) => word !== UNSWEETENED_WORD) && !isNegation(words[0]);
+function containsFoodWord(words: string[]): boolean {
+  return (
+    words.some((word) => word !== UNSWEETENED_WORD && !/^\d/.test(word)) && !isNegation(words[0])
+  );
 }
 
 /**
@@ -46,5 +55,5 @@ export function listPartialQueries(words: string[]): string[][][] {
         .map((_phrase, start) => phrases.slice(start, start + length).flat()),
     );
   }
-  return groups.map((queries) => queries.filter(namesFood));
+  return groups.map((queries) => queries.filter(containsFoodWord));
 }

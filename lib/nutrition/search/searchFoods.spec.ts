@@ -58,6 +58,7 @@ it.each([
   ['a side dish', 'chapati with pickle and curd', 'Chapati'],
   ['several unknown words', 'crepe de marisco', 'Crêpe'],
   ['another romanisation', 'mung dal', 'Moong dal'],
+  ['a misspelt dish after an unknown word', 'garam chapathi', 'Chapati'],
   ['a participle', 'sprouted moong', 'Moong sprouts'],
   ['a connecting word', 'chicken with rice', 'Steamed chicken rice'],
 ])('ranks the right food first despite %s', (_variation, query, expectedName) => {
@@ -83,6 +84,14 @@ it.each([
 
 it('marks a match on a misspelling alone as approximate', () => {
   expect(searchFoods(buildFoodIndex(FOODS, 'us'), 'bannana').isApproximate).toBe(true);
+});
+
+it('ranks a dish without the typed food below one with it', () => {
+  const foods = ['Fish soup, no rice', 'Sliced fish soup with steamed rice'].map((name) =>
+    createFood({ name }),
+  );
+  const { sections } = searchFoods(buildFoodIndex(foods, 'singapore'), 'fish soup with rice');
+  expect(sections[0].foods[0].name).toBe('Sliced fish soup with steamed rice');
 });
 
 it('never takes sweetened for a misspelling of unsweetened', () => {

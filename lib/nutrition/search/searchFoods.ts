@@ -6,7 +6,7 @@ import {
   PREFIX_QUALITY,
   type WordMatches,
 } from './matchWords';
-import { listPartialQueries, parseMainDish, parseQuery } from './queryWords';
+import { findDishWord, listPartialQueries, parseMainDish, parseQuery } from './queryWords';
 import { splitAmount } from './splitAmount';
 
 export interface FoodSearchSection<Item> {
@@ -39,7 +39,7 @@ const MIN_PARTIAL_QUALITY = 0.8;
 
 /** With fewer hits than this for `toast with butter`, the hits for `toast` follow them. */
 const MIN_HIT_COUNT = 3;
-const MAIN_DISH_PENALTY = 3;
+const SECONDARY_HIT_PENALTY = 3;
 
 const SCORE_WEIGHTS = {
   quality: 10,
@@ -52,7 +52,9 @@ const SCORE_WEIGHTS = {
 /** An alias counts almost like the name if the query covers it, and for less if not. */
 const WHOLE_ALIAS_PENALTY = 0.2;
 const PARTIAL_ALIAS_PENALTY = 0.8;
-const RARE_FOOD_RANK = 3;
+/** `Fish soup, no rice` has every word of `fish soup with rice`, and a tenth of its carbs. */
+const OMITTED_WORD_PENALTY = 3;
+const LOWEST_EVERYDAY_RANK = 3;
 const PENALTY_BY_EVERYDAY_RANK = [0, 0.6, 2.4, 3];
 
 /** Favours a name that the query covers whole, so `banana` ranks the fruit above banana bread. */
@@ -81,7 +83,7 @@ function scoreName(
 }
 
 function scoreEntry(
-  { food, names }: IndexEntry<SearchableFood>,
+  { food, names, omission }: IndexEntry<SearchableFood>,
   matches: WordMatches,
   wordCount: number,
 ): number {
@@ -89,6 +91,9 @@ function scoreEntry(
   for (let index = 0; index < names.length; index += 1) {
     bestScore = Math.max(bestScore, scoreName(names[index], index > 0, matches, wordCount));
   }
+  const lacksTypedFood =
+    omission && matches.has(omission.omitted) && !matches.has(omission.negation);
+  if (lacksTypedFood) bestScore -= OMITTED_WORD_PENALTY;
   return bestScore - PENALTY_BY_EVERYDAY_RANK[food.everydayRank ?? 0];
 }
 
@@ -157,6 +162,10 @@ function groupHits<Item>(
     }));
 }
 
+function demoteHits<Item>(hits: Hit<Item>[]): Hit<Item>[] {
+  return hits.map((hit) => ({ ...hit, score: hit.score - SECONDARY_HIT_PENALTY }));
+}
+
 /** Returns a function that finds the foods that have every one of `words`. */
 function createHitFinder<Item extends SearchableFood>(
   index: FoodIndex<Item>,
@@ -169,6 +178,22 @@ function createHitFinder<Item extends SearchableFood>(
           index,
           words.map((word) => matchWord(word, allowsTypos)),
         );
+}
+
+/** Drops ever more words. A short list is followed by the hits for the word that names the dish. */
+function findPartialHits<Item>(
+  query: string,
+  findWordHits: (words: string[]) => Hit<Item>[],
+): Hit<Item>[] {
+  let hits: Hit<Item>[] = [];
+  for (const partialQueries of listPartialQueries(parseQuery(query))) {
+    hits = partialQueries
+      .flatMap((words) => findWordHits(words))
+      .filter((hit) => hit.quality >= MIN_PARTIAL_QUALITY);
+    if (hits.length > 0) break;
+  }
+  const dishWord = hits.length < MIN_HIT_COUNT && findDishWord(query);
+  return dishWord ? [...hits, ...demoteHits(findWordHits([dishWord]))] : hits;
 }
 
 /** Tries the words as typed, then with typos in known words, then without some of them. */
@@ -194,8 +219,8 @@ function findBestHits<Item extends SearchableFood>(
   const mainWords = parseMainDish(foodText);
   if (hits.length < MIN_HIT_COUNT && mainWords.length < words.length) {
     const exactMainHits = findCompoundHits(mainWords);
-    const mainHits = (exactMainHits.length > 0 ? exactMainHits : findWordHits(mainWords, true)).map(
-      (hit) => ({ ...hit, score: hit.score - MAIN_DISH_PENALTY }),
+    const mainHits = demoteHits(
+      exactMainHits.length > 0 ? exactMainHits : findWordHits(mainWords, true),
     );
     if (mainHits.length > 0)
       return { hits: [...hits, ...mainHits], isApproximate: hits.length === 0 };
@@ -204,17 +229,12 @@ function findBestHits<Item extends SearchableFood>(
   // Respelling known words to reach a rare food is a poorer guess than dropping one of them.
   if (
     exactHits.length > 0 ||
-    hits.some(({ entry }) => entry.food.everydayRank !== RARE_FOOD_RANK)
+    hits.some(({ entry }) => entry.food.everydayRank !== LOWEST_EVERYDAY_RANK)
   ) {
     return { hits, isApproximate: false };
   }
-  for (const partialQueries of listPartialQueries(words)) {
-    const partialHits = partialQueries
-      .flatMap((partialQuery) => findWordHits(partialQuery))
-      .filter((hit) => hit.quality >= MIN_PARTIAL_QUALITY);
-    if (partialHits.length > 0) return { hits: [...partialHits, ...hits], isApproximate: true };
-  }
-  return { hits, isApproximate: false };
+  const partialHits = findPartialHits(foodText, findWordHits);
+  return { hits: [...partialHits, ...hits], isApproximate: partialHits.length > 0 };
 }
 
 /** `getScoreOffset` moves a food within its section. An exact word scores 3 more than a prefix. */
@@ -225,6 +245,9 @@ export function searchFoods<Item extends SearchableFood>(
 ): FoodSearchResult<Item> {
   const { hits, isApproximate } = findBestHits(index, query.slice(0, MAX_QUERY_LENGTH));
   // `gammon` is one edit from `salmon`, so a match on misspellings alone is only a guess.
-  const isGuess = hits.length > 0 && hits.every((hit) => hit.quality < PREFIX_QUALITY);
-  return { sections: groupHits(hits, getScoreOffset), isApproximate: isApproximate || isGuess };
+  const isFuzzyMatch = hits.length > 0 && hits.every((hit) => hit.quality < PREFIX_QUALITY);
+  return {
+    sections: groupHits(hits, getScoreOffset),
+    isApproximate: isApproximate || isFuzzyMatch,
+  };
 }

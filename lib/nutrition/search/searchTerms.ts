@@ -37,6 +37,10 @@ export function normalizeNoSugar(query: string): string {
   return query.replace(NO_SUGAR_PATTERN, UNSWEETENED_WORD).replace(/\bw\/o\b/i, 'without');
 }
 
+export function isNegation(word: string): boolean {
+  return word === 'no' || word === 'without';
+}
+
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
@@ -46,7 +50,7 @@ export function isStopWord(word: string): boolean {
  * `without` and `no` are one term too.
  */
 export function stemWord(word: string): string {
-  if (word === 'without') return 'no';
+  if (isNegation(word)) return 'no';
   const rule = SINGULAR_RULES.find(([pattern]) => pattern.test(word));
   return rule ? word.replace(rule[0], rule[1]) : word;
 }

@@ -25,7 +25,7 @@ const NUMBER = String.raw`\d+/[1-9]\d*|\d+(?:\.\d+)?|½`;
 const NUMBER_WORD = Object.keys(COUNTS_BY_WORD).join('|');
 const SIZE = 'small|medium|large';
 const MEASURE =
-  '(?:bottle|bowl|can|cup|glass|handful|katori|mug|packet|pc|piece|pint|plate|scoop|serving|slice|spoon|tablespoon|tbsp|teaspoon|tsp)(?:e?s)?';
+  '(?:bottle|bowl|can|cup|glass|handful|katori|mug|nos|packet|pc|piece|pint|plate|scoop|serving|slice|spoon|stick|strip|tablespoon|tbsp|teaspoon|tsp)(?:e?s)?';
 const UNIT = `g|gms?|grams?|ml|oz|${MEASURE}`;
 
 /** `2 eggs`, `1 1/2 cups oats`, `150g rice`, `half a small bowl of soup`, `slice of bread`. */
