@@ -1,20 +1,24 @@
 import type { Food, Recipe } from '../lib/api/generated';
 import type { FoodLogRecord } from '../lib/nutrition/foodLogs';
 
+const CHICKEN_RICE = {
+  name: 'Steamed chicken rice',
+  servingLabel: '1 plate',
+  servingG: 380,
+  kcal: 560,
+  carbsG: 68,
+  proteinG: 28,
+  fatG: 19,
+  fiberG: 2,
+};
+
 let nextId = 1;
 
 export function createFood(fields: Partial<Food> = {}): Food {
   return {
     id: `dish:${nextId++}`,
-    name: 'Steamed chicken rice',
     region: 'singapore',
-    servingLabel: '1 plate',
-    servingG: 380,
-    kcal: 560,
-    carbsG: 68,
-    proteinG: 28,
-    fatG: 19,
-    fiberG: 2,
+    ...CHICKEN_RICE,
     source: 'Test table',
     everydayRank: 1,
     ...fields,
@@ -25,14 +29,7 @@ export function createLog(fields: Partial<FoodLogRecord> = {}): FoodLogRecord {
   return {
     id: `log-${nextId++}`,
     foodId: 'dish:chicken-rice',
-    name: 'Steamed chicken rice',
-    servingLabel: '1 plate',
-    servingG: 380,
-    kcal: 560,
-    carbsG: 68,
-    proteinG: 28,
-    fatG: 19,
-    fiberG: 2,
+    ...CHICKEN_RICE,
     isEstimate: true,
     isLowTreatment: false,
     servings: 1,

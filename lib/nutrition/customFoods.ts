@@ -58,7 +58,8 @@ function findWeightErrors(food: CustomFoodNumbers, serving: string): CustomFoodE
   const errors: CustomFoodErrors = {};
   const macronutrientsG = roundTo(food.carbsG + (food.proteinG ?? 0) + (food.fatG ?? 0), 6);
   if (macronutrientsG > food.servingG) {
-    errors.carbsG = `Carbs, protein and fat add up to ${macronutrientsG} g, which cannot fit in ${serving}. Check the label.`;
+    const nutrients = food.carbsG === macronutrientsG ? 'carbs' : 'carbs, protein and fat';
+    errors.carbsG = `${macronutrientsG}\u00a0g of ${nutrients} cannot fit in ${serving}. Check the label.`;
   }
   if ((food.fiberG ?? 0) > food.servingG) {
     errors.fiberG = `That much fibre cannot fit in ${serving}. Check the label.`;

@@ -88,9 +88,9 @@ export function formatServing(
   return count.endsWith(')') ? `${count}, ${weight}` : `${count} (${weight})`;
 }
 
-/** Joins the parts that are present with a middle dot. */
+/** Joins the parts that are present with a middle dot, which never starts a line. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00a0· ');
 }
 
 /** A plus sign marks a sum that leaves out foods whose figure is unknown. */

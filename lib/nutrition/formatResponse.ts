@@ -10,5 +10,5 @@ export function describeGlucoseChange(riseMgdl: number, unit: GlucoseUnit): stri
 
 /** Says which food brought the carbs, so that unsweetened tea is not blamed for the toast with it. */
 export function describeMainFood(mainFoodName: string): string {
-  return `Usually with ${mainFoodName}, which had more carbs`;
+  return `More of the carbs usually came from ${mainFoodName}`;
 }

@@ -26,14 +26,14 @@ export function getMealCarbTarget(meal: Meal, dailyCarbG: number): number {
   return CARB_SHARES[meal] * dailyCarbG;
 }
 
-export function suitsDiet(item: { diets?: Diet[] }, diet: Diet): boolean {
+export function matchesDiet(item: { diets?: Diet[] }, diet: Diet): boolean {
   return diet === 'none' || (item.diets?.includes(diet) ?? false);
 }
 
 /** `/foods` omits an empty `diets`. A dish without it suits no diet; a USDA food may be unclassified. */
-export function breaksDiet(food: Food, diet: Diet): boolean {
+export function violatesDiet(food: Food, diet: Diet): boolean {
   const isUnclassified = !food.diets && !food.isEstimate;
-  return !isUnclassified && !suitsDiet(food, diet);
+  return !isUnclassified && !matchesDiet(food, diet);
 }
 
 /** Returns the region's recipes that suit the diet, closest to their meal's carb share first. */
@@ -45,7 +45,7 @@ export function recommendRecipes(
   const getCarbError = (recipe: Recipe): number =>
     Math.abs(recipe.carbsG / getMealCarbTarget(meal ?? recipe.meals[0], dailyCarbG) - 1);
   return recipes
-    .filter((recipe) => recipe.region === region && suitsDiet(recipe, diet))
+    .filter((recipe) => recipe.region === region && matchesDiet(recipe, diet))
     .filter((recipe) => meal === undefined || recipe.meals.includes(meal))
     .sort((first, second) => getCarbError(first) - getCarbError(second));
 }

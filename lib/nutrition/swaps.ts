@@ -1,7 +1,9 @@
 import type { Diet, Food, Region } from '../api/generated';
 
 import { roundGrams } from './formatFood';
-import { breaksDiet, suitsDiet } from './recipes';
+import { violatesDiet, matchesDiet } from './recipes';
+import { buildFoodIndex } from './search/foodIndex';
+import { searchFoods } from './search/searchFoods';
 
 export interface FoodSwap {
   food: Food;
@@ -16,7 +18,7 @@ type FoodsById = ReadonlyMap<string, Food>;
 export function listSwaps(food: Food, foodsById: FoodsById, diet: Diet): FoodSwap[] {
   return (food.swapIds ?? [])
     .flatMap((id) => foodsById.get(id) ?? [])
-    .filter((replacement) => suitsDiet(replacement, diet))
+    .filter((replacement) => matchesDiet(replacement, diet))
     .map((replacement) => ({
       food,
       replacement,
@@ -29,7 +31,7 @@ export function listSwaps(food: Food, foodsById: FoodsById, diet: Diet): FoodSwa
 export function listRegionSwaps(foodsById: FoodsById, region: Region, diet: Diet): FoodSwap[] {
   return [...foodsById.values()]
     .filter((food) => food.swapIds && (food.region === region || food.everydayRank === 0))
-    .filter((food) => !breaksDiet(food, diet))
+    .filter((food) => !violatesDiet(food, diet))
     .flatMap((food) => listSwaps(food, foodsById, diet).slice(0, 1))
     .sort((first, second) => first.food.name.localeCompare(second.food.name));
 }
@@ -46,4 +48,13 @@ export function groupSwaps(
     regional: otherSwaps.filter(({ food }) => food.region === region),
     staples: otherSwaps.filter(({ food }) => food.region !== region),
   };
+}
+
+/** Returns the swaps whose original dish matches `query`, best match first. */
+export function searchSwaps(swaps: FoodSwap[], region: Region, query: string): FoodSwap[] {
+  const index = buildFoodIndex(
+    swaps.map((swap) => ({ ...swap.food, swap })),
+    region,
+  );
+  return searchFoods(index, query).sections.flatMap(({ foods }) => foods.map(({ swap }) => swap));
 }

@@ -8,7 +8,7 @@ import { getUtcOffsetMinutes } from '../time/timeZone';
 
 import { getPlannedMealId, type PlannedMeal } from './mealPlanner';
 import { MEALS } from './meals';
-import { suitsDiet } from './recipes';
+import { matchesDiet } from './recipes';
 
 export interface MealPlan {
   /** By date and slot. A meal that no longer suits the member's diet is left out. */
@@ -28,7 +28,7 @@ export function useMealPlan(recipes: readonly Recipe[], range: DateRange): MealP
       records
         .flatMap(({ date, meal, recipeId, servings }) => {
           const recipe = recipes.find(({ id }) => id === recipeId);
-          return recipe && suitsDiet(recipe, diet) ? [{ date, meal, recipe, servings }] : [];
+          return recipe && matchesDiet(recipe, diet) ? [{ date, meal, recipe, servings }] : [];
         })
         .sort(
           (first, second) =>

@@ -19,7 +19,7 @@ export function FoodDiaryScreen(): ReactElement {
         {hasMeter && (
           <ListItem
             title="Meals and my glucose"
-            subtitle="What you measured after each food"
+            subtitle="Your rise after each food"
             icon="analytics"
             tone="brand"
             onPress={() => router.push('/nutrition/responses')}
@@ -27,7 +27,7 @@ export function FoodDiaryScreen(): ReactElement {
         )}
         <ListItem
           title="Lower-carb swaps"
-          subtitle="For the everyday dishes of your region"
+          subtitle="For your everyday dishes"
           icon="swap-horizontal"
           tone="success"
           onPress={() => router.push('/nutrition/swaps')}

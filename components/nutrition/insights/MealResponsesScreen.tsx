@@ -16,12 +16,16 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { Skeleton } from '../../ui/Skeleton';
 import { Stack } from '../../ui/Stack';
 import { StyledText } from '../../ui/StyledText';
-import { SurfaceCard } from '../../ui/SurfaceCard';
+import { NumberedSteps } from '../NumberedSteps';
 
 /** Keeps a small rise from filling its bar just because it is the member's largest. */
 const MIN_BAR_SCALE_MGDL = 100;
 
-const HOW_TO_TEXT = `Check your glucose in the hour before a meal, log the food, then check again 1 to 3 hours after you started eating. A food shows here once you have done that ${MIN_PAIR_COUNT} times.`;
+const HOW_TO_STEPS = [
+  'Check your glucose in the hour before a meal.',
+  'Log what you eat, with the time you started.',
+  'Check again 1\u00a0to\u00a03\u00a0hours after that time.',
+];
 
 function ResponseList(): ReactElement {
   const { glucoseUnit } = useProfile();
@@ -30,12 +34,20 @@ function ResponseList(): ReactElement {
   if (isLoading) return <Skeleton />;
   if (responses.length === 0) {
     return (
-      <EmptyState
-        drawing="glucose"
-        title="See what your meals do"
-        message={HOW_TO_TEXT}
-        action={{ label: 'Log a meal', icon: 'add', onPress: () => router.push('/nutrition/log') }}
-      />
+      <>
+        <EmptyState
+          drawing="glucose"
+          title="See what your meals do"
+          message={`A food shows here once you have measured it ${MIN_PAIR_COUNT} times.`}
+          action={{
+            label: 'Log a meal',
+            icon: 'add',
+            onPress: () => router.push('/nutrition/log'),
+          }}
+        />
+        <SectionLabel>How to measure</SectionLabel>
+        <NumberedSteps steps={HOW_TO_STEPS} />
+      </>
     );
   }
   const scaleMgdl = Math.max(responses[0].medianRiseMgdl, MIN_BAR_SCALE_MGDL);
@@ -50,7 +62,8 @@ function ResponseList(): ReactElement {
             subtitle={
               <Stack gap="xs">
                 <StyledText variant="caption">
-                  Glucose {describeGlucoseChange(medianRiseMgdl, glucoseUnit)} · {pairCount} meals
+                  Glucose {describeGlucoseChange(medianRiseMgdl, glucoseUnit)} · {pairCount}
+                  &nbsp;meals
                 </StyledText>
                 <Stack aria-hidden>
                   <ProgressBar tone="food" label="Rise" progress={medianRiseMgdl / scaleMgdl} />
@@ -67,10 +80,8 @@ function ResponseList(): ReactElement {
         icon="information-circle"
         message="This is what you measured, not a prediction. Portions, other foods, medicine and activity all play a part. Never use it to work out a dose."
       />
-      <SectionLabel>Add another food</SectionLabel>
-      <SurfaceCard>
-        <StyledText color="textSecondary">{HOW_TO_TEXT}</StyledText>
-      </SurfaceCard>
+      <SectionLabel>{`Measure a food ${MIN_PAIR_COUNT} times to add it`}</SectionLabel>
+      <NumberedSteps steps={HOW_TO_STEPS} />
     </>
   );
 }

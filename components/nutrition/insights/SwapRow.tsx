@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatGrams, formatServing } from '../../../lib/nutrition/formatFood';
+import { formatGrams, formatServing, joinDetails } from '../../../lib/nutrition/formatFood';
 import type { FoodSwap } from '../../../lib/nutrition/swaps';
 import { ListItem, type ListItemProps } from '../../ui/ListItem';
 import { CarbAmount } from '../CarbAmount';
@@ -11,7 +11,10 @@ interface SwapRowProps extends Pick<ListItemProps, 'overline' | 'onPress'> {
 
 export function SwapRow({ swap, overline, onPress }: SwapRowProps): ReactElement {
   const { replacement, savedCarbsG } = swap;
-  const details = `${formatServing(replacement)} · ${formatGrams(replacement.carbsG)} carbs`;
+  const details = joinDetails(
+    formatServing(replacement),
+    `${formatGrams(replacement.carbsG)}\u00a0carbs`,
+  );
   const saving = `${formatGrams(savedCarbsG)} fewer carbs a serving`;
   return (
     <ListItem

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useProfile } from '../../../lib/accounts/useAccount';
 import type { Food } from '../../../lib/api/generated';
 import { listSwaps } from '../../../lib/nutrition/swaps';
 import { ActionButton } from '../../ui/ActionButton';
-import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Stack } from '../../ui/Stack';
 import { CarbCutCaution } from '../CarbCutCaution';
@@ -31,19 +31,18 @@ export function SwapSuggestions({
   if (swaps.length === 0) return null;
   if (!isExpanded) {
     return (
-      <Row>
-        <ActionButton
-          label="See lower-carb swaps"
-          icon="swap-horizontal"
-          variant="text"
-          isCompact
-          onPress={() => setIsExpanded(true)}
-        />
-      </Row>
+      <ActionButton
+        label="Lower-carb swaps"
+        aria-label="See lower-carb swaps"
+        icon="swap-horizontal"
+        variant="text"
+        isCompact
+        onPress={() => setIsExpanded(true)}
+      />
     );
   }
   return (
-    <Stack gap="none">
+    <Stack gap="none" style={styles.list}>
       <SectionLabel>Lower-carb swaps</SectionLabel>
       {swaps.map((swap) => (
         <SwapRow key={swap.replacement.id} swap={swap} onPress={() => onSelect(swap.replacement)} />
@@ -52,3 +51,5 @@ export function SwapSuggestions({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ list: { width: '100%' } });

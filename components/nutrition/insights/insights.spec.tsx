@@ -4,7 +4,7 @@ import { createGlucoseReading } from '../../../test/glucoseFactories';
 import { createTestInsulin } from '../../../test/medicationFactories';
 import { createLog } from '../../../test/nutritionFactories';
 import { pressControl } from '../../../test/pressControl';
-import { openChickenRice, renderNutrition } from '../../../test/renderNutrition';
+import { openChickenRice, renderNutrition, typeText } from '../../../test/renderNutrition';
 
 const route = '/nutrition/log';
 
@@ -54,10 +54,22 @@ it('suggests no swap for a food that treats a low', async () => {
   await renderNutrition({ route });
   await openChickenRice();
   await pressControl('I had this to treat a low', 'checkbox');
-  expect(screen.queryByText('See lower-carb swaps')).toBeNull();
+  expect(screen.queryByText('Lower-carb swaps')).toBeNull();
 });
 
 it('lists swaps for the foods that the member logs under their own heading', async () => {
   await renderNutrition({ route: '/nutrition/swaps', records: { foodLogs: [createLog()] } });
   expect(await screen.findByText('For foods you eat')).toBeOnTheScreen();
+});
+
+it('finds the swap for a dish by name', async () => {
+  await renderNutrition({ route: '/nutrition/swaps' });
+  await typeText('Find a dish', 'chiken rice');
+  expect(screen.getByRole('button', { name: /Sliced fish soup/ })).toBeOnTheScreen();
+});
+
+it('says so when a dish has no swap', async () => {
+  await renderNutrition({ route: '/nutrition/swaps' });
+  await typeText('Find a dish', 'durian');
+  expect(screen.getByText(/We have no swap for that dish/)).toBeOnTheScreen();
 });

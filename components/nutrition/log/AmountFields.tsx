@@ -7,19 +7,41 @@ import {
   formatServingCount,
   joinDetails,
 } from '../../../lib/nutrition/formatFood';
-import { isWeighed, type Portion } from '../../../lib/nutrition/portions';
+import {
+  isWeighed,
+  scaleNutrients,
+  type FoodServing,
+  type Portion,
+} from '../../../lib/nutrition/portions';
 import type { FoodAmountState } from '../../../lib/nutrition/useFoodAmount';
 import { useTheme } from '../../../lib/theme/ThemeProvider';
+import { FieldFrame } from '../../ui/FieldFrame';
 import { NumberInput } from '../../ui/NumberInput';
 import { Row } from '../../ui/Row';
 import { SelectInput } from '../../ui/SelectInput';
 import { Stack } from '../../ui/Stack';
 import { Stepper } from '../../ui/Stepper';
-import { StyledText } from '../../ui/StyledText';
+import { NutrientTiles } from '../NutrientTiles';
 
 function formatPortion({ label, grams }: Portion): string {
   const serving = { servingLabel: label, servingG: grams };
   return isWeighed(serving) ? 'Grams' : formatServing(serving);
+}
+
+function ServingTiles({
+  serving,
+  servings,
+}: {
+  serving: FoodServing;
+  servings: number;
+}): ReactElement {
+  const { fiberG, proteinG, fatG } = scaleNutrients(serving, servings);
+  const weightG = serving.servingG && serving.servingG * servings;
+  return (
+    <NutrientTiles
+      gramsByLabel={{ Weight: weightG, Fibre: fiberG, Protein: proteinG, Fat: fatG }}
+    />
+  );
 }
 
 interface AmountFieldsProps {
@@ -40,8 +62,6 @@ export function AmountFields({ amount, isSubmitted }: AmountFieldsProps): ReactE
     joinDetails(
       `${formatGrams(serving.carbsG * servings.value)} carbs`,
       serving.kcal !== null && formatKcal(serving.kcal * servings.value),
-      // At large text, the picker can cut off the serving's weight.
-      isNarrow && !isByWeight && `Weighs\u00a0${weight}`,
     );
   const error = !servings.isValid && (isSubmitted || !isFocused) ? servings.message : undefined;
 
@@ -54,36 +74,34 @@ export function AmountFields({ amount, isSubmitted }: AmountFieldsProps): ReactE
         onDecrement={() => amount.changeAmount(-1)}
         onIncrement={() => amount.changeAmount(1)}
       />
-      <Row stacksWhenNarrow align="start">
-        <Stack flex={!isNarrow}>
-          <NumberInput
-            label={isByWeight ? 'Grams' : 'Servings'}
-            value={amount.amountText}
-            selectTextOnFocus
-            onChangeText={amount.setAmountText}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-          />
-        </Stack>
-        {amount.portions.length > 1 && (
-          <Stack flex={!isNarrow && 2}>
-            <SelectInput
-              label="Serving size"
-              options={amount.portions.map((portion, index) => ({
-                value: index,
-                label: formatPortion(portion),
-              }))}
-              value={amount.portionIndex}
-              onChange={amount.selectPortion}
+      <FieldFrame label="Amount" isLabelHidden error={error}>
+        <Row stacksWhenNarrow align="start">
+          <Stack flex={!isNarrow}>
+            <NumberInput
+              label={isByWeight ? 'Grams' : 'Servings'}
+              value={amount.amountText}
+              selectTextOnFocus
+              onChangeText={amount.setAmountText}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
             />
           </Stack>
-        )}
-      </Row>
-      {error ? (
-        <StyledText role="alert" color="danger">
-          {error}
-        </StyledText>
-      ) : null}
+          {amount.portions.length > 1 && (
+            <Stack flex={!isNarrow && 2}>
+              <SelectInput
+                label="Serving size"
+                options={amount.portions.map((portion, index) => ({
+                  value: index,
+                  label: formatPortion(portion),
+                }))}
+                value={amount.portionIndex}
+                onChange={amount.selectPortion}
+              />
+            </Stack>
+          )}
+        </Row>
+      </FieldFrame>
+      {servings.isValid && <ServingTiles serving={serving} servings={servings.value} />}
     </Stack>
   );
 }

@@ -2,10 +2,16 @@ import type { ReactElement } from 'react';
 
 import { useAccount } from '../../../lib/accounts/useAccount';
 import { useRecords } from '../../../lib/accounts/useRecords';
+import { ActionButton } from '../../ui/ActionButton';
 import { IconButton } from '../../ui/IconButton';
 import { useToast } from '../../ui/ToastHost';
 
-export function FavouriteButton({ foodId }: { foodId: string }): ReactElement {
+interface FavouriteButtonProps {
+  foodId: string;
+  hasLabel?: boolean;
+}
+
+export function FavouriteButton({ foodId, hasLabel }: FavouriteButtonProps): ReactElement {
   const { store } = useAccount();
   const showToast = useToast();
   const favourite = useRecords('favouriteFoods').find((record) => record.foodId === foodId);
@@ -20,11 +26,18 @@ export function FavouriteButton({ foodId }: { foodId: string }): ReactElement {
     }
   }
 
-  return (
-    <IconButton
-      icon={favourite ? 'heart' : 'heart-outline'}
-      label={favourite ? 'Remove from favourites' : 'Add to favourites'}
+  const icon = favourite ? 'heart' : 'heart-outline';
+  const label = favourite ? 'Remove from favourites' : 'Add to favourites';
+  return hasLabel ? (
+    <ActionButton
+      icon={icon}
+      label={favourite ? 'In favourites' : 'Favourite'}
+      aria-label={label}
+      variant="text"
+      isCompact
       onPress={toggleFavourite}
     />
+  ) : (
+    <IconButton icon={icon} label={label} onPress={toggleFavourite} />
   );
 }

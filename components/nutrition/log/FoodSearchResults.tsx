@@ -21,6 +21,7 @@ import { ActionButton } from '../../ui/ActionButton';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListCard } from '../../ui/ListCard';
 import { SectionLabel } from '../../ui/SectionLabel';
+import { Stack } from '../../ui/Stack';
 import { StyledText } from '../../ui/StyledText';
 import { ContentStatus } from '../ContentStatus';
 
@@ -58,7 +59,7 @@ export const FoodSearchResults = memo(function FoodSearchResults({
   const customResult = searchFoods(customIndex, query);
   const catalogResult =
     index && searchFoods(index, query, createPersonalRanking(familiarFoodIds, diet));
-  const isCustomMatchWeaker =
+  const isCustomMatchRankedLower =
     customResult.isApproximate &&
     catalogResult?.isApproximate === false &&
     catalogResult.sections.length > 0;
@@ -69,7 +70,7 @@ export const FoodSearchResults = memo(function FoodSearchResults({
   }
 
   const sections = [
-    ...(isCustomMatchWeaker ? [] : customResult.sections).map(({ foods }) => ({
+    ...(isCustomMatchRankedLower ? [] : customResult.sections).map(({ foods }) => ({
       title: 'My foods',
       selections: foods.map((food) => createSelection(convertCustomFood(food))),
     })),
@@ -94,8 +95,9 @@ export const FoodSearchResults = memo(function FoodSearchResults({
   );
 
   if (index && sections.length === 0) {
+    // The stack keeps the message at the top, above the keyboard.
     return (
-      <>
+      <Stack gap="none">
         <EmptyState
           drawing="search"
           title="No match"
@@ -103,7 +105,7 @@ export const FoodSearchResults = memo(function FoodSearchResults({
           action={addAction}
         />
         {quickCarbsButton}
-      </>
+      </Stack>
     );
   }
   return (
@@ -122,9 +124,11 @@ export const FoodSearchResults = memo(function FoodSearchResults({
         </Fragment>
       ))}
       {!index && (
-        <ContentStatus contentName="food list" hasError={hasCatalogError} retry={retryCatalog} />
+        <Stack>
+          <ContentStatus contentName="food list" hasError={hasCatalogError} retry={retryCatalog} />
+          {quickCarbsButton}
+        </Stack>
       )}
-      {!index && quickCarbsButton}
       <ActionButton variant="secondary" {...addAction} />
     </>
   );

@@ -6,12 +6,12 @@ import {
   type InitialAmount,
   type LoggableFood,
 } from '../../../lib/nutrition/loggableFoods';
-import { scaleNutrients } from '../../../lib/nutrition/portions';
 import { useFoodAmount } from '../../../lib/nutrition/useFoodAmount';
+import { Divider } from '../../ui/Divider';
 import { Row } from '../../ui/Row';
+import { Stack } from '../../ui/Stack';
 import { StyledText } from '../../ui/StyledText';
 import { MealResponseNotice } from '../insights/MealResponseNotice';
-import { NutrientTiles } from '../NutrientTiles';
 
 import { AmountFields } from './AmountFields';
 import { FavouriteButton } from './FavouriteButton';
@@ -44,7 +44,6 @@ export function FoodSheet({
   const [isLowTreatment, setIsLowTreatment] = useState(isLikelyTreatment);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { serving, servings } = amount;
-  const nutrients = scaleNutrients(serving, servings.isValid ? servings.value : 0);
 
   function submitFood(): void {
     setIsSubmitted(true);
@@ -56,25 +55,18 @@ export function FoodSheet({
   );
   const details = (
     <>
-      {!isLowTreatment && !isLowActive && suggestions}
-      {servings.isValid && (
-        <NutrientTiles
-          gramsByLabel={{
-            Weight: (serving.servingG ?? 0) * servings.value,
-            Fibre: nutrients.fiberG,
-            Protein: nutrients.proteinG,
-            Fat: nutrients.fatG,
-          }}
-        />
-      )}
-      <Row>
-        <StyledText flex variant="caption">
-          {food.isEstimate && 'An estimate: recipes and portions vary. '}
-          Source: {food.source ?? 'your earlier entry'}.
-        </StyledText>
-        <FavouriteButton foodId={food.foodId} />
-      </Row>
-      {!isLikelyTreatment && treatmentToggle}
+      <Divider />
+      <Stack gap="none">
+        <Row wraps justify="between" gap="none">
+          <FavouriteButton foodId={food.foodId} hasLabel />
+          {!isLowTreatment && !isLowActive && suggestions}
+        </Row>
+        {!isLikelyTreatment && treatmentToggle}
+      </Stack>
+      <StyledText variant="caption">
+        {food.isEstimate && 'An estimate: recipes and portions vary. '}
+        Source: {food.source ?? 'your earlier entry'}.
+      </StyledText>
     </>
   );
 

@@ -121,8 +121,7 @@ export function LogFoodScreen({ meal, date }: LogFoodParameters): ReactElement {
       />
       <SavedFoods
         listName={listName}
-        recentLogs={recentLogs}
-        foodsById={catalog.foodsById}
+        catalog={catalog}
         onListChange={setListName}
         onSelect={selectFood}
       />

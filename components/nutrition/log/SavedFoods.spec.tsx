@@ -46,3 +46,14 @@ it("logs the slot's planned meal at its planned portion", async () => {
   await pressControl('Add to breakfast');
   expect(screen.getByText('75 of 160 g carbs')).toBeOnTheScreen();
 });
+
+it('explains that favourites need the catalog, and does not call the list empty', async () => {
+  const favouriteFoods = [{ id: 'dish:chicken-rice', foodId: 'dish:chicken-rice' }];
+  await renderNutrition({
+    route,
+    records: { favouriteFoods },
+    handlers: { 'GET /foods': () => ({ status: 500 }) },
+  });
+  await pressControl('Favourites', 'tab');
+  expect(await screen.findByText('We could not download the food list.')).toBeOnTheScreen();
+});

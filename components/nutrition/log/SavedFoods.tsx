@@ -2,15 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useRecords } from '../../../lib/accounts/useRecords';
-import type { Food } from '../../../lib/api/generated';
-import { listRecentFoods, type FoodLogRecord } from '../../../lib/nutrition/foodLogs';
+import { listRecentFoods } from '../../../lib/nutrition/foodLogs';
 import { convertCustomFood } from '../../../lib/nutrition/loggableFoods';
 import { pickServing } from '../../../lib/nutrition/portions';
+import { useRecentLogs } from '../../../lib/nutrition/useFamiliarFoods';
+import type { FoodCatalogResult } from '../../../lib/nutrition/useFoodCatalog';
 import { useFoodLookup } from '../../../lib/nutrition/useFoodLookup';
 import { EmptyState } from '../../ui/EmptyState';
+import { ErrorState } from '../../ui/ErrorState';
 import { IconButton } from '../../ui/IconButton';
 import { ListCard } from '../../ui/ListCard';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Skeleton } from '../../ui/Skeleton';
+import { ContentStatus } from '../ContentStatus';
 import { RecordSyncLabel } from '../RecordSyncLabel';
 
 import type { FoodSelection } from './FoodSheet';
@@ -25,15 +29,14 @@ const LIST_OPTIONS = [
 export type SavedListName = (typeof LIST_OPTIONS)[number]['value'];
 
 const EMPTY_MESSAGES: Record<SavedListName, string> = {
-  recent: 'Search above for your first food. What you log will wait here for next time.',
+  recent: 'Search above. Foods you log will wait here for next time.',
   favourites: 'Open any food and tap the heart to keep it here.',
   custom: 'Tap “New food” to add one from its label.',
 };
 
 interface SavedFoodsProps {
   listName: SavedListName;
-  recentLogs: readonly FoodLogRecord[];
-  foodsById: ReadonlyMap<string, Food>;
+  catalog: FoodCatalogResult;
   onListChange: (listName: SavedListName) => void;
   onSelect: (selection: FoodSelection) => void;
 }
@@ -44,14 +47,14 @@ function sortByName(selections: FoodSelection[]): FoodSelection[] {
 
 export function SavedFoods({
   listName,
-  recentLogs,
-  foodsById,
+  catalog,
   onListChange,
   onSelect,
 }: SavedFoodsProps): ReactElement {
   const favourites = useRecords('favouriteFoods');
   const customFoods = useRecords('customFoods');
-  const findFood = useFoodLookup(foodsById);
+  const findFood = useFoodLookup(catalog.foodsById);
+  const { records: recentLogs, isLoading, hasError, retry } = useRecentLogs();
 
   const listBuilders: Record<SavedListName, () => FoodSelection[]> = {
     recent: () =>
@@ -72,6 +75,18 @@ export function SavedFoods({
   };
   const selections = listBuilders[listName]();
 
+  function renderPlaceholder(): ReactElement {
+    if (listName === 'recent' && isLoading) return <Skeleton />;
+    if (listName === 'recent' && hasError)
+      return <ErrorState message="We could not open your recent foods." onRetry={retry} />;
+    if (listName === 'favourites' && favourites.length > 0 && !catalog.content) {
+      return (
+        <ContentStatus contentName="food list" hasError={catalog.hasError} retry={catalog.retry} />
+      );
+    }
+    return <EmptyState drawing="food" message={EMPTY_MESSAGES[listName]} />;
+  }
+
   return (
     <>
       <SegmentedControl
@@ -81,7 +96,7 @@ export function SavedFoods({
         onChange={onListChange}
       />
       {selections.length === 0 ? (
-        <EmptyState drawing="food" message={EMPTY_MESSAGES[listName]} />
+        renderPlaceholder()
       ) : (
         <ListCard>
           {selections.map((selection) => {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useMemberProfile } from '../../../lib/accounts/useAccount';
 import type { Meal, Recipe } from '../../../lib/api/generated';
-import { formatGrams, formatKcal } from '../../../lib/nutrition/formatFood';
+import { formatGrams, formatKcal, joinDetails } from '../../../lib/nutrition/formatFood';
 import { convertRecipe, RECIPE_SERVING_LABEL } from '../../../lib/nutrition/loggableFoods';
 import {
   getMinDailyKcal,
@@ -52,7 +52,7 @@ function DaySummary({ day }: { day: PlannedMeal[] }): ReactElement {
   return (
     <>
       <StyledText variant="caption" align="center">
-        {formatGrams(sumPlannedCarbs(day))} carbs planned · {formatKcal(kcal)}
+        {joinDetails(`${formatGrams(sumPlannedCarbs(day))} carbs planned`, formatKcal(kcal))}
       </StyledText>
       {isComplete && !meetsCarbTarget(day, dailyCarbG) && (
         <Notice

@@ -14,7 +14,6 @@ import { RECIPE_TAG_LABELS } from '../../../lib/nutrition/recipes';
 import { formatCookingAmount, scaleIngredients } from '../../../lib/nutrition/shoppingList';
 import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { Divider } from '../../ui/Divider';
-import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { StatusBadge } from '../../ui/StatusBadge';
@@ -24,6 +23,7 @@ import { StyledText } from '../../ui/StyledText';
 import { SurfaceCard } from '../../ui/SurfaceCard';
 import { CarbCutCaution } from '../CarbCutCaution';
 import { MealResponseNotice } from '../insights/MealResponseNotice';
+import { NumberedSteps } from '../NumberedSteps';
 import { NutrientTiles } from '../NutrientTiles';
 
 import { RecipePlate } from './RecipePlate';
@@ -81,7 +81,13 @@ export function RecipeDetails({ recipe, plannedServings }: RecipeDetailsProps): 
         />
         <Divider />
         {scaleIngredients(recipe, servings).map((ingredient) => (
-          <Row key={ingredient.key} stacksWhenNarrow align="start" gap="xs" accessible>
+          <Row
+            key={ingredient.key}
+            stacksWhenNarrow
+            align="start"
+            gap={isNarrow ? 'none' : 'xs'}
+            accessible
+          >
             <StyledText flex={!isNarrow}>{ingredient.name}</StyledText>
             <StyledText color="textSecondary">{formatCookingAmount(ingredient)}</StyledText>
           </Row>
@@ -98,14 +104,7 @@ export function RecipeDetails({ recipe, plannedServings }: RecipeDetailsProps): 
       </SurfaceCard>
 
       <SectionLabel>Method</SectionLabel>
-      <SurfaceCard gap="md">
-        {recipe.steps.map((step, index) => (
-          <Row key={step} align="start" accessible>
-            <IconTile text={String(index + 1)} tone="food" />
-            <StyledText flex>{step}</StyledText>
-          </Row>
-        ))}
-      </SurfaceCard>
+      <NumberedSteps steps={recipe.steps} />
     </>
   );
 }

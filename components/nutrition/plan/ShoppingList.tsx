@@ -4,18 +4,12 @@ import { Share } from 'react-native';
 import { useLocalValue } from '../../../lib/accounts/useAccount';
 import type { RecipeIngredient } from '../../../lib/api/generated';
 import type { PlannedMeal } from '../../../lib/nutrition/mealPlanner';
-import {
-  buildShoppingList,
-  formatShoppingAmount,
-  formatShoppingList,
-} from '../../../lib/nutrition/shoppingList';
+import { buildShoppingList, formatShoppingList } from '../../../lib/nutrition/shoppingList';
 import type { LocalValue } from '../../../lib/store/openLocalState';
-import { useTheme } from '../../../lib/theme/ThemeProvider';
 import { formatLocalDate } from '../../../lib/time/formatTime';
 import { getWeekRange, type LocalDate } from '../../../lib/time/localDate';
 import { useToday } from '../../../lib/time/useClock';
 import { ActionButton } from '../../ui/ActionButton';
-import { CheckboxRow } from '../../ui/CheckboxRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListCard } from '../../ui/ListCard';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -23,6 +17,8 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { StyledText } from '../../ui/StyledText';
 import { SurfaceCard } from '../../ui/SurfaceCard';
 import { useToast } from '../../ui/ToastHost';
+
+import { ShoppingItemRow } from './ShoppingItemRow';
 
 /** The grams ticked off, by `<Monday>/<ingredient key>`. A plan that needs more unticks the item. */
 const BOUGHT_GRAMS: LocalValue<Record<string, number | undefined>> = {
@@ -43,7 +39,6 @@ export function ShoppingList({
   onOpenPlan,
 }: ShoppingListProps): ReactElement {
   const today = useToday();
-  const { isNarrow } = useTheme();
   const showToast = useToast();
   const [boughtGrams, setBoughtGrams] = useLocalValue(BOUGHT_GRAMS);
   const upcomingMeals = meals.filter(({ date }) => date >= today);
@@ -92,29 +87,30 @@ export function ShoppingList({
         <StyledText variant="caption">
           For one person, from {formatLocalDate(upcomingMeals[0].date, 'EEEE d MMMM')}
         </StyledText>
+        <ActionButton
+          label="Share what is left"
+          icon="share-outline"
+          variant="secondary"
+          isCompact
+          isDisabled={boughtCount === items.length}
+          onPress={shareList}
+        />
       </SurfaceCard>
       {sections.map((section) => (
         <Fragment key={section.title}>
           <SectionLabel>{section.title}</SectionLabel>
           <ListCard>
             {section.items.map((item) => (
-              <CheckboxRow
+              <ShoppingItemRow
                 key={item.key}
-                label={`${item.name}${isNarrow ? '\n' : ' · '}${formatShoppingAmount(item)}`}
-                value={isBought(item)}
-                onChange={() => toggleItem(item)}
+                item={item}
+                isBought={isBought(item)}
+                onToggle={() => toggleItem(item)}
               />
             ))}
           </ListCard>
         </Fragment>
       ))}
-      <ActionButton
-        label="Share what is left"
-        icon="share-outline"
-        variant="secondary"
-        isDisabled={boughtCount === items.length}
-        onPress={shareList}
-      />
     </>
   );
 }

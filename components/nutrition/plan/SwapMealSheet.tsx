@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { formatGrams } from '../../../lib/nutrition/formatFood';
 import { sumPlannedCarbs, type PlannedMeal } from '../../../lib/nutrition/mealPlanner';
 import { BottomSheet } from '../../ui/BottomSheet';
+import { Divider } from '../../ui/Divider';
 import { Stack } from '../../ui/Stack';
 import { StyledText } from '../../ui/StyledText';
 
@@ -26,20 +27,22 @@ export function SwapMealSheet({
 }: SwapMealSheetProps): ReactElement {
   return (
     <BottomSheet isOpen title={title} onClose={onClose}>
-      <StyledText color="textSecondary">Each portion is sized for the rest of your day.</StyledText>
+      <StyledText color="textSecondary">Portions fit the rest of your day.</StyledText>
       <Stack gap="none">
         {alternatives.map((alternative) => (
-          <RecipeRow
-            key={alternative.recipe.id}
-            recipe={alternative.recipe}
-            servings={alternative.servings}
-            status={
-              <StyledText variant="caption" color="food" isBold>
-                Day total {formatGrams(sumPlannedCarbs([...otherMeals, alternative]))}
-              </StyledText>
-            }
-            onPress={() => onSelect(alternative)}
-          />
+          <Fragment key={alternative.recipe.id}>
+            <Divider />
+            <RecipeRow
+              recipe={alternative.recipe}
+              servings={alternative.servings}
+              status={
+                <StyledText variant="caption" color="food" isBold>
+                  Day total {formatGrams(sumPlannedCarbs([...otherMeals, alternative]))}
+                </StyledText>
+              }
+              onPress={() => onSelect(alternative)}
+            />
+          </Fragment>
         ))}
       </Stack>
     </BottomSheet>

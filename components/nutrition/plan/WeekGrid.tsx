@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatGrams } from '../../../lib/nutrition/formatFood';
 import type { PlannedMeal } from '../../../lib/nutrition/mealPlanner';
@@ -24,7 +24,9 @@ interface WeekGridProps {
 export function WeekGrid({ dates, meals }: WeekGridProps): ReactElement {
   const { colors, fontScale } = useTheme();
   const dayColumn = { width: sizes.tile * fontScale };
-  const mealColumn = { width: sizes.drawing * fontScale };
+  // At large text, one whole meal still fits beside its day.
+  const maxMealWidth = useWindowDimensions().width - dayColumn.width - spacing.md - spacing.xl;
+  const mealColumn = { width: Math.min(sizes.drawing * fontScale, maxMealWidth) };
 
   function renderCell(date: LocalDate, plannedMeal: PlannedMeal): ReactElement {
     const { meal, recipe, servings } = plannedMeal;
@@ -36,7 +38,7 @@ export function WeekGrid({ dates, meals }: WeekGridProps): ReactElement {
         onPress={() => openPlannedMeal(plannedMeal)}
         style={[styles.cell, mealColumn, { backgroundColor: colors.card }]}
       >
-        <StyledText variant="caption" color="textPrimary" numberOfLines={3}>
+        <StyledText variant="caption" color="textPrimary">
           {recipe.title}
         </StyledText>
         <StyledText variant="caption" color="food" isBold>
