@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { GlucoseUnit, OffScaleDisplay } from '../../lib/api/generated';
-import { findEntryConcern } from '../../lib/glucose/glucoseEntry';
+import { findEntryWarning } from '../../lib/glucose/glucoseEntry';
 import { useGuidance } from '../../lib/glucose/useGlucose';
 import { Notice } from '../ui/Notice';
 import { StyledText } from '../ui/StyledText';
@@ -21,11 +21,11 @@ export function EntryAdvice({
   onOpenGuidance,
 }: EntryAdviceProps): ReactElement | null {
   const { entry } = useGuidance().text;
-  const concern = findEntryConcern(valueText, unit);
-  if (!concern) return null;
+  const warning = findEntryWarning(valueText, unit);
+  if (!warning) return null;
   const otherUnitNotice = <Notice icon="swap-horizontal" message={entry.otherUnit} />;
 
-  if (concern.kind === 'ambiguousUnit') {
+  if (warning.kind === 'ambiguousUnit') {
     return (
       <>
         <StyledText isBold role="heading">
@@ -36,15 +36,15 @@ export function EntryAdvice({
       </>
     );
   }
-  const isBelow = concern.kind === 'belowRange';
+  const isBelow = warning.kind === 'belowRange';
   return (
     <>
-      {concern.fitsOtherUnit && otherUnitNotice}
+      {warning.fitsOtherUnit && otherUnitNotice}
       <Notice
         tone={isBelow ? 'low' : 'veryHigh'}
         icon="warning"
-        title={entry[concern.kind].title}
-        message={entry[concern.kind].text}
+        title={entry[warning.kind].title}
+        message={entry[warning.kind].text}
         action={{
           label: 'See what to do',
           onPress: () => onOpenGuidance(isBelow ? 'lo' : 'hi'),

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import type { OffScaleDisplay } from '../../lib/api/generated';
 import { isLowGlucose } from '../../lib/glucose/classifyGlucose';
-import { findEntryConcern } from '../../lib/glucose/glucoseEntry';
+import { findEntryWarning } from '../../lib/glucose/glucoseEntry';
 import { GLUCOSE_CONTEXT_LABELS, type GlucoseReading } from '../../lib/glucose/glucoseReading';
 import { GLUCOSE_UNIT_LABELS, parseGlucose } from '../../lib/glucose/glucoseUnits';
 import { OFF_SCALE_LABELS } from '../../lib/glucose/meterReading';
@@ -29,7 +29,7 @@ const CONTEXT_OPTIONS = (
 
 /** Adds a reading, or edits `original`. */
 export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactElement {
-  const { form, unit, saveResult, deleteReading } = useGlucoseForm(original);
+  const { form, unit, saveResult, removeMeterReading } = useGlucoseForm(original);
   const { control, handleSubmit, getValues, trigger, formState } = form;
   const { text } = useGuidance();
   const [refusedText, setRefusedText] = useState('');
@@ -60,7 +60,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
       const valueMgdl = getParsedValue(parseGlucose(valueText, unit, original?.valueMgdl));
       const needsUnitCheck =
         valueMgdl !== original?.valueMgdl &&
-        findEntryConcern(valueText, unit)?.kind === 'ambiguousUnit';
+        findEntryWarning(valueText, unit)?.kind === 'ambiguousUnit';
       if (needsUnitCheck) setIsCheckingUnit(true);
       else await saveValue(valueMgdl);
     },
@@ -125,7 +125,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
           label="Delete reading"
           icon="trash-outline"
           variant="dangerText"
-          onPress={() => deleteReading(original)}
+          onPress={() => removeMeterReading(original)}
         />
       ) : (
         <Row wraps justify="around" gap="xs">

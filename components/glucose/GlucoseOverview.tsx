@@ -15,9 +15,6 @@ import type { DateRange } from '../../lib/time/localDate';
 import { ChartCard, DAY_RANGE_OPTIONS } from '../charts/ChartCard';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomSheet } from '../ui/BottomSheet';
-import { ErrorState } from '../ui/ErrorState';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { SurfaceCard } from '../ui/SurfaceCard';
 
 import { FeedbackDistribution } from './FeedbackDistribution';
 import { GlucosePatterns } from './GlucosePatterns';
@@ -50,21 +47,6 @@ export function GlucoseOverview({
     };
   }, [context, range, records, unit]);
 
-  // `records` then holds only the recent days, so its figures would be wrong for the range.
-  if (hasError) {
-    return (
-      <SurfaceCard>
-        <SegmentedControl
-          label="Chart range"
-          options={DAY_RANGE_OPTIONS}
-          value={dayCount}
-          onChange={onDayCountChange}
-        />
-        <ErrorState message="We could not open your older readings." onRetry={retry} />
-      </SurfaceCard>
-    );
-  }
-
   const figures = statistics
     ? [
         {
@@ -86,6 +68,8 @@ export function GlucoseOverview({
       summary={statistics ? describeGlucoseChart(statistics, dayCount, unit) : ''}
       drawing="glucose"
       isLoading={isLoading}
+      hasError={hasError}
+      onRetry={retry}
     >
       {statistics && <FeedbackDistribution counts={statistics.feedbackCounts} />}
       {!context && <OffScaleNote readings={records} />}

@@ -16,7 +16,7 @@ import { useGlucoseForm } from './useGlucoseForm';
 
 /** Edits the time and note of a LO or HI. */
 export function OffScaleEditForm({ original }: { original: OffScaleReading }): ReactElement {
-  const { form, saveResult, deleteReading } = useGlucoseForm(original);
+  const { form, saveResult, removeMeterReading } = useGlucoseForm(original);
   const { tone } = getGlucoseStatus(original);
   return (
     <PageContainer
@@ -43,7 +43,7 @@ export function OffScaleEditForm({ original }: { original: OffScaleReading }): R
         label="Delete reading"
         icon="trash-outline"
         variant="dangerText"
-        onPress={() => deleteReading(original)}
+        onPress={() => removeMeterReading(original)}
       />
     </PageContainer>
   );

@@ -40,7 +40,7 @@ export function OffScaleGuidance({
   const [isSaving, setIsSaving] = useState(false);
   useHardwareBack(onBack);
 
-  async function saveReading(): Promise<void> {
+  async function submitReading(): Promise<void> {
     setIsSaving(true);
     await onSave?.();
     setIsSaving(false);
@@ -56,7 +56,7 @@ export function OffScaleGuidance({
             label={isLow && !hasEditedTime ? 'Save LO and start timer' : `Save ${label}`}
             icon="checkmark"
             isLoading={isSaving}
-            onPress={saveReading}
+            onPress={submitReading}
           />
         )
       }

@@ -33,7 +33,7 @@ interface GlucoseFormController {
   unit: GlucoseUnit;
   /** Saves `result` with the form's time and note, then leaves. Resolves to false if the write fails. */
   saveResult: (result: ReadingResult) => Promise<boolean>;
-  deleteReading: (reading: MeterReading) => Promise<void>;
+  removeMeterReading: (reading: MeterReading) => Promise<void>;
 }
 
 function hasEqualFeedback(first: MeterReading, second: MeterReading): boolean {
@@ -89,11 +89,11 @@ export function useGlucoseForm(original?: MeterReading): GlucoseFormController {
     return true;
   }
 
-  async function deleteReading(reading: MeterReading): Promise<void> {
+  async function removeMeterReading(reading: MeterReading): Promise<void> {
     allowLeave();
     navigateBack();
     await deleteRecord(reading);
   }
 
-  return { form, unit, saveResult, deleteReading };
+  return { form, unit, saveResult, removeMeterReading };
 }

@@ -4,7 +4,6 @@ import { useAccount } from '../../lib/accounts/useAccount';
 import { exportData } from '../../lib/reports/exportData';
 import { useFileShare } from '../../lib/reports/useFileShare';
 import { useIsOnline } from '../../lib/services/ServicesContext';
-import { ActionButton } from '../ui/ActionButton';
 import { ListCard } from '../ui/ListCard';
 import { ListItem, type ListItemProps } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
@@ -13,7 +12,7 @@ import { SectionLabel } from '../ui/SectionLabel';
 import { StyledText } from '../ui/StyledText';
 
 import { IncompleteHistoryNotice } from './IncompleteHistoryNotice';
-import { ShareFailureNotice } from './ShareFailureNotice';
+import { ShareFooter } from './ShareFooter';
 
 const CONTENTS: ListItemProps[] = [
   { icon: 'water', tone: 'brand', title: 'Glucose', subtitle: 'Every reading, with your notes' },
@@ -61,15 +60,12 @@ export function DataExportScreen(): ReactElement {
     <PageContainer
       title="Export my data"
       footer={
-        <>
-          {failure && <ShareFailureNotice failure={failure} />}
-          <ActionButton
-            label="Export as CSV"
-            icon="share-outline"
-            isLoading={isBusy}
-            onPress={shareExport}
-          />
-        </>
+        <ShareFooter
+          label="Export as CSV"
+          isBusy={isBusy}
+          failure={failure}
+          onShare={shareExport}
+        />
       }
     >
       <Notice

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatUnbrokenPeriod } from '../../lib/reports/formatReport';
+import { formatNonBreakingPeriod } from '../../lib/reports/formatReport';
 import { useReportSummary } from '../../lib/reports/useReportSummary';
 import type { DateRange } from '../../lib/time/localDate';
 import { ErrorState } from '../ui/ErrorState';
@@ -34,7 +34,7 @@ export function ReportPreviewCard({
         onChange={onDayCountChange}
       />
       <StyledText variant="caption" align="center">
-        {formatUnbrokenPeriod(range)}
+        {formatNonBreakingPeriod(range)}
       </StyledText>
       {hasError && <ErrorState message="We could not open your entries." onRetry={retry} />}
       {!hasError &&

@@ -12,7 +12,6 @@ import {
 import { useFileShare } from '../../lib/reports/useFileShare';
 import { getTrailingRange } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
-import { ActionButton } from '../ui/ActionButton';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { Notice } from '../ui/Notice';
@@ -23,7 +22,7 @@ import { IncompleteHistoryNotice } from './IncompleteHistoryNotice';
 import { PastReports } from './PastReports';
 import { ReportFields } from './ReportFields';
 import { ReportPreviewCard } from './ReportPreviewCard';
-import { ShareFailureNotice } from './ShareFailureNotice';
+import { ShareFooter } from './ShareFooter';
 
 export function ReportsScreen(): ReactElement {
   const account = useAccount();
@@ -46,15 +45,12 @@ export function ReportsScreen(): ReactElement {
     <PageContainer
       title="Reports"
       footer={
-        <>
-          {failure && <ShareFailureNotice failure={failure} />}
-          <ActionButton
-            label="Create and share PDF"
-            icon="share-outline"
-            isLoading={isBusy}
-            onPress={shareNewReport}
-          />
-        </>
+        <ShareFooter
+          label="Create and share PDF"
+          isBusy={isBusy}
+          failure={failure}
+          onShare={shareNewReport}
+        />
       }
     >
       <Notice

@@ -91,6 +91,7 @@ test('LO and HI in the history', async ({ page }) => {
     offScaleReadings: [{ display: 'lo', takenAt, lowCause: 'late_meal' }],
   };
   await openApp(page, { user: await createMember({}, records), route: '/vitals' });
+  await page.getByText('The meter showed LO once').waitFor();
   await navigateTo(page, '/glucose/new');
   await page.getByRole('button', { name: 'My meter says HI' }).click();
   await page.getByRole('button', { name: 'Save HI' }).click();

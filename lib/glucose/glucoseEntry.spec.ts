@@ -1,7 +1,7 @@
 import { getTestInstant } from '../../test/glucoseFactories';
 import { HOUR_MS } from '../time/localDate';
 
-import { findEntryConcern, suggestContext, validateTakenAt } from './glucoseEntry';
+import { findEntryWarning, suggestContext, validateTakenAt } from './glucoseEntry';
 
 it.each([
   ['20', 'mgdl', { kind: 'ambiguousUnit' }],
@@ -15,8 +15,8 @@ it.each([
   ['0.9', 'mmol', { kind: 'belowRange', fitsOtherUnit: false }],
   ['700', 'mgdl', { kind: 'aboveRange', fitsOtherUnit: false }],
   ['12abc', 'mgdl', null],
-])('finds the concern for "%s" %s', (text, unit, expectedConcern) => {
-  expect(findEntryConcern(text, unit)).toEqual(expectedConcern);
+])('finds the warning for "%s" %s', (text, unit, expectedWarning) => {
+  expect(findEntryWarning(text, unit)).toEqual(expectedWarning);
 });
 
 it('accepts the current instant', () => {
@@ -38,13 +38,13 @@ it.each([
   [{ timeOfDay: '14:05' }, 'after_meal'],
   [{ timeOfDay: '22:30' }, 'bedtime'],
   [{ timeOfDay: '03:00' }, 'random'],
-])('suggests the context for %j as %s', (clues, expectedContext) => {
+])('suggests the context for %j as %s', (contextInput, expectedContext) => {
   expect(
     suggestContext({
       sinceLastMealMs: null,
       hasFastingReadingToday: false,
       isRecheck: false,
-      ...clues,
+      ...contextInput,
     }),
   ).toBe(expectedContext);
 });

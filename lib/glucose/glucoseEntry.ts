@@ -11,11 +11,11 @@ const AFTER_MEAL_START_MS = 15 * MINUTE_MS;
 const AFTER_MEAL_END_MS = 3 * HOUR_MS;
 const FASTING_DURATION_MS = 8 * HOUR_MS;
 
-export type EntryConcern =
+export type EntryWarning =
   { kind: 'ambiguousUnit' } | { kind: 'belowRange' | 'aboveRange'; fitsOtherUnit: boolean };
 
-/** Returns the safety concern that typed text raises, whether or not it is a valid reading. */
-export function findEntryConcern(text: string, unit: GlucoseUnit): EntryConcern | null {
+/** Returns the safety warning that typed text raises, whether or not it is a valid reading. */
+export function findEntryWarning(text: string, unit: GlucoseUnit): EntryWarning | null {
   const result = parseNumber(text, { minimum: 0, maximum: Infinity });
   if (!result.isValid) return null;
   const { value } = result;
@@ -38,7 +38,7 @@ export function validateTakenAt(takenAt: Date, now: Date): true | string {
   return takenAt <= now || 'That time has not happened yet. Choose now or earlier.';
 }
 
-export interface ContextClues {
+export interface ContextInput {
   timeOfDay: TimeOfDay;
   /** Null when no meal is logged. */
   sinceLastMealMs: number | null;
@@ -52,7 +52,7 @@ export function suggestContext({
   sinceLastMealMs,
   hasFastingReadingToday,
   isRecheck,
-}: ContextClues): GlucoseContext {
+}: ContextInput): GlucoseContext {
   const elapsedMs = sinceLastMealMs ?? Infinity;
   const isBetween = (start: TimeOfDay, end: TimeOfDay): boolean =>
     timeOfDay >= start && timeOfDay < end;

@@ -13,7 +13,7 @@ import { classifyReading, getComparableMgdl, isMeasured, type MeterReading } fro
 export const MINIMUM_VARIABILITY_COUNT = 30;
 
 /** Six-hour periods from local midnight. */
-export const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
+const DAY_PERIODS = ['night', 'morning', 'afternoon', 'evening'] as const;
 export type DayPeriod = (typeof DAY_PERIODS)[number];
 
 /**

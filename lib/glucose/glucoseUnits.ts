@@ -11,7 +11,7 @@ export const GLUCOSE_INPUT_RULES: Record<GlucoseUnit, NumberRules> = {
 };
 
 /** Returns the integer that is stored and classified. */
-export function convertToMgdl(value: number, unit: GlucoseUnit): number {
+function convertToMgdl(value: number, unit: GlucoseUnit): number {
   return Math.round(unit === 'mmol' ? value * MGDL_PER_MMOL : value);
 }
 

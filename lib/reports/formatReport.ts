@@ -24,7 +24,7 @@ export function formatPeriod({ startDate, endDate }: DateRange): string {
 }
 
 /** `formatPeriod` for a screen: a line can break only between the two dates. */
-export function formatUnbrokenPeriod(range: DateRange): string {
+export function formatNonBreakingPeriod(range: DateRange): string {
   return formatPeriod(range).replaceAll(' ', '\u00a0').replace('to\u00a0', 'to ');
 }
 

@@ -12,7 +12,7 @@ from coaching.rules.registry import RULES, RULES_BY_NAME, Rule, RuleKind
 from coaching.snapshot import Snapshot
 
 # A member with no entry for this long gets safety messages only, until they return.
-DORMANT_DAY_COUNT = 14
+INACTIVE_DAY_COUNT = 14
 REMINDER_SPACING_DAY_COUNT = 3
 MAX_BACKOFF_FACTOR = 4
 
@@ -62,7 +62,7 @@ def _is_allowed(rule: Rule, snapshot: Snapshot, last_posts: dict[str, RulePost])
     if rule.kind is RuleKind.SAFETY:
         return True
     last_entry_date = max([snapshot.start_date, *snapshot.entry_dates])
-    if snapshot.count_days_since(last_entry_date) >= DORMANT_DAY_COUNT:
+    if snapshot.count_days_since(last_entry_date) >= INACTIVE_DAY_COUNT:
         return False
     return all(
         _get_age_in_days(last_posts[other.name], snapshot) >= _get_spacing_in_days(other, rule)

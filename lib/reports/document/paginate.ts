@@ -22,9 +22,9 @@ export function paginateSections(sections: Section[], pageHeightPx: number): Blo
 
       units.forEach((blocks, unitIndex) => {
         const openingHeadings = groupIndex === 0 ? allHeadings : groupHeading;
-        const blocksInPlace = unitIndex === 0 ? [...openingHeadings, ...blocks] : blocks;
-        if (usedHeightPx === 0 || usedHeightPx + sumHeights(blocksInPlace) <= pageHeightPx) {
-          appendBlocks(blocksInPlace);
+        const blocksOnCurrentPage = unitIndex === 0 ? [...openingHeadings, ...blocks] : blocks;
+        if (usedHeightPx === 0 || usedHeightPx + sumHeights(blocksOnCurrentPage) <= pageHeightPx) {
+          appendBlocks(blocksOnCurrentPage);
         } else {
           pages.push([]);
           usedHeightPx = 0;

@@ -108,7 +108,7 @@ function listCarbEntries(foodLogs: FoodLogRecord[]): LogbookEntry[] {
   });
 }
 
-/** A dose is listed under its schedule date, with a remark if it was taken on another date. */
+/** A dose is listed under its schedule date, with a note if it was taken on another date. */
 function createInsulinEntry(log: DoseLog): LogbookEntry {
   const { status, medicationName, amount, localDate, utcOffsetMinutes } = log;
   const instant = log.takenAt ?? log.scheduledAt ?? localDate;
@@ -120,9 +120,9 @@ function createInsulinEntry(log: DoseLog): LogbookEntry {
     return { ...timeFields, value: '–', text: `${medicationName}, skipped` };
 
   const takenDate = getDateAtOffset(instant, utcOffsetMinutes);
-  const remark =
+  const dateNote =
     takenDate === localDate ? '' : ` (taken on ${formatLocalDate(takenDate, 'd MMM')})`;
-  return { ...timeFields, value: String(amount ?? '–'), text: medicationName + remark };
+  return { ...timeFields, value: String(amount ?? '–'), text: medicationName + dateNote };
 }
 
 /** Returns rows in time order. Entries of different columns share a row only within an hour. */

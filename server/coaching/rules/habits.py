@@ -71,7 +71,7 @@ def find_activity_goal_met(snapshot: Snapshot) -> Finding | None:
     return Finding("activity_goal_met", values, event_ids=[monday.isoformat()])
 
 
-def find_activity_behind(snapshot: Snapshot) -> Finding | None:
+def find_activity_shortfall(snapshot: Snapshot) -> Finding | None:
     """Only logged minutes show a shortfall. Steps may be partial, so they can only excuse one."""
     member = snapshot.member
     if snapshot.today.weekday() not in ACTIVITY_REMINDER_WEEKDAYS or snapshot.is_pregnant:

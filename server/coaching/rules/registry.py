@@ -51,7 +51,7 @@ RULES = [
     Rule("weight_change", UPDATE, weight.find_weight_change, 7),
     Rule("fasting_trend", UPDATE, glucose.find_fasting_trend, 14),
     Rule("activity_goal_met", UPDATE, habits.find_activity_goal_met, 14),
-    Rule("activity_behind", REMINDER, habits.find_activity_behind, 14),
+    Rule("activity_behind", REMINDER, habits.find_activity_shortfall, 14),
     Rule("lesson_waiting", REMINDER, programme.find_waiting_lesson, 7),
     Rule("meal_carbs", REMINDER, habits.find_meal_carbs, 14),
 ]
