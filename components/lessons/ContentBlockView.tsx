@@ -14,9 +14,31 @@ import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
 import { Diagram } from './artwork/Diagram';
-import { ComparisonBars, FigureTiles, SwapList } from './ContentIllustrations';
+import { ComparisonBars, FigureTiles, SwapTiles } from './ContentIllustrations';
+
+/** Sets each marker in the line of text, so that a narrow layout loses no width to an indent. */
+function InlineMarkerList({
+  items,
+  formatMarker,
+}: {
+  items: string[];
+  formatMarker: (index: number) => string;
+}): ReactElement {
+  return (
+    <Stack gap="md">
+      {items.map((item, index) => (
+        <StyledText key={item}>
+          <StyledText isBold color="brand">{`${formatMarker(index)}\u00a0`}</StyledText>
+          {item}
+        </StyledText>
+      ))}
+    </Stack>
+  );
+}
 
 function BulletList({ items }: { items: string[] }): ReactElement {
+  const { isNarrow } = useTheme();
+  if (isNarrow) return <InlineMarkerList items={items} formatMarker={() => '•'} />;
   return (
     <Stack>
       {items.map((item) => (
@@ -32,7 +54,8 @@ function BulletList({ items }: { items: string[] }): ReactElement {
 }
 
 function StepList({ items }: { items: string[] }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
+  if (isNarrow) return <InlineMarkerList items={items} formatMarker={(index) => `${index + 1}.`} />;
   return (
     <Stack>
       {items.map((item, index) => (
@@ -50,7 +73,7 @@ function StepList({ items }: { items: string[] }): ReactElement {
 }
 
 /** Reference text, so it is not announced as an alert as a `danger` notice would be. */
-function EmergencyNotice({ message }: { message: string }): ReactElement {
+function EmergencyBlock({ message }: { message: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <Stack style={[styles.emergency, { backgroundColor: colors.dangerTint }]}>
@@ -71,9 +94,9 @@ export function ContentBlockView({ block }: { block: ContentBlock }): ReactEleme
   if (block.bullets) return <BulletList items={block.bullets} />;
   if (block.steps) return <StepList items={block.steps} />;
   if (block.warning) return <Notice tone="warning" title="Stay safe" message={block.warning} />;
-  if (block.emergency) return <EmergencyNotice message={block.emergency} />;
+  if (block.emergency) return <EmergencyBlock message={block.emergency} />;
   if (block.figures) return <FigureTiles figures={block.figures} />;
-  if (block.swaps) return <SwapList swaps={block.swaps} />;
+  if (block.swaps) return <SwapTiles swaps={block.swaps} />;
   if (block.bars && block.unit) return <ComparisonBars bars={block.bars} unit={block.unit} />;
   if (block.diagram && block.legend) return <Diagram name={block.diagram} legend={block.legend} />;
   return null;

@@ -34,7 +34,7 @@ export function FigureTiles({ figures }: { figures: ContentFigure[] }): ReactEle
   );
 }
 
-export function SwapList({ swaps }: { swaps: ContentSwap[] }): ReactElement {
+export function SwapTiles({ swaps }: { swaps: ContentSwap[] }): ReactElement {
   const { colors } = useTheme();
   return (
     <Stack gap="xs">

@@ -12,6 +12,7 @@ import type { LocalDate } from '../../lib/time/localDate';
 import { SYNC_STATE_LABELS, SyncStateLabel } from '../records/SyncStateLabel';
 import { Icon, type IconName } from '../ui/Icon';
 import { ListItem } from '../ui/ListItem';
+import { Row } from '../ui/Row';
 import { StyledText } from '../ui/StyledText';
 
 import { LessonThumbnail } from './artwork/LessonCover';
@@ -23,29 +24,45 @@ const STATUS_MARKS: Record<WeekState['status'], { icon: IconName; tone: Tone; la
   locked: { icon: 'lock-closed', tone: 'neutral', label: 'Locked' },
 };
 
-/** The week's thumbnail with its status in the corner. */
-export function WeekTile({ weekState: { week, status } }: { weekState: WeekState }): ReactElement {
+/** The week's thumbnail with its status in the corner. A narrow layout has no room for it. */
+export function WeekTile({
+  weekState: { week, status },
+}: {
+  weekState: WeekState;
+}): ReactElement | null {
   const { colors, isNarrow } = useTheme();
   const { icon, tone } = STATUS_MARKS[status];
-  const mark = (
-    <View
-      style={[
-        styles.mark,
-        !isNarrow && styles.corner,
-        { backgroundColor: colors[tone], borderColor: colors.card },
-      ]}
-    >
-      <Icon name={icon} size="sm" color="card" />
-    </View>
-  );
-  if (isNarrow) return mark;
+  if (isNarrow) return null;
   return (
     <View style={styles.tile}>
       <View style={status === 'locked' && styles.dimmed}>
         <LessonThumbnail week={week} />
       </View>
-      {mark}
+      <View style={[styles.mark, { backgroundColor: colors[tone], borderColor: colors.card }]}>
+        <Icon name={icon} size="sm" color="card" />
+      </View>
     </View>
+  );
+}
+
+function WeekCaption({
+  weekState: { week, status },
+  statusText,
+}: {
+  weekState: WeekState;
+  statusText: string;
+}): ReactElement {
+  const { isNarrow } = useTheme();
+  const { icon, tone } = STATUS_MARKS[status];
+  if (!isNarrow) return <StyledText variant="caption">{`Week ${week} · ${statusText}`}</StyledText>;
+  return (
+    <>
+      <Row gap="xs">
+        <Icon name={icon} color={tone} />
+        <StyledText variant="caption">{`Week ${week}`}</StyledText>
+      </Row>
+      <StyledText variant="caption">{statusText}</StyledText>
+    </>
   );
 }
 
@@ -73,7 +90,7 @@ export function LessonRow({ title, weekState, today }: LessonRowProps): ReactEle
       leading={<WeekTile weekState={weekState} />}
       subtitle={
         <>
-          <StyledText variant="caption">{`Week ${week} · ${statusText}`}</StyledText>
+          <WeekCaption weekState={weekState} statusText={statusText} />
           <SyncStateLabel state={syncState} />
         </>
       }
@@ -86,6 +103,5 @@ export function LessonRow({ title, weekState, today }: LessonRowProps): ReactEle
 const styles = StyleSheet.create({
   tile: { marginRight: spacing.xxs },
   dimmed: { opacity: opacities.disabled },
-  mark: { padding: spacing.xxs, borderWidth: borderWidths.thick, borderRadius: radius.full },
-  corner: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs },
+  mark: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs, padding: spacing.xxs, borderWidth: borderWidths.thick, borderRadius: radius.full },
 });

@@ -18,7 +18,7 @@ import { SurfaceCard } from '../ui/SurfaceCard';
 
 import { COVER_MOTIFS } from './artwork/coverMotifs';
 import { LessonCover } from './artwork/LessonCover';
-import { LessonGate } from './LessonGate';
+import { LessonGuard } from './LessonGuard';
 import { LessonVideo } from './LessonVideo';
 import { openContentLink } from './openContentLink';
 import { SectionCard } from './SectionCard';
@@ -128,7 +128,7 @@ function LessonReader({ lesson, weekState }: LessonReaderProps): ReactElement {
 
 export function LessonScreen({ week }: { week: number }): ReactElement {
   return (
-    <LessonGate
+    <LessonGuard
       week={week}
       renderLesson={(lesson, weekState) => <LessonReader lesson={lesson} weekState={weekState} />}
     />

@@ -15,7 +15,7 @@ import { PageContainer } from '../ui/PageContainer';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Skeleton } from '../ui/Skeleton';
 
-import { LessonsDownloadError } from './LessonGate';
+import { LessonsDownloadError } from './LessonGuard';
 import { LessonRow } from './LessonRow';
 import { ProgrammeHero } from './ProgrammeHero';
 

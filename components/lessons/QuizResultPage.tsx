@@ -17,7 +17,7 @@ import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
-import { returnToLessons } from './LessonGate';
+import { returnToLessons } from './LessonGuard';
 
 function AnswerReview({
   question,
@@ -49,14 +49,14 @@ interface QuizResultPageProps {
   lesson: PersonalLesson;
   answers: number[];
   /** Includes this attempt. */
-  best: LessonProgress | undefined;
+  bestAttempt: LessonProgress | undefined;
   onRetry: () => void;
 }
 
 export function QuizResultPage({
   lesson,
   answers,
-  best,
+  bestAttempt,
   onRetry,
 }: QuizResultPageProps): ReactElement {
   const { week, quiz, action } = lesson;
@@ -97,17 +97,17 @@ export function QuizResultPage({
             {scoreText}
           </StyledText>
           <StyledText color="textSecondary" align="center">
-            {best?.status === 'completed'
+            {bestAttempt?.status === 'completed'
               ? 'This lesson is still complete.'
               : `${calculatePassingScore(quiz.length)} right answers complete the lesson. Have another go when you are ready.`}
           </StyledText>
         </Stack>
       )}
-      {best && best.quizScore > quizScore && (
+      {bestAttempt && bestAttempt.quizScore > quizScore && (
         <Notice
           tone="success"
           icon="ribbon"
-          message={`Your best score stays at ${best.quizScore} of ${best.questionCount}.`}
+          message={`Your best score stays at ${bestAttempt.quizScore} of ${bestAttempt.questionCount}.`}
         />
       )}
       {isPassing && <Notice icon="flag" title="Your action this week" message={action.text} />}

@@ -8,16 +8,16 @@ import { countCorrectAnswers, saveQuizAttempt } from '../../lib/lessons/quiz';
 import { useQuizDraft } from '../../lib/lessons/quizDraft';
 import { useToast } from '../ui/ToastHost';
 
-import { LessonGate } from './LessonGate';
+import { LessonGuard } from './LessonGuard';
 import { QuizQuestionPage } from './QuizQuestionPage';
 import { QuizResultPage } from './QuizResultPage';
 
 function Quiz({
   lesson,
-  best,
+  bestAttempt,
 }: {
   lesson: PersonalLesson;
-  best: LessonProgress | undefined;
+  bestAttempt: LessonProgress | undefined;
 }): ReactElement {
   const account = useAccount();
   const showToast = useToast();
@@ -58,7 +58,7 @@ function Quiz({
       <QuizResultPage
         lesson={lesson}
         answers={answers}
-        best={best}
+        bestAttempt={bestAttempt}
         onRetry={() => setAnswers([])}
       />
     );
@@ -78,9 +78,9 @@ function Quiz({
 
 export function QuizScreen({ week }: { week: number }): ReactElement {
   return (
-    <LessonGate
+    <LessonGuard
       week={week}
-      renderLesson={(lesson, { progress }) => <Quiz lesson={lesson} best={progress} />}
+      renderLesson={(lesson, { progress }) => <Quiz lesson={lesson} bestAttempt={progress} />}
     />
   );
 }

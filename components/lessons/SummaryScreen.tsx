@@ -33,7 +33,7 @@ import {
 
 function RecordSummaries({ range }: { range: DateRange }): ReactElement {
   const { summary, isLoading, hasError, retry } = useProgrammeSummary(range);
-  if (hasError) return <ErrorState onRetry={retry} />;
+  if (hasError) return <ErrorState message="We could not add up your entries. Please try again." onRetry={retry} />;
   if (isLoading) return <Skeleton variant="card" count={2} />;
 
   const { lastWeightKg, glucose, hba1c, foodDayCount } = summary;
@@ -60,7 +60,7 @@ function RecordSummaries({ range }: { range: DateRange }): ReactElement {
       {hba1c && <Hba1cSummaryCard {...hba1c} />}
       {foodDayCount > 0 && <FoodSummaryCard dayCount={foodDayCount} />}
       <ActionButton
-        label="Make a report for my doctor"
+        label="Report for my doctor"
         icon="document-text"
         variant="secondary"
         onPress={() => router.push('/reports')}

@@ -34,3 +34,9 @@ it('fills nested strings', () => {
 
   expect(fillContent(content, createMemberProfile())).toEqual({ steps: ['Call 995.'], value: 3 });
 });
+
+it('keeps a unit symbol on the line of its number', () => {
+  expect(fillText('15 g, or 4 glucose tablets', createMemberProfile())).toBe(
+    '15\u00a0g, or 4 glucose tablets',
+  );
+});

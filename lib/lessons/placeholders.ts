@@ -9,6 +9,8 @@ import { convertWeightFromKg, formatWeight } from '../vitals/weightUnits';
 
 /** Matches `<name>`, `<name 7>` and `<name 70-130>`. */
 const PLACEHOLDER_PATTERN = /<([a-z][a-z1 ]*?)(?: ([\d.]+)(?:-([\d.]+))?)?>/g;
+/** Matches the space between a number and a unit symbol, as in `15 g`. */
+const UNIT_SPACE_PATTERN = /(\d) (?=g\b|°)/g;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** `amount` and `upperAmount` are in the stored unit: mg/dL, kg or percent. */
@@ -43,7 +45,8 @@ const FORMATTERS: Record<string, Formatter | undefined> = {
 
 /** Replaces placeholders with figures in the member's units. An unknown one stays as written. */
 export function fillText(text: string, profile: MemberProfile): string {
-  return text.replace(PLACEHOLDER_PATTERN, (placeholder, name: string, amount, upperAmount) => {
+  const joinedText = text.replace(UNIT_SPACE_PATTERN, `$1${NO_BREAK_SPACE}`);
+  return joinedText.replace(PLACEHOLDER_PATTERN, (placeholder, name: string, amount, upperAmount) => {
     const figure = FORMATTERS[name]?.(profile, Number(amount), Number(upperAmount));
     return figure?.replace(' ', NO_BREAK_SPACE) ?? placeholder;
   });

@@ -27,20 +27,20 @@ export function getProgressId(week: number): string {
   return `lesson:${week}`;
 }
 
-/** Returns the record to store, or null if `attempt` is no better than `best`. */
+/** Returns the record to store, or null if `attempt` is no better than `bestAttempt`. */
 export function applyQuizAttempt(
-  best: LessonProgress | undefined,
+  bestAttempt: LessonProgress | undefined,
   attempt: QuizAttempt,
   now: Date,
 ): LessonProgress | null {
   const { week, quizScore, questionCount } = attempt;
-  if (best && quizScore / questionCount <= best.quizScore / best.questionCount) return null;
+  if (bestAttempt && quizScore / questionCount <= bestAttempt.quizScore / bestAttempt.questionCount) return null;
   const isPassing = isPassingScore(quizScore, questionCount);
   return {
     id: getProgressId(week),
     ...attempt,
     status: isPassing ? 'completed' : 'unlocked',
-    completedAt: isPassing ? (best?.completedAt ?? now.toISOString()) : null,
+    completedAt: isPassing ? (bestAttempt?.completedAt ?? now.toISOString()) : null,
   };
 }
 
@@ -49,7 +49,7 @@ export async function saveQuizAttempt(
   { store, services }: Account,
   attempt: QuizAttempt,
 ): Promise<void> {
-  const best = store.getRecords('progress').find(({ week }) => week === attempt.week);
-  const progress = applyQuizAttempt(best, attempt, services.clock.getNow());
+  const bestAttempt = store.getRecords('progress').find(({ week }) => week === attempt.week);
+  const progress = applyQuizAttempt(bestAttempt, attempt, services.clock.getNow());
   if (progress) await store.saveRecord('progress', progress);
 }

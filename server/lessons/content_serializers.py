@@ -22,7 +22,7 @@ BLOCK_KINDS = {
     "diagram",
 }
 # A key that is present exactly when its block kind is.
-COMPANION_KEYS = {"bars": "unit", "diagram": "legend"}
+REQUIRED_SIBLING_KEYS = {"bars": "unit", "diagram": "legend"}
 
 
 class ContentSerializer(Serializer):
@@ -81,7 +81,7 @@ class ContentBlockSerializer(ContentSerializer):
         kinds = sorted(attrs.keys() & BLOCK_KINDS)
         if len(kinds) != 1:
             raise serializers.ValidationError(f"A block must have exactly one kind, got {kinds}.")
-        for kind, key in COMPANION_KEYS.items():
+        for kind, key in REQUIRED_SIBLING_KEYS.items():
             if (kind in attrs) != (key in attrs):
                 raise serializers.ValidationError(f"{kind} and {key} must be given together.")
         return attrs

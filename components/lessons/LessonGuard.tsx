@@ -24,25 +24,25 @@ export function returnToLessons(): void {
 export function LessonsDownloadError({ onRetry }: { onRetry: () => void }): ReactElement {
   const isOnline = useIsOnline();
   const message = isOnline
-    ? undefined
+    ? 'We could not download your lessons. Please try again.'
     : 'Connect once to download your lessons. After that, they work offline.';
   return <ErrorState isOffline={!isOnline} message={message} onRetry={onRetry} />;
 }
 
-interface LessonGateProps {
+interface LessonGuardProps {
   week: number;
   renderLesson: (lesson: PersonalLesson, weekState: WeekState) => ReactElement;
 }
 
 /** Shows a page of its own while the week's lesson is loading, missing or locked. */
-export function LessonGate({ week, renderLesson }: LessonGateProps): ReactElement {
+export function LessonGuard({ week, renderLesson }: LessonGuardProps): ReactElement {
   const { lesson, isLoading, hasError, retry } = useLesson(week);
   const weekState = useWeekStates().find((state) => state.week === week);
   const today = useToday();
 
   if (!lesson || !weekState) {
     return (
-      <PageContainer title="Lesson">
+      <PageContainer title={weekState ? `Week ${week}` : 'Lesson'}>
         {isLoading && <Skeleton variant="card" count={3} />}
         {hasError && <LessonsDownloadError onRetry={retry} />}
         {!isLoading && !hasError && (
