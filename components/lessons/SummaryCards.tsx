@@ -11,7 +11,7 @@ import { useTheme } from '../../lib/theme/ThemeProvider';
 import { addLocalDays, DAY_MS } from '../../lib/time/localDate';
 import { formatHba1cValue, HBA1C_UNIT_LABELS } from '../../lib/vitals/hba1c';
 import { calculateWeightProgress, resolveWeightGoal } from '../../lib/vitals/weightGoal';
-import { formatWeight, formatWeightValue } from '../../lib/vitals/weightUnits';
+import { formatWeightDifference, formatWeightValue } from '../../lib/vitals/weightUnits';
 import { TimeChart } from '../charts/TimeChart';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -101,7 +101,7 @@ export function WeightSummaryCard({
           progress={progress.percent / 100}
         />
         <StyledText color="textSecondary">
-          {`You lost ${formatWeight(progress.lostKg, weightUnit)}. ${progress.isReached ? 'You reached your goal.' : `That is ${progress.percent}% of the way to your goal.`}`}
+          {`You lost ${formatWeightDifference(startWeightKg, lastWeightKg, weightUnit)}. ${progress.isReached ? 'You reached your goal.' : `That is ${progress.percent}% of the way to your goal.`}`}
         </StyledText>
       </>
     );

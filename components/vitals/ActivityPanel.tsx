@@ -3,8 +3,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import { useRecordsInRange } from '../../lib/accounts/useRecords';
-import { formatClockTime } from '../../lib/time/formatTime';
-import { getTrailingRange } from '../../lib/time/localDate';
+import { formatRelativeDate } from '../../lib/time/formatTime';
+import { getTrailingRange, type LocalDate } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
 import { ACTIVITY_LABELS, type Activity, type ActivityKind } from '../../lib/vitals/activity';
 import { prepareActivityChart } from '../../lib/vitals/charts/activityChart';
@@ -36,15 +36,10 @@ const ACTIVITY_ICONS: Record<ActivityKind, IconName> = {
 
 const getPerformedAt = (activity: Activity): string => activity.performedAt;
 
-function describeRow({
-  kind,
-  minutes,
-  performedAt,
-  utcOffsetMinutes,
-}: Activity): RecordDescription {
+function describeRow({ kind, minutes, localDate }: Activity, today: LocalDate): RecordDescription {
   return {
     title: formatCount(minutes, 'minute'),
-    subtitle: `${ACTIVITY_LABELS[kind]} · ${formatClockTime(performedAt, utcOffsetMinutes)}`,
+    subtitle: `${ACTIVITY_LABELS[kind]} · ${formatRelativeDate(localDate, today)}`,
     icon: ACTIVITY_ICONS[kind],
     tone: 'activity',
   };
@@ -56,7 +51,7 @@ export function ActivityPanel(): ReactElement {
   const today = useToday();
   const [dayCount, setDayCount] = useState(7);
   const range = useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]);
-  const { records, isLoading } = useRecordsInRange('activities', range);
+  const { records, isLoading, hasError, retry } = useRecordsInRange('activities', range);
   const chart = useMemo(
     () => prepareActivityChart(records, range, enrolmentDate),
     [records, range, enrolmentDate],
@@ -77,7 +72,8 @@ export function ActivityPanel(): ReactElement {
       collection="activities"
       startDate={range.startDate}
       getInstant={getPerformedAt}
-      describeRecord={describeRow}
+      grouping="month"
+      describeRecord={(activity) => describeRow(activity, today)}
       onEdit={({ id }) => router.push({ pathname: '/vitals/activity', params: { id } })}
       deletedMessage="Activity deleted"
       header={
@@ -90,6 +86,8 @@ export function ActivityPanel(): ReactElement {
             onRangeChange={setDayCount}
             drawing="steps"
             isLoading={isLoading}
+            hasError={hasError}
+            onRetry={retry}
           />
         </>
       }

@@ -15,7 +15,7 @@ export function ActivityRing(): ReactElement {
   return (
     <RingSummary
       label="Active minutes"
-      tone="success"
+      tone="brand"
       icon="walk"
       progress={totalMinutes / weeklyActivityMinutes}
       value={`${totalMinutes} min`}

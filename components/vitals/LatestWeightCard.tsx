@@ -7,7 +7,7 @@ import { countDaysBetween } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
 import { describeLostWeight, describeWeighInDate } from '../../lib/vitals/describeWeight';
 import { useHasRecentVeryHighGlucose, useWeightStatus } from '../../lib/vitals/useWeightStatus';
-import { calculateWeightProgress, type WeightProgress } from '../../lib/vitals/weightGoal';
+import { calculateWeightProgress, type LossGoal } from '../../lib/vitals/weightGoal';
 import { formatWeight, formatWeightValue } from '../../lib/vitals/weightUnits';
 import { ActionButton } from '../ui/ActionButton';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -22,11 +22,16 @@ import { Touchable } from '../ui/Touchable';
 import { openNewEntry, openVitalsTab } from './vitalRoutes';
 
 const WEIGH_IN_INTERVAL_DAY_COUNT = 7;
+const GOAL_REACHED_BADGE = { label: 'Goal reached', icon: 'trophy', tone: 'success' } as const;
 const KEEP_STEADY_BADGE = { label: 'Keep steady', icon: 'leaf', tone: 'weight' } as const;
 
-function getProgressBadge(progress: WeightProgress, unit: WeightUnit): StatusBadgeProps | null {
-  if (progress.isReached) return { label: 'Goal reached', icon: 'trophy', tone: 'success' };
-  const label = describeLostWeight(progress, unit);
+function getProgressBadge(
+  goal: LossGoal,
+  weightKg: number,
+  unit: WeightUnit,
+): StatusBadgeProps | null {
+  if (calculateWeightProgress(goal, weightKg).isReached) return GOAL_REACHED_BADGE;
+  const label = describeLostWeight(goal, weightKg, unit);
   return label ? { label, icon: 'trending-down', tone: 'success' } : null;
 }
 
@@ -37,7 +42,7 @@ export function LatestWeightCard(): ReactElement {
   const hasVeryHighGlucose = useHasRecentVeryHighGlucose();
   const today = useToday();
   const scale = goal.kind === 'lose' && {
-    progress: calculateWeightProgress(goal, currentWeightKg),
+    percent: calculateWeightProgress(goal, currentWeightKg).percent,
     labels: [
       `Start ${formatWeight(goal.startWeightKg, weightUnit)}`,
       `Goal ${formatWeight(goal.goalWeightKg, weightUnit)}`,
@@ -45,8 +50,8 @@ export function LatestWeightCard(): ReactElement {
   };
 
   function getBadge(): StatusBadgeProps | null {
-    if (!scale) return KEEP_STEADY_BADGE;
-    return hasVeryHighGlucose ? null : getProgressBadge(scale.progress, weightUnit);
+    if (goal.kind !== 'lose') return KEEP_STEADY_BADGE;
+    return hasVeryHighGlucose ? null : getProgressBadge(goal, currentWeightKg, weightUnit);
   }
 
   const badge = getBadge();
@@ -84,7 +89,7 @@ export function LatestWeightCard(): ReactElement {
               <View aria-hidden>
                 <ProgressBar
                   tone="weight"
-                  progress={scale.progress.percent / 100}
+                  progress={scale.percent / 100}
                   label="Progress to goal weight"
                 />
               </View>

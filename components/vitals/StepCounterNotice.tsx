@@ -39,7 +39,7 @@ export function StepCounterNotice(): ReactElement | null {
       return (
         <Notice
           {...offProps}
-          message="Let your phone count your steps, or type them in with Add."
+          message="Let your phone count your steps, or tap Add to type them in."
           action={{ label: 'Turn on step counting', onPress: handleEnable }}
         />
       );
@@ -47,7 +47,7 @@ export function StepCounterNotice(): ReactElement | null {
       return (
         <Notice
           {...offProps}
-          message={`Allow Steadyleaf to use ${sourceName} in your phone’s settings, or type your steps in with Add.`}
+          message={`Allow Steadyleaf to use ${sourceName} in your phone’s settings, or tap Add to type your steps in.`}
           action={{ label: 'Open settings', onPress: handleEnable }}
         />
       );

@@ -35,7 +35,10 @@ export function VitalChart({
   const today = useToday();
   const range = useMemo(() => getTrailingRange(today, dayCount), [today, dayCount]);
   const startDate = addLocalDays(range.startDate, -lookbackDayCount);
-  const { records, isLoading } = useRecordsInRange('vitals', { startDate, endDate: today });
+  const { records, isLoading, hasError, retry } = useRecordsInRange('vitals', {
+    startDate,
+    endDate: today,
+  });
   const chart = useMemo(
     () => prepareChart({ vitals: selectVitals(records, type), range, profile }),
     [prepareChart, records, type, range, profile],
@@ -48,6 +51,8 @@ export function VitalChart({
       onRangeChange={onDayCountChange}
       drawing={VITAL_APPEARANCES[type].drawing}
       isLoading={isLoading}
+      hasError={hasError}
+      onRetry={retry}
     />
   );
 }

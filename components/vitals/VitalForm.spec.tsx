@@ -42,7 +42,7 @@ describe('weight', () => {
 
     await saveFields({ 'Your weight': '99.5' });
 
-    expect(await screen.findByLabelText('99.5 kg, 10:00 am, Pending')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('99.5 kg, Today · 10:00 am, Pending')).toBeOnTheScreen();
   });
 
   it('check 10: uploads the weight when the connection returns', async () => {

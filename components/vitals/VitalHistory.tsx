@@ -2,8 +2,8 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 
 import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import type { Profile } from '../../lib/api/generated';
-import { formatClockTime } from '../../lib/time/formatTime';
-import { getTrailingRange } from '../../lib/time/localDate';
+import { formatClockTime, formatRelativeDate } from '../../lib/time/formatTime';
+import { getTrailingRange, type LocalDate } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
 import { isBloodPressureCrisis } from '../../lib/vitals/bloodPressure';
 import { formatVital } from '../../lib/vitals/formatVital';
@@ -22,22 +22,23 @@ const GOAL_MET_BADGE = { label: 'Goal met', icon: 'checkmark-circle', tone: 'suc
 
 const getRecordedAt = (vital: Vital): string => vital.recordedAt;
 
-function describeRow(vital: Vital, profile: Profile): RecordDescription {
+function describeRow(vital: Vital, profile: Profile, today: LocalDate): RecordDescription {
   const title = formatVital(vital, profile);
-  const time = formatClockTime(vital.recordedAt, vital.utcOffsetMinutes);
+  const date = formatRelativeDate(vital.localDate, today);
+  const dateTime = `${date} · ${formatClockTime(vital.recordedAt, vital.utcOffsetMinutes)}`;
   switch (vital.type) {
     case 'weight':
-      return { title, subtitle: time };
+      return { title, subtitle: dateTime };
     case 'hba1c': {
       const otherUnit = profile.hba1cUnit === 'percent' ? 'mmolmol' : 'percent';
       return { title, subtitle: `Same as ${formatHba1c(vital.value1, otherUnit)}` };
     }
     case 'bp': {
       const badge = isBloodPressureCrisis(getBloodPressure(vital)) ? VERY_HIGH_BADGE : undefined;
-      return { title, subtitle: time, badge };
+      return { title, subtitle: dateTime, badge };
     }
     case 'steps': {
-      const subtitle = vital.source === 'device' ? 'Counted by phone' : 'Typed in';
+      const subtitle = vital.source === 'device' ? date : `${date} · Typed in`;
       return {
         title,
         subtitle,
@@ -61,7 +62,7 @@ export function VitalHistory({ type, dayCount, summary, chart }: VitalHistoryPro
   const { isReadOnly } = useAccount();
   const profile = useProfile();
   const today = useToday();
-  const matches = useCallback((vital: Vital) => vital.type === type, [type]);
+  const isOfType = useCallback((vital: Vital) => vital.type === type, [type]);
   const { drawing, noun, emptyTitle, emptyMessage } = VITAL_APPEARANCES[type];
   const addAction = {
     label: `Log ${noun}`,
@@ -73,8 +74,10 @@ export function VitalHistory({ type, dayCount, summary, chart }: VitalHistoryPro
       collection="vitals"
       startDate={getTrailingRange(today, dayCount).startDate}
       getInstant={getRecordedAt}
-      matches={matches}
-      describeRecord={(vital) => describeRow(vital, profile)}
+      matches={isOfType}
+      // Tests are months apart, so their day is the more useful heading.
+      grouping={type === 'hba1c' ? 'day' : 'month'}
+      describeRecord={(vital) => describeRow(vital, profile, today)}
       onEdit={openVital}
       deletedMessage="Entry deleted"
       header={

@@ -23,6 +23,23 @@ describe('tabs', () => {
     expect(tabs[2]).toHaveAccessibleName('Activity');
   });
 
+  it('shows no chart figures when part of the range cannot be read', async () => {
+    await renderApp({
+      route: '/vitals?tab=weight',
+      records: { vitals: [1, 2, 20].map((daysAgo) => createVital('weight', 99, daysAgo)) },
+      prepare: async (phone) => {
+        await phone.restartSession();
+        jest
+          .spyOn(phone.getAccount().store, 'loadRecordsInRange')
+          .mockRejectedValue(new Error('storage read failed'));
+      },
+    });
+
+    await screen.findAllByRole('button', { name: 'Try again' });
+
+    expect(screen.queryByText('kg change')).toBeNull();
+  });
+
   it('asks for more readings under two points', async () => {
     await renderApp({
       route: '/vitals?tab=weight',

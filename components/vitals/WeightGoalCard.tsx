@@ -19,6 +19,7 @@ import {
 import { formatWeight, formatWeightValue } from '../../lib/vitals/weightUnits';
 import { Divider } from '../ui/Divider';
 import { IconTile } from '../ui/IconTile';
+import { ProgressBar } from '../ui/ProgressBar';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
@@ -49,28 +50,32 @@ function CurrentWeight({ caption }: { caption: string }): ReactElement {
 }
 
 function LossGoalCard({ goal }: { goal: LossGoal }): ReactElement {
+  const { isNarrow } = useTheme();
   const { weightUnit } = useProfile();
   const { currentWeightKg } = useWeightStatus();
-  const progress = calculateWeightProgress(goal, currentWeightKg);
+  const { percent } = calculateWeightProgress(goal, currentWeightKg);
+  const progressProps = {
+    tone: 'weight',
+    progress: percent / 100,
+    label: 'Progress to goal weight',
+  } as const;
   const goalLabel = goal.isSetByCoach ? 'Coach’s goal' : 'Goal';
   return (
     <SurfaceCard>
       <Row stacksWhenNarrow gap="md">
-        <ProgressRing
-          size="lg"
-          tone="weight"
-          progress={progress.percent / 100}
-          text={`${progress.percent}%`}
-          label="Progress to goal weight"
+        {!isNarrow && <ProgressRing size="lg" text={`${percent}%`} {...progressProps} />}
+        <CurrentWeight
+          caption={describeLostWeight(goal, currentWeightKg, weightUnit) ?? 'One week at a time'}
         />
-        <CurrentWeight caption={describeLostWeight(progress, weightUnit) ?? 'One week at a time'} />
       </Row>
-      <Divider />
+      {isNarrow ? <ProgressBar {...progressProps} /> : <Divider />}
       <Row wraps justify="between" align="baseline" gap="xs">
         <StyledText
           isBold
         >{`${goalLabel}: ${formatWeight(goal.goalWeightKg, weightUnit)}`}</StyledText>
-        <StyledText variant="caption">{describeRemainingWeight(progress, weightUnit)}</StyledText>
+        <StyledText variant="caption">
+          {describeRemainingWeight(goal, currentWeightKg, weightUnit)}
+        </StyledText>
       </Row>
       <WeightMilestones
         milestones={listWeightMilestones(goal, currentWeightKg)}
@@ -81,11 +86,12 @@ function LossGoalCard({ goal }: { goal: LossGoal }): ReactElement {
 }
 
 function KeepSteadyCard({ goal }: { goal: KeepSteadyGoal }): ReactElement {
+  const { isNarrow } = useTheme();
   const { weightUnit } = useProfile();
   return (
     <SurfaceCard>
       <Row stacksWhenNarrow gap="md">
-        <IconTile icon="leaf" tone="weight" size="lg" />
+        {!isNarrow && <IconTile icon="leaf" tone="weight" size="lg" />}
         <CurrentWeight caption={`Started at ${formatWeight(goal.startWeightKg, weightUnit)}`} />
       </Row>
       <Divider />

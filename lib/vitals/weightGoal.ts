@@ -29,9 +29,6 @@ export type WeightGoal = LossGoal | KeepSteadyGoal;
 export type WeightProgress = {
   /** Whole number from 0 to 100; 0 after a gain. */
   percent: number;
-  /** Negative after a gain. */
-  lostKg: number;
-  remainingKg: number;
   isReached: boolean;
 };
 
@@ -72,9 +69,7 @@ export function calculateWeightProgress(goal: LossGoal, currentWeightKg: number)
   const lostKg = goal.startWeightKg - currentWeightKg;
   const exactPercent = (lostKg / (goal.startWeightKg - goal.goalWeightKg)) * 100;
   const percent = Math.min(100, Math.max(0, Math.round(exactPercent)));
-  const isReached = percent === 100;
-  const remainingKg = isReached ? 0 : currentWeightKg - goal.goalWeightKg;
-  return { percent, lostKg, remainingKg, isReached };
+  return { percent, isReached: percent === 100 };
 }
 
 /** Lists the losses of 1, 3 and 5% that are smaller than the goal's, then the goal. */

@@ -3,6 +3,7 @@ import { getParsedValue } from '../input/parseNumber';
 import {
   formatWeight,
   formatWeightChange,
+  formatWeightDifference,
   formatWeightValue,
   isLargeWeightChange,
   parseWeight,
@@ -70,4 +71,8 @@ describe('isLargeWeightChange', () => {
   ])('evaluates %d kg after %d kg as %s', (weightKg, previousWeightKg, expected) => {
     expect(isLargeWeightChange(weightKg, previousWeightKg)).toBe(expected);
   });
+});
+
+it('subtracts displayed weights: 213.0 lb less 205.0 lb is 8.0 lb', () => {
+  expect(formatWeightDifference(96.6, 93, 'lb')).toBe('8.0 lb');
 });

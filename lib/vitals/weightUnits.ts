@@ -32,6 +32,18 @@ export function formatWeight(weightKg: number, unit: WeightUnit): string {
   return `${formatWeightValue(weightKg, unit)} ${unit}`;
 }
 
+/** Subtracts the displayed values, so that the three figures on a screen add up. */
+export function formatWeightDifference(
+  higherKg: number,
+  lowerKg: number,
+  unit: WeightUnit,
+): string {
+  const [higher, lower] = [higherKg, lowerKg].map((weightKg) =>
+    Number(formatWeightValue(weightKg, unit)),
+  );
+  return `${formatNumber(higher - lower, 1)} ${unit}`;
+}
+
 /** Returns `+0.4`, `−1.2`, or `0.0` for a change that rounds to nothing. */
 export function formatWeightChange(changeKg: number, unit: WeightUnit): string {
   return formatSignedNumber(convertWeightFromKg(changeKg, unit), 1);
