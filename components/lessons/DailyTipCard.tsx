@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Tip, TipKind } from '../../lib/api/generated';
 import { useDailyTip } from '../../lib/lessons/useLessons';
+import { spacing } from '../../lib/theme/tokens';
 import { ActionButton } from '../ui/ActionButton';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -20,7 +22,7 @@ const LINK_LABELS: Record<TipKind, string> = {
 function TipLink({ tip: { link, kind } }: { tip: Tip }): ReactElement | null {
   if (!link) return null;
   return (
-    <Row>
+    <Row style={styles.link}>
       <ActionButton
         variant="text"
         isCompact
@@ -49,3 +51,6 @@ export function DailyTipCard(): ReactElement {
     </SurfaceCard>
   );
 }
+
+// The button's touch target already provides the space below its label.
+const styles = StyleSheet.create({ link: { marginBottom: -spacing.sm } });

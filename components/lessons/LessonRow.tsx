@@ -103,5 +103,12 @@ export function LessonRow({ title, weekState, today }: LessonRowProps): ReactEle
 const styles = StyleSheet.create({
   tile: { marginRight: spacing.xxs },
   dimmed: { opacity: opacities.disabled },
-  mark: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs, padding: spacing.xxs, borderWidth: borderWidths.thick, borderRadius: radius.full },
+  mark: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: spacing.xxs,
+    borderWidth: borderWidths.thick,
+    borderRadius: radius.full,
+  },
 });

@@ -33,7 +33,10 @@ import {
 
 function RecordSummaries({ range }: { range: DateRange }): ReactElement {
   const { summary, isLoading, hasError, retry } = useProgrammeSummary(range);
-  if (hasError) return <ErrorState message="We could not add up your entries. Please try again." onRetry={retry} />;
+  if (hasError)
+    return (
+      <ErrorState message="We could not add up your entries. Please try again." onRetry={retry} />
+    );
   if (isLoading) return <Skeleton variant="card" count={2} />;
 
   const { lastWeightKg, glucose, hba1c, foodDayCount } = summary;

@@ -2,6 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { createFakeChat } from '../../test/createFakeChat';
 import { createGlucoseReading } from '../../test/glucoseFactories';
+import { createLessonHandlers, createTip } from '../../test/lessonFactories';
 import { createTestMedication } from '../../test/medicationFactories';
 import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
@@ -117,7 +118,10 @@ it('tells the member when stored data cannot be read', async () => {
 });
 
 it('re-renders only the glucose card when a reading is saved', async () => {
-  const { getAccount } = await renderApp({ records: { medications: [createTestMedication()] } });
+  const { getAccount } = await renderApp({
+    records: { medications: [createTestMedication()] },
+    handlers: { ...createLessonHandlers(), 'GET /tips': () => ({ data: { tips: [createTip()] } }) },
+  });
   renderText.mockClear();
 
   await act(() => getAccount().store.saveRecord('glucose', createGlucoseReading(112)));

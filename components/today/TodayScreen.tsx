@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useMemberProfile } from '../../lib/accounts/useAccount';
 import { WEEK_COUNT } from '../../lib/lessons/programme';
 import { useTheme } from '../../lib/theme/ThemeProvider';
+import { spacing } from '../../lib/theme/tokens';
 import { formatLocalDate } from '../../lib/time/formatTime';
 import { countDaysBetween } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
@@ -19,6 +21,7 @@ import { TodayMealsCard } from '../nutrition/TodayMealsCard';
 import { SyncNotice } from '../sync/SyncNotice';
 import { PageContainer } from '../ui/PageContainer';
 import { Row } from '../ui/Row';
+import { SectionLabel } from '../ui/SectionLabel';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { ActivityCard } from '../vitals/ActivityCard';
 import { ActivityRing } from '../vitals/ActivityRing';
@@ -32,15 +35,18 @@ import { QuickLogButtons } from './QuickLogButtons';
 
 /** Separate from the cards, so that the clock's tick re-renders none of them. */
 function TodayPage({ children }: { children: ReactNode }): ReactElement {
+  const { isNarrow } = useTheme();
   const today = useToday();
+  const greeting = useGreeting();
   const dayIndex = countDaysBetween(useMemberProfile().enrolment.startDate, today);
   const week = Math.floor(Math.max(0, dayIndex) / 7) + 1;
-  const dateText = formatLocalDate(today, 'EEEE d MMMM');
+  // The header does not scroll, so a narrow layout keeps it to two lines.
+  const dateText = formatLocalDate(today, isNarrow ? 'EEE d MMM' : 'EEEE d MMMM');
   return (
     <PageContainer
       header="tab"
       overline={week > WEEK_COUNT ? dateText : `${dateText} · Week ${week}`}
-      title={useGreeting()}
+      title={isNarrow ? 'Today' : greeting}
       rightAction={<LogMenuButton />}
     >
       {children}
@@ -51,7 +57,7 @@ function TodayPage({ children }: { children: ReactNode }): ReactElement {
 function ProgressRings({ hasMeter }: { hasMeter: boolean }): ReactElement {
   const { isNarrow } = useTheme();
   return (
-    <SurfaceCard>
+    <SurfaceCard style={!isNarrow && styles.ringCard}>
       <Row stacksWhenNarrow align="start" gap={isNarrow ? 'md' : 'xs'}>
         <StepsRing />
         <CarbRing />
@@ -76,11 +82,14 @@ export function TodayScreen(): ReactElement {
       <ProgressRings hasMeter={hasMeter} />
       {!hasMeter && <LatestGlucoseCard />}
       {!hasSafetyNudge && <CoachNudgeCard />}
-      <NextLessonCard />
       <TodayMealsCard />
+      <SectionLabel>Your programme</SectionLabel>
+      <NextLessonCard />
       {hasMeter && <ActivityCard />}
       <DailyTipCard />
       {!expectsDoses && <TodayDosesCard />}
     </TodayPage>
   );
 }
+
+const styles = StyleSheet.create({ ringCard: { paddingHorizontal: spacing.xs } });

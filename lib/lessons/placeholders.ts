@@ -46,10 +46,13 @@ const FORMATTERS: Record<string, Formatter | undefined> = {
 /** Replaces placeholders with figures in the member's units. An unknown one stays as written. */
 export function fillText(text: string, profile: MemberProfile): string {
   const joinedText = text.replace(UNIT_SPACE_PATTERN, `$1${NO_BREAK_SPACE}`);
-  return joinedText.replace(PLACEHOLDER_PATTERN, (placeholder, name: string, amount, upperAmount) => {
-    const figure = FORMATTERS[name]?.(profile, Number(amount), Number(upperAmount));
-    return figure?.replace(' ', NO_BREAK_SPACE) ?? placeholder;
-  });
+  return joinedText.replace(
+    PLACEHOLDER_PATTERN,
+    (placeholder, name: string, amount, upperAmount) => {
+      const figure = FORMATTERS[name]?.(profile, Number(amount), Number(upperAmount));
+      return figure?.replace(' ', NO_BREAK_SPACE) ?? placeholder;
+    },
+  );
 }
 
 /** Applies `fillText` to every string in a copy of the JSON value `content`. */

@@ -34,7 +34,8 @@ export function applyQuizAttempt(
   now: Date,
 ): LessonProgress | null {
   const { week, quizScore, questionCount } = attempt;
-  if (bestAttempt && quizScore / questionCount <= bestAttempt.quizScore / bestAttempt.questionCount) return null;
+  if (bestAttempt && quizScore / questionCount <= bestAttempt.quizScore / bestAttempt.questionCount)
+    return null;
   const isPassing = isPassingScore(quizScore, questionCount);
   return {
     id: getProgressId(week),

@@ -97,9 +97,13 @@ def test_refuses_attempt_before_enrolment():
 
 
 @pytest.mark.parametrize(
-    ("best_score_at", "lower_score_at"), [(EARLIER, LATER), (LATER, EARLIER)], ids=["best_first", "best_last"]
+    ("best_score_at", "lower_score_at"),
+    [(EARLIER, LATER), (LATER, EARLIER)],
+    ids=["best_first", "best_last"],
 )
-def test_worse_attempt_from_another_phone_keeps_best_score(member_client, best_score_at, lower_score_at):
+def test_worse_attempt_from_another_phone_keeps_best_score(
+    member_client, best_score_at, lower_score_at
+):
     push_attempt(member_client, best_score_at, quizScore=5)
 
     progress = push_attempt(member_client, lower_score_at, quizScore=1)
