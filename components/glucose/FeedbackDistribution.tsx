@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GlucoseFeedback } from '../../lib/api/generated';
-import { FEEDBACK_FILLS } from '../../lib/glucose/glucoseChart';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { radius, sizes } from '../../lib/theme/tokens';
 import { Row } from '../ui/Row';
@@ -15,32 +14,25 @@ export function FeedbackDistribution({
   counts: Record<GlucoseFeedback, number>;
 }): ReactElement {
   const { colors } = useTheme();
-  const feedbacks = (Object.keys(FEEDBACK_FILLS) as GlucoseFeedback[]).filter(
-    (feedback) => counts[feedback] > 0,
-  );
-  const legend = [
-    { feedback: 'low', text: `${counts.severe_low + counts.low} low` },
-    { feedback: 'in_range', text: `${counts.in_range} in range` },
-    { feedback: 'high', text: `${counts.high + counts.very_high} high` },
-  ] as const;
+  const groups = [
+    { label: 'low', count: counts.severe_low + counts.low, color: colors.lowFill },
+    { label: 'in range', count: counts.in_range, color: colors.inRangeFill },
+    { label: 'high', count: counts.high + counts.very_high, color: colors.highFill },
+  ];
   return (
     <Stack gap="xs" accessible>
       <Row gap="xxs">
-        {feedbacks.map((feedback) => (
-          <View
-            key={feedback}
-            style={[
-              styles.segment,
-              { flex: counts[feedback], backgroundColor: colors[FEEDBACK_FILLS[feedback]] },
-            ]}
-          />
-        ))}
+        {groups
+          .filter(({ count }) => count > 0)
+          .map(({ label, count, color }) => (
+            <View key={label} style={[styles.segment, { flex: count, backgroundColor: color }]} />
+          ))}
       </Row>
       <Row wraps stacksWhenNarrow justify="between" gap="xs">
-        {legend.map(({ feedback, text }) => (
-          <Row key={feedback} gap="xs">
-            <View style={[styles.segment, { backgroundColor: colors[FEEDBACK_FILLS[feedback]] }]} />
-            <StyledText variant="caption">{text}</StyledText>
+        {groups.map(({ label, count, color }) => (
+          <Row key={label} gap="xs">
+            <View style={[styles.segment, { backgroundColor: color }]} />
+            <StyledText variant="caption">{`${count} ${label}`}</StyledText>
           </Row>
         ))}
       </Row>

@@ -44,6 +44,7 @@ export function GlucoseForm({ original }: { original?: GlucoseReading }): ReactE
   }
 
   async function openGuidance(display: OffScaleDisplay): Promise<void> {
+    Keyboard.dismiss();
     // react-hook-form validates mounted fields only, and the guidance unmounts them.
     await trigger(['takenAt', 'note']);
     setOffScaleDisplay(display);

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 
 import type { ActiveLow } from '../../lib/glucose/lowFlow';
 import { useGuidance } from '../../lib/glucose/useGlucose';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { ReminderDelayWarning } from '../reminders/ReminderDelayWarning';
-import { ActionButton } from '../ui/ActionButton';
 import { EmergencyCallButton } from '../ui/EmergencyCallButton';
+import { ListCard } from '../ui/ListCard';
+import { ListItem } from '../ui/ListItem';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StyledText } from '../ui/StyledText';
 import { SurfaceCard } from '../ui/SurfaceCard';
@@ -16,7 +18,7 @@ import { RecheckCountdown } from './RecheckCountdown';
 interface LowTreatmentProps {
   /** Why the low is an emergency, or null when it is not. */
   emergency: ActiveLow['emergency'];
-  /** Adds the countdown after the steps. */
+  /** Adds the countdown and the link to the food log. */
   recheckAt?: Date;
 }
 
@@ -24,6 +26,8 @@ interface LowTreatmentProps {
 export function LowTreatment({ emergency, recheckAt }: LowTreatmentProps): ReactElement {
   const { text, emergencyNumber, treatment } = useGuidance();
   const { rest, recheck } = text.lowSteps;
+  const { isNarrow } = useTheme();
+  const callButton = <EmergencyCallButton emergencyNumber={emergencyNumber} variant="danger" />;
   return (
     <>
       {emergency && (
@@ -31,8 +35,10 @@ export function LowTreatment({ emergency, recheckAt }: LowTreatmentProps): React
           <StyledText variant="subtitle" role="heading" color="severeLow">
             {text.emergency[emergency].title}
           </StyledText>
+          {/* At large text sizes the paragraph would push the button off the screen. */}
+          {isNarrow && callButton}
           <StyledText>{text.emergency[emergency].text}</StyledText>
-          <EmergencyCallButton emergencyNumber={emergencyNumber} variant="danger" />
+          {!isNarrow && callButton}
         </SurfaceCard>
       )}
       <SectionLabel>Do this now</SectionLabel>
@@ -41,12 +47,6 @@ export function LowTreatment({ emergency, recheckAt }: LowTreatmentProps): React
         <>
           <SurfaceCard>
             <RecheckCountdown recheckAt={recheckAt} caption="This timer also shows on Today." />
-            <ActionButton
-              label="Log the sugar I had"
-              icon="nutrition"
-              variant="secondary"
-              onPress={() => router.push('/nutrition/log')}
-            />
           </SurfaceCard>
           <ReminderDelayWarning />
         </>
@@ -61,6 +61,16 @@ export function LowTreatment({ emergency, recheckAt }: LowTreatmentProps): React
           emergencyNumber={emergencyNumber}
           label={`Feeling worse? Call\u00a0${emergencyNumber}`}
         />
+      )}
+      {recheckAt && (
+        <ListCard>
+          <ListItem
+            icon="nutrition"
+            tone="food"
+            title="Log the sugar I had"
+            onPress={() => router.push('/nutrition/log')}
+          />
+        </ListCard>
       )}
     </>
   );

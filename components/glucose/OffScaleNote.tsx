@@ -17,7 +17,7 @@ export function OffScaleNote({
       tone="warning"
       icon="warning"
       title={`The meter showed ${countsText}`}
-      message="That counts as out of range. With no number, it is left out of charts and averages."
+      message="Counted as out of range, but left out of charts and averages."
     />
   );
 }

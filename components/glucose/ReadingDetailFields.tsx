@@ -65,7 +65,7 @@ export function ReadingDetailFields({ control, original }: ReadingDetailFieldsPr
             },
           }}
           label="Note"
-          placeholder="What you ate, or how you feel"
+          placeholder="Food, or how you feel"
           multiline
           autoFocus={!startsWithNote}
         />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatCountdown, RECHECK_DELAY_MS } from '../../lib/glucose/lowFlow';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { formatTimeOfDay } from '../../lib/time/formatTime';
 import { getZonedTimeOfDay } from '../../lib/time/timeZone';
 import { useNow, useTimeZone } from '../../lib/time/useClock';
@@ -20,12 +21,13 @@ interface RecheckCountdownProps {
 }
 
 export function RecheckCountdown({ recheckAt, caption }: RecheckCountdownProps): ReactElement {
+  const { isNarrow } = useTheme();
   const timeZone = useTimeZone();
   const remainingMs = recheckAt.getTime() - useNow(TICK_INTERVAL_MS).getTime();
   const isDue = remainingMs <= 0;
   useAnnouncement(isDue ? DUE_TITLE : undefined);
   return (
-    <Row wraps>
+    <Row stacksWhenNarrow>
       {isDue ? (
         <ProgressRing size="lg" progress={1} tone="low" icon="alarm" label="Recheck is due" />
       ) : (
@@ -36,7 +38,7 @@ export function RecheckCountdown({ recheckAt, caption }: RecheckCountdownProps):
           label="Time left until your recheck"
         />
       )}
-      <Stack flex gap="none" style={{ minWidth: '55%' }}>
+      <Stack flex={!isNarrow} gap="none">
         <StyledText isBold>
           {isDue
             ? DUE_TITLE

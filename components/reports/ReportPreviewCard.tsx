@@ -37,8 +37,7 @@ export function ReportPreviewCard({
         {formatNonBreakingPeriod(range)}
       </StyledText>
       {hasError && <ErrorState message="We could not open your entries." onRetry={retry} />}
-      {!hasError &&
-        (summary ? <ReportPreview summary={summary} /> : <Skeleton variant="chart" isFlat />)}
+      {!hasError && (summary ? <ReportPreview summary={summary} /> : <Skeleton isFlat />)}
     </SurfaceCard>
   );
 }

@@ -22,7 +22,7 @@ const MAX_LINE_GAP_MS = 36 * HOUR_MS;
 const MAX_CONNECTED_POINT_COUNT = 60;
 const HIGH_AXIS_VALUES_MGDL = [VERY_HIGH_THRESHOLD_MGDL, 350, 450, 550];
 
-export const FEEDBACK_FILLS: Record<GlucoseFeedback, ColorName> = {
+const FEEDBACK_FILLS: Record<GlucoseFeedback, ColorName> = {
   severe_low: 'severeLowFill',
   low: 'lowFill',
   in_range: 'inRangeFill',

@@ -35,6 +35,8 @@ import type { ReportSummary } from '../summarizeReport';
 const TIME_WIDTH_PX = 60;
 const VALUE_WIDTH_PX = 36;
 const GLUCOSE_WIDTH_PX = 252;
+/** Replaces the glucose column's width when that column holds only the dates. */
+const DAY_WIDTH_PX = 150;
 const CARBS_WIDTH_PX = 180;
 const INSULIN_WIDTH_PX = 240;
 
@@ -180,7 +182,7 @@ function listColumns({ records, readings, profile }: ReportSummary): LogbookColu
   const columns: LogbookColumn[] = [
     {
       label: readings.length > 0 ? `Glucose, ${GLUCOSE_UNIT_LABELS[unit]}` : 'Day',
-      baseWidthPx: GLUCOSE_WIDTH_PX,
+      baseWidthPx: readings.length > 0 ? GLUCOSE_WIDTH_PX : DAY_WIDTH_PX,
       dates: [...readingsByDate.keys()],
       listEntries: (date) =>
         (readingsByDate.get(date) ?? []).map((reading) => createGlucoseEntry(reading, unit)),

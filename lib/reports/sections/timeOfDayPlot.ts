@@ -70,8 +70,8 @@ export function createTimeOfDayPlot(
 
   return {
     heightPx: HEIGHT_PX,
-    content: markup`<svg width="${CONTENT_WIDTH_PX}" height="${HEIGHT_PX}" role="img" aria-label="Every reading by time of day">
-<text x="4" y="19">Every reading by time of day. Triangles are lows; the shaded band is a flat ${bandLabel}.</text>
+    content: markup`<svg width="${CONTENT_WIDTH_PX}" height="${HEIGHT_PX}" role="img" aria-label="Every measured value by time of day">
+<text x="4" y="19">Every measured value by time of day. Triangles are lows; the shaded band is a flat ${bandLabel}.</text>
 <rect x="${PLOT.left}" y="${bandTop}" width="${PLOT.right - PLOT.left}" height="${scaleValue(LOW_THRESHOLD_MGDL) - bandTop}" fill="#e4eeed"/>
 ${valueAxis}${timeAxis}
 <path d="${circles}" fill="none" stroke="#0b5555" stroke-width="0.9"/><path d="${triangles}" fill="#111"/>
