@@ -99,7 +99,7 @@ export function useToast(): (toast: Toast) => void {
 /** Draws the current toast. A sheet mounts a second host; the one mounted last is active. */
 export function ToastHost(): ReactElement | null {
   const hostId = useId();
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const insets = useSafeAreaInsets();
   const state = useContext(ToastHostContext);
   if (!state) throw new Error('ToastHost requires a ToastProvider ancestor');
@@ -110,6 +110,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast || toast === earlierToast || activeHostId !== hostId) return null;
   const { message, kind = 'success', onUndo } = toast;
+  const bottomMargin = isNarrow ? sizes.narrowToastBottomMargin : sizes.toastBottomMargin;
   const isError = kind === 'error';
 
   function handleUndo(): void {
@@ -120,7 +121,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
-      style={[styles.host, { bottom: insets.bottom + sizes.toastBottomMargin }]}
+      style={[styles.host, { bottom: insets.bottom + bottomMargin }]}
     >
       <View pointerEvents={onUndo ? 'box-none' : 'none'} style={pageStyles.column}>
         <View

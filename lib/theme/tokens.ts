@@ -22,6 +22,8 @@ export const sizes = {
   chart: 190,
   /** Distance from the bottom safe area that clears the tab bar and a page footer. */
   toastBottomMargin: 92,
+  /** Clears a footer button of two lines at 200% text. */
+  narrowToastBottomMargin: 140,
   /** Content width limit on tablets. */
   maxContentWidth: 640,
   maxDialogWidth: 420,
