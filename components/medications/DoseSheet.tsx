@@ -48,7 +48,7 @@ function listTimeOptions({ occurrence }: DoseTarget, now: Date): Option<TimeChoi
     options.push({ value: 'now', label: 'Just now' });
   if (occurrence && occurrence.scheduledAtMs <= now.getTime())
     options.push({ value: 'scheduled', label: 'On time' });
-  return [...options, { value: 'other', label: 'Earlier' }];
+  return [...options, { value: 'other', label: 'Other' }];
 }
 
 function describeLastSite(

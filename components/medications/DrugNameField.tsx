@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { listIngredients } from '../../lib/medications/drugList';
 import { joinWithAnd, KIND_LABELS } from '../../lib/medications/formatMedication';
+import { getIngredientChoices } from '../../lib/medications/ingredientChoices';
 import type { MedicationFormValues } from '../../lib/medications/medicationForm';
 import { MAX_NAME_LENGTH, validateName } from '../../lib/medications/medicationRules';
 import { searchDrugs, type DrugSuggestion } from '../../lib/medications/searchDrugs';
@@ -24,7 +25,7 @@ function describeSuggestion({ name, product }: DrugSuggestion): string {
 }
 
 function describeIngredients(name: string, isTablet: boolean): string | undefined {
-  if (name.trim() === '') return 'Start typing, then pick from the list or keep your own words.';
+  if (name.trim() === '') return 'Start typing, for example metformin, then pick it from the list.';
   const ingredients = listIngredients(name);
   if (ingredients.length === 0)
     return `Not in our list, and that is fine.${isTablet ? ' If it is for diabetes, add its ingredients.' : ''}`;
@@ -43,6 +44,8 @@ export function DrugNameField({
   } = useController({ control, name: 'name', rules: { validate: validateName } });
   const [isSuggesting, setIsSuggesting] = useState(false);
   const suggestions = isSuggesting ? searchDrugs(name.slice(0, MAX_NAME_LENGTH)) : [];
+  // The hint ignores the chosen ingredients, so that a tap does not move the chips below it.
+  const { brandName } = getIngredientChoices(name);
   const isPrefixOfSuggestion = suggestions.some((suggestion) =>
     suggestion.name.toLowerCase().startsWith(name.trim().toLowerCase()),
   );
@@ -59,7 +62,6 @@ export function DrugNameField({
       <TextInputField
         ref={ref}
         label="Name"
-        placeholder="For example, metformin"
         value={name}
         onChangeText={(text) => changeName(text, true)}
         onBlur={onBlur}
@@ -68,7 +70,7 @@ export function DrugNameField({
         autoCapitalize="sentences"
         returnKeyType="done"
         error={fieldState.error?.message}
-        hint={suggestions.length > 0 ? undefined : describeIngredients(name, isTablet)}
+        hint={suggestions.length > 0 ? undefined : describeIngredients(brandName, isTablet)}
       />
       {suggestions.length > 0 && (
         <ListCard>

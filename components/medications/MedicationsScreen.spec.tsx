@@ -182,7 +182,7 @@ describe('marking a dose', () => {
   ])('at 11:00, a missed dose taken at %s saves %j', async (time, expectedLogs) => {
     const { listLogs } = await renderMedications('11:00', [metformin]);
     await pressControl(/^Mark taken:/);
-    await pressControl('Earlier', 'radio');
+    await pressControl('Other', 'radio');
     await pressControl(/^Taken at, time/);
     await pickDateTime(`2027-01-12T${time}`);
 

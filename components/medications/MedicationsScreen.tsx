@@ -7,9 +7,11 @@ import { listTodayDoseItems } from '../../lib/medications/doseHistory';
 import { isInsulinKind } from '../../lib/medications/drugClasses';
 import type { Medication } from '../../lib/medications/types';
 import { useDoseData } from '../../lib/medications/useDoseData';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { getTrailingRange } from '../../lib/time/localDate';
 import { ReminderDelayWarning } from '../reminders/ReminderDelayWarning';
 import { ActionButton } from '../ui/ActionButton';
+import { IconButton } from '../ui/IconButton';
 import { ListCard } from '../ui/ListCard';
 import { ListItem } from '../ui/ListItem';
 import { PageContainer } from '../ui/PageContainer';
@@ -31,6 +33,23 @@ function openMedication({ id }: Medication): void {
   router.push({ pathname: '/medications/[id]', params: { id } });
 }
 
+/** At large text, a labelled button would take a second header row. */
+function AddMedicationButton(): ReactElement {
+  const openForm = (): void => router.push('/medications/new');
+  if (useTheme().isNarrow)
+    return <IconButton icon="add" label="Add medication" onPress={openForm} />;
+  return (
+    <ActionButton
+      isCompact
+      variant="secondary"
+      icon="add"
+      label="Add"
+      aria-label="Add medication"
+      onPress={openForm}
+    />
+  );
+}
+
 export function MedicationsScreen(): ReactElement {
   const { doseRemindersEnabled } = useProfile();
   const data = useDoseData();
@@ -43,19 +62,7 @@ export function MedicationsScreen(): ReactElement {
   const isComplete = !data.isLoading && !data.hasError;
 
   return (
-    <PageContainer
-      title="Medications"
-      rightAction={
-        <ActionButton
-          isCompact
-          variant="secondary"
-          icon="add"
-          label="Add"
-          aria-label="Add medication"
-          onPress={() => router.push('/medications/new')}
-        />
-      }
-    >
+    <PageContainer title="Medications" rightAction={<AddMedicationButton />}>
       <TravelQuestion data={data} showsAnswer />
       {data.hasError && <DoseLoadNotice onRetry={data.retry} />}
       {hasSchedule && data.isLoading && <Skeleton variant="card" count={1} />}

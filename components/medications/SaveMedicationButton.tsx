@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { ActionButton } from '../ui/ActionButton';
 import type { MedicationForm } from './useMedicationForm';
 
@@ -7,9 +8,11 @@ export function SaveMedicationButton({
   isSubmitting,
   submitForm,
 }: Pick<MedicationForm, 'isSubmitting' | 'submitForm'>): ReactElement {
+  const { isNarrow } = useTheme();
   return (
     <ActionButton
-      label="Save medication"
+      label={isNarrow ? 'Save' : 'Save medication'}
+      aria-label="Save medication"
       icon="checkmark"
       isLoading={isSubmitting}
       onPress={submitForm}
