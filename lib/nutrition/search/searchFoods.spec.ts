@@ -59,6 +59,7 @@ it.each([
   ['several unknown words', 'crepe de marisco', 'Crêpe'],
   ['another romanisation', 'mung dal', 'Moong dal'],
   ['a misspelt dish after an unknown word', 'garam chapathi', 'Chapati'],
+  ['slang', 'chix rice', 'Steamed chicken rice'],
   ['a participle', 'sprouted moong', 'Moong sprouts'],
   ['a connecting word', 'chicken with rice', 'Steamed chicken rice'],
 ])('ranks the right food first despite %s', (_variation, query, expectedName) => {

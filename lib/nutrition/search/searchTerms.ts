@@ -8,6 +8,15 @@ const NO_SUGAR_PATTERN =
 
 const NON_ASCII_PATTERN = /[^\x20-\x7e]/;
 
+const STEMS_BY_SYNONYM = new Map([
+  ['without', 'no'],
+  ['veggie', 'vegetable'],
+  ['veggies', 'vegetable'],
+  ['chix', 'chicken'],
+  ['spud', 'potato'],
+  ['spuds', 'potato'],
+]);
+
 const SINGULAR_RULES: [pattern: RegExp, replacement: string][] = [
   [/(..)ies?$/, '$1y'],
   [/(..o)es?$/, '$1'],
@@ -47,10 +56,11 @@ export function isStopWord(word: string): boolean {
 
 /**
  * Maps a word's singular and plural to one term, which need not be a word (`cookie` is `cooky`).
- * `without` and `no` are one term too.
+ * A few synonyms share a term too.
  */
 export function stemWord(word: string): string {
-  if (isNegation(word)) return 'no';
+  const synonymStem = STEMS_BY_SYNONYM.get(word);
+  if (synonymStem) return synonymStem;
   const rule = SINGULAR_RULES.find(([pattern]) => pattern.test(word));
   return rule ? word.replace(rule[0], rule[1]) : word;
 }
