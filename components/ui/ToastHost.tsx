@@ -126,9 +126,13 @@ export function ToastHost(): ReactElement | null {
       <View pointerEvents={onUndo ? 'box-none' : 'none'} style={pageStyles.column}>
         <View
           pointerEvents={onUndo ? 'box-none' : 'none'}
-          style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.inverse }]}
+          style={[
+            styles.toast,
+            isNarrow && styles.stacked,
+            { backgroundColor: isError ? colors.danger : colors.inverse },
+          ]}
         >
-          <View pointerEvents="none" style={styles.message}>
+          <View pointerEvents="none" style={[styles.message, !isNarrow && styles.fill]}>
             <Icon name={KIND_ICONS[kind]} color={isError ? 'onBrand' : 'inverseAccent'} />
             <StyledText flex role="alert" color={isError ? 'onBrand' : 'onInverse'} maxScale={1.5}>
               {message}
@@ -155,13 +159,19 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radius.input,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  fill: { flex: 1 },
   message: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  undo: { minHeight: sizes.control, justifyContent: 'center', paddingHorizontal: spacing.md },
+  undo: {
+    minHeight: sizes.control,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
 });

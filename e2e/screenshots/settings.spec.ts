@@ -1,6 +1,7 @@
 import { createGlucoseReading } from '../../test/glucoseFactories';
 import { createTestInsulin } from '../../test/medicationFactories';
 import { addRecords, createMember, navigateTo, openApp, test } from '../support/fixtures';
+import { createReadingInput } from '../support/glucose';
 import { captureScreen } from '../support/screenshots';
 
 test('a picker with a long label at large text', async ({ page }) => {
@@ -58,4 +59,13 @@ test('entries that need attention', async ({ page }) => {
   );
   await page.getByText('2 entries need attention').last().waitFor();
   await captureScreen(page, 'settings/sync-needs-attention');
+});
+
+test('a toast with Undo', async ({ page }) => {
+  const user = await createMember({}, { glucose: [createReadingInput(110, 30)] });
+  await openApp(page, { user, route: '/vitals' });
+  await page.getByRole('button', { name: /^110 mg\/dL/ }).click();
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await captureScreen(page, 'settings/undo-toast');
 });
