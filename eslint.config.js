@@ -35,11 +35,14 @@ module.exports = defineConfig([
       ],
       'no-restricted-imports': [
         'error',
-        ...['date-fns', '@expo/vector-icons', '@expo-google-fonts/inter'].map((name) => ({
-          name,
-          message: 'Import by path: the package root adds every module to the bundle.',
-        })),
+        ...['date-fns', 'minisearch', '@expo/vector-icons', '@expo-google-fonts/inter'].map(
+          (name) => ({
+            name,
+            message: 'Import by path: the package root adds every module to the bundle.',
+          }),
+        ),
       ],
     },
   },
+  { files: ['benchmarks/**'], rules: { 'no-restricted-imports': 'off' } },
 ]);
