@@ -38,7 +38,7 @@ export function WeekSwitcher({
   const { startDate, endDate } = getWeekRange(selectedDate);
   const title =
     WEEK_NAMES[countDaysBetween(currentMonday, startDate)] ??
-    `${formatLocalDate(startDate, 'd MMM')} to ${formatLocalDate(endDate, 'd MMM yyyy')}`;
+    `${formatLocalDate(startDate, 'd\u00a0MMM')} to ${formatLocalDate(endDate, 'd\u00a0MMM\u00a0yyyy')}`;
   useChangeAnnouncement(title);
 
   function moveWeek(dayCount: number): void {

@@ -14,6 +14,7 @@ function convertQuery(query: string, name: string, servingLabel: string) {
 it.each([
   ['3 roti', 'Chapati', '1 medium', 3],
   ['do roti', 'Chapati', '1 medium', 2],
+  ['idli 4 nos', 'Idli', '2 pieces', 2],
   ['thepla 2', 'Thepla', '1 piece', 2],
   ['weetabix x2', 'Weetabix biscuit', '2 biscuits', 1],
   ['3 eggs', 'Scrambled eggs', '2 large eggs', 1.5],

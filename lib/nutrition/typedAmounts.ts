@@ -15,7 +15,7 @@ const UNITS_BY_SPELLING: Record<string, string | undefined> = {
   gm: 'g',
   gms: 'g',
   gram: 'g',
-  no: 'piece',
+  nos: 'piece',
   pc: 'piece',
   pcs: 'piece',
   tablespoon: 'tbsp',

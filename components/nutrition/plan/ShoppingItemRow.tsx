@@ -25,7 +25,7 @@ export function ShoppingItemRow({ item, isBought, onToggle }: ShoppingItemRowPro
       aria-checked={isBought}
       aria-label={`${item.name}, ${amount}`}
       onPress={onToggle}
-      style={styles.row}
+      style={[styles.row, isNarrow && styles.narrowRow]}
     >
       <Icon
         name={isBought ? 'checkbox' : 'square-outline'}
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
+  narrowRow: { gap: spacing.xs },
   bought: { textDecorationLine: 'line-through' },
 });
