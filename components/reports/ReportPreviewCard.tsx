@@ -37,7 +37,12 @@ export function ReportPreviewCard({
         {formatNonBreakingPeriod(range)}
       </StyledText>
       {hasError && <ErrorState message="We could not open your entries." onRetry={retry} />}
-      {!hasError && (summary ? <ReportPreview summary={summary} /> : <Skeleton isFlat />)}
+      {!hasError &&
+        (summary ? (
+          <ReportPreview summary={summary} />
+        ) : (
+          <Skeleton variant="card" count={2} isFlat />
+        ))}
     </SurfaceCard>
   );
 }
