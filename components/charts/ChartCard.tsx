@@ -85,7 +85,7 @@ export function ChartCard<Range>({
       {!isLoading && !hasError && (
         <>
           {figures.length > 0 && (
-            <Row wraps={isNarrow} justify="around" align="start">
+            <Row wraps={isNarrow} gap={isNarrow ? 'lg' : 'sm'} justify="around" align="start">
               {figures.map((figure) => (
                 // Only a label of several words can wrap to keep the figures in one row.
                 <View key={figure.label} style={figure.label.includes(' ') && styles.shrinkable}>

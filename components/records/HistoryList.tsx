@@ -69,6 +69,7 @@ export function HistoryList<Name extends TimeSeriesName>({
   } = useRecordHistory(query);
   const isReady = !isLoading && !hasError;
   const isEmpty = isReady && sections.length === 0 && !hasOlderRecords;
+  const isHeaderHidden = isEmpty && hidesHeaderWhenEmpty;
 
   function removeRecord(record: HistoryRecord<Name>): Promise<boolean> {
     return getCollection(record) === query.collection
@@ -77,7 +78,7 @@ export function HistoryList<Name extends TimeSeriesName>({
   }
 
   const footer = (
-    <Stack style={[styles.footer, styles.growing]}>
+    <Stack style={[!isHeaderHidden && styles.footer, styles.growing]}>
       {isLoading && <Skeleton />}
       {hasError && <ErrorState message="We could not open these entries." onRetry={retry} />}
       {isEmpty && emptyState}
@@ -112,7 +113,7 @@ export function HistoryList<Name extends TimeSeriesName>({
       stickySectionHeadersEnabled={false}
       windowSize={7}
       contentContainerStyle={pageStyles.listContent}
-      ListHeaderComponent={isEmpty && hidesHeaderWhenEmpty ? null : <Stack>{header}</Stack>}
+      ListHeaderComponent={isHeaderHidden ? null : <Stack>{header}</Stack>}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.growing}
       renderSectionHeader={({ section }) => (

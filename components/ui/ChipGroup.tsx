@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { sizes, spacing } from '../../lib/theme/tokens';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -24,12 +25,14 @@ export function ChipGroup({
   children: ReactNode;
 }): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
+  // Part of the previous chip stays in view, unless the checked one needs the whole width.
+  const leadingWidth = useTheme().isNarrow ? 0 : sizes.control;
   useEffect(() => {
     scrollRef.current?.scrollTo({
-      x: Math.max(checkedChipOffset - sizes.control, 0),
+      x: Math.max(checkedChipOffset - leadingWidth, 0),
       animated: false,
     });
-  }, [checkedChipOffset]);
+  }, [checkedChipOffset, leadingWidth]);
 
   const chips = (
     <Row role={role} aria-label={fieldProps.label} gap="xs" wraps={layout !== 'scroll'}>
