@@ -3,11 +3,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import { useRecordsInRange } from '../../lib/accounts/useRecords';
-import { formatRelativeDate } from '../../lib/time/formatTime';
 import { getTrailingRange, type LocalDate } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
 import { ACTIVITY_LABELS, type Activity, type ActivityKind } from '../../lib/vitals/activity';
 import { prepareActivityChart } from '../../lib/vitals/charts/activityChart';
+import { formatRowDate } from '../../lib/vitals/formatRowDate';
 import { formatCount } from '../../lib/vitals/formatVital';
 import { ChartCard, DAY_RANGE_OPTIONS } from '../charts/ChartCard';
 import { HistoryList } from '../records/HistoryList';
@@ -39,7 +39,7 @@ const getPerformedAt = (activity: Activity): string => activity.performedAt;
 function describeRow({ kind, minutes, localDate }: Activity, today: LocalDate): RecordDescription {
   return {
     title: formatCount(minutes, 'minute'),
-    subtitle: `${ACTIVITY_LABELS[kind]} · ${formatRelativeDate(localDate, today)}`,
+    subtitle: `${ACTIVITY_LABELS[kind]} · ${formatRowDate(localDate, today)}`,
     icon: ACTIVITY_ICONS[kind],
     tone: 'activity',
   };

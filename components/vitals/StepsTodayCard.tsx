@@ -4,6 +4,7 @@ import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import { formatNumber } from '../../lib/input/parseNumber';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { useTodaySteps } from '../../lib/vitals/useTodaySteps';
+import { ProgressBar } from '../ui/ProgressBar';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
@@ -27,18 +28,17 @@ export function StepsTodayCard(): ReactElement {
   if (!record && (isCountingOff || isReadOnly)) return <StepCounterNotice />;
 
   const stepCount = record?.value1 ?? 0;
+  const progressProps = {
+    tone: 'activity',
+    progress: stepCount / stepGoal,
+    label: 'Progress to the step goal',
+  } as const;
   return (
     <>
       <StepCounterNotice />
       <SurfaceCard>
         <Row stacksWhenNarrow gap="md">
-          <ProgressRing
-            size="lg"
-            tone="activity"
-            icon="footsteps"
-            progress={stepCount / stepGoal}
-            label="Progress to the step goal"
-          />
+          {!isNarrow && <ProgressRing size="lg" icon="footsteps" {...progressProps} />}
           <Stack flex={!isNarrow} gap="xxs">
             <StyledText variant="caption">Today</StyledText>
             <StatValue
@@ -50,6 +50,7 @@ export function StepsTodayCard(): ReactElement {
             <StyledText variant="caption">{describeStepProgress(stepCount, stepGoal)}</StyledText>
           </Stack>
         </Row>
+        {isNarrow && <ProgressBar {...progressProps} />}
         {!record && (
           <StyledText variant="caption">
             {`Steps come from ${services.stepCounter.sourceName}. It has none for today yet.`}

@@ -2,10 +2,11 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 
 import { useAccount, useProfile } from '../../lib/accounts/useAccount';
 import type { Profile } from '../../lib/api/generated';
-import { formatClockTime, formatRelativeDate } from '../../lib/time/formatTime';
+import { formatClockTime } from '../../lib/time/formatTime';
 import { getTrailingRange, type LocalDate } from '../../lib/time/localDate';
 import { useToday } from '../../lib/time/useClock';
 import { isBloodPressureCrisis } from '../../lib/vitals/bloodPressure';
+import { formatRowDate } from '../../lib/vitals/formatRowDate';
 import { formatVital } from '../../lib/vitals/formatVital';
 import { formatHba1c } from '../../lib/vitals/hba1c';
 import { getBloodPressure, type Vital, type VitalType } from '../../lib/vitals/vitalRecords';
@@ -24,7 +25,7 @@ const getRecordedAt = (vital: Vital): string => vital.recordedAt;
 
 function describeRow(vital: Vital, profile: Profile, today: LocalDate): RecordDescription {
   const title = formatVital(vital, profile);
-  const date = formatRelativeDate(vital.localDate, today);
+  const date = formatRowDate(vital.localDate, today);
   const dateTime = `${date} · ${formatClockTime(vital.recordedAt, vital.utcOffsetMinutes)}`;
   switch (vital.type) {
     case 'weight':

@@ -40,6 +40,15 @@ describe('tabs', () => {
     expect(screen.queryByText('kg change')).toBeNull();
   });
 
+  it('dates each row under its month heading', async () => {
+    await renderApp({
+      route: '/vitals?tab=steps',
+      records: { vitals: [createVital('steps', 5000, 5)] },
+    });
+
+    expect(await screen.findByLabelText('5,000 steps, Thu 7 Jan')).toBeOnTheScreen();
+  });
+
   it('asks for more readings under two points', async () => {
     await renderApp({
       route: '/vitals?tab=weight',

@@ -61,8 +61,9 @@ describe('calculateWeightProgress', () => {
     expect(calculateWeightProgress(goal, 96.5).percent).toBe(50);
   });
 
-  it('reports no remaining weight past the goal', () => {
-    expect(calculateWeightProgress(createLossGoal(100, 93), 90)).toMatchObject({
+  it('caps progress at 100% past the goal', () => {
+    expect(calculateWeightProgress(createLossGoal(100, 93), 90)).toEqual({
+      percent: 100,
       isReached: true,
     });
   });

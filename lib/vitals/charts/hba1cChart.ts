@@ -46,7 +46,7 @@ export function prepareHba1cChart(input: ChartInput): PreparedChart {
     data,
     figures: [
       { value: formatHba1cValue(latest.value1, unit), label: `${HBA1C_UNIT_LABELS[unit]} latest` },
-      { value: formatHba1cChange(first.value1, latest.value1, unit), label: 'change' },
+      { value: formatHba1cChange(first.value1, latest.value1, unit), label: 'since first' },
       { value: String(count), label: 'tests' },
     ],
     summary:
