@@ -6,8 +6,8 @@ import type { MemberRow } from '../../lib/api/generated';
 import type { UnsentStatus } from '../../lib/chat/outboxStorage';
 import {
   describeLastMessage,
-  describeProgress,
   getMemberName,
+  listProgressFacts,
 } from '../../lib/coachConsole/memberRows';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { Avatar } from '../ui/Avatar';
@@ -29,7 +29,7 @@ export function MemberCard({ member, now, unsentStatus }: MemberCardProps): Reac
   const { isNarrow } = useTheme();
   const name = getMemberName(member);
   const lastMessage = describeLastMessage(member, now);
-  const progress = describeProgress(member);
+  const progressFacts = listProgressFacts(member);
   const waitBadge = member.waitingSince ? getWaitBadge(member.waitingSince, now) : null;
   const badges = member.risks.map((risk) => getRiskBadge(risk, member));
   if (unsentStatus) badges.push(UNSENT_BADGES[unsentStatus]);
@@ -39,7 +39,7 @@ export function MemberCard({ member, now, unsentStatus }: MemberCardProps): Reac
     waitBadge?.description,
     ...badges.map(({ label }) => label),
     lastMessage,
-    progress,
+    ...progressFacts,
   ];
 
   return (
@@ -62,7 +62,13 @@ export function MemberCard({ member, now, unsentStatus }: MemberCardProps): Reac
         <StyledText color={waitBadge ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
           {lastMessage}
         </StyledText>
-        <StyledText variant="caption">{progress}</StyledText>
+        <Row wraps justify="between" gap="xxs">
+          {progressFacts.map((fact) => (
+            <StyledText key={fact} variant="caption">
+              {fact}
+            </StyledText>
+          ))}
+        </Row>
       </Stack>
       {badges.length > 0 && (
         <Row wraps gap="xs">

@@ -21,7 +21,6 @@ export function MemberListControls(props: MemberListControlsProps): ReactElement
   const options: { value: MemberFilter; label: string }[] = [
     { value: 'waiting', label: `Waiting ${countMembers('waiting')}` },
     { value: 'at_risk', label: `At risk ${countMembers('at_risk')}` },
-    { value: 'new', label: `New ${countMembers('new')}` },
     { value: 'all', label: 'All' },
   ];
   return (

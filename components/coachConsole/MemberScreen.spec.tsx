@@ -53,7 +53,7 @@ it("summarises the week in the member's unit", async () => {
 });
 
 it.each([
-  ['lo', '1 low this week'],
+  ['lo', '1 very low this week'],
   ['hi', '1 very high this week'],
 ] as const)('alerts to a week whose only reading is %s', async (display, expectedTitle) => {
   await renderMember({}, { offScaleReadings: [createOffScaleReading(display, -60)] });
@@ -191,6 +191,25 @@ it.each([
   await pressControl('tab', 'Chat');
 
   expect((await screen.findByText('Advice')).props.numberOfLines).toBe(expected);
+});
+
+it('repeats a waiting question after automatic messages', async () => {
+  const { chat } = await renderMember();
+  chat.storeMessage({ senderKind: 'auto' });
+
+  await pressControl('tab', 'Chat');
+
+  expect(await screen.findByText('“Hi”')).toBeVisible();
+});
+
+it('offers no resolution of a question that is not downloaded', async () => {
+  const { chat } = await renderMember();
+  Array.from({ length: 50 }, () => chat.storeMessage({ senderKind: 'auto' }));
+
+  await pressControl('tab', 'Chat');
+  await screen.findByText('Message 51');
+
+  expect(screen.queryByRole('button', { name: 'No reply needed' })).toBeNull();
 });
 
 async function resolveWaitingMessage() {

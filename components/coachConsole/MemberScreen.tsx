@@ -18,9 +18,9 @@ import { MemberLogs, type LogName } from './MemberLogs';
 import { MemberScope } from './MemberScope';
 import { NotesPanel } from './NotesPanel';
 import { RemoteStatus } from './RemoteStatus';
-import { ResolveButton } from './ResolveButton';
 import { SavedReplyPicker } from './SavedReplyPicker';
 import { ScrollPanel } from './ScrollPanel';
+import { WaitingFooter } from './WaitingFooter';
 import { WeekAlertBar } from './WeekAlertBar';
 import { WeekSummary } from './WeekSummary';
 
@@ -70,7 +70,7 @@ export function MemberScreen({ memberId, initialSection }: MemberScreenProps): R
           )}
           <MemberThreadView
             memberId={memberId}
-            listFooter={<ResolveButton memberId={memberId} />}
+            listFooter={<WaitingFooter memberId={memberId} />}
             renderAccessory={(insertText) => <SavedReplyPicker onSelect={insertText} />}
           />
         </>

@@ -48,7 +48,7 @@ it('names the risk under the at-risk filter', async () => {
 it('lists the members whom the coach has not welcomed', async () => {
   await renderList([WAITING, createMemberRow({ displayName: 'Nadia', isNew: true })]);
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'New 1' }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: '1 new' }));
 
   expect(screen.getByText('Nadia')).toBeVisible();
 });

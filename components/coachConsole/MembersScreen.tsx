@@ -10,6 +10,7 @@ import { useTheme } from '../../lib/theme/ThemeProvider';
 import { spacing } from '../../lib/theme/tokens';
 import { useNow } from '../../lib/time/useClock';
 import { formatCount } from '../../lib/vitals/formatVital';
+import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { PageContainer } from '../ui/PageContainer';
 import { pageStyles } from '../ui/pageStyles';
@@ -85,6 +86,16 @@ export function MembersScreen(): ReactElement {
     <EmptyState {...EMPTY_STATES[filter]} action={filter === 'all' ? undefined : showAllAction} />
   );
 
+  const newCount = listMembers('new').length;
+  const newMemberChip = (newCount > 0 || filter === 'new') && !isSearching && (
+    <Chip
+      role="checkbox"
+      label={`${newCount} new`}
+      isChecked={filter === 'new'}
+      isStretched={false}
+      onPress={() => setChosenFilter(filter === 'new' ? 'waiting' : 'new')}
+    />
+  );
   const controls = (members.length > 0 || isSearching) && (
     <MemberListControls
       countMembers={(name) => listMembers(name).length}
@@ -96,7 +107,7 @@ export function MembersScreen(): ReactElement {
   );
 
   return (
-    <PageContainer title="Members" header="tab" mode="list">
+    <PageContainer title="Members" header="tab" mode="list" rightAction={newMemberChip}>
       {/* With large text, pinned controls would leave no room for the list. */}
       {!isNarrow && controls && (
         <View style={[pageStyles.column, styles.controls]}>{controls}</View>

@@ -1,6 +1,7 @@
 import type { MemberRisk, MemberRow } from '../../lib/api/generated';
 import type { UnsentStatus } from '../../lib/chat/outboxStorage';
 import { classifyWait, type WaitLevel } from '../../lib/chat/replyTime';
+import { describeLowCount } from '../../lib/coachConsole/memberRows';
 import { formatDuration } from '../../lib/time/formatTime';
 import { MINUTE_MS } from '../../lib/time/localDate';
 import { formatCount } from '../../lib/vitals/formatVital';
@@ -32,10 +33,10 @@ export function getWaitBadge(
 export function getRiskBadge(risk: MemberRisk, member: MemberRow): StatusBadgeProps {
   switch (risk) {
     case 'lows': {
-      const lows = `${formatCount(member.lowEpisodeCount, 'low')} this week`;
+      const label = describeLowCount(member.lowEpisodeCount, member.hasSevereLow);
       return member.hasSevereLow
-        ? { icon: 'alert-circle', tone: 'severeLow', label: `Very low · ${lows}` }
-        : { icon: 'arrow-down-circle', tone: 'low', label: lows };
+        ? { icon: 'alert-circle', tone: 'severeLow', label }
+        : { icon: 'arrow-down-circle', tone: 'low', label };
     }
     case 'very_highs': {
       const label = `${formatCount(member.veryHighCount, 'very high')} this week`;

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { sendMessage, type Message, type MessagePage } from '../../lib/api/generated';
+import { DAY_MS } from '../../lib/time/localDate';
 import { createMessage } from '../../test/createFakeChat';
 import {
   attachChatPhoto,
@@ -85,6 +86,14 @@ test('conversation', async ({ page }) => {
   await setOnline(page, false);
   await sendChatText(page, 'It was 8.1 two hours later.');
   await captureScreen(page, 'chat/offline');
+});
+
+test('late reply', async ({ page }) => {
+  const user = await createPremiumMember();
+  await sendMessage({ client: user.api, body: { text: 'Is it fine to skip breakfast?' } });
+  await openApp(page, { user, route: '/coach', now: new Date(Date.now() + 2 * DAY_MS) });
+  await page.getByText('your reply is late').waitFor();
+  await captureScreen(page, 'chat/late-reply');
 });
 
 test('lapsed member', async ({ page }) => {

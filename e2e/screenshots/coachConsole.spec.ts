@@ -1,13 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { sendMessage, setMemberTargets } from '../../lib/api/generated';
 import { createPremiumMember, signInDemoCoach } from '../support/chat';
-import { expect, navigateTo, openApp, test } from '../support/fixtures';
+import { addRecords, expect, navigateTo, openApp, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 async function openDemoMember(page: Page, name: string) {
   await openApp(page, { user: await signInDemoCoach() });
   await page.getByRole('textbox', { name: /^Search/ }).fill(name);
   await page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+  await page.getByRole('tab', { name: 'Week' }).click();
   await expect(page.getByText('Their time')).toBeVisible();
 }
 
@@ -24,6 +26,25 @@ test('member list and settings', async ({ page }) => {
   await page.getByRole('button', { name: /Saved replies/ }).click();
   await expect(page.getByText('Thank you for logging')).toBeVisible();
   await captureScreen(page, 'coachConsole/saved-replies');
+});
+
+test('new member with a draft', async ({ page }) => {
+  const member = await createPremiumMember();
+  const takenAt = new Date().toISOString();
+  await addRecords(member, { offScaleReadings: [{ display: 'lo', takenAt }] });
+  await sendMessage({ client: member.api, body: { text: 'My meter said LO. I had some juice.' } });
+  const coach = await signInDemoCoach();
+  const path = { id: member.profile.id };
+  await setMemberTargets({ client: coach.api, path, body: { stepGoal: 5000 } });
+  await openApp(page, { user: coach, route: `/members/${path.id}?section=chat` });
+  await page.getByRole('textbox', { name: 'Message' }).fill('Are you feeling better now?');
+  await expect(page.getByText('1 very low this week')).toBeVisible();
+  await captureScreen(page, 'coachConsole/chat-waiting');
+  await page.getByRole('tab', { name: 'Week' }).click();
+  await captureScreen(page, 'coachConsole/week-off-scale');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('checkbox', { name: /new$/ }).click();
+  await captureScreen(page, 'coachConsole/new');
 });
 
 test('member week and logs', async ({ page }) => {

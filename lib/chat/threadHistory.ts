@@ -56,3 +56,13 @@ export function listUnreadMessages(history: ThreadHistory, viewerRole: Role): Me
     ({ sequence, senderKind }) => sequence > history.readSequence && senderKind !== viewerRole,
   );
 }
+
+/** Returns the member's messages that await a reply, or none until the oldest of them is held. */
+export function listWaitingMessages({
+  thread,
+  messages,
+}: Pick<ThreadHistory, 'thread' | 'messages'>): Message[] {
+  const memberMessages = messages.filter(({ senderKind }) => senderKind === 'member');
+  const firstIndex = memberMessages.findIndex(({ sentAt }) => sentAt === thread?.waitingSince);
+  return firstIndex < 0 ? [] : memberMessages.slice(firstIndex);
+}

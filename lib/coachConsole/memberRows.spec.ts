@@ -1,6 +1,6 @@
 import { createMemberRow } from '../../test/coachFactories';
 
-import { describeLastMessage, describeProgress, filterMembers, searchMembers } from './memberRows';
+import { describeLastMessage, filterMembers, listProgressFacts, searchMembers } from './memberRows';
 
 const NOW = new Date('2027-01-12T12:00:00Z');
 const SENT_AT = '2027-01-10T09:00:00Z';
@@ -69,7 +69,7 @@ it.each<[Parameters<typeof createMemberRow>[0], string]>([
   [{ weightLossPercent: 5.2, risks: ['very_highs'] }, 'Type 2 · week 6'],
   [{ condition: null, currentWeek: null }, 'Still setting up'],
 ])('describes %j as %s', (fields, expected) => {
-  expect(describeProgress(createMemberRow(fields))).toBe(expected);
+  expect(listProgressFacts(createMemberRow(fields)).join(' · ')).toBe(expected);
 });
 
 it.each([

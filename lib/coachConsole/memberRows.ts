@@ -4,6 +4,7 @@ import { formatReadingPercent } from '../glucose/glucoseStatistics';
 import { formatNumber } from '../input/parseNumber';
 import { formatDuration } from '../time/formatTime';
 import { MINUTE_MS } from '../time/localDate';
+import { formatCount } from '../vitals/formatVital';
 
 const CONDITION_LABELS: Record<Condition, string> = {
   prediabetes: 'Prediabetes',
@@ -88,10 +89,11 @@ function describeHeadlineFigure(member: MemberRow): string | null {
   return `${formatReadingPercent((100 * inRangeCount) / readingCount)} of readings in range`;
 }
 
-export function describeProgress(member: MemberRow): string {
-  return [describeEnrolment(member.condition, member.currentWeek), describeHeadlineFigure(member)]
-    .filter(Boolean)
-    .join(' · ');
+/** Returns the enrolment, then the headline figure if there is one. */
+export function listProgressFacts(member: MemberRow): string[] {
+  const enrolment = describeEnrolment(member.condition, member.currentWeek);
+  const figure = describeHeadlineFigure(member);
+  return figure ? [enrolment, figure] : [enrolment];
 }
 
 export function describeLastMessage({ lastMessage, isNew }: MemberRow, now: Date): string {
@@ -101,4 +103,11 @@ export function describeLastMessage({ lastMessage, isNew }: MemberRow, now: Date
   const ageMs = now.getTime() - Date.parse(lastMessage.sentAt);
   const age = ageMs < MINUTE_MS ? 'just now' : `${formatDuration(ageMs)} ago`;
   return `${isNew ? 'Previous coach' : 'Coach'}, ${age}: ${text || 'sent a photo'}`;
+}
+
+export function describeLowCount(episodeCount: number, hasSevereLow: boolean): string {
+  if (!hasSevereLow) return `${formatCount(episodeCount, 'low')} this week`;
+  return episodeCount === 1
+    ? '1 very low this week'
+    : `${episodeCount} lows this week, went very low`;
 }

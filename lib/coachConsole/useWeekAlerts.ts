@@ -13,6 +13,7 @@ import { formatBloodPressure, isBloodPressureCrisis } from '../vitals/bloodPress
 import { formatCount } from '../vitals/formatVital';
 import { getBloodPressure, selectVitals } from '../vitals/vitalRecords';
 
+import { describeLowCount } from './memberRows';
 import { useWeekReadings, useWeekRecords } from './useMemberWeek';
 
 export interface WeekAlert {
@@ -43,9 +44,10 @@ export function useWeekAlerts(): WeekAlert[] {
 
   const alerts: WeekAlert[] = [];
   if (lowEpisodes.length > 0) {
+    const isSevere = lowEpisodes.some((episode) => episode.isSevere);
     alerts.push({
-      kind: lowEpisodes.some(({ isSevere }) => isSevere) ? 'severe_low' : 'low',
-      title: `${formatCount(lowEpisodes.length, 'low')} this week`,
+      kind: isSevere ? 'severe_low' : 'low',
+      title: describeLowCount(lowEpisodes.length, isSevere),
       message: describeReading('Lowest', ascendingReadings[0]),
     });
   }

@@ -18,6 +18,19 @@ export const COACH_CONSOLE_ROUTE_GROUPS: RouteGroup[] = [
       { name: 'replies', file: '(coach)/account/replies', path: '/account/replies' },
       { name: 'member', file: '(coach)/members/[id]/index', path: getMemberPath },
       {
+        name: 'member-chat',
+        file: '(coach)/members/[id]/index',
+        path: async (context) => `${await getMemberPath(context)}?section=chat`,
+      },
+      {
+        name: 'member-notes',
+        file: '(coach)/members/[id]/index',
+        path: getMemberPath,
+        async prepareScreen(page, state) {
+          if (state !== 'empty') await page.getByRole('tab', { name: 'Notes' }).click();
+        },
+      },
+      {
         name: 'targets',
         file: '(coach)/members/[id]/targets',
         path: async (context) => `${await getMemberPath(context)}/targets`,

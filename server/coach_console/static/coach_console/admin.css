@@ -100,3 +100,15 @@ html[data-theme='dark'] {
 .task-actions input[type='submit'].default {
   float: none;
 }
+
+.task-form > div:has(> input[type='checkbox']) {
+  position: relative;
+  padding-left: 26px;
+}
+
+.task-form input[type='checkbox'] {
+  position: absolute;
+  top: 4px;
+  left: 0;
+  margin: 0;
+}

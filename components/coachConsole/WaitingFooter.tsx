@@ -3,15 +3,18 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '../../lib/accounts/useAccount';
 import { resolveMessages } from '../../lib/api/generated';
-import { getLastSequence } from '../../lib/chat/threadHistory';
+import { getLastSequence, listWaitingMessages } from '../../lib/chat/threadHistory';
 import { useChatSession } from '../../lib/chat/useChat';
 import { useSaveAction } from '../app/useSaveAction';
+import { MessageCardTitle } from '../chat/MessageCardTitle';
 import { ActionButton } from '../ui/ActionButton';
 import { Row } from '../ui/Row';
+import { StyledText } from '../ui/StyledText';
+import { SurfaceCard } from '../ui/SurfaceCard';
 import { useToast } from '../ui/ToastHost';
 
-/** Takes a waiting member off the list without a reply, as after a "Thanks". */
-export function ResolveButton({ memberId }: { memberId: string }): ReactElement | null {
+/** Ends a waiting member's chat with a way to take them off the list, as after a "Thanks". */
+export function WaitingFooter({ memberId }: { memberId: string }): ReactElement | null {
   const { api } = useAccount();
   const { history, outbox } = useChatSession().getConversation(memberId);
   const { thread, messages } = useStore(history.state);
@@ -19,7 +22,8 @@ export function ResolveButton({ memberId }: { memberId: string }): ReactElement 
   const [isSaving, setIsSaving] = useState(false);
   const runSave = useSaveAction();
   const showToast = useToast();
-  if (!thread?.waitingSince || hasOutgoing) return null;
+  const waitingMessages = listWaitingMessages({ thread, messages });
+  if (waitingMessages.length === 0 || hasOutgoing) return null;
 
   /** Returns the sequence that undoes the request. */
   async function putResolution(sequence: number): Promise<number> {
@@ -35,14 +39,14 @@ export function ResolveButton({ memberId }: { memberId: string }): ReactElement 
     await runSave(async () => {
       const previousSequence = await putResolution(getLastSequence(messages));
       showToast({
-        message: 'Marked as needing no reply',
+        message: 'No longer waiting',
         onUndo: () => void runSave(() => putResolution(previousSequence)),
       });
     });
     setIsSaving(false);
   }
 
-  return (
+  const button = (
     <Row justify="center">
       <ActionButton
         isCompact
@@ -53,5 +57,17 @@ export function ResolveButton({ memberId }: { memberId: string }): ReactElement 
         onPress={resolveShownMessages}
       />
     </Row>
+  );
+  // Automatic messages push a question off the screen, so it is repeated after them.
+  const isLastInThread = messages.at(-waitingMessages.length) === waitingMessages[0];
+  if (isLastInThread) return button;
+  return (
+    <SurfaceCard>
+      <MessageCardTitle icon="time" color="brand" title="Waiting for your reply" />
+      {waitingMessages.map(({ id, text }) => (
+        <StyledText key={id}>{text ? `“${text}”` : 'Sent a photo'}</StyledText>
+      ))}
+      {button}
+    </SurfaceCard>
   );
 }
