@@ -47,6 +47,18 @@ class TargetChange(models.Model):
     changed_at = models.DateTimeField(default=get_current_time)
 
 
+class CoachReminder(models.Model):
+    """When a coach was last e-mailed about waiting members.
+
+    Not a column of CoachProfile, whose lock every assignment takes: this row's is held during SMTP.
+    """
+
+    coach = models.OneToOneField(
+        User, primary_key=True, on_delete=models.CASCADE, related_name="coach_reminder"
+    )
+    sent_at = models.DateTimeField(null=True)
+
+
 class AuditAction(models.TextChoices):
     LISTED_MEMBERS = "listed_members", "Coach viewed their member list"
     OPENED_MEMBER = "opened_member", "Coach opened the member"
