@@ -33,7 +33,12 @@ export function UpgradeCard({ hasLapsed }: { hasLapsed: boolean }): ReactElement
         </StyledText>
         {!isNarrow && <StyledText color="onBrand">{detail}</StyledText>}
       </Stack>
-      <ActionButton variant="inverse" label={buttonLabel} onPress={() => router.push('/upgrade')} />
+      <ActionButton
+        isCompact={isNarrow}
+        variant="inverse"
+        label={buttonLabel}
+        onPress={() => router.push('/upgrade')}
+      />
     </HeroCard>
   );
 }

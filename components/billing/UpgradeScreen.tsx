@@ -34,7 +34,7 @@ function createPlanOption(plan: BillingPlan): {
 }
 
 export function UpgradeScreen(): ReactElement {
-  const { tier } = useProfile();
+  const { tier, email } = useProfile();
   const isOnline = useIsOnline();
   const upgrade = useUpgrade();
   const { offer, outcome, runningAction, hasPendingReceipt } = upgrade;
@@ -91,7 +91,7 @@ export function UpgradeScreen(): ReactElement {
         <Notice
           icon="business"
           title="Premium is not sold in the app"
-          message="Ask your clinic or employer about it. Once they add it, your coach appears in the Coach tab."
+          message={`Ask your clinic or employer to add it for ${email}. Your coach then appears in the Coach tab.`}
         />
       );
     }
@@ -148,7 +148,7 @@ export function UpgradeScreen(): ReactElement {
         />
       )}
       <PremiumBenefits />
-      <PremiumTerms hasRenewal={plan !== undefined} />
+      <PremiumTerms hasRenewal={Boolean(purchaseButton)} />
       {canRestore && (
         <ActionButton
           variant="text"

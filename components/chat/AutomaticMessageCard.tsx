@@ -29,11 +29,7 @@ export const AutomaticMessageCard = memo(function AutomaticMessageCard({
 }: AutomaticMessageCardProps): ReactElement {
   const visibleAction = hasAction ? action : null;
   return (
-    <SurfaceCard
-      gap="xs"
-      tone={isSafety ? 'danger' : tone}
-      style={visibleAction && styles.withAction}
-    >
+    <SurfaceCard gap="xs" tone={isSafety ? 'danger' : tone}>
       <MessageCardTitle
         icon={isSafety ? 'alert-circle' : 'sparkles'}
         color={isSafety ? 'danger' : 'brand'}
@@ -59,6 +55,5 @@ export const AutomaticMessageCard = memo(function AutomaticMessageCard({
 
 const styles = StyleSheet.create({
   // The button's touch target supplies the space around its label.
-  withAction: { paddingBottom: spacing.xxs },
-  action: { marginTop: -spacing.xs },
+  action: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });

@@ -66,17 +66,17 @@ it.each([
   await renderChat('premium', [{ senderKind: 'member', text: 'Hello', sentAt }]);
   await screen.findByText('Hello');
 
-  expect(screen.queryAllByText('Sorry, your reply is late')).toHaveLength(expectedCount);
+  expect(screen.queryAllByText('Sorry, this is taking longer')).toHaveLength(expectedCount);
 });
 
 it('removes the late notice when the reply arrives', async () => {
   const sentAt = getTestInstant(-48 * 60).toISOString();
   const { chat } = await renderChat('premium', [{ senderKind: 'member', sentAt }]);
-  await screen.findByText('Sorry, your reply is late');
+  await screen.findByText('Sorry, this is taking longer');
 
   await act(async () => chat.deliverMessage());
 
-  expect(screen.queryByText('Sorry, your reply is late')).toBeNull();
+  expect(screen.queryByText('Sorry, this is taking longer')).toBeNull();
 });
 
 it('opens the action of an automatic message', async () => {
@@ -213,4 +213,21 @@ it('shows no coach card on Today once the check-ins are old', async () => {
   await screen.findByRole('tab', { name: /Coach.*1/ });
 
   expect(screen.queryByText(/^Automatic/)).toBeNull();
+});
+
+it('puts a starter prompt in the draft without sending it', async () => {
+  const { chat } = await renderChat('premium', [WEEKLY_REVIEW]);
+
+  await pressButton('Hello. Where should I start?');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello. Where should I start?');
+  expect(chat.messages).toHaveLength(1);
+});
+
+it('offers no starter prompt once the coach has written', async () => {
+  await renderChat('premium', [{ text: 'Welcome' }]);
+
+  await screen.findByText('Welcome');
+
+  expect(screen.queryByText('Hello. Where should I start?')).toBeNull();
 });

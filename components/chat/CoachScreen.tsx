@@ -5,6 +5,8 @@ import { useStore } from 'zustand';
 
 import { useProfile } from '../../lib/accounts/useAccount';
 import { REPLY_NOTIFICATION_ID } from '../../lib/chat/checkReplies';
+import { getUnsentStatus } from '../../lib/chat/outboxStorage';
+import { hasOlderMessages } from '../../lib/chat/threadHistory';
 import { useOwnConversation } from '../../lib/chat/useChat';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useTheme } from '../../lib/theme/ThemeProvider';
@@ -18,6 +20,7 @@ import { StyledText } from '../ui/StyledText';
 
 import { EmergencyNotice } from './EmergencyNotice';
 import { LateReplyNotice } from './LateReplyNotice';
+import { StarterPrompts } from './StarterPrompts';
 import { ThreadView } from './ThreadView';
 
 const REPLY_TIME_NOTE = 'Expect a reply within hours';
@@ -31,6 +34,12 @@ export function CoachScreen(): ReactElement {
   const conversation = useOwnConversation();
   const isFocused = useIsFocused();
   const thread = useStore(conversation.history.state, (state) => state.thread);
+  const hasConversation = useStore(
+    conversation.history.state,
+    ({ messages }) =>
+      hasOlderMessages(messages) || messages.some(({ senderKind }) => senderKind !== 'auto'),
+  );
+  const hasUnsentText = useStore(conversation.outbox.state, (state) => !!getUnsentStatus(state));
   const isPremium = thread?.canSend ?? tier === 'premium';
 
   useEffect(() => {
@@ -53,6 +62,9 @@ export function CoachScreen(): ReactElement {
     if (!isPremium) return <UpgradeCard hasLapsed={thread?.hasLapsed ?? false} />;
     return (
       <Stack>
+        {thread && !hasConversation && !hasUnsentText && (
+          <StarterPrompts onSelect={(text) => conversation.outbox.updateDraft({ text })} />
+        )}
         {thread?.waitingSince && <LateReplyNotice waitingSince={thread.waitingSince} />}
         {isNarrow && (
           <StyledText variant="caption" align="center" maxScale={MAX_DETAILS_SCALE}>

@@ -11,8 +11,8 @@ export function LateReplyNotice({ waitingSince }: { waitingSince: string }): Rea
     <Notice
       tone="warning"
       icon="time"
-      title="Sorry, your reply is late"
-      message="If you feel unwell, do not wait for it. Call your doctor."
+      title="Sorry, this is taking longer"
+      message="If you feel unwell, do not wait for a reply. Call your doctor."
     />
   );
 }

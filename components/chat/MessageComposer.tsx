@@ -76,12 +76,14 @@ export function MessageComposer({
         <Row stacksWhenNarrow gap="xs" style={styles.tray}>
           <ActionButton
             flex
+            isCompact
             variant="secondary"
             label="Take a photo"
             onPress={() => attachPhoto('camera')}
           />
           <ActionButton
             flex
+            isCompact
             variant="secondary"
             label="Choose a photo"
             onPress={() => attachPhoto('library')}

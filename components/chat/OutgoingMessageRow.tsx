@@ -4,6 +4,7 @@ import { Image } from 'react-native';
 import type { Conversation } from '../../lib/chat/createConversation';
 import type { OutgoingMessage } from '../../lib/chat/outboxStorage';
 import { useIsSocketConnected } from '../../lib/chat/useChat';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { ActionButton } from '../ui/ActionButton';
 import { useConfirm } from '../ui/ConfirmDialog';
 import { Icon } from '../ui/Icon';
@@ -26,6 +27,7 @@ export function OutgoingMessageRow({
   message: { clientId, text, image, sequence, failureMessage },
   canSend,
 }: OutgoingMessageRowProps): ReactElement {
+  const { isNarrow } = useTheme();
   const confirm = useConfirm();
   const isConnected = useIsSocketConnected(socket);
   const failureText = failureMessage && `Not sent. ${failureMessage}`;
@@ -56,7 +58,7 @@ export function OutgoingMessageRow({
       {failureText ? (
         <Stack gap="none">
           <Row gap="xs" justify="end">
-            <Icon name="alert-circle" size="sm" color="danger" />
+            {!isNarrow && <Icon name="alert-circle" size="sm" color="danger" />}
             <StyledText isBold variant="caption" color="danger" align="right">
               {failureText}
             </StyledText>
@@ -76,8 +78,10 @@ export function OutgoingMessageRow({
         </Stack>
       ) : (
         <Row gap="xs" justify="end">
-          {!sequence && <Icon name="time-outline" size="sm" color="textSecondary" />}
-          <StyledText variant="caption">{sequence ? 'Sent' : pendingText}</StyledText>
+          {!sequence && !isNarrow && <Icon name="time-outline" size="sm" color="textSecondary" />}
+          <StyledText variant="caption" align="right">
+            {sequence ? 'Sent' : pendingText}
+          </StyledText>
         </Row>
       )}
     </Stack>

@@ -5,6 +5,7 @@ import { useProfile } from '../../lib/accounts/useAccount';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { useSignOut } from '../accounts/useSignOut';
 import { LargeTextToggle } from '../settings/LargeTextToggle';
+import { useUpdateProfile } from '../settings/useUpdateProfile';
 import { ActionButton } from '../ui/ActionButton';
 import { Avatar } from '../ui/Avatar';
 import { ListCard } from '../ui/ListCard';
@@ -12,10 +13,12 @@ import { ListItem } from '../ui/ListItem';
 import { PageContainer } from '../ui/PageContainer';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StyledText } from '../ui/StyledText';
+import { ToggleRow } from '../ui/ToggleRow';
 
 export function CoachSettingsScreen(): ReactElement {
-  const { displayName, email } = useProfile();
+  const { displayName, email, replyAlertsEnabled } = useProfile();
   const { isNarrow } = useTheme();
+  const updateProfile = useUpdateProfile();
   const signOut = useSignOut();
   return (
     <PageContainer title="Settings" header="tab">
@@ -35,6 +38,13 @@ export function CoachSettingsScreen(): ReactElement {
           subtitle="Answers you give often"
           onPress={() => router.push('/account/replies')}
         />
+        <ToggleRow
+          icon="mail"
+          title="E-mail reminders"
+          subtitle="When a member has waited 2 hours"
+          value={replyAlertsEnabled}
+          onChange={(isEnabled) => void updateProfile({ replyAlertsEnabled: isEnabled })}
+        />
         <LargeTextToggle />
       </ListCard>
       <SectionLabel>Security</SectionLabel>
@@ -49,6 +59,7 @@ export function CoachSettingsScreen(): ReactElement {
           icon="shield-checkmark"
           tone="brand"
           title="Privacy and credits"
+          subtitle="What your members are told"
           onPress={() => router.push('/account/privacy')}
         />
       </ListCard>

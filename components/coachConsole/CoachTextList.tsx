@@ -8,6 +8,7 @@ import { useTimeZone, useToday } from '../../lib/time/useClock';
 import { useSaveAction } from '../app/useSaveAction';
 import { ActionButton } from '../ui/ActionButton';
 import { useConfirm } from '../ui/ConfirmDialog';
+import type { DrawingName } from '../ui/Drawing';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -23,12 +24,20 @@ interface CoachTextListProps {
   /** Lower case and singular, such as `note`. */
   noun: string;
   description: string;
+  emptyTitle: string;
+  drawing: DrawingName;
 }
 
 type Draft = Pick<CoachText, 'id' | 'text'>;
 
 /** Lists, adds, edits and deletes a coach's notes or saved replies, inside a scrolling page. */
-export function CoachTextList({ texts, noun, description }: CoachTextListProps): ReactElement {
+export function CoachTextList({
+  texts,
+  noun,
+  description,
+  emptyTitle,
+  drawing,
+}: CoachTextListProps): ReactElement {
   const { createId } = useServices();
   const runSave = useSaveAction();
   const confirm = useConfirm();
@@ -77,11 +86,11 @@ export function CoachTextList({ texts, noun, description }: CoachTextListProps):
     <>
       <RemoteStatus result={texts} />
       {texts.data?.length === 0 && (
-        <EmptyState drawing="report" message={description} action={addAction} />
+        <EmptyState drawing={drawing} title={emptyTitle} message={description} action={addAction} />
       )}
       {Boolean(texts.data?.length) && (
         <>
-          <StyledText color="textSecondary">{description}</StyledText>
+          <StyledText variant="caption">{description}</StyledText>
           <ActionButton variant="secondary" {...addAction} />
         </>
       )}

@@ -22,7 +22,9 @@ function getOptionLabel(options: readonly Option<string>[], value: string): stri
 export function MemberBackground(): ReactElement {
   const profile = useMemberProfile();
   const hba1c = findLatestVital(useRecords('vitals'), 'hba1c');
-  const medications = useRecords('medications').filter(({ active }) => active);
+  const medications = useRecords('medications')
+    .filter(({ active }) => active)
+    .sort((first, second) => first.name.localeCompare(second.name));
   const completedCount = useRecords('progress').filter(
     ({ status }) => status === 'completed',
   ).length;

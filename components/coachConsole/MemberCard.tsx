@@ -33,7 +33,7 @@ export function MemberCard({ member, now, unsentStatus }: MemberCardProps): Reac
   const waitBadge = member.waitingSince ? getWaitBadge(member.waitingSince, now) : null;
   const badges = member.risks.map((risk) => getRiskBadge(risk, member));
   if (unsentStatus) badges.push(UNSENT_BADGES[unsentStatus]);
-  const query = waitBadge || unsentStatus ? '?section=chat' : '';
+  const params = { id: member.id, name, section: waitBadge || unsentStatus ? 'chat' : 'summary' };
   const description = [
     name,
     waitBadge?.description,
@@ -45,13 +45,15 @@ export function MemberCard({ member, now, unsentStatus }: MemberCardProps): Reac
   return (
     <SurfaceCard
       aria-label={description.filter(Boolean).join('. ')}
-      onPress={() => router.push(`/members/${member.id}${query}`)}
+      onPress={() => router.push({ pathname: '/members/[id]', params })}
     >
       <Row stacksWhenNarrow>
         {!isNarrow && <Avatar name={name} />}
-        <StyledText isBold flex={!isNarrow} numberOfLines={2}>
-          {name}
-        </StyledText>
+        <Stack flex={!isNarrow}>
+          <StyledText isBold numberOfLines={2}>
+            {name}
+          </StyledText>
+        </Stack>
         {waitBadge && (
           <View>
             <StatusBadge {...waitBadge} />
@@ -59,7 +61,10 @@ export function MemberCard({ member, now, unsentStatus }: MemberCardProps): Reac
         )}
       </Row>
       <Stack gap="xxs">
-        <StyledText color={waitBadge ? 'textPrimary' : 'textSecondary'} numberOfLines={2}>
+        <StyledText
+          color={waitBadge ? 'textPrimary' : 'textSecondary'}
+          numberOfLines={isNarrow ? 4 : 2}
+        >
           {lastMessage}
         </StyledText>
         <Row wraps justify="between" gap="xxs">

@@ -21,6 +21,8 @@ export function MemberListControls(props: MemberListControlsProps): ReactElement
   const options: { value: MemberFilter; label: string }[] = [
     { value: 'waiting', label: `Waiting ${countMembers('waiting')}` },
     { value: 'at_risk', label: `At risk ${countMembers('at_risk')}` },
+    // Otherwise this filter is a chip beside the title: four segments do not fit on one line.
+    ...(isNarrow ? [{ value: 'new', label: `New ${countMembers('new')}` } as const] : []),
     { value: 'all', label: 'All' },
   ];
   return (

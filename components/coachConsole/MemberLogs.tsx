@@ -6,6 +6,7 @@ import { useHasFullHistory } from '../../lib/accounts/useRecords';
 import { pullMemberHistory } from '../../lib/coachConsole/createMemberLoader';
 import { useRemoteData } from '../../lib/coachConsole/useRemoteData';
 import { useIsOnline } from '../../lib/services/ServicesContext';
+import { useTheme } from '../../lib/theme/ThemeProvider';
 import { spacing } from '../../lib/theme/tokens';
 import { VITAL_LABELS } from '../../lib/vitals/vitalRecords';
 import { GlucosePanel } from '../glucose/GlucosePanel';
@@ -14,6 +15,7 @@ import { FoodDiary } from '../nutrition/diary/FoodDiary';
 import { Notice } from '../ui/Notice';
 import { OptionChips } from '../ui/OptionChips';
 import { pageStyles } from '../ui/pageStyles';
+import { SelectInput } from '../ui/SelectInput';
 import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 import { ActivityPanel } from '../vitals/ActivityPanel';
@@ -80,17 +82,23 @@ interface MemberLogsProps {
 /** The member's own history screens. Render it inside `MemberScope`. */
 export function MemberLogs({ logName, onLogChange }: MemberLogsProps): ReactElement {
   const { Panel } = LOGS[logName];
+  const { isNarrow } = useTheme();
+  const pickerProps = {
+    label: 'Log',
+    isLabelHidden: true,
+    options: LOG_OPTIONS,
+    value: logName,
+    onChange: onLogChange,
+  };
   return (
     <>
       <Stack gap="xs" style={[pageStyles.column, styles.header]}>
-        <OptionChips
-          label="Log"
-          isLabelHidden
-          layout="scroll"
-          options={LOG_OPTIONS}
-          value={logName}
-          onChange={onLogChange}
-        />
+        {/* With large text the sections above are chips too, and two such rows read as one. */}
+        {isNarrow ? (
+          <SelectInput {...pickerProps} />
+        ) : (
+          <OptionChips {...pickerProps} layout="scroll" />
+        )}
         <HistoryStatus />
       </Stack>
       <Panel />

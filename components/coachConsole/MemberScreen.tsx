@@ -35,16 +35,23 @@ type Section = (typeof SECTION_OPTIONS)[number]['value'];
 
 interface MemberScreenProps {
   memberId: string;
+  /** The title until the profile has loaded, so that a reply is never to an unnamed member. */
+  listedName?: string;
   initialSection: Section;
 }
 
-export function MemberScreen({ memberId, initialSection }: MemberScreenProps): ReactElement {
+export function MemberScreen({
+  memberId,
+  listedName,
+  initialSection,
+}: MemberScreenProps): ReactElement {
   const result = useMemberView(memberId);
   const { releaseThread } = useChatSession();
   const { isNarrow } = useTheme();
   const [section, setSection] = useState(initialSection);
   const [logName, setLogName] = useState<LogName>('glucose');
   const profile = result.data?.profile;
+  const name = profile ? getMemberName(profile) : listedName;
   const hasAccess = result.failure !== 'not_found';
   const sectionProps = { label: 'Section', options: SECTION_OPTIONS, value: section };
 
@@ -106,9 +113,9 @@ export function MemberScreen({ memberId, initialSection }: MemberScreenProps): R
   return (
     <PageContainer
       mode="list"
-      title={profile ? getMemberName(profile) : 'Member'}
+      title={name ?? 'Member'}
       subtitle={profile && describeEnrolment(profile.condition, profile.enrolment?.currentWeek)}
-      leading={profile && !isNarrow && <Avatar name={getMemberName(profile)} />}
+      leading={name !== undefined && !isNarrow && <Avatar name={name} />}
     >
       {hasAccess && (
         <View style={[pageStyles.column, styles.sections]}>

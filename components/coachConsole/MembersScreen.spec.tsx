@@ -62,6 +62,15 @@ it('opens a waiting member on the chat', async () => {
   expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected();
 });
 
+it('names a member whose profile does not load', async () => {
+  await renderList([WAITING]);
+  const card = await screen.findByRole('button', { name: /^Anita/ });
+
+  await act(async () => fireEvent.press(card));
+
+  expect(screen.getByRole('heading', { name: 'Anita' })).toBeVisible();
+});
+
 async function renderListWithDraft(results: MemberRow[]) {
   const phone = await renderList(results);
   await screen.findByText('Anita');
@@ -140,6 +149,16 @@ it('retries after a server error', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('Anita')).toBeVisible();
+});
+
+it('turns off e-mail reminders from Settings', async () => {
+  const { server } = await renderList([], { route: '/account' });
+  const toggle = await screen.findByRole('switch', { name: /E-mail reminders/ });
+
+  await act(async () => fireEvent(toggle, 'valueChange', false));
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(server.profile.replyAlertsEnabled).toBe(false);
 });
 
 it('signs a coach out from Settings', async () => {

@@ -6,6 +6,7 @@ import { useChatSession } from '../../lib/chat/useChat';
 import { filterMembers, searchMembers, type MemberFilter } from '../../lib/coachConsole/memberRows';
 import { useMemberList } from '../../lib/coachConsole/useMembers';
 import { useUnsentStatuses } from '../../lib/coachConsole/useUnsentStatuses';
+import { useIsOnline } from '../../lib/services/ServicesContext';
 import { useTheme } from '../../lib/theme/ThemeProvider';
 import { spacing } from '../../lib/theme/tokens';
 import { useNow } from '../../lib/time/useClock';
@@ -46,6 +47,7 @@ export function MembersScreen(): ReactElement {
   const { pruneOutboxes } = useChatSession();
   const showToast = useToast();
   const listRef = useRef<FlatList<MemberRow>>(null);
+  const isOnline = useIsOnline();
   const now = useNow();
   const { isNarrow } = useTheme();
   const [query, setQuery] = useState('');
@@ -87,7 +89,7 @@ export function MembersScreen(): ReactElement {
   );
 
   const newCount = listMembers('new').length;
-  const newMemberChip = (newCount > 0 || filter === 'new') && !isSearching && (
+  const newMemberChip = (newCount > 0 || filter === 'new') && !isSearching && !isNarrow && (
     <Chip
       role="checkbox"
       label={`${newCount} new`}
@@ -96,6 +98,9 @@ export function MembersScreen(): ReactElement {
       onPress={() => setChosenFilter(filter === 'new' ? 'waiting' : 'new')}
     />
   );
+  // An empty header would still take a gap.
+  const hasListHeader =
+    result.data !== undefined && (isNarrow || !isOnline || result.failure !== null);
   const controls = (members.length > 0 || isSearching) && (
     <MemberListControls
       countMembers={(name) => listMembers(name).length}
@@ -125,12 +130,14 @@ export function MembersScreen(): ReactElement {
         refreshing={isRefreshing}
         onRefresh={refreshList}
         ListHeaderComponent={
-          <Stack>
-            {isNarrow && controls}
-            <RemoteStatus result={result} />
-          </Stack>
+          hasListHeader ? (
+            <Stack>
+              {isNarrow && controls}
+              <RemoteStatus result={result} />
+            </Stack>
+          ) : null
         }
-        ListEmptyComponent={result.data && emptyState}
+        ListEmptyComponent={result.data ? emptyState : <RemoteStatus result={result} />}
       />
     </PageContainer>
   );
@@ -138,5 +145,5 @@ export function MembersScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { paddingVertical: spacing.xs },
-  list: { gap: spacing.sm, paddingTop: spacing.none },
+  list: { gap: spacing.sm },
 });

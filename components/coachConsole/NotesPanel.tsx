@@ -11,6 +11,8 @@ export function NotesPanel({ memberId }: { memberId: string }): ReactElement {
       <CoachTextList
         texts={useNotes(memberId)}
         noun="note"
+        emptyTitle="No notes yet"
+        drawing="report"
         description="Only you see these notes: not the member, and not other coaches."
       />
     </ScrollPanel>

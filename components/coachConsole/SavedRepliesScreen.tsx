@@ -11,6 +11,8 @@ export function SavedRepliesScreen(): ReactElement {
       <CoachTextList
         texts={useSavedReplies()}
         noun="reply"
+        emptyTitle="No saved replies yet"
+        drawing="chat"
         description="Keep the answers you give often. Add one to any chat, then adjust it before you send."
       />
     </PageContainer>

@@ -22,7 +22,7 @@ import { Row } from '../ui/Row';
 import { StatValue } from '../ui/StatValue';
 import { SurfaceCard } from '../ui/SurfaceCard';
 
-export function WeekGlucoseCard(): ReactElement {
+export function WeekGlucoseCard(): ReactElement | null {
   const { glucoseUnit: unit, hasMeter } = useProfile();
   const range = useWeekRange();
   const readings = useWeekReadings();
@@ -32,7 +32,8 @@ export function WeekGlucoseCard(): ReactElement {
     [readings, range, unit],
   );
 
-  if (!statistics && readings.length > 0) return <OffScaleNote readings={readings} />;
+  // Only LO or HI, which the week's alerts already show.
+  if (!statistics && readings.length > 0) return null;
   if (!statistics) {
     const title = hasMeter ? 'No readings this week' : 'Has no meter';
     return (

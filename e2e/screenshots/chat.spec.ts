@@ -92,7 +92,7 @@ test('late reply', async ({ page }) => {
   const user = await createPremiumMember();
   await sendMessage({ client: user.api, body: { text: 'Is it fine to skip breakfast?' } });
   await openApp(page, { user, route: '/coach', now: new Date(Date.now() + 2 * DAY_MS) });
-  await page.getByText('your reply is late').waitFor();
+  await page.getByText('this is taking longer').waitFor();
   await captureScreen(page, 'chat/late-reply');
 });
 

@@ -51,9 +51,18 @@ test('member week and logs', async ({ page }) => {
   await openDemoMember(page, 'Marcus Bell');
   await captureScreen(page, 'coachConsole/week');
   await page.getByRole('tab', { name: 'Logs' }).click();
-  for (const log of ['Glucose', 'Food', 'Doses', 'Weight', 'Steps', 'Activity', 'HbA1c']) {
+  for (const log of [
+    'Glucose',
+    'Food',
+    'Doses',
+    'Weight',
+    'Steps',
+    'Activity',
+    'Blood pressure',
+    'HbA1c',
+  ]) {
     await page.getByRole('radio', { name: log, exact: true }).click();
-    await captureScreen(page, `coachConsole/log-${log.toLowerCase()}`);
+    await captureScreen(page, `coachConsole/log-${log.toLowerCase().replace(' ', '-')}`);
   }
 });
 

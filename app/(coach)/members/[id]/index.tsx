@@ -4,8 +4,17 @@ import type { ReactElement } from 'react';
 import { MemberScreen } from '../../../../components/coachConsole/MemberScreen';
 
 export default function MemberRoute(): ReactElement {
-  const { id, section } = useLocalSearchParams<{ id: string; section?: string }>();
+  const { id, name, section } = useLocalSearchParams<{
+    id: string;
+    name?: string;
+    section?: string;
+  }>();
   return (
-    <MemberScreen key={id} memberId={id} initialSection={section === 'chat' ? 'chat' : 'summary'} />
+    <MemberScreen
+      key={id}
+      memberId={id}
+      listedName={name}
+      initialSection={section === 'chat' ? 'chat' : 'summary'}
+    />
   );
 }
