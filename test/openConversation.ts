@@ -7,14 +7,14 @@ export const THREAD_ID = 'member-1';
 
 export const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
-/** Follows one thread over a connected fake socket. It needs Jest's fake timers. */
+/** Subscribes to one thread over a connected fake socket. It needs Jest's fake timers. */
 export async function openConversation(profile: PhoneOptions['profile'] = { tier: 'premium' }) {
   const phone = createTestPhone({ profile });
   const chat = createFakeChat(phone, THREAD_ID);
   const getConversation = () => getChatSession(phone.getAccount()).getConversation(THREAD_ID);
   await phone.signIn();
-  const { history, outbox, followThread } = getConversation();
-  const unfollowThread = followThread();
+  const { history, outbox, subscribeToThread } = getConversation();
+  const unsubscribeFromThread = subscribeToThread();
   phone.socket.open();
   await flushTasks();
 
@@ -23,7 +23,7 @@ export async function openConversation(profile: PhoneOptions['profile'] = { tier
     chat,
     history,
     outbox,
-    unfollowThread,
+    unsubscribeFromThread,
     listSequences: () => history.state.getState().messages.map(({ sequence }) => sequence),
     listOutgoing: () => outbox.state.getState().outgoingMessages,
     storeMessages: (count: number) => Array.from({ length: count }, () => chat.storeMessage()),

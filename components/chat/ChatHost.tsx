@@ -14,7 +14,7 @@ export function ChatHost(): null {
   const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (role === 'member') return getConversation(account.userId).followThread();
+    if (role === 'member') return getConversation(account.userId).subscribeToThread();
   }, [role, getConversation, account]);
 
   useEffect(() => {

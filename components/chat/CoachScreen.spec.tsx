@@ -13,6 +13,8 @@ const WEEKLY_REVIEW: Partial<Message> = {
   action: { label: 'See the plans', route: '/upgrade' },
 };
 
+const COACH_INTRODUCTION: Partial<Message> = { senderKind: 'auto', rule: 'coach_assigned' };
+
 async function renderChat(
   tier: 'free' | 'premium',
   messages: Partial<Message>[],
@@ -216,7 +218,7 @@ it('shows no coach card on Today once the check-ins are old', async () => {
 });
 
 it('puts a starter prompt in the draft without sending it', async () => {
-  const { chat } = await renderChat('premium', [WEEKLY_REVIEW]);
+  const { chat } = await renderChat('premium', [COACH_INTRODUCTION]);
 
   await pressButton('Hello. Where should I start?');
 
@@ -224,10 +226,13 @@ it('puts a starter prompt in the draft without sending it', async () => {
   expect(chat.messages).toHaveLength(1);
 });
 
-it('offers no starter prompt once the coach has written', async () => {
-  await renderChat('premium', [{ text: 'Welcome' }]);
+it.each<[string, Partial<Message>]>([
+  ['a reply', { text: 'Newest' }],
+  ['a safety message', { text: 'Newest', senderKind: 'auto', isSafety: true }],
+])('offers no starter prompt after %s', async (_, message) => {
+  await renderChat('premium', [COACH_INTRODUCTION, message]);
 
-  await screen.findByText('Welcome');
+  await screen.findByText('Newest');
 
   expect(screen.queryByText('Hello. Where should I start?')).toBeNull();
 });

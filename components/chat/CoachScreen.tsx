@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useProfile } from '../../lib/accounts/useAccount';
 import { REPLY_NOTIFICATION_ID } from '../../lib/chat/checkReplies';
 import { getUnsentStatus } from '../../lib/chat/outboxStorage';
-import { hasOlderMessages } from '../../lib/chat/threadHistory';
+import { isAwaitingFirstMessage } from '../../lib/chat/threadHistory';
 import { useOwnConversation } from '../../lib/chat/useChat';
 import { useServices } from '../../lib/services/ServicesContext';
 import { useTheme } from '../../lib/theme/ThemeProvider';
@@ -18,7 +18,7 @@ import type { PageHeaderProps } from '../ui/PageHeader';
 import { Stack } from '../ui/Stack';
 import { StyledText } from '../ui/StyledText';
 
-import { EmergencyNotice } from './EmergencyNotice';
+import { EmergencyCallBar } from './EmergencyCallBar';
 import { LateReplyNotice } from './LateReplyNotice';
 import { StarterPrompts } from './StarterPrompts';
 import { ThreadView } from './ThreadView';
@@ -34,11 +34,7 @@ export function CoachScreen(): ReactElement {
   const conversation = useOwnConversation();
   const isFocused = useIsFocused();
   const thread = useStore(conversation.history.state, (state) => state.thread);
-  const hasConversation = useStore(
-    conversation.history.state,
-    ({ messages }) =>
-      hasOlderMessages(messages) || messages.some(({ senderKind }) => senderKind !== 'auto'),
-  );
+  const needsGreeting = useStore(conversation.history.state, isAwaitingFirstMessage);
   const hasUnsentText = useStore(conversation.outbox.state, (state) => !!getUnsentStatus(state));
   const isPremium = thread?.canSend ?? tier === 'premium';
 
@@ -62,7 +58,7 @@ export function CoachScreen(): ReactElement {
     if (!isPremium) return <UpgradeCard hasLapsed={thread?.hasLapsed ?? false} />;
     return (
       <Stack>
-        {thread && !hasConversation && !hasUnsentText && (
+        {needsGreeting && !hasUnsentText && !isNarrow && (
           <StarterPrompts onSelect={(text) => conversation.outbox.updateDraft({ text })} />
         )}
         {thread?.waitingSince && <LateReplyNotice waitingSince={thread.waitingSince} />}
@@ -77,7 +73,7 @@ export function CoachScreen(): ReactElement {
 
   return (
     <PageContainer header="tab" mode="list" {...headerProps}>
-      <EmergencyNotice />
+      <EmergencyCallBar />
       <ThreadView
         conversation={conversation}
         canSend={isPremium}

@@ -18,7 +18,7 @@ export function MemberThreadView({ memberId, ...slots }: MemberThreadViewProps):
     conversation.history.state,
     (state) => state.refreshFailure === 'forbidden',
   );
-  useFocusEffect(conversation.followThread);
+  useFocusEffect(conversation.subscribeToThread);
 
   if (isForbidden) {
     return (

@@ -153,7 +153,7 @@ it('retries after a server error', async () => {
 
 it('turns off e-mail reminders from Settings', async () => {
   const { server } = await renderList([], { route: '/account' });
-  const toggle = await screen.findByRole('switch', { name: /E-mail reminders/ });
+  const toggle = await screen.findByLabelText('E-mail reminders');
 
   await act(async () => fireEvent(toggle, 'valueChange', false));
   await act(() => jest.advanceTimersByTimeAsync(5000));

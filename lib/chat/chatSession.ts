@@ -45,7 +45,7 @@ function createChatSession({ userId, token, api, services, localState }: Account
     return conversation;
   }
 
-  // A coach follows only the open thread, but may have queued replies in others.
+  // A coach subscribes only to the open thread, but may have queued replies in others.
   listStoredThreadIds().forEach(getConversation);
   socket.subscribe('connect', () => {
     for (const { viewerRole, outbox } of conversationsById.values()) {

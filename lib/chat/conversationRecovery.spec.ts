@@ -109,11 +109,11 @@ it('sends over HTTP while the network blocks the socket', async () => {
 });
 
 it('sends a queued reply after the coach has left the thread', async () => {
-  const { chat, socket, sendText, unfollowThread, reconnectSocket } =
+  const { chat, socket, sendText, unsubscribeFromThread, reconnectSocket } =
     await openConversation(COACH_PROFILE);
   socket.close();
   await sendText('Reply');
-  unfollowThread();
+  unsubscribeFromThread();
 
   await reconnectSocket();
 
@@ -133,7 +133,7 @@ it("sends a coach's queued reply after a restart, without its thread being opene
   const phone = await openConversation(COACH_PROFILE);
   phone.socket.close();
   await phone.sendText('Reply');
-  phone.unfollowThread();
+  phone.unsubscribeFromThread();
   await flushTasks();
   await phone.restartSession();
 

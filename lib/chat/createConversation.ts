@@ -16,7 +16,7 @@ export interface Conversation {
   history: HistoryStore;
   outbox: OutboxStore;
   /** Keeps the thread up to date until the returned function is called. */
-  followThread(): () => void;
+  subscribeToThread(): () => void;
 }
 
 export function createConversation(dependencies: OutboxDependencies): Conversation {
@@ -25,7 +25,7 @@ export function createConversation(dependencies: OutboxDependencies): Conversati
   const outbox = createOutboxStore(dependencies, history);
 
   /** Joins before it downloads, so that no message falls between the two. */
-  async function synchroniseThread(): Promise<void> {
+  async function syncThread(): Promise<void> {
     // The download reports a refusal or a lost connection.
     if (socket.isConnected()) {
       await sendSocketRequest(socket, 'join', { threadId }).catch(() => undefined);
@@ -34,11 +34,11 @@ export function createConversation(dependencies: OutboxDependencies): Conversati
     await outbox.flushMessages(socket.isConnected() ? 'socket' : 'http');
   }
 
-  function synchroniseIfConnected(): void {
-    if (socket.isConnected()) void synchroniseThread();
+  function syncIfConnected(): void {
+    if (socket.isConnected()) void syncThread();
   }
 
-  function subscribeToThread<Payload>(
+  function subscribeToThreadEvent<Payload>(
     event: string,
     listener: (payload: Payload) => void,
   ): () => void {
@@ -52,16 +52,16 @@ export function createConversation(dependencies: OutboxDependencies): Conversati
     socket,
     history,
     outbox,
-    followThread() {
+    subscribeToThread() {
       const unsubscribeFunctions = [
-        socket.subscribe('connect', synchroniseIfConnected),
+        socket.subscribe('connect', syncIfConnected),
         socket.subscribe('disconnect', history.markUnverified),
-        subscribeToThread<Message>('message:new', history.receiveMessage),
-        subscribeToThread<ReadSequences>('message:read', history.receiveReadSequences),
-        subscribeToThread('thread:changed', history.refreshMessages),
+        subscribeToThreadEvent<Message>('message:new', history.receiveMessage),
+        subscribeToThreadEvent<ReadSequences>('message:read', history.receiveReadSequences),
+        subscribeToThreadEvent('thread:changed', history.refreshMessages),
       ];
-      const timer = setInterval(synchroniseThread, POLL_INTERVAL_MS);
-      synchroniseIfConnected();
+      const timer = setInterval(syncThread, POLL_INTERVAL_MS);
+      syncIfConnected();
       return () => {
         clearInterval(timer);
         history.markUnverified();

@@ -66,3 +66,11 @@ export function listWaitingMessages({
   const firstIndex = memberMessages.findIndex(({ sentAt }) => sentAt === thread?.waitingSince);
   return firstIndex < 0 ? [] : memberMessages.slice(firstIndex);
 }
+
+/** True while nobody has written and the thread ends with the coach's introduction. */
+export function isAwaitingFirstMessage({ messages }: ThreadHistory): boolean {
+  return (
+    messages.at(-1)?.rule === 'coach_assigned' &&
+    messages.every(({ senderKind }) => senderKind === 'auto')
+  );
+}

@@ -13,8 +13,6 @@ from common.clock import get_current_time
 
 TARGET_CHANGED_RULE = "target_changed"
 COACH_ASSIGNED_RULE = "coach_assigned"
-# Messages about the account. Every other automatic message comes from a coaching rule.
-NOTICE_RULES = (TARGET_CHANGED_RULE, COACH_ASSIGNED_RULE)
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -52,7 +52,7 @@ def connect_socket(api_processes, transactional_db):
 
     def connect_user(user):
         process = api_processes[user.role == "coach"]
-        sockets.append(RecordingSocket.create_for_user(process.url, user).connect())
+        sockets.append(RecordingSocket.create_for_user(process.url, user).open_connection())
         return sockets[-1]
 
     yield connect_user

@@ -25,18 +25,18 @@ class RecordingSocket:
     def create_for_user(cls, url, user):
         return cls(url, {"token": create_session(user=user)})
 
-    def connect(self):
+    def open_connection(self):
         self.client.connect(
             self.url, auth=self.auth, transports=["websocket"], wait_timeout=WAIT_TIMEOUT_SECONDS
         )
         self.sid = self.client.get_sid()
         return self
 
-    def call(self, event, payload=None):
+    def send_event(self, event, payload=None):
         return self.client.call(event, payload, timeout=WAIT_TIMEOUT_SECONDS)
 
     def join_thread(self, member):
-        assert "error" not in self.call("join", {"threadId": str(member.id)})
+        assert "error" not in self.send_event("join", {"threadId": str(member.id)})
         return self
 
     def wait_for_event(self, event, count=1):

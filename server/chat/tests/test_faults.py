@@ -23,8 +23,12 @@ def test_restart_in_mid_conversation_loses_and_repeats_nothing(member, coach):
         acknowledged_ids.add(reply["message"]["clientId"])
 
     with AsgiProcess(build_production_environment()) as process:
-        sender = RecordingSocket.create_for_user(process.url, member).connect()
-        reader = RecordingSocket.create_for_user(process.url, coach).connect().join_thread(member)
+        sender = RecordingSocket.create_for_user(process.url, member).open_connection()
+        reader = (
+            RecordingSocket.create_for_user(process.url, coach)
+            .open_connection()
+            .join_thread(member)
+        )
         for payload in payloads:
             sender.client.emit("message:send", payload, callback=record_acknowledgement)
         reader.wait_for_event("message:new", 5)
@@ -32,10 +36,10 @@ def test_restart_in_mid_conversation_loses_and_repeats_nothing(member, coach):
         process.restart()
 
         received = sorted(reader.events["message:new"], key=lambda message: message["sequence"])
-        sender = RecordingSocket(process.url, sender.auth).connect()
+        sender = RecordingSocket(process.url, sender.auth).open_connection()
         for payload in payloads:
             if payload["clientId"] not in acknowledged_ids:
-                sender.call("message:send", payload)
+                sender.send_event("message:send", payload)
         missed_texts = list_texts_since(process, reader, member, received[-1]["sequence"])
 
     texts = [message["text"] for message in received] + missed_texts
@@ -48,12 +52,12 @@ def test_reply_is_stored_and_fetched_while_redis_is_down(member, coach):
         RedisProcess() as redis,
         AsgiProcess(build_production_environment(REDIS_URL=redis.url)) as process,
     ):
-        member_socket = RecordingSocket.create_for_user(process.url, member).connect()
-        coach_socket = RecordingSocket.create_for_user(process.url, coach).connect()
+        member_socket = RecordingSocket.create_for_user(process.url, member).open_connection()
+        coach_socket = RecordingSocket.create_for_user(process.url, coach).open_connection()
         coach_socket.join_thread(member)
         redis.kill()
 
-        reply = coach_socket.call("message:send", {"text": "Hello"})
+        reply = coach_socket.send_event("message:send", {"text": "Hello"})
 
         assert reply["message"]["text"] == "Hello"
         assert list_texts_since(process, member_socket, member, since=1) == ["Hello"]

@@ -48,7 +48,7 @@ def test_refuses_anonymous_socket(api_processes, auth):
     socket = RecordingSocket(api_processes[0].url, auth)
 
     with pytest.raises(SocketConnectionError):
-        socket.connect()
+        socket.open_connection()
 
     assert socket.events["connect_error"][0]["data"]["code"] == "not_authenticated"
 
@@ -67,7 +67,7 @@ def test_event_access(connect_socket, users_by_role, member, role, expected_code
     payload = {"threadId": str(member.id), "text": "Hello"}
     events = ["join", "message:send", "message:read"]
 
-    codes = {event: get_error_code(socket.call(event, payload)) for event in events}
+    codes = {event: get_error_code(socket.send_event(event, payload)) for event in events}
 
     assert codes == dict.fromkeys(events, expected_code)
 
@@ -75,10 +75,10 @@ def test_event_access(connect_socket, users_by_role, member, role, expected_code
 @pytest.mark.parametrize("role", ["other_member", "other_coach"])
 def test_outsider_receives_no_event(connect_socket, users_by_role, member, member_socket, role):
     socket = connect_socket(users_by_role[role])
-    socket.call("join", {"threadId": str(member.id)})
+    socket.send_event("join", {"threadId": str(member.id)})
 
-    member_socket.call("message:send", {"text": "Private"})
-    member_socket.call("message:read")
+    member_socket.send_event("message:send", {"text": "Private"})
+    member_socket.send_event("message:read")
     wait_for_published_events(socket, users_by_role[role])
 
     assert {event for event, payloads in socket.events.items() if payloads} <= {
@@ -88,14 +88,14 @@ def test_outsider_receives_no_event(connect_socket, users_by_role, member, membe
 
 
 def test_message_reaches_both_sides(member_socket, coach_socket):
-    message = member_socket.call("message:send", {"text": "Hello"})["message"]
+    message = member_socket.send_event("message:send", {"text": "Hello"})["message"]
 
     assert coach_socket.wait_for_event("message:new") == [message]
     assert member_socket.wait_for_event("message:new") == [message]
 
 
 def test_coach_sends_to_the_joined_thread(member_socket, coach_socket):
-    coach_socket.call("message:send", {"text": "Hello"})
+    coach_socket.send_event("message:send", {"text": "Hello"})
 
     assert member_socket.wait_for_event("message:new")[0]["senderKind"] == "coach"
 
@@ -112,9 +112,9 @@ def test_burst_is_stored_in_order(member_socket):
 
 
 def test_read_mark_reaches_the_sender(member_socket, coach_socket):
-    sequence = member_socket.call("message:send", {"text": "Hello"})["message"]["sequence"]
+    sequence = member_socket.send_event("message:send", {"text": "Hello"})["message"]["sequence"]
 
-    coach_socket.call("message:read", {"sequence": sequence})
+    coach_socket.send_event("message:read", {"sequence": sequence})
 
     assert member_socket.wait_for_event("message:read")[0]["coachReadSequence"] == sequence
 
@@ -122,7 +122,7 @@ def test_read_mark_reaches_the_sender(member_socket, coach_socket):
 def test_message_refreshes_the_coach_list(connect_socket, member, coach, member_socket):
     list_socket = connect_socket(coach)
 
-    member_socket.call("message:send", {"text": "Hello"})
+    member_socket.send_event("message:send", {"text": "Hello"})
 
     assert list_socket.wait_for_event("members:changed") == [{"memberId": str(member.id)}]
 
@@ -149,7 +149,7 @@ def test_free_member_gets_the_not_premium_event(connect_socket, other_member):
     assert socket.wait_for_event("error")[0]["code"] == "not_premium"
 
 
-BAD_EVENTS = [
+INVALID_EVENTS = [
     ("message:send", None, "empty_message"),
     ("message:send", {"text": "  "}, "empty_message"),
     ("message:send", {"text": "a" * 2001}, "message_too_long"),
@@ -169,17 +169,20 @@ BAD_EVENTS = [
 
 
 def test_bad_events_get_coded_errors_and_the_socket_stays_up(member_socket):
-    codes = [get_error_code(member_socket.call(event, payload)) for event, payload, _ in BAD_EVENTS]
+    codes = [
+        get_error_code(member_socket.send_event(event, payload))
+        for event, payload, _ in INVALID_EVENTS
+    ]
 
-    assert codes == [expected_code for _, _, expected_code in BAD_EVENTS]
-    assert get_error_code(member_socket.call("message:send", {"text": "Hello"})) is None
+    assert codes == [expected_code for _, _, expected_code in INVALID_EVENTS]
+    assert get_error_code(member_socket.send_event("message:send", {"text": "Hello"})) is None
 
 
 def test_period_end_makes_open_sockets_read_only(member_socket, coach_socket):
     Subscription.objects.update(current_period_end=get_current_time())
 
-    assert get_error_code(member_socket.call("message:send", {"text": "Hi"})) == "not_premium"
-    assert get_error_code(coach_socket.call("message:send", {"text": "Hi"})) == "not_found"
+    assert get_error_code(member_socket.send_event("message:send", {"text": "Hi"})) == "not_premium"
+    assert get_error_code(coach_socket.send_event("message:send", {"text": "Hi"})) == "not_found"
 
 
 def test_period_end_stops_delivery_to_the_coach(member, coach, coach_socket):
@@ -202,12 +205,12 @@ def test_lapse_notifies_both_sides(member, member_socket, coach_socket):
 def test_reassignment_cuts_off_the_previous_coach(member, coach, member_socket, coach_socket):
     assign_coach(member=member, coach=create_active_coach("Sam Okafor"))
 
-    member_socket.call("message:send", {"text": "Private"})
+    member_socket.send_event("message:send", {"text": "Private"})
     wait_for_published_events(coach_socket, coach)
 
     assert coach_socket.events["message:new"] == []
     reply = {"threadId": str(member.id), "text": "Hello"}
-    assert get_error_code(coach_socket.call("message:send", reply)) == "not_found"
+    assert get_error_code(coach_socket.send_event("message:send", reply)) == "not_found"
 
 
 def test_sign_out_closes_only_that_socket(api_processes, connect_socket, member, member_socket):
@@ -216,7 +219,7 @@ def test_sign_out_closes_only_that_socket(api_processes, connect_socket, member,
     api_processes[1].send_request("POST", "/auth/sign-out", member_socket.auth["token"])
 
     assert member_socket.wait_for_event("disconnect")
-    assert get_error_code(other_phone_socket.call("message:send", {"text": "Hello"})) is None
+    assert get_error_code(other_phone_socket.send_event("message:send", {"text": "Hello"})) is None
 
 
 def test_account_deletion_closes_the_socket(member, member_socket):

@@ -25,12 +25,12 @@ def list_rows(client):
     return client.get("/members").json()["results"]
 
 
-def add_reading(member, value_mgdl, **age):
+def create_glucose_reading(member, value_mgdl, **age):
     taken_at = NOW - timedelta(**age)
     create_record(member, "glucose", valueMgdl=value_mgdl, context="random", takenAt=taken_at)
 
 
-def add_off_scale_reading(member, display, **age):
+def create_off_scale_reading(member, display, **age):
     create_record(member, "offScaleReadings", display=display, takenAt=NOW - timedelta(**age))
 
 
@@ -92,7 +92,7 @@ def test_reassigned_member_is_new_to_next_coach(coach, member, other_coach):
     ],
 )
 def test_off_scale_risks(display, day_count, expected, member, coach_client):
-    add_off_scale_reading(member, display, days=day_count)
+    create_off_scale_reading(member, display, days=day_count)
 
     row = list_rows(coach_client)[0]
 
@@ -103,23 +103,23 @@ def test_off_scale_risks(display, day_count, expected, member, coach_client):
 def test_recovery_between_two_lo_readings_splits_episode(
     value_mgdl, expected_count, member, coach_client
 ):
-    add_off_scale_reading(member, "lo", minutes=40)
-    add_reading(member, value_mgdl, minutes=25)
-    add_off_scale_reading(member, "lo", minutes=10)
+    create_off_scale_reading(member, "lo", minutes=40)
+    create_glucose_reading(member, value_mgdl, minutes=25)
+    create_off_scale_reading(member, "lo", minutes=10)
 
     assert list_rows(coach_client)[0]["lowEpisodeCount"] == expected_count
 
 
 def test_off_scale_reading_ends_silence(member, coach_client):
     backdate_enrolment(member, 30)
-    add_off_scale_reading(member, "hi", days=2)
+    create_off_scale_reading(member, "hi", days=2)
 
     assert list_rows(coach_client)[0]["silentDayCount"] == 2
 
 
 def test_lows_count_as_episodes(member, coach_client):
     for value_mgdl, minute_count in [(60, 600), (62, 585), (90, 570), (53, 560)]:
-        add_reading(member, value_mgdl, minutes=minute_count)
+        create_glucose_reading(member, value_mgdl, minutes=minute_count)
 
     row = list_rows(coach_client)[0]
 
@@ -131,7 +131,7 @@ def test_lows_count_as_episodes(member, coach_client):
     [(69, 6, ["lows"]), (69, 7, []), (70, 0, []), (250, 0, []), (251, 0, ["very_highs"])],
 )
 def test_glucose_risks(value_mgdl, day_count, expected, member, coach_client):
-    add_reading(member, value_mgdl, days=day_count)
+    create_glucose_reading(member, value_mgdl, days=day_count)
 
     assert list_rows(coach_client)[0]["risks"] == expected
 
@@ -141,7 +141,7 @@ def test_glucose_risks(value_mgdl, day_count, expected, member, coach_client):
 )
 def test_week_follows_members_time_zone(time_zone, expected_count, coach, coach_client):
     member = create_premium_member(coach, time_zone=time_zone)
-    add_reading(member, 100, days=6, hours=4)
+    create_glucose_reading(member, 100, days=6, hours=4)
 
     assert list_rows(coach_client)[0]["readingCount"] == expected_count
 
@@ -149,7 +149,7 @@ def test_week_follows_members_time_zone(time_zone, expected_count, coach, coach_
 @pytest.mark.parametrize(("day_count", "expected"), [(4, []), (5, ["silence"])])
 def test_silence_starts_after_five_days(day_count, expected, member, coach_client):
     backdate_enrolment(member, 30)
-    add_reading(member, 100, days=day_count)
+    create_glucose_reading(member, 100, days=day_count)
 
     assert list_rows(coach_client)[0]["risks"] == expected
 

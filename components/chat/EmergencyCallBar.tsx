@@ -13,7 +13,7 @@ import { StyledText } from '../ui/StyledText';
 /** The notice is pinned, so an unlimited text scale would leave no room for the messages. */
 const MAX_TEXT_SCALE = 1.2;
 
-export function EmergencyNotice(): ReactElement {
+export function EmergencyCallBar(): ReactElement {
   const { colors, isNarrow } = useTheme();
   const emergencyNumber = getEmergencyNumber(useProfile());
   return (
