@@ -1,4 +1,5 @@
 import accounts from '../../dev/accounts.json';
+import { listGuides } from '../../lib/api/generated';
 import { WEEKS } from '../../lib/lessons/programme';
 import {
   addRecords,
@@ -21,10 +22,28 @@ test('lesson list, reader and guides', async ({ page }) => {
   await captureScreen(page, 'lessons/locked');
   await navigateTo(page, '/guides');
   await captureScreen(page, 'lessons/guides');
-  await navigateTo(page, '/guides/lows');
-  await captureScreen(page, 'lessons/guide-lows');
-  await navigateTo(page, '/guides/starting-insulin');
-  await captureScreen(page, 'lessons/guide-insulin');
+});
+
+test('every lesson', async ({ page }) => {
+  const user = await createMember();
+  await backdateEnrolment(user, 120);
+  await openApp(page, { user, route: '/lessons' });
+  await page.getByRole('button', { name: 'Start lesson' }).waitFor();
+  for (const week of WEEKS) {
+    await navigateTo(page, `/lessons/${week}`);
+    await captureScreen(page, `lessons/week-${week}`);
+  }
+});
+
+test('every guide', async ({ page }) => {
+  const user = await createMember({ condition: 'insulin_start' });
+  const { guides } = (await listGuides({ client: user.api })).data;
+  await openApp(page, { user, route: '/guides' });
+  await page.getByText(guides[0].title).waitFor();
+  for (const { slug } of guides) {
+    await navigateTo(page, `/guides/${slug}`);
+    await captureScreen(page, `lessons/guide-${slug}`);
+  }
 });
 
 test('quiz', async ({ page }) => {
