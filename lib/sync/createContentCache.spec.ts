@@ -32,6 +32,15 @@ it('revalidates with the stored ETag', async () => {
   expect(source.fetchContent.mock.lastCall[0].headers).toEqual({ 'If-None-Match': '"1"' });
 });
 
+it('downloads with a timeout of 3 minutes', async () => {
+  const source = createSource({ status: 200, data: 'text' });
+  const { content } = await createTestPhone().signIn();
+
+  await content.loadContent(source);
+
+  expect(source.fetchContent.mock.lastCall[0].timeout).toBe(180_000);
+});
+
 it('requests another variant at once', async () => {
   const source = createSource({ status: 200, data: 'us' }, { status: 200, data: 'singapore' });
   const { content } = await createTestPhone().signIn();

@@ -7,10 +7,13 @@ import { createTaskQueue, type TaskQueue } from '../store/createTaskQueue';
 import { HOUR_MS } from '../time/localDate';
 
 const NOT_MODIFIED_STATUS = 304;
+/** The timeout covers the whole response, and a 330 KB catalog takes 132 s at 20 kbit/s. */
+const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 interface ContentRequestOptions {
   client: ApiClient;
   headers: Record<string, string>;
+  timeout: number;
   validateStatus: (status: number) => boolean;
 }
 
@@ -86,6 +89,7 @@ export function createContentCache(
     const response = await source.fetchContent({
       client,
       headers: etag ? { 'If-None-Match': etag } : {},
+      timeout: DOWNLOAD_TIMEOUT_MS,
       validateStatus: (status) => status === 200 || status === NOT_MODIFIED_STATUS,
     });
     if (response.status !== NOT_MODIFIED_STATUS) {
