@@ -74,6 +74,18 @@ def test_names_are_unique(foods):
     assert [name for name, count in name_counts.items() if count > 1] == []
 
 
+@pytest.mark.parametrize("region", Region.values)
+def test_dishes_of_region_share_no_name_or_alias(region):
+    dish_counts = Counter(
+        name
+        for dish in load_dishes()
+        if dish.region == region
+        for name in {name.casefold() for name in [dish.name, *dish.aliases]}
+    )
+
+    assert [name for name, count in dish_counts.items() if count > 1] == []
+
+
 def test_catalog_has_8000_usda_foods(foods):
     assert sum(food_id.startswith("usda:") for food_id in foods) >= 8000
 
