@@ -265,3 +265,17 @@ it('keeps an unsaved note after Keep editing', async () => {
 
   expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Prefers evenings');
 });
+
+it('says above the chat that alerts are missing when the logs fail to load', async () => {
+  await renderApp({
+    route: `${MEMBER_PATH}?section=chat`,
+    profile: COACH_PROFILE,
+    handlers: {
+      ...createCoachedMember().handlers,
+      [`GET ${MEMBER_PATH}/records`]: () => createErrorReply(500, 'server_error'),
+    },
+    prepare: (phone) => void createFakeChat(phone, MEMBER_ID),
+  });
+
+  expect(await screen.findByText(/any alerts are missing/)).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { spacing } from '../../lib/theme/tokens';
 import { MemberThreadView } from '../chat/MemberThreadView';
 import { Avatar } from '../ui/Avatar';
 import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
 import { OptionChips } from '../ui/OptionChips';
 import { PageContainer } from '../ui/PageContainer';
 import { pageStyles } from '../ui/pageStyles';
@@ -74,6 +75,15 @@ export function MemberScreen({
             <MemberScope account={result.data.account}>
               <WeekAlertBar onPress={() => setSection('summary')} />
             </MemberScope>
+          )}
+          {!result.data && result.failure && (
+            <View style={[pageStyles.column, styles.sections]}>
+              <Notice
+                tone="warning"
+                message="Their logs did not load, so any alerts are missing."
+                action={{ label: 'Try again', onPress: result.reload }}
+              />
+            </View>
           )}
           <MemberThreadView
             memberId={memberId}
