@@ -1,5 +1,6 @@
 import { useAccount } from '../../lib/accounts/useAccount';
 import type { StoredRecord } from '../../lib/store/records';
+import { useUndoToast } from '../records/useUndoToast';
 import { useToast } from '../ui/ToastHost';
 
 type SavedRecord<Name extends 'medications' | 'doseLogs'> = StoredRecord<Name> & { id: string };
@@ -18,6 +19,7 @@ export function useSaveWithUndo<Name extends 'medications' | 'doseLogs'>(
 ) => Promise<boolean> {
   const { store } = useAccount();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   return async (records, message, edited) => {
     const previousRecords = store.getRecords(collection) as readonly SavedRecord<Name>[];
@@ -26,15 +28,6 @@ export function useSaveWithUndo<Name extends 'medications' | 'doseLogs'>(
       return previousRecord
         ? store.saveRecord(collection, previousRecord)
         : store.deleteRecord(collection, id);
-    }
-    function undoSave(): void {
-      Promise.all(records.map(restoreRecord)).catch(() =>
-        showToast({
-          kind: 'error',
-          message: 'We could not undo that. Try again.',
-          onUndo: undoSave,
-        }),
-      );
     }
 
     try {
@@ -46,7 +39,7 @@ export function useSaveWithUndo<Name extends 'medications' | 'doseLogs'>(
       showToast({ kind: 'error', message: 'We could not save that. Please try again.' });
       return false;
     }
-    showToast({ message, onUndo: undoSave });
+    showUndoToast(message, () => Promise.all(records.map(restoreRecord)));
     return true;
   };
 }

@@ -4,6 +4,8 @@ import { useAccount } from '../../lib/accounts/useAccount';
 import type { CollectionName, RecordFields, StoredRecord } from '../../lib/store/records';
 import { useToast } from '../ui/ToastHost';
 
+import { useUndoToast } from './useUndoToast';
+
 /**
  * Returns a function that deletes a record and offers an undo, which restores it under the same id.
  * It resolves to false, after showing an error, when the deletion cannot be written.
@@ -14,28 +16,19 @@ export function useDeleteRecord<Name extends CollectionName>(
 ): (record: StoredRecord<Name>) => Promise<boolean> {
   const { store } = useAccount();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   return useCallback(
     async (record) => {
-      function restoreRecord(): void {
-        store.saveRecord(collection, record).catch(() =>
-          showToast({
-            kind: 'error',
-            message: 'We could not bring it back. Try again.',
-            onUndo: restoreRecord,
-          }),
-        );
-      }
-
       try {
         await store.deleteRecord(collection, (record as unknown as RecordFields).id);
       } catch {
         showToast({ kind: 'error', message: 'We could not delete that. Please try again.' });
         return false;
       }
-      showToast({ message: deletedMessage, onUndo: restoreRecord });
+      showUndoToast(deletedMessage, () => store.saveRecord(collection, record));
       return true;
     },
-    [collection, deletedMessage, showToast, store],
+    [collection, deletedMessage, showToast, showUndoToast, store],
   );
 }

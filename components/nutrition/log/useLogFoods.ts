@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useAccount } from '../../../lib/accounts/useAccount';
 import { createFoodLog, type FoodEntry } from '../../../lib/nutrition/foodLogs';
 import type { MealTimeState } from '../../../lib/nutrition/useMealTime';
+import { useUndoToast } from '../../records/useUndoToast';
 import { useToast } from '../../ui/ToastHost';
 
 /**
@@ -15,14 +16,11 @@ export function useLogFoods(
 ): (entries: FoodEntry[]) => Promise<void> {
   const { store, services } = useAccount();
   const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const logIds = useRef<string[]>([]);
 
   async function deleteLogs(): Promise<void> {
-    try {
-      for (const id of logIds.current) await store.deleteRecord('foodLogs', id);
-    } catch {
-      showToast({ kind: 'error', message: 'We could not undo that.', onUndo: deleteLogs });
-    }
+    for (const id of logIds.current) await store.deleteRecord('foodLogs', id);
   }
 
   return async (entries) => {
@@ -38,7 +36,7 @@ export function useLogFoods(
       showToast({ kind: 'error', message: 'We could not save that. Please try again.' });
       return;
     }
-    showToast({ message: `Added to ${resolvedTime.meal}`, onUndo: deleteLogs });
+    showUndoToast(`Added to ${resolvedTime.meal}`, deleteLogs);
     onLogged();
   };
 }
