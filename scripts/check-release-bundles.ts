@@ -36,6 +36,7 @@ for (const platform of ['ios', 'android']) {
     `${platform}: ${sizeMb.toFixed(2)} MB from ${sources.length} modules, none from dev/`,
   );
   if (hasHermesCompiler && sizeMb > MAX_BYTECODE_MB) {
-    console.warn(`The ${platform} bytecode exceeds the goal of ${MAX_BYTECODE_MB} MB`);
+    console.error(`The ${platform} bytecode exceeds ${MAX_BYTECODE_MB} MB. See docs/bundle.md`);
+    process.exitCode = 1;
   }
 }
