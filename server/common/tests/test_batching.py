@@ -33,40 +33,40 @@ class BlockedBatcher:
 
 
 @pytest.fixture
-def blocked(monkeypatch):
+def blocked_batcher(monkeypatch):
     monkeypatch.setattr(batching, "MAX_WAIT_SECONDS", 60)
     with ThreadPoolExecutor(8) as executor:
-        blocked_batcher = BlockedBatcher(executor)
-        yield blocked_batcher
-        blocked_batcher.release_event.set()
+        batcher = BlockedBatcher(executor)
+        yield batcher
+        batcher.release_event.set()
 
 
-def test_items_that_arrive_during_a_batch_form_one_batch(blocked):
-    for future in blocked.process_together([1, 2, 3]):
+def test_items_that_arrive_during_a_batch_form_one_batch(blocked_batcher):
+    for future in blocked_batcher.process_together([1, 2, 3]):
         future.result()
 
-    assert [sorted(batch) for batch in blocked.batches] == [[0], [1, 2, 3]]
+    assert [sorted(batch) for batch in blocked_batcher.batches] == [[0], [1, 2, 3]]
 
 
-def test_each_item_gets_its_own_result(blocked):
-    futures = blocked.process_together([1, 2, 3])
+def test_each_item_gets_its_own_result(blocked_batcher):
+    futures = blocked_batcher.process_together([1, 2, 3])
 
     assert [future.result() for future in futures] == [2, 4, 6]
 
 
-def test_error_is_raised_for_every_item_of_its_batch(blocked):
-    futures = blocked.process_together([1, None])
+def test_error_is_raised_for_every_item_of_its_batch(blocked_batcher):
+    futures = blocked_batcher.process_together([1, None])
 
     assert [type(future.exception()) for future in futures] == [TypeError, TypeError]
 
 
-def test_batch_after_an_error_runs(blocked):
-    blocked.process_together([None])[0].exception()
+def test_batch_after_an_error_runs(blocked_batcher):
+    blocked_batcher.process_together([None])[0].exception()
 
-    assert blocked.batcher.process_item(4) == 8
+    assert blocked_batcher.batcher.process_item(4) == 8
 
 
-def test_stalled_batch_does_not_block_the_next(blocked, monkeypatch):
+def test_stalled_batch_does_not_block_the_next(blocked_batcher, monkeypatch):
     monkeypatch.setattr(batching, "MAX_WAIT_SECONDS", 0.01)
 
-    assert blocked.batcher.process_item(4) == 8
+    assert blocked_batcher.batcher.process_item(4) == 8
