@@ -9,12 +9,12 @@ import { spacing } from '../../lib/theme/tokens';
 import { MemberThreadView } from '../chat/MemberThreadView';
 import { Avatar } from '../ui/Avatar';
 import { EmptyState } from '../ui/EmptyState';
-import { Notice } from '../ui/Notice';
 import { OptionChips } from '../ui/OptionChips';
 import { PageContainer } from '../ui/PageContainer';
 import { pageStyles } from '../ui/pageStyles';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
+import { AlertBar } from './AlertBar';
 import { MemberLogs, type LogName } from './MemberLogs';
 import { MemberScope } from './MemberScope';
 import { NotesPanel } from './NotesPanel';
@@ -77,13 +77,12 @@ export function MemberScreen({
             </MemberScope>
           )}
           {!result.data && result.failure && (
-            <View style={[pageStyles.column, styles.sections]}>
-              <Notice
-                tone="warning"
-                message="Their logs did not load, so any alerts are missing."
-                action={{ label: 'Try again', onPress: result.reload }}
-              />
-            </View>
+            <AlertBar
+              appearance={{ tone: 'warning', icon: 'warning' }}
+              text="Logs did not load, so any alerts are missing"
+              actionLabel="Try again"
+              onPress={result.reload}
+            />
           )}
           <MemberThreadView
             memberId={memberId}
