@@ -7,8 +7,8 @@ from django.core.exceptions import ValidationError
 
 from accounts.choices import Region
 from nutrition.catalog.bundle import build_bundled_foods
-from nutrition.catalog.dishes import expand_formula, load_dishes
-from nutrition.ingredients import get_ingredient
+from nutrition.catalog.dishes import expand_formula, load_dishes, load_formulas
+from nutrition.ingredients import get_ingredient, load_ingredients
 from nutrition.models import SERVING_G, SERVING_KCAL, SERVING_NUTRIENT_G, EverydayRank
 from nutrition.selectors import serialize_food
 from nutrition.serializers import FoodLogSerializer
@@ -84,6 +84,16 @@ def test_dishes_of_region_share_no_name_or_alias(region):
     )
 
     assert [name for name, count in dish_counts.items() if count > 1] == []
+
+
+def test_no_formula_uses_a_key_that_names_both_a_dish_and_an_ingredient():
+    ambiguous_keys = load_formulas().keys() & load_ingredients().keys()
+
+    assert [
+        key
+        for key, formula in load_formulas().items()
+        if ambiguous_keys & formula.grams_by_key.keys()
+    ] == []
 
 
 def test_catalog_has_8000_usda_foods(foods):
