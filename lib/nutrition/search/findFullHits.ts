@@ -24,15 +24,16 @@ function intersectMatches(entryCount: number, matchesByWord: WordMatches[]): Flo
   return totals;
 }
 
-/** Returns the foods that match every word. */
+/** Returns the foods that match every word. `nounMatches` are those of the word that names the food. */
 export function findFullHits<Item extends SearchableFood>(
   { entries }: FoodIndex<Item>,
   matchesByWord: WordMatches[],
+  nounMatches: WordMatches,
 ): Hit<Item>[] {
   if (matchesByWord.length === 0 || matchesByWord.some((matches) => matches.size === 0)) return [];
   const wordCount = matchesByWord.length;
   const totals = intersectMatches(entries.length, matchesByWord);
-  const createHit = createHitScorer<Item>(matchesByWord);
+  const createHit = createHitScorer<Item>(matchesByWord, nounMatches);
   const hits: Hit<Item>[] = [];
   let exactCount = 0;
   let inexactCount = 0;

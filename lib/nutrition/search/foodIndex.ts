@@ -15,6 +15,7 @@ export interface SearchableFood {
   region?: string;
   /** 0 for a staple of every region, up to 3 for a rare food. */
   everydayRank?: number;
+  isEstimate?: boolean;
 }
 
 /** A stem, with the ascending indices of the entries that contain it. */
@@ -27,6 +28,8 @@ export interface IndexedName {
   terms: IndexTerm[];
   /** How many terms precede the first comma or bracket. They say what the food is. */
   headTermCount: number;
+  /** The head's last term before any `with`: `white rice` is rice, and `rice noodles` is not. */
+  noun: IndexTerm | undefined;
 }
 
 export interface IndexEntry<Item> {
@@ -35,6 +38,8 @@ export interface IndexEntry<Item> {
   names: IndexedName[];
   /** `no` and the word after it, if the name has them, as in `Fish soup, no rice`. */
   omission?: { negation: IndexTerm; omitted: IndexTerm };
+  /** A powder, mix or other form that is not eaten as it is. */
+  isUnprepared: boolean;
   isLocal: boolean;
 }
 
@@ -45,6 +50,9 @@ export interface FoodIndex<Item> {
 }
 
 const BATCH_FOOD_COUNT = 200;
+/** In the name of a dish, `dry` means without soup or gravy. */
+const UNPREPARED_PATTERN =
+  /\b(?:unprepared|uncooked|unheated|undiluted|dehydrated|powder|dry mix)\b|, (?:dry|condensed)(?:,|$)/;
 
 function isLocalFood(food: SearchableFood, region: string): boolean {
   return food.region === undefined || food.region === region || food.everydayRank === 0;
@@ -95,12 +103,15 @@ function* indexInBatches<Item extends SearchableFood>(
 
   function indexName(name: string): IndexedName {
     const headLength = name.search(/[,(]|$/);
+    const nounLength = name.search(/ with |[,(]|$/);
     const terms: IndexTerm[] = [];
-    indexWords(name.slice(0, headLength), terms);
+    indexWords(name.slice(0, nounLength), terms);
+    const noun = terms.at(-1);
+    if (nounLength < headLength) indexWords(name.slice(nounLength, headLength), terms);
     const headTermCount = terms.length;
     indexWords(name.slice(headLength), terms);
     if (isUnsweetened(name)) indexWords(UNSWEETENED_WORD, terms);
-    return { terms, headTermCount };
+    return { terms, headTermCount, noun };
   }
 
   for (const food of sortByPriority(foods, region)) {
@@ -109,6 +120,7 @@ function* indexInBatches<Item extends SearchableFood>(
       food,
       names,
       omission: findOmission(names[0]),
+      isUnprepared: !food.isEstimate && UNPREPARED_PATTERN.test(food.name),
       isLocal: isLocalFood(food, region),
     });
     if (entries.length % BATCH_FOOD_COUNT === 0) yield;

@@ -1,7 +1,7 @@
 import type SearchableMap from 'minisearch/SearchableMap';
 
 import type { IndexTerm } from './foodIndex';
-import { stemWord } from './searchTerms';
+import { isDescriptiveWord, stemWord } from './searchTerms';
 
 /** The index terms that one typed word may mean, each with a quality from 0 to 1. */
 export type WordMatches = Map<IndexTerm, number>;
@@ -33,10 +33,19 @@ function addMatch(matches: WordMatches, term: IndexTerm | undefined, quality: nu
   if (term && quality > (matches.get(term) ?? 0)) matches.set(term, quality);
 }
 
+function differsByDoubling(word: string, spelling: string): boolean {
+  const collapseLetters = (text: string): string => text.replace(/(.)\1/g, '$1');
+  return word !== spelling && collapseLetters(word) === collapseLetters(spelling);
+}
+
 function addTypoMatches(matches: WordMatches, word: string, vocabulary: Vocabulary): void {
-  if (word.length < MIN_LENGTH_FOR_ONE_EDIT || /\d/.test(word)) return;
+  if (word.length < MIN_LENGTH_FOR_ONE_EDIT || /\d/.test(word) || isDescriptiveWord(word)) return;
   const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
-  for (const [spelling, [term, distance]] of vocabulary.fuzzyGet(word, maxDistance)) {
+  const candidates = [...vocabulary.fuzzyGet(word, maxDistance)];
+  // `piza` is one edit from both `pizza` and `pita`, and a doubled letter is the likelier error.
+  const doubledCandidates = candidates.filter(([spelling]) => differsByDoubling(word, spelling));
+  const likeliestCandidates = doubledCandidates.length > 0 ? doubledCandidates : candidates;
+  for (const [spelling, [term, distance]] of likeliestCandidates) {
     // `sweetened` is two edits from `unsweetened`, and means the opposite.
     if (word === `un${spelling}` || spelling === `un${word}`) continue;
     const penalty = spelling[0] === word[0] ? 0 : FIRST_LETTER_PENALTY;

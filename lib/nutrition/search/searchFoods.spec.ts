@@ -67,6 +67,47 @@ it.each([
 });
 
 it.each([
+  [
+    'a powder',
+    'decaf',
+    { name: 'Coffee, decaf, powder' },
+    { name: 'Coffee, decaf, brewed, black' },
+  ],
+  [
+    'the reverse word order',
+    'chocolate milk',
+    { name: 'Milk chocolate' },
+    { name: 'Chocolate milk' },
+  ],
+  ['a side dish of that name', 'milk', { name: 'Tea with milk' }, { name: 'Fresh whole milk' }],
+  [
+    'a prefix of an alias',
+    'corn',
+    { name: 'Corn flakes', aliases: ['cornflakes'] },
+    { name: 'Corn, boiled' },
+  ],
+  ['another one-letter typo', 'piza', { name: 'Pita' }, { name: 'Cheese pizza' }],
+  [
+    'a match on a descriptive word',
+    'cabbage sabzi dry',
+    { name: 'Sabzi, dry' },
+    { name: 'Cabbage sabzi', everydayRank: 2 },
+  ],
+  ['a respelt descriptive word', 'soaked almonds', { name: 'Coated almonds' }, { name: 'Almonds' }],
+])('ranks the expected food above %s', (_description, query, otherFood, expectedFood) => {
+  const index = buildFoodIndex([otherFood, expectedFood].map(createFood), 'singapore');
+  expect(searchFoods(index, query).sections[0].foods[0].name).toBe(expectedFood.name);
+});
+
+it('does not take a dry dish for an unprepared food', () => {
+  const foods = ['Wanton mee, dry', 'Wanton mee, soup'].map((name) =>
+    createFood({ name, isEstimate: true }),
+  );
+  const { sections } = searchFoods(buildFoodIndex(foods, 'singapore'), 'wanton mee');
+  expect(sections[0].foods[0].name).toBe('Wanton mee, dry');
+});
+
+it.each([
   ['singapore', ['Steamed chicken rice', 'Chicken and rice soup']],
   ['us', ['Chicken and rice soup', 'Steamed chicken rice']],
 ])('lists the foods of region %s first', (region, expectedNames) => {
@@ -126,7 +167,7 @@ it('marks results that lack one of the words as approximate', () => {
   });
 });
 
-it.each(['', '   ', '?!', '.*', 'zzqx', 'constructor', 'x'.repeat(10_000)])(
+it.each(['', '   ', '?!', 'steamed zzqx', '.*', 'zzqx', 'constructor', 'x'.repeat(10_000)])(
   'finds nothing for query %#',
   (query) => {
     expect(searchNames(query)).toEqual([]);

@@ -1,8 +1,14 @@
 import { findFullHits } from './findFullHits';
 import type { FoodIndex, SearchableFood } from './foodIndex';
-import { createWordMatcher, listCompoundVariants, PREFIX_QUALITY } from './matchWords';
+import {
+  createWordMatcher,
+  listCompoundVariants,
+  PREFIX_QUALITY,
+  type WordMatches,
+} from './matchWords';
 import { findDishWord, listPartialQueries, parseMainDish, parseQuery } from './queryWords';
 import type { Hit } from './scoreFoods';
+import { isDescriptiveWord } from './searchTerms';
 import { splitAmount } from './splitAmount';
 
 export interface FoodSearchSection<Item> {
@@ -60,7 +66,11 @@ function findPartialHits<Item>(
   let hits: Hit<Item>[] = [];
   for (const partialQueries of listPartialQueries(parseQuery(query))) {
     hits = partialQueries
-      .flatMap((words) => findWordHits(words))
+      .filter((words) => !words.every(isDescriptiveWord))
+      // `cabbage sabzi dry` is closer to `cabbage sabzi` than to `sabzi dry`.
+      .flatMap((words) =>
+        words.some(isDescriptiveWord) ? demoteHits(findWordHits(words)) : findWordHits(words),
+      )
       .filter((hit) => hit.quality >= MIN_PARTIAL_QUALITY);
     if (hits.length > 0) break;
   }
@@ -74,18 +84,22 @@ function findBestHits<Item extends SearchableFood>(
   query: string,
 ): { hits: Hit<Item>[]; isApproximate: boolean } {
   const matchWord = createWordMatcher(index.vocabulary);
+  const { foodText } = splitAmount(query);
+  const mainWords = parseMainDish(foodText);
+  const words = parseQuery(foodText);
+  const noun = words.length > 1 && mainWords.filter((word) => !isDescriptiveWord(word)).at(-1);
+  const nounMatches: WordMatches = noun ? matchWord(noun, false) : new Map();
   const findWordHits = (phrase: string[], allowsTypos = false): Hit<Item>[] =>
     findFullHits(
       index,
       phrase.map((word) => matchWord(word, allowsTypos)),
+      nounMatches,
     );
   const findCompoundHits = (phrase: string[]): Hit<Item>[] =>
     [phrase, ...listCompoundVariants(phrase, index.vocabulary)].flatMap((variant) =>
       findWordHits(variant),
     );
-  const { foodText } = splitAmount(query);
   const typedWords = parseQuery(query);
-  const words = parseQuery(foodText);
 
   // What looks like an amount may be part of a name, as in `100 plus` or `cup noodles`.
   const nameHits = typedWords.length > words.length ? findWordHits(typedWords) : [];
@@ -93,7 +107,6 @@ function findBestHits<Item extends SearchableFood>(
   if (words.length < 2) return { hits: exactHits, isApproximate: false };
   const hits = exactHits.length > 0 ? exactHits : findWordHits(words, true);
 
-  const mainWords = parseMainDish(foodText);
   if (hits.length < MIN_HIT_COUNT && mainWords.length < words.length) {
     const exactMainHits = findCompoundHits(mainWords);
     const mainHits = demoteHits(

@@ -6,6 +6,14 @@ export const UNSWEETENED_WORD = 'unsweetened';
 const NO_SUGAR_PATTERN =
   /\b(?:(?:no|without|w\/o|zero) (?:added )?sugar|sugar[ -]?(?:free|less)|bina (?:chee?ni|chini|shakkar))\b/i;
 
+/** Words that describe a food without naming one. They are never taken for typos. */
+const DESCRIPTIVE_WORDS = new Set(
+  (
+    'baked boiled chopped cold cooked dry fresh grilled homemade hot leftover organic peeled plain ' +
+    'reheated ripe roasted sauteed sliced soaked spicy steamed stewed toasted warm'
+  ).split(' '),
+);
+
 const NON_ASCII_PATTERN = /[^\x20-\x7e]/;
 
 const STEMS_BY_SYNONYM = new Map([
@@ -48,6 +56,10 @@ export function normalizeNoSugar(query: string): string {
 
 export function isNegation(word: string): boolean {
   return word === 'no' || word === 'without';
+}
+
+export function isDescriptiveWord(word: string): boolean {
+  return DESCRIPTIVE_WORDS.has(word);
 }
 
 export function isStopWord(word: string): boolean {
