@@ -7,7 +7,7 @@ import { createTaskQueue, type TaskQueue } from '../store/createTaskQueue';
 import { HOUR_MS } from '../time/localDate';
 
 const NOT_MODIFIED_STATUS = 304;
-/** The timeout covers the whole response, and a 400 KB catalog takes 160 s at 20 kbit/s. */
+/** The timeout covers the whole response, and a 420 KB catalog takes 168 s at 20 kbit/s. */
 const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 interface ContentRequestOptions {
